@@ -1,0 +1,58 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// Metro does not tree-shake, so a barrel import ships the whole library.
+const barrels = [
+  'lucide-react-native',
+  'date-fns',
+  'date-fns/locale',
+  '@expo-google-fonts/poppins',
+];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/'] },
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals['shared-node-browser'] },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: [
+      '{server,scripts,bench,tests}/**',
+      '**/*.config.{js,cjs}',
+      '**/*.cjs',
+      'mobile/plugins/**',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{mobile,console}/**/*.{js,jsx}'],
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{mobile,domain}/**/*.js'],
+    rules: { 'no-restricted-imports': ['error', ...barrels] },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    languageOptions: { globals: { require: 'readonly', process: 'readonly', __DEV__: 'readonly' } },
+  },
+  {
+    // Browser tests and benchmarks hand functions to the page.
+    files: ['console/**', '**/*.web.js', 'tests/browser/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['mobile/tests/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+];
