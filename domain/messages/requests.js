@@ -1,0 +1,3 @@
+export const requestMessages = {
+  not_found: { en: 'Not found', es: 'No se encontró' },
+};

@@ -1,0 +1,95 @@
+import { LIMITS } from '../limits.js';
+
+export const tripMessages = {
+  offer_taken: { en: 'Offer already taken', es: 'La oferta ya fue tomada' },
+  offer_withdrawn: { en: 'This offer was withdrawn', es: 'Esta oferta fue retirada' },
+  offer_expired: { en: 'The pickup window has passed', es: 'Ya pasó el horario de cargue' },
+  offer_changed: {
+    en: 'The terms of this offer changed. Check them and accept again.',
+    es: 'Las condiciones de la oferta cambiaron. Revísalas y acepta de nuevo.',
+  },
+  no_approved_vehicle: {
+    en: 'Register and get a vehicle approved first',
+    es: 'Primero registra un vehículo y espera su aprobación',
+  },
+  vehicle_not_approved: { en: 'This vehicle is not approved', es: 'El vehículo no está aprobado' },
+  wrong_body_type: {
+    en: 'The load needs another body type',
+    es: 'La carga requiere otra carrocería',
+  },
+  vehicle_too_small: {
+    en: 'The load is over this vehicle’s capacity',
+    es: 'La carga supera la capacidad del vehículo',
+  },
+  no_driver: { en: 'This vehicle has no driver', es: 'El vehículo no tiene conductor' },
+  licence_expired: {
+    en: 'The driver’s licence is not valid on the pickup date',
+    es: 'La licencia del conductor no está vigente el día del cargue',
+  },
+  insurance_expired: {
+    en: 'The insurance is not valid on the pickup date',
+    es: 'El seguro no está vigente el día del cargue',
+  },
+  vehicle_busy: {
+    en: 'This vehicle is on an active service',
+    es: 'El vehículo está en un servicio activo',
+  },
+  trailer_required: {
+    en: 'This vehicle needs an approved trailer',
+    es: 'El vehículo necesita un remolque aprobado',
+  },
+  trailer_of_another_owner: {
+    en: 'The trailer must belong to the vehicle’s owner',
+    es: 'El remolque debe ser del propietario del vehículo',
+  },
+  trailer_not_approved: { en: 'This trailer is not approved', es: 'El remolque no está aprobado' },
+  trailer_too_small: {
+    en: 'The load is over the trailer’s capacity',
+    es: 'La carga supera la capacidad del remolque',
+  },
+  trailer_busy: {
+    en: 'This trailer is on an active service',
+    es: 'El remolque está en un servicio activo',
+  },
+  driver_busy: {
+    en: 'Finish the service that you are running before you start another',
+    es: 'Termina el servicio en curso antes de iniciar otro',
+  },
+  driver_only: {
+    en: 'Only the driver can do this',
+    es: 'Solo el conductor puede hacer esto',
+  },
+  step_out_of_order: {
+    en: 'That is not the next step of this service',
+    es: 'Ese no es el siguiente paso de este servicio',
+  },
+  service_cancelled: { en: 'This service was cancelled', es: 'Este servicio fue cancelado' },
+  service_delivered: {
+    en: 'This service is already delivered',
+    es: 'Este servicio ya fue entregado',
+  },
+  cancel_needs_support: {
+    en: 'Contact support to cancel',
+    es: 'Comunícate con soporte para cancelar',
+  },
+  loading_photo_required: {
+    en: 'Add a loading photo first',
+    es: 'Primero agrega una foto del cargue',
+  },
+  delivery_photo_required: {
+    en: 'Add a delivery photo first',
+    es: 'Primero agrega una foto de la entrega',
+  },
+  delivery_document_photo_required: {
+    en: 'Add the signed delivery document first',
+    es: 'Primero agrega el documento de entrega firmado',
+  },
+  photo_limit: {
+    en: `A service keeps ${LIMITS.photosPerTrip} photos at most, with places kept for the required ones`,
+    es: `Un servicio admite máximo ${LIMITS.photosPerTrip} fotos, con cupos reservados para las obligatorias`,
+  },
+  photo_locked: {
+    en: 'This photo is proof of a finished step and cannot be removed',
+    es: 'Esta foto es prueba de un paso terminado y no se puede quitar',
+  },
+};

@@ -1,0 +1,15 @@
+export const ROLES = ['driver', 'owner'];
+export const BODY_TYPES = ['box', 'flatbed', 'tanker', 'refrigerated', 'tractor', 'van', 'dump'];
+export const REVIEW_STATUSES = ['pending_review', 'approved', 'rejected'];
+export const SHIPPER_TYPES = ['person', 'company'];
+export const OFFER_STATUSES = ['open', 'taken', 'withdrawn'];
+export const OFFER_SORTS = ['pickup', 'pay', 'payPerKm', 'nearest'];
+export const BENEFIT_CATEGORIES = ['fuel', 'tyres', 'lubricants', 'parts'];
+export const CANCEL_REASONS = ['vehicle_breakdown', 'personal', 'shipper_request', 'other'];
+export const PHOTO_KINDS = ['loading', 'delivery', 'delivery_document', 'incident'];
+
+export const TRIP_ORDER = ['assigned', 'en_route_pickup', 'loading', 'in_transit', 'delivered'];
+export const TRIP_STATUSES = [...TRIP_ORDER, 'cancelled'];
+export const ACTIVE_STATUSES = ['assigned', 'en_route_pickup', 'loading', 'in_transit'];
+/** The truck is on the job, and is tracked. */
+export const RUNNING_STATUSES = ['en_route_pickup', 'loading', 'in_transit'];
