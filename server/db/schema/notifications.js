@@ -1,0 +1,15 @@
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns.js';
+import { userReference } from './users.js';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userReference().notNull(),
+    kind: text().notNull(),
+    data: jsonb().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('notifications_by_user').on(table.userId, table.createdAt, table.id)],
+);

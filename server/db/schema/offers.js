@@ -1,0 +1,59 @@
+import { sql } from 'drizzle-orm';
+import { doublePrecision, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, version } from './columns.js';
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: uuid().primaryKey(),
+    shipperType: text().notNull(),
+    shipperName: text().notNull(),
+    shipperPhone: text().notNull(),
+    originCity: text().notNull(),
+    originDepartment: text(),
+    originLat: doublePrecision().notNull(),
+    originLng: doublePrecision().notNull(),
+    destCity: text().notNull(),
+    destDepartment: text(),
+    destLat: doublePrecision().notNull(),
+    destLng: doublePrecision().notNull(),
+    distanceKm: doublePrecision().notNull(),
+    cargoType: text().notNull(),
+    cargoDescription: text().notNull(),
+    weightKg: integer().notNull(),
+    requiredBodyType: text().notNull(),
+    pickupFrom: instant().notNull(),
+    pickupTo: instant().notNull(),
+    deliveryBy: instant().notNull(),
+    payAmount: numeric().notNull(),
+    currency: text().notNull(),
+    status: text().notNull(),
+    version: version(),
+    createdAt: instant().notNull(),
+
+    // For searching: the place names without case or accents, and a sort key.
+    originKey: text().notNull(),
+    originDepartmentKey: text(),
+    destKey: text().notNull(),
+    destDepartmentKey: text(),
+    payPerKm: numeric().generatedAlwaysAs(sql`round(pay_amount / distance_km::numeric, 4)`),
+  },
+  (table) => {
+    // An offer that nobody took stays `open`. With `pickupTo` in each index, a search steps over
+    // the expired ones without reading their rows.
+    const searchIndex = (name, ...columns) =>
+      index(`open_offers_by_${name}`)
+        .on(...columns, table.pickupTo)
+        .where(sql`${table.status} = 'open'`);
+    return [
+      searchIndex('pickup', table.pickupFrom, table.id),
+      searchIndex('origin', table.originKey, table.pickupFrom, table.id),
+      searchIndex('destination', table.destKey, table.pickupFrom, table.id),
+      searchIndex('body_type', table.requiredBodyType, table.pickupFrom, table.id),
+      searchIndex('pay', table.payAmount, table.id),
+      searchIndex('pay_per_km', table.payPerKm, table.id),
+      searchIndex('position', table.originLat, table.originLng),
+      index('offers_by_age').on(table.createdAt, table.id),
+    ];
+  },
+);

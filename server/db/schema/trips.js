@@ -1,0 +1,125 @@
+import { ACTIVE_STATUSES, RUNNING_STATUSES } from '@freight/domain/vocabulary';
+import { sql } from 'drizzle-orm';
+import {
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, isOneOf, version } from './columns.js';
+import { trailers, vehicles } from './fleet.js';
+import { media } from './media.js';
+import { offers } from './offers.js';
+import { userReference } from './users.js';
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: uuid().primaryKey(),
+    offerId: uuid()
+      .notNull()
+      .references(() => offers.id),
+    driverId: userReference().notNull(),
+    ownerId: userReference().notNull(),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
+    trailerId: uuid().references(() => trailers.id),
+    status: text().notNull(),
+    acceptedAt: instant().notNull(),
+    // The time of the tap, by the phone's clock. `endedAt` is by the server's.
+    statusChangedAt: instant().notNull(),
+    endedAt: instant(),
+    cancelReason: text(),
+    cancelNote: text(),
+    cancelledBy: text(),
+    driverLastHeardAt: instant(),
+    version: version(),
+
+    // Copies, since the offer can reopen with other terms and the owner can edit the truck.
+    terms: jsonb().notNull(),
+    vehicle: jsonb().notNull(),
+    trailer: jsonb(),
+  },
+  (table) => [
+    uniqueIndex('one_live_trip_per_offer')
+      .on(table.offerId)
+      .where(sql`${table.status} <> 'cancelled'`),
+    uniqueIndex('one_active_trip_per_vehicle')
+      .on(table.vehicleId)
+      .where(isOneOf(table.status, ACTIVE_STATUSES)),
+    uniqueIndex('one_active_trip_per_trailer')
+      .on(table.trailerId)
+      .where(isOneOf(table.status, ACTIVE_STATUSES)),
+    uniqueIndex('one_running_trip_per_driver')
+      .on(table.driverId)
+      .where(isOneOf(table.status, RUNNING_STATUSES)),
+    index('trips_by_driver').on(table.driverId, table.statusChangedAt, table.id),
+    index('trips_by_owner').on(table.ownerId, table.statusChangedAt, table.id),
+    index('trips_by_end')
+      .on(table.endedAt, table.id)
+      .where(sql`${table.endedAt} is not null`),
+  ],
+);
+
+export const tripReference = () => uuid().references(() => trips.id);
+
+/** One row for each state entered. `id` is the client's, which is how a replay is recognised. */
+export const tripEvents = pgTable(
+  'trip_events',
+  {
+    id: uuid().notNull(),
+    serviceId: tripReference().notNull(),
+    status: text().notNull(),
+    occurredAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.serviceId, table.status] })],
+);
+
+export const tripPhotos = pgTable(
+  'trip_photos',
+  {
+    id: uuid().primaryKey(),
+    serviceId: tripReference().notNull(),
+    kind: text().notNull(),
+    mediaId: uuid()
+      .notNull()
+      .references(() => media.id),
+    takenAt: instant().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [
+    index('trip_photos_by_trip').on(table.serviceId),
+    index('trip_photos_by_media').on(table.mediaId),
+  ],
+);
+
+/** Kept so that a late copy of the request that added a photo cannot bring it back. */
+export const removedTripPhotos = pgTable(
+  'removed_trip_photos',
+  {
+    serviceId: tripReference().notNull(),
+    id: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.serviceId, table.id] })],
+);
+
+/** Terms that operations changed, as `{payAmount: {from, to}}`. `version` is the trip's, after. */
+export const tripChanges = pgTable(
+  'trip_changes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    serviceId: tripReference().notNull(),
+    version: version(),
+    occurredAt: instant().notNull(),
+    fields: jsonb().notNull(),
+  },
+  (table) => [index('trip_changes_by_trip').on(table.serviceId)],
+);

@@ -1,0 +1,50 @@
+import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, version } from './columns.js';
+import { media } from './media.js';
+
+/** A user is new until `fullName` is saved. A deleted user keeps only the id, for past trips. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    authSubject: text().unique('one_user_per_subject'),
+    email: text(),
+    fullName: text(),
+    nationalId: text().unique('one_user_per_national_id'),
+    phone: text().unique('one_user_per_phone'),
+    roles: text().array().notNull().default([]),
+    licenceNumber: text(),
+    licenceCategory: text(),
+    licenceExpiry: date(),
+    licencePhotoId: uuid().references(() => media.id),
+    version: version(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (table) => [index('users_by_licence_photo').on(table.licencePhotoId)],
+);
+
+export const userReference = () => uuid().references(() => users.id);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userReference().notNull(),
+    refreshTokenHash: text().notNull().unique('one_session_per_token'),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
+    revokedAt: instant(),
+  },
+  (table) => [index('sessions_by_user').on(table.userId)],
+);
+
+/** The `saveId` of every form save that was applied, so that a late copy cannot undo a newer one. */
+export const appliedSaves = pgTable(
+  'applied_saves',
+  {
+    userId: userReference().notNull(),
+    id: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
