@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { appState } from './appState';
+import { cache } from './cache';
+import { openDatabase } from './database';
+import { files } from './files';
+import { network } from './network';
+import { secrets } from './secrets';
+
+const LANGUAGES = ['en', 'es'];
+
+const preferredLanguage = () =>
+  getLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+
+/** Everything that the headless core needs from the phone or the browser. */
+export const device = {
+  openDatabase,
+  secrets,
+  cache,
+  files,
+  network,
+  appState,
+  uuid: () => randomUUID(),
+  now: () => Date.now(),
+  language: preferredLanguage(),
+};

@@ -1,0 +1,22 @@
+import { Linking, Platform } from 'react-native';
+import { dialLink } from './dialLink';
+
+const opened = (attempt) =>
+  attempt.then(
+    () => true,
+    () => false,
+  );
+
+// On Android a geo: address lets the driver choose Waze, Google Maps or any other app.
+const directionsLink = ({ lat, lng }) =>
+  Platform.OS === 'ios'
+    ? `maps://?daddr=${lat},${lng}&dirflg=d`
+    : `geo:${lat},${lng}?q=${lat},${lng}`;
+
+/** Hands a job to another app. Each resolves to false when no app takes it. */
+export const links = {
+  canOpenSettings: true,
+  call: (phone) => opened(Linking.openURL(dialLink(phone))),
+  navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
+  openSettings: () => opened(Linking.openSettings()),
+};

@@ -1,0 +1,15 @@
+import { dialLink } from './dialLink';
+
+async function open(address, target) {
+  window.open(address, target, 'noopener');
+  return true;
+}
+
+export const links = {
+  // A page cannot open the browser's settings, so screens say where they are instead.
+  canOpenSettings: false,
+  call: (phone) => open(dialLink(phone), '_self'),
+  navigateTo: ({ lat, lng }) =>
+    open(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`, '_blank'),
+  openSettings: async () => false,
+};

@@ -1,0 +1,39 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { runExpo } from './expo.js';
+import { fingerprint, readStamp } from './fingerprint.js';
+import { root, runTool } from './run.js';
+
+const PAGES = {
+  app: {
+    title: "the drivers' app (about a minute the first time)",
+    workspace: 'mobile',
+    build: () => runExpo(['export', '--platform', 'web'], { WEB_BASE_URL: '/app' }),
+  },
+  console: {
+    title: 'the operations console',
+    workspace: 'console',
+    build: () => runTool('vite', ['build'], { workspace: 'console' }),
+  },
+};
+
+async function buildIfChanged(name) {
+  const { title, workspace, build } = PAGES[name];
+  const stampFile = path.join(root, workspace, 'dist/.sources');
+  const sources = fingerprint([workspace, 'domain', 'package-lock.json', 'scripts/lib/pages.js']);
+  if (readStamp(stampFile) === sources) {
+    console.log(`The ${name} is up to date.`);
+    return;
+  }
+  console.log(`\nBuilding ${title}...`);
+  await build();
+  writeFileSync(stampFile, sources);
+}
+
+/** Builds the named web pages, or all of them, unless their sources are unchanged. */
+export async function buildPages(names = []) {
+  const known = Object.keys(PAGES);
+  const unknown = names.find((name) => !known.includes(name));
+  if (unknown) throw new Error(`There is no "${unknown}" to build. Choose ${known.join(' or ')}.`);
+  for (const name of names.length > 0 ? names : known) await buildIfChanged(name);
+}
