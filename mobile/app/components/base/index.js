@@ -1,0 +1,16 @@
+export { Button, IconButton } from './Button';
+export { Card, Divider, RowsCard, Section } from './Card';
+export { Chip, StatusChip, WaitingChip } from './Chip';
+export { DateField } from './DateField';
+export { Field, FieldButton } from './Field';
+export { Gradient } from './Gradient';
+export { Header } from './Header';
+export { IconTile } from './IconTile';
+export { KeyboardFrame } from './KeyboardFrame';
+export { OptionList } from './OptionList';
+export { OptionPicker } from './OptionPicker';
+export { Pill, Pills, SegmentedControl } from './Pill';
+export { Badge, DetailRow, Fact, Facts, MenuRow } from './Rows';
+export { contentStyle, pullToRefresh, Screen } from './Screen';
+export { TextField } from './TextField';
+export { Touchable } from './Touchable';

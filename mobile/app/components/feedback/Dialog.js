@@ -1,0 +1,51 @@
+import Info from 'lucide-react-native/icons/info';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, space, Text } from '../../design-system';
+import { IconTile } from '../base/IconTile';
+import { Overlay } from './Overlay';
+
+/** Its children are the stacked buttons. For a plain question, call `confirm`. */
+export function Dialog({
+  visible,
+  icon = Info,
+  tone,
+  title,
+  message,
+  onClose,
+  onHidden,
+  children,
+}) {
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      placement="centre"
+      onClose={onClose}
+      onHidden={onHidden}
+    >
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <IconTile icon={icon} tone={tone} size={48} round />
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="secondaryText">{message}</Text>}
+          <View style={styles.buttons}>{children}</View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    width: '90%',
+    maxWidth: 400,
+    marginVertical: space.xxl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.sm, padding: space.lg },
+  buttons: { gap: space.xs, marginTop: space.xs },
+});

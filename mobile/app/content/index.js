@@ -1,0 +1,27 @@
+import { MESSAGES } from '@freight/domain/messages/index';
+import { I18n } from 'i18n-js';
+import { common } from './common.js';
+import { labels } from './labels.js';
+
+/** Each area is `{en, es}`, and its name is the first part of its keys. */
+export const AREAS = {
+  common,
+  labels,
+};
+
+function textsIn(language) {
+  const pick = (groups) =>
+    Object.fromEntries(Object.entries(groups).map(([name, group]) => [name, group[language]]));
+  return { ...pick(AREAS), messages: pick(MESSAGES) };
+}
+
+const i18n = new I18n({ en: textsIn('en'), es: textsIn('es') });
+
+/** Placeholders are `%{name}`. A text given as `{one, other}` is chosen by `params.count`. */
+export const t = (key, params) => i18n.t(key, params);
+
+export const currentLanguage = () => i18n.locale;
+
+export function setLanguage(language) {
+  i18n.locale = language;
+}

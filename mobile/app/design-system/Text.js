@@ -1,0 +1,14 @@
+import { Text as NativeText } from 'react-native';
+import { colorOf, fonts, typography } from './tokens';
+
+/** All text. `variant` is a key of `typography`, `weight` of `fonts`, `color` of `colors`. */
+export function Text({ variant = 'body', color = 'text', weight, align, style, ...props }) {
+  const look = { color: colorOf(color), textAlign: align };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[typography[variant], look, weight && { fontFamily: fonts[weight] }, style]}
+    />
+  );
+}

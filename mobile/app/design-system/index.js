@@ -1,0 +1,5 @@
+export { Icon } from './Icon';
+export { STATUS_ICONS } from './statusIcons';
+export { Text } from './Text';
+export * from './tokens';
+export { useReducedMotion } from './useReducedMotion';
