@@ -4,11 +4,14 @@ import { runExpo } from './expo.js';
 import { fingerprint, readStamp } from './fingerprint.js';
 import { root, runTool } from './run.js';
 
+// One web build serves every deployment, whatever is set for the phone builds.
+const WEB_SETTINGS = { WEB_BASE_URL: '/app', APP_VARIANT: '', API_URL: '', EXPO_NO_DOTENV: '1' };
+
 const PAGES = {
   app: {
     title: "the drivers' app (about a minute the first time)",
     workspace: 'mobile',
-    build: () => runExpo(['export', '--platform', 'web'], { WEB_BASE_URL: '/app' }),
+    build: () => runExpo(['export', '--platform', 'web'], WEB_SETTINGS),
   },
   console: {
     title: 'the operations console',

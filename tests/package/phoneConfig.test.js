@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { before, describe, test } from 'node:test';
+import { promisify } from 'node:util';
+
+const mobile = new URL('../../mobile/', import.meta.url);
+const expoCli = createRequire(mobile).resolve('expo/bin/cli');
+
+/** What `expo prebuild` would write for these settings. */
+async function introspect(settings) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [expoCli, 'config', '--type', 'introspect', '--json'],
+    {
+      cwd: mobile,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings },
+    },
+  );
+  const config = JSON.parse(stdout);
+  const { android, ios } = config._internal.modResults;
+  const { manifest } = android.manifest;
+  return { config, manifest, application: manifest.application[0], ...ios };
+}
+
+const shortName = ({ $ }) => $['android:name'].replace('android.permission.', '');
+const isBlocked = ({ $ }) => $['tools:node'] === 'remove';
+const mapsKeyOf = (application) =>
+  application['meta-data'].find(({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY')
+    ?.$['android:value'];
+
+describe('a production build', () => {
+  let build;
+  before(async () => {
+    build = await introspect({
+      APP_VARIANT: 'production',
+      APP_ID: 'com.example.freight',
+      BUILD_NUMBER: '42',
+      API_URL: ' https://freight.example.com/ ',
+      GOOGLE_ANDROID_CLIENT_ID: 'android-client',
+      GOOGLE_IOS_CLIENT_ID: 'ios-client',
+      GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+    });
+  });
+
+  test('asks Android for what tracking, photos and notifications need, and no more', () => {
+    const asked = build.manifest['uses-permission'].filter((entry) => !isBlocked(entry));
+    assert.deepEqual(asked.map(shortName).sort(), [
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+    ]);
+  });
+
+  test('strikes out the permissions that libraries would merge in', () => {
+    assert.deepEqual(build.manifest['uses-permission'].filter(isBlocked).map(shortName).sort(), [
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('is left out of Android backups and refuses plain http', () => {
+    assert.equal(build.application.$['android:allowBackup'], 'false');
+    assert.equal(build.application.$['android:usesCleartextTraffic'], 'false');
+    assert.deepEqual(build.infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+  });
+
+  test('asks iOS for location, camera and photos, with reasons in both languages', () => {
+    // The development client removes its local network text from release builds.
+    const asked = Object.keys(build.infoPlist).filter(
+      (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+    );
+    assert.deepEqual(asked.sort(), [
+      'NSCameraUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+    assert.deepEqual(Object.keys(build.config.locales.es.ios).sort(), asked);
+    assert.match(
+      build.infoPlist.NSLocationAlwaysAndWhenInUseUsageDescription,
+      /even when the app is closed or not in use/,
+    );
+    assert.deepEqual(build.infoPlist.UIBackgroundModes, ['location']);
+    assert.deepEqual(build.entitlements, {});
+  });
+
+  test('takes its identity, address and keys from the environment', () => {
+    assert.equal(build.config.android.package, 'com.example.freight');
+    assert.equal(build.config.android.versionCode, 42);
+    assert.equal(build.infoPlist.CFBundleVersion, '42');
+    assert.equal(mapsKeyOf(build.application), 'android-key');
+    assert.deepEqual(build.config.extra, {
+      apiUrl: 'https://freight.example.com',
+      googleClientIds: { android: 'android-client', ios: 'ios-client' },
+      hasMapsKey: { android: true, ios: false },
+    });
+  });
+
+  test("opens for Google's sign-in redirect", () => {
+    const filters = build.application.activity[0]['intent-filter'];
+    const schemes = filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']));
+    assert.deepEqual(schemes, ['com.example.freight']);
+    assert.equal(build.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes[0], 'com.example.freight');
+  });
+});
+
+test('a development build needs no settings and may reach the demo over http', async () => {
+  const { config, application } = await introspect({});
+  assert.equal(config.android.package, 'app.freightdriver.dev');
+  assert.equal(application.$['android:usesCleartextTraffic'], 'true');
+  assert.equal(mapsKeyOf(application), undefined);
+  assert.deepEqual(config.extra.hasMapsKey, { android: false, ios: false });
+});
+
+test('a preview build installs beside the others', async () => {
+  const { config } = await introspect({ APP_VARIANT: 'preview', API_URL: 'https://a.example' });
+  assert.equal(config.ios.bundleIdentifier, 'app.freightdriver.preview');
+  assert.equal(config.name, 'Freight Preview');
+});
+
+for (const [settings, message] of [
+  [{ APP_VARIANT: 'production' }, /production build needs API_URL, an https address/],
+  [{ APP_VARIANT: 'production', API_URL: 'http://a.example' }, /needs API_URL, an https address/],
+  [{ APP_VARIANT: 'preview', API_URL: 'a.example:3000' }, /preview build needs API_URL/],
+  [{ APP_VARIANT: 'prod' }, /APP_VARIANT must be one of development, preview, production/],
+]) {
+  test(`the build stops with ${JSON.stringify(settings)}`, () =>
+    assert.rejects(introspect(settings), message));
+}
