@@ -2,11 +2,13 @@ import { MESSAGES } from '@freight/domain/messages/index';
 import { I18n } from 'i18n-js';
 import { common } from './common.js';
 import { labels } from './labels.js';
+import { problems } from './problems.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
 export const AREAS = {
   common,
   labels,
+  problems,
 };
 
 function textsIn(language) {

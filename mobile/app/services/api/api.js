@@ -1,0 +1,40 @@
+import { NoAnswer } from '../errors.js';
+
+/** The server's routes as the signed-in user: the bearer token, and one refresh on a 401. */
+export function createApi({ send, tokens }) {
+  const sendWith = (token, request) =>
+    send({ ...request, headers: { Authorization: `Bearer ${token}` } });
+
+  async function request(options) {
+    const token = await tokens.accessToken();
+    try {
+      return await sendWith(token, options);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+    // A second 401 says nothing about the request itself, so it must not count as its refusal.
+    return sendWith(await tokens.replace(token), options).catch((error) => {
+      throw error.status === 401 ? new NoAnswer({ cause: error }) : error;
+    });
+  }
+
+  const get = (url, params) => request({ url, params });
+
+  return {
+    request,
+    get,
+    post: (url, data = {}) => request({ method: 'post', url, data }),
+    put: (url, data) => request({ method: 'put', url, data }),
+    delete: (url) => request({ method: 'delete', url }),
+    async getAll(url, params) {
+      const items = [];
+      let cursor;
+      do {
+        const page = await get(url, { ...params, cursor });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return items;
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { io } from 'socket.io-client';
+
+import { NoAnswer } from '../errors.js';
+
+/**
+ * The session's socket, kept connected from the first `open()` on. A lane does the reconnecting,
+ * because the library gives up when the server refuses a token or closes the socket itself.
+ */
+export function createSocket({ config, language, tokens, lanes, scope }) {
+  // WebSocket only: long polling would need sticky sessions behind a load balancer.
+  const socket = io(config.apiUrl, {
+    transports: ['websocket'],
+    autoConnect: false,
+    reconnection: false,
+    forceNew: true,
+    timeout: config.timing.request,
+  });
+  let isWanted = false;
+
+  const connectWith = (token) =>
+    new Promise((resolve) => {
+      scope.assertOpen();
+      const endings = ['connect', 'connect_error', 'disconnect'];
+      const finish = () => {
+        for (const event of endings) socket.off(event, finish);
+        resolve(socket.connected);
+      };
+      for (const event of endings) socket.on(event, finish);
+      socket.auth = { token, language };
+      socket.connect();
+    });
+
+  const lane = lanes.open(async () => {
+    if (!isWanted || socket.connected) return false;
+    const token = await tokens.accessToken();
+    if (await connectWith(token)) return false;
+    const wasRefused = !socket.active;
+    if (wasRefused && (await connectWith(await tokens.replace(token)))) return false;
+    throw new NoAnswer();
+  });
+
+  socket.on('disconnect', () => lane.retryLater());
+  scope.onClose(() => socket.off().disconnect());
+
+  return {
+    isConnected: () => socket.connected,
+    /** Resolves when the attempt has ended, connected or not. */
+    open() {
+      isWanted = true;
+      return lane.wake();
+    },
+    /** Events only hint at what a refresh fetches anyway, so a listener's failure is dropped. */
+    on(event, listener) {
+      socket.on(event, (...details) => {
+        (async () => listener(...details))().catch(() => {});
+      });
+    },
+    /** Emits and waits for the acknowledgement. Never buffers: the outbox is the only queue. */
+    async ask(event, payload) {
+      if (!socket.connected) throw new NoAnswer();
+      return socket
+        .timeout(config.timing.acknowledgement)
+        .emitWithAck(event, payload)
+        .catch((cause) => Promise.reject(new NoAnswer({ cause })));
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { Mutex } from 'async-mutex';
+
+import { createHttp } from './api/http.js';
+import { NotSaved } from './errors.js';
+import { lockAccount, readAccount, saveAccount, wipeAccount } from './session/account.js';
+import { openSession } from './session/openSession.js';
+import { createScope } from './session/scope.js';
+import { configLoaded, signedIn, signedOut, storageFailed } from './session/slice.js';
+import { createDatabase } from './storage/database.js';
+import { createStore } from './store.js';
+import { DEFAULT_TIMING } from './timing.js';
+
+/**
+ * The app without its screens. The screens, the background task and the tests all use this.
+ * `ready` resolves once what was on disk is in the store.
+ */
+export function createCore({ device, config: given }) {
+  const config = { ...given, timing: { ...DEFAULT_TIMING, ...given.timing } };
+  const store = createStore();
+  const database = createDatabase(device);
+  const storage = { database, device };
+  const sendSignedOut = createHttp({ config, language: device.language });
+  // Starting, signing in and signing out never overlap.
+  const transitions = new Mutex();
+  let scope = null;
+  let commands = null;
+
+  async function loadConfig(send = sendSignedOut, cache = device.cache) {
+    const serverConfig = await send({ url: '/config' });
+    store.dispatch(configLoaded(serverConfig));
+    await cache.write('config', serverConfig).catch(() => {});
+  }
+
+  async function open(userId) {
+    const own = (scope = createScope());
+    const onEnded = (notice) => transitions.runExclusive(() => scope === own && end(notice));
+    try {
+      const parts = { device, config, store, database, loadConfig, onEnded };
+      ({ commands } = await openSession({ userId, scope, ...parts }));
+    } catch (error) {
+      await close(storageFailed(error.code ?? 'not_saved'));
+      throw error;
+    }
+    store.dispatch(signedIn(userId));
+  }
+
+  function close(ending) {
+    const closing = scope?.close();
+    scope = commands = null;
+    if (ending) store.dispatch(ending);
+    return closing;
+  }
+
+  async function end(notice) {
+    await close(signedOut(notice));
+    // The next start or sign-in does again whatever fails here.
+    await (notice === 'refresh_unknown' ? lockAccount : wipeAccount)(storage).catch(() => {});
+  }
+
+  async function start() {
+    try {
+      const [account, lastConfig] = await Promise.all([
+        readAccount(database),
+        device.cache.read('config').catch(() => null),
+      ]);
+      if (lastConfig) store.dispatch(configLoaded(lastConfig));
+      if (!account) await end(null);
+      else if (account.isLocked) await end('refresh_unknown');
+      else await open(account.id);
+    } catch (error) {
+      store.dispatch(storageFailed(error.code ?? 'not_saved'));
+    }
+  }
+
+  async function signIn(idToken) {
+    if (scope) return;
+    const { user, accessToken, refreshToken } = await sendSignedOut({
+      method: 'post',
+      url: '/auth/google',
+      data: { idToken },
+    });
+    try {
+      const account = await readAccount(database);
+      if (account?.authSubject !== user.authSubject) await wipeAccount(storage);
+      await device.secrets.write({ accessToken, refreshToken });
+      await saveAccount(database, user);
+    } catch (cause) {
+      throw new NotSaved(cause);
+    }
+    await open(user.id);
+  }
+
+  async function signOut() {
+    const tokens = await device.secrets.read().catch(() => null);
+    await end(null);
+    if (!tokens) return;
+    // Offline, the token stays valid on the server until it expires, but nobody holds it.
+    const data = { refreshToken: tokens.refreshToken };
+    sendSignedOut({ method: 'post', url: '/auth/sign-out', data }).catch(() => {});
+  }
+
+  return {
+    store,
+    ready: transitions.runExclusive(start),
+    /** The signed-in session's commands, by feature; null when signed out. */
+    commands: () => commands,
+    loadConfig: () => loadConfig(),
+    signIn: (idToken) => transitions.runExclusive(() => signIn(idToken)),
+    signOut: () => transitions.runExclusive(signOut),
+    /** Tries the storage again after it failed to open. */
+    restart: () => transitions.runExclusive(() => !scope && start()),
+    /** Stops all work and keeps what is stored, for a program that ends. */
+    stop: () => close(),
+  };
+}

@@ -1,0 +1,9 @@
+import { tripsFeature } from './trips/feature.js';
+
+/**
+ * The parts of the core, started in this order. A feature has:
+ * - `name`: its key in `commands()`, and in the state if it has a `reducer`;
+ * - `start(session)`: defines its outbox writes and refreshers, and returns its commands;
+ * - `releaseDevice(device)`, optional: undoes what it left running in the system, at sign-out.
+ */
+export const FEATURES = [tripsFeature];

@@ -1,0 +1,48 @@
+import { FEATURES } from '../features.js';
+import { putRecordRow } from '../records/records.js';
+
+// The `account` row says whose data the phone holds. Without it, all that is stored is left over.
+
+export async function readAccount(database) {
+  const [account] = await database.all('SELECT * FROM account');
+  return account ?? null;
+}
+
+export function saveAccount(database, user) {
+  return database.transaction(async (tx) => {
+    await tx.run('DELETE FROM account');
+    await tx.run('INSERT INTO account VALUES (?, ?, 0)', [user.id, user.authSubject]);
+    // Records that outlived a lock may be ahead of a restored server, whose word must win.
+    await tx.run("UPDATE records SET body = json_replace(body, '$.version', 0)");
+    await putRecordRow(tx, 'profile', user.id, JSON.stringify(user));
+  });
+}
+
+const releaseDevice = (device) => FEATURES.map((feature) => feature.releaseDevice?.(device));
+
+/** Hides the account's data, and keeps it in case the same person signs in again. */
+export async function lockAccount({ database, device }) {
+  await Promise.allSettled(releaseDevice(device));
+  await database.transaction((tx) => tx.run('UPDATE account SET isLocked = 1'));
+}
+
+function deleteAllRows(database) {
+  return database.transaction(async (tx) => {
+    const tables = await tx.all("SELECT name FROM sqlite_master WHERE type = 'table'");
+    for (const { name } of tables) await tx.run(`DELETE FROM ${name}`);
+  });
+}
+
+/** The rows go first, at once, so a wipe that is cut short is seen and finished at the next start. */
+export async function wipeAccount({ database, device }) {
+  const rowsWent = await deleteAllRows(database).then(
+    () => true,
+    () => false,
+  );
+  const steps = [device.secrets.clear(), device.files.wipe(), device.cache.clear()];
+  await Promise.allSettled([...steps, ...releaseDevice(device)]);
+  // On a full disk even deleting needs room, which the photos have now given back.
+  if (!rowsWent) await deleteAllRows(database);
+  await Promise.all(steps);
+  await database.shred();
+}

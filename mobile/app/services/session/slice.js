@@ -1,0 +1,26 @@
+import { DEFAULT_REGION } from '@freight/domain/region';
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'starting', userId: null, notice: null, config: DEFAULT_REGION },
+  reducers: {
+    signedIn(state, { payload: userId }) {
+      Object.assign(state, { status: 'signedIn', userId, notice: null });
+    },
+    signedOut(state, { payload: notice = null }) {
+      Object.assign(state, { status: 'signedOut', userId: null, notice });
+    },
+    storageFailed(state, { payload: notice }) {
+      Object.assign(state, { status: 'broken', userId: null, notice });
+    },
+    configLoaded(state, { payload: config }) {
+      state.config = config;
+    },
+  },
+});
+
+export const { signedIn, signedOut, storageFailed, configLoaded } = sessionSlice.actions;
+
+export const selectUserId = (state) => state.session.userId;
+export const selectRegion = (state) => state.session.config;

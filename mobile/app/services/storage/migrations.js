@@ -1,0 +1,19 @@
+/** One script a format version. A released script never changes: add another after it. */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE account (id TEXT NOT NULL, authSubject TEXT NOT NULL, isLocked INTEGER NOT NULL);
+  CREATE TABLE drafts (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  CREATE TABLE records (
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (kind, id)
+  );
+  CREATE TABLE outbox (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    body TEXT NOT NULL
+  );
+  CREATE TABLE media (id TEXT PRIMARY KEY, bytes INTEGER NOT NULL, uploadState TEXT NOT NULL);
+  `,
+];

@@ -1,0 +1,22 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { FEATURES } from './features.js';
+import { uploadsSlice } from './media/slice.js';
+import { outboxSlice } from './outbox/slice.js';
+import { recordsSlice } from './records/slice.js';
+import { sessionSlice, signedOut, storageFailed } from './session/slice.js';
+import { connectionSlice, loadsSlice } from './sync/slice.js';
+
+export function createStore() {
+  const reduce = combineSlices(
+    ...[sessionSlice, connectionSlice, loadsSlice, recordsSlice, outboxSlice, uploadsSlice],
+    ...FEATURES.filter(({ reducer }) => reducer).map(({ name, reducer }) => ({ [name]: reducer })),
+  );
+  const endsSession = (action) => signedOut.match(action) || storageFailed.match(action);
+
+  return configureStore({
+    reducer: (state, action) =>
+      reduce(endsSession(action) ? { session: state.session } : state, action),
+    middleware: () => [],
+  });
+}

@@ -1,0 +1,89 @@
+/**
+ * A lane calls `sendNext` until it returns false. When it throws, the lane tries again for ever,
+ * with capped, jittered backoff. Lanes are independent, so one that is stuck silences no other.
+ */
+function createLane(sendNext, { scope, timing, now }) {
+  let draining = null;
+  let wasWoken = false;
+  let wasHurried = false;
+  let failures = 0;
+  let pause = null;
+
+  function endPause() {
+    clearTimeout(pause?.timer);
+    pause = null;
+  }
+
+  function retryLater(retryAfterMs = 0) {
+    endPause();
+    if (scope.isClosed()) return;
+    const backoff = Math.min(timing.longestRetry, timing.firstRetry * 2 ** failures);
+    const ms = Math.max(retryAfterMs, backoff * (0.5 + Math.random() / 2));
+    const timer = setTimeout(() => {
+      endPause();
+      wake();
+    }, ms);
+    failures += 1;
+    pause = { since: now(), ms, retryAfterMs, timer };
+  }
+
+  // By the clock too, because Android stops timers in the background. It may have been set back.
+  const isWithin = (ms) => now() >= pause.since && now() < pause.since + ms;
+
+  async function drain() {
+    // Lets `wake` store this promise before the loop can end.
+    await null;
+    while (wasWoken && !scope.isClosed()) {
+      wasWoken = wasHurried = false;
+      try {
+        if (await sendNext()) wasWoken = true;
+        failures = 0;
+      } catch (error) {
+        // A hurry during the attempt means that things have changed since it began.
+        if (wasHurried && !error.retryAfterMs) continue;
+        retryLater(error.retryAfterMs);
+        break;
+      }
+    }
+    draining = null;
+  }
+
+  /** There may be work. Resolves when the lane is empty or pausing; never rejects. */
+  async function wake() {
+    if (pause && isWithin(pause.ms)) return;
+    endPause();
+    wasWoken = true;
+    await (draining ??= drain());
+  }
+
+  /** As `wake`, but cuts a pause short, unless the server asked for it. */
+  function hurry() {
+    if (pause && !isWithin(pause.retryAfterMs)) endPause();
+    wasHurried = true;
+    return wake();
+  }
+
+  scope.onClose(endPause);
+  return { wake, hurry, retryLater };
+}
+
+export function createLanes(surroundings) {
+  const lanes = [];
+  const unsentCounters = [];
+
+  return {
+    /** `countUnsent` tells sign-out how much of the user's work this lane still holds. */
+    open(sendNext, { countUnsent } = {}) {
+      const lane = createLane(sendNext, surroundings);
+      lanes.push(lane);
+      if (countUnsent) unsentCounters.push(countUnsent);
+      return lane;
+    },
+    wake: () => Promise.all(lanes.map((lane) => lane.wake())),
+    hurry: () => Promise.all(lanes.map((lane) => lane.hurry())),
+    async countUnsent() {
+      const counts = await Promise.all(unsentCounters.map((count) => count()));
+      return counts.reduce((sum, count) => sum + count, 0);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+/** Waits and timeouts, in milliseconds. `config.timing` overrides them. */
+export const DEFAULT_TIMING = {
+  request: 15_000,
+  acknowledgement: 10_000,
+  firstRetry: 1_000,
+  longestRetry: 60_000,
+  socketHeadStart: 1_500,
+  lastSendBeforeSignOut: 6_000,
+};
+
+/** Waits for the work to end, however it ends, but no longer than `ms`. The work goes on. */
+export function waitAtMost(ms, work) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    Promise.allSettled([work]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
