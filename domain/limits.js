@@ -7,6 +7,7 @@ export const LIMITS = {
   pingsPerBatch: 50,
   chatCharacters: 4000,
   noteCharacters: 1000,
+  lineCharacters: 120,
   pageRows: 200,
   minCapacityKg: 500,
   maxCapacityKg: 60000,

@@ -1,0 +1,101 @@
+// The parts that schemas are made of. Every issue's message is a key of domain/messages.
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { regionDate } from '../region.js';
+import { isStorableText, readDate, readDegrees, readLine, readWholeNumber } from '../typed.js';
+
+const LONGEST_TYPED_VALUE = 100;
+
+const isBlank = (value) => value == null || (typeof value === 'string' && readLine(value) === '');
+
+/** Says `blank` of a missing value, and `invalid` of any other. */
+export const says = (invalid, blank = 'required') => ({
+  error: ({ input }) => (isBlank(input) ? blank : invalid),
+});
+
+export const record = (shape) => z.object(shape, { error: 'object_expected' });
+
+/** Left out, null and an empty box all mean null. */
+export const optional = (field) =>
+  z.preprocess((value) => (isBlank(value) ? null : value), field.nullable()).default(null);
+
+/** A value that `read` cleans, or refuses by giving null. */
+export function typed(read, invalid) {
+  return z.union([z.string(), z.number()], says(invalid)).transform((input, context) => {
+    const value = String(input).length > LONGEST_TYPED_VALUE ? null : read(input);
+    if (value !== null) return value;
+    context.addIssue({ code: 'custom', input, message: says(invalid).error({ input }) });
+    return z.NEVER;
+  });
+}
+
+const text = (clean, longest, tooLong) =>
+  z
+    .string(says('text_expected'))
+    .refine(isStorableText, 'text_unreadable')
+    .overwrite(clean)
+    .min(1, 'required')
+    .max(longest, tooLong);
+
+export const line = text(readLine, LIMITS.lineCharacters, 'line_too_long');
+
+export const note = text((value) => value.trim(), LIMITS.noteCharacters, 'note_too_long');
+
+export const choice = (values) => z.enum(values, says('choice_invalid', 'choice_required'));
+
+// Lower case, as the database gives ids back, so that they compare as text.
+export const id = z.guid(says('id_invalid')).toLowerCase();
+
+export const photoId = z.guid(says('id_invalid', 'photo_required')).toLowerCase();
+
+/** Names one save of a form. The server applies it once, however late a copy of it arrives. */
+export const saveId = id.optional();
+
+export const wholeNumber = (least, most, message) =>
+  typed(readWholeNumber, message).refine((number) => number >= least && number <= most, message);
+
+export const version = wholeNumber(1, 2 ** 31 - 1, 'version_invalid');
+
+export const kilograms = (least, outOfRange) =>
+  typed(readWholeNumber, 'whole_kilograms').refine(
+    (weight) => weight >= least && weight <= LIMITS.maxCapacityKg,
+    outOfRange,
+  );
+
+const degrees = (most, message) =>
+  typed(readDegrees, message).refine((angle) => Math.abs(angle) <= most, message);
+
+export const latitude = degrees(90, 'latitude_invalid');
+export const longitude = degrees(180, 'longitude_invalid');
+
+export const date = typed(readDate, 'date_invalid');
+
+export const expiryDate = ({ region, now }) =>
+  date.refine((day) => day > regionDate(now(), region), 'expiry_not_future');
+
+/** Wide enough for any phone whose clock was never set, or was set wrong. */
+export const isPlausibleTime = (time) => time >= 0 && time < Date.UTC(3000, 0);
+
+export const instant = z.iso
+  .datetime({ offset: true, abort: true, ...says('instant_invalid') })
+  .refine((value) => isPlausibleTime(Date.parse(value)), 'instant_invalid');
+
+/**
+ * A rule over several fields, blamed on one. It runs even when others have failed, so that a form
+ * shows all of its errors at once.
+ */
+export function across([blamed, ...others], holds, message) {
+  const concerns = ({ path }) => !path?.length || [blamed, ...others].includes(path[0]);
+  return z.refine(holds, {
+    path: [blamed],
+    error: message,
+    when: ({ issues }) => !issues.some(concerns),
+  });
+}
+
+export const idParams = record({ id });
+
+export const pageFields = {
+  limit: wholeNumber(1, LIMITS.pageRows, 'limit_invalid').default(50),
+  cursor: optional(z.string(says('cursor_invalid')).max(500, 'cursor_invalid')),
+};

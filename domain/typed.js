@@ -1,0 +1,101 @@
+// Values as people type or paste them. Each reader gives the clean value, or null when the text is
+// not one, and leaves its own result unchanged.
+
+// Messengers and contact lists wrap copied text in marks that cannot be seen.
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const APOSTROPHES = /[’´`]/g;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** False for what PostgreSQL cannot hold: a NUL, or half of a surrogate pair. */
+export function isStorableText(text) {
+  return !text.includes('\0') && !/[\ud800-\udfff]/.test(text.replace(SURROGATE_PAIRS, ''));
+}
+
+/** A name or a label: one line, with single spaces. */
+export const readLine = (text) =>
+  text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** A code or a number, with look-alike digits, dashes and apostrophes made plain. */
+export const readSymbols = (value) =>
+  readLine(String(value).replace(APOSTROPHES, "'").normalize('NFKC').replace(DASHES, '-'));
+
+/** What two spellings of one place share: no case, accents or punctuation, and no "D.C.". */
+export function placeKey(name) {
+  return readSymbols(name)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\s.,;'()-]+/g, ' ')
+    .trim()
+    .replace(/( d ?c)+$/, '');
+}
+
+function readCode(value, pattern) {
+  const code = readSymbols(value)
+    .replace(/[\s.·•_-]/g, '')
+    .toUpperCase();
+  return pattern.test(code) ? code : null;
+}
+
+export const readPlate = (value) => readCode(value, /^[A-Z]{3}\d{3}$/);
+
+export const readTrailerPlate = (value, region) =>
+  readCode(value, new RegExp(region.trailerPlatePattern));
+
+export const readLicenceNumber = (value) => readCode(value, /^[A-Z\d]{1,30}$/);
+
+export function readNationalId(value) {
+  const digits = readSymbols(value).replace(/^c\.? ?c\.?:?|[,']/gi, '');
+  return readCode(digits, /^\d{5,12}$/);
+}
+
+// Three digits after a separator are thousands; one or two are decimals.
+const NUMBER = /^(\d+|[1-9]\d{0,2}(?:[.,' ]\d{3})+)(?:([.,])(\d{1,2}))?$/;
+
+/** `1.234,5` or `1,234.5` as the decimal string `1234.50`. `unit` matches what may stand around it. */
+function readDecimal(value, unit) {
+  // A JSON number has no thousands separator, so 10.125 must not be read as 10125.
+  if (typeof value === 'number' && /\.\d{3}/.test(String(value))) return null;
+  const match = NUMBER.exec(readSymbols(value).replace(unit, '').trim());
+  if (!match) return null;
+  const [, grouped, mark, decimals = ''] = match;
+  // `2.500.00` is a digit short of two and a half million, more likely than it is 2,500.
+  if (mark && grouped.includes(mark)) return null;
+  if (grouped.includes('.') && grouped.includes(',')) return null;
+  const whole = grouped.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
+  return Number(decimals) === 0 ? whole : `${whole}.${decimals.padEnd(2, '0')}`;
+}
+
+export function readWholeNumber(value) {
+  const decimal = readDecimal(value, /(kgs?|kilos?|kilogramo?s?)\.?$/i);
+  return decimal === null || decimal.includes('.') ? null : Number(decimal);
+}
+
+export function readKilometres(value) {
+  if (typeof value === 'number') return value;
+  const decimal = readDecimal(value, /kms?\.?$/i);
+  return decimal === null ? null : Number(decimal);
+}
+
+/** Money as a decimal string. Another currency's code is not dropped, so it is an error. */
+export function readAmount(value, region) {
+  return readDecimal(value, new RegExp(`\\$|${region.currency}|pesos|m/cte\\.?`, 'gi'));
+}
+
+/** Degrees have no thousands, so a comma is a decimal mark. */
+export function readDegrees(value) {
+  if (typeof value === 'number') return value;
+  const text = readSymbols(value).replace(',', '.').replace(/ ?°$/, '');
+  return /^[+-]?\d+(\.\d+)?(e-\d+)?$/.test(text) ? Number(text) : null;
+}
+
+/** `2027-03-15`, or day first as in `15/3/2027`, as `YYYY-MM-DD`. */
+export function readDate(value) {
+  const parts = readSymbols(value).split(/ ?[-/.] ?| /);
+  const ordered = parts[0].length === 4 ? parts : parts.reverse();
+  const date = ordered.map((part) => part.padStart(2, '0')).join('-');
+  if (!/^(19|2\d)\d\d-\d\d-\d\d$/.test(date)) return null;
+  const midnight = new Date(`${date}T00:00:00Z`);
+  return midnight.getUTCDate() === Number(date.slice(8)) ? date : null;
+}
