@@ -1,0 +1,47 @@
+import { TOWNS } from './towns.js';
+
+export const TOWN_FONT_SIZE = 11;
+const DOT_GAP = 6;
+const BREATHING_ROOM = { x: 14, y: 12 };
+
+/** Poppins averages a little under this share of its size per letter. */
+export const estimateTextWidth = (text, fontSize) => text.length * fontSize * 0.6;
+
+const boxesOverlap = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+export const boxAround = ({ x, y }, halfWidth, halfHeight = halfWidth) => ({
+  left: x - halfWidth,
+  right: x + halfWidth,
+  top: y - halfHeight,
+  bottom: y + halfHeight,
+});
+
+const boxFits = (box, { width, height }) =>
+  box.left >= 0 && box.top >= 0 && box.right <= width && box.bottom <= height;
+
+/**
+ * The largest towns whose names fit in a view without touching each other or an `occupied` box.
+ * `project` turns `{lat, lng}` into pixels. A name starts at `textX`, to the right of its dot.
+ */
+export function placeTownLabels({ project, size, occupied = [], limit }) {
+  const taken = [...occupied];
+  const labels = [];
+  for (const town of TOWNS) {
+    const { x, y } = project(town);
+    const textX = x + DOT_GAP;
+    const box = {
+      ...boxAround({ x, y }, DOT_GAP, TOWN_FONT_SIZE * 0.7),
+      right: textX + estimateTextWidth(town.name, TOWN_FONT_SIZE),
+    };
+    if (!boxFits(box, size) || taken.some((other) => boxesOverlap(box, other))) continue;
+    taken.push({
+      left: box.left - BREATHING_ROOM.x,
+      right: box.right + BREATHING_ROOM.x,
+      top: box.top - BREATHING_ROOM.y,
+      bottom: box.bottom + BREATHING_ROOM.y,
+    });
+    if (labels.push({ town, x, y, textX }) === limit) break;
+  }
+  return labels;
+}

@@ -1,0 +1,1 @@
+export const loadDrawing = async () => (await import('./OutlineMap')).OutlineMap;
