@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import { LIMITS } from '@freight/domain/limits';
+import Fastify, { LogController } from 'fastify';
+import { guardRoutes } from './auth/guard.js';
+import { authRoutes } from './auth/routes.js';
+import { applyConventions, sendError } from './http/conventions.js';
+import { pages } from './http/pages.js';
+import { addApiHeaders, limitRates } from './http/protection.js';
+import { statusRoutes } from './http/status.js';
+import { mediaRoutes } from './media/routes.js';
+import { installSwitches } from './standIn/switches.js';
+
+function registerSubjects(app, context) {
+  app.register(statusRoutes, { context });
+  app.register(authRoutes, { context });
+  app.register(mediaRoutes, { context });
+}
+
+// A reply that fits in one packet gains nothing, and the fastest level gets most of the saving.
+const JSON_COMPRESSION = {
+  encodings: ['gzip'],
+  threshold: 1400,
+  syncThreshold: 128 * 1024,
+  zlibOptions: { level: 1 },
+  globalDecompression: false,
+};
+
+async function api(app, { context, routeTable }) {
+  app.addHook('onRoute', (route) => {
+    if (route.method !== 'HEAD') routeTable.push(route);
+  });
+  addApiHeaders(app);
+  if (context.switches) installSwitches(app, context.switches);
+  guardRoutes(app, context);
+  context.realtime.attach(app.server, await limitRates(app, context.settings));
+  await app.register(compress, JSON_COMPRESSION);
+  registerSubjects(app, context);
+}
+
+/** The Fastify app. `app.routeTable` lists the API's routes. */
+export async function buildApp(context) {
+  const { trustedProxies } = context.settings;
+  const app = Fastify({
+    loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: LIMITS.jsonBytes,
+    // The largest upload takes 14 minutes at 50 kbit/s. Only a silent connection is cut sooner.
+    requestTimeout: 20 * 60_000,
+    connectionTimeout: 2 * 60_000,
+    // While stopping, requests on open connections are served rather than refused.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.decorate('routeTable', []);
+  applyConventions(app);
+  app.register(api, { context, routeTable: app.routeTable });
+  app.register(pages, { context });
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,64 @@
+import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
+import { languageOf } from '../language.js';
+
+const RETRY_AFTER_SECONDS = 5;
+
+export function sendError(error, request, reply) {
+  const refusal = toRefusal(error);
+  if (refusal.statusCode >= 500) request.log.error({ err: error }, 'a request failed');
+  if (refusal.statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  const language = languageOf(request.headers['accept-language']);
+  reply.code(refusal.statusCode).type('application/json').send(errorBody(refusal, language));
+}
+
+function compileValidator({ schema, httpPart, method }) {
+  // An id that is not even well formed names nothing, unless the request is to create it.
+  const namesARecord = httpPart === 'params' && method !== 'PUT';
+  return (input) => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { error: namesARecord ? new Refusal(404, 'not_found') : error };
+    }
+  };
+}
+
+/** What holds for every request: zod schemas, the language, the error shape and the log line. */
+export function applyConventions(app) {
+  app.setValidatorCompiler(compileValidator);
+  // Response schemas only document. Replies are built field by field, so a second check would cost
+  // every request and hide nothing.
+  app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => {
+    sendError(new Refusal(404, 'not_found'), request, reply);
+  });
+
+  app.decorateRequest('language', {
+    getter() {
+      return languageOf(this.headers['accept-language']);
+    },
+  });
+
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    // Clients name a content type even when they send nothing, as with a DELETE.
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+      delete headers['content-type'];
+    }
+    done();
+  });
+
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, never the address itself: a query can hold a phone number or a position.
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}

@@ -1,0 +1,64 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+
+const BUILT_PAGES = {
+  '/app': fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
+  '/console': fileURLToPath(new URL('../../console/dist', import.meta.url)),
+};
+
+// Metro's and Vite's files in these folders have a hash of their content in their names.
+const HASHED_FOLDERS = ['_expo', 'assets'];
+const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
+
+const PAGE_HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'", GOOGLE_SIGN_IN],
+      styleSrc: ["'self'", "'unsafe-inline'", GOOGLE_SIGN_IN],
+      connectSrc: ["'self'", 'blob:', 'data:', GOOGLE_SIGN_IN],
+      frameSrc: [GOOGLE_SIGN_IN],
+      workerSrc: ["'self'", 'blob:'],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      mediaSrc: ["'self'", 'blob:'],
+      fontSrc: ["'self'", 'data:'],
+      // The demo is also opened over plain http, at an address on the local network.
+      upgradeInsecureRequests: null,
+    },
+  },
+  // Google's pop-up answers through `window.opener`, and checks the origin that it is opened from.
+  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  referrerPolicy: { policy: 'strict-origin' },
+  strictTransportSecurity: { includeSubDomains: false },
+};
+
+async function builtPage(app, { at, root }) {
+  app.get(at, { schema: { hide: true } }, (request, reply) => reply.redirect(`${at}/`));
+  await app.register(serveStatic, {
+    root,
+    prefix: `${at}/`,
+    cacheControl: false,
+    setHeaders(reply, file) {
+      const isHashed = HASHED_FOLDERS.includes(path.relative(root, file).split(path.sep)[0]);
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+}
+
+/** The paths of the pages that have been built. */
+export const builtPagePaths = () =>
+  Object.keys(BUILT_PAGES).filter((at) => existsSync(BUILT_PAGES[at]));
+
+/** Everything that a browser opens. It is public, and outside the API's hooks. */
+export async function pages(app) {
+  await app.register(helmet, PAGE_HEADERS);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+
+  const built = builtPagePaths();
+  for (const at of built) app.register(builtPage, { at, root: BUILT_PAGES[at] });
+  const home = built.includes('/app') ? '/app/' : '/health';
+  app.get('/', { schema: { hide: true } }, (request, reply) => reply.redirect(home));
+}

@@ -1,0 +1,42 @@
+import rateLimit from '@fastify/rate-limit';
+import { Refusal } from '../errors.js';
+
+const TRACKED_USERS = 50_000;
+
+// Fixed, because Helmet's work on each request is too much for the busiest routes. Pages use Helmet.
+const API_HEADERS = Object.entries({
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+});
+
+export function addApiHeaders(app) {
+  app.addHook('onRequest', (request, reply, done) => {
+    for (const [name, value] of API_HEADERS) reply.header(name, value);
+    done();
+  });
+}
+
+/**
+ * Limits each user, since a carrier puts thousands of phones behind one address. Only the routes
+ * that have no user are limited by address. A route can set its own `config.rateLimit`.
+ * Returns the check for socket requests.
+ */
+export async function limitRates(app, settings) {
+  await app.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    timeWindow: 60_000,
+    cache: TRACKED_USERS,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: () => new Refusal(429, 'rate_limited'),
+  });
+
+  const count = app.createRateLimit();
+  return async (user) => (await count({ user, routeOptions: {} })).isExceeded;
+}

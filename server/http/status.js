@@ -1,0 +1,25 @@
+import { sql } from 'drizzle-orm';
+
+export async function statusRoutes(app, { context }) {
+  const { db, region, settings } = context;
+  const config = { public: true, rateLimit: false };
+
+  app.get(
+    '/health',
+    { config, schema: { summary: '200 while the database answers' } },
+    async () => {
+      await db.execute(sql`select 1`);
+      return { status: 'ok' };
+    },
+  );
+
+  app.get(
+    '/config',
+    { config, schema: { summary: 'The region and how to sign in' } },
+    async () => ({
+      ...region,
+      testSignIn: settings.isDemo,
+      googleClientId: settings.googleClientIds[0] ?? null,
+    }),
+  );
+}

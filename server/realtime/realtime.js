@@ -1,0 +1,105 @@
+import { LIMITS } from '@freight/domain/limits';
+import { Server } from 'socket.io';
+import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
+import { languageOf } from '../language.js';
+
+const AGENTS = 'agents';
+const userRoom = (id) => `user:${id}`;
+const sessionRoom = (id) => `session:${id}`;
+
+/**
+ * The signed-in socket. Its events are hints: whatever they say can also be fetched.
+ * `switches` is the stand-in's, and absent in production.
+ */
+export function createRealtime({ sessions, switches, now, log }) {
+  const handlers = new Map();
+  const io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBytes,
+    // A weak signal, or an upload that fills it, delays the heartbeat's answer.
+    pingTimeout: 60_000,
+    allowRequest: (request, decide) => decide(null, !switches?.current.offline),
+  });
+  let isOverLimit;
+
+  io.use((socket, next) => {
+    const { auth, headers } = socket.handshake;
+    socket.data.language = languageOf(
+      auth.language ? String(auth.language) : headers['accept-language'],
+    );
+    try {
+      Object.assign(socket.data, sessions.authenticate(auth.token));
+      next();
+    } catch (refusal) {
+      const data = errorBody(refusal, socket.data.language);
+      next(Object.assign(new Error(refusal.code), { data }));
+    }
+  });
+
+  async function answer(socket, { schema, handle }, payload) {
+    const { user, language } = socket.data;
+    try {
+      await switches?.beforeWrite();
+      sessions.authenticate(socket.handshake.auth.token);
+      if (await isOverLimit(user)) throw new Refusal(429, 'rate_limited');
+      return await handle(parseInput(schema, payload), user);
+    } catch (err) {
+      const refusal = toRefusal(err);
+      if (refusal.statusCode >= 500) log.error({ err }, 'a socket request failed');
+      return { error: { ...errorBody(refusal, language), status: refusal.statusCode } };
+    }
+  }
+
+  io.on('connection', (socket) => {
+    const { user, expiresAt } = socket.data;
+    socket.join([
+      userRoom(user.id),
+      sessionRoom(user.sessionId),
+      ...(user.isAgent ? [AGENTS] : []),
+    ]);
+
+    const expiry = setTimeout(() => socket.disconnect(true), expiresAt - now());
+    socket.on('disconnect', () => clearTimeout(expiry));
+
+    for (const [event, handler] of handlers) {
+      socket.on(event, async (...args) => {
+        const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
+        acknowledge(await answer(socket, handler, args[0]));
+      });
+    }
+  });
+
+  sessions.onRevoked((ids) => io.local.in(ids.map(sessionRoom)).disconnectSockets(true));
+
+  /** Cuts the connections as a lost network would, so that clients reconnect by themselves. */
+  function dropConnections() {
+    for (const connection of Object.values(io.engine.clients)) connection.close(true);
+  }
+  switches?.onOffline(dropConnections);
+
+  return {
+    io,
+    dropConnections,
+    events: () => [...handlers.keys()],
+
+    attach(server, limiter) {
+      isOverLimit = limiter;
+      io.attach(server);
+    },
+
+    /**
+     * Answers a client's event. `handle(input, user)` returns the acknowledgement or throws a
+     * Refusal, which is acknowledged as `{error: {code, message, fields?, status}}`.
+     */
+    onRequest: (event, schema, handle) => void handlers.set(event, { schema, handle }),
+
+    /** One copy to each of these users' sockets, and to the agents' too if asked. */
+    toUsers(userIds, event, payload, { andAgents = false } = {}) {
+      const rooms = [...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])];
+      // To Socket.IO, no rooms means everyone.
+      if (rooms.length > 0) io.to(rooms).emit(event, payload);
+    },
+    toAgents: (event, payload) => void io.to(AGENTS).emit(event, payload),
+    toEveryone: (event, payload) => void io.emit(event, payload),
+  };
+}

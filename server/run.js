@@ -1,0 +1,32 @@
+import { StartError } from './errors.js';
+import { builtPagePaths } from './http/pages.js';
+import { readSettings } from './settings.js';
+import { start } from './start.js';
+
+const PAGE_NAMES = { '/app': 'Drivers’ app', '/console': 'Operations console' };
+
+function announce(url, { settings, log }) {
+  if (!settings.isDemo) return log.info({ url }, 'listening');
+  const pages = builtPagePaths().map((at) => [PAGE_NAMES[at], `${url}${at}/`]);
+  const lines = [...pages, ['API', url], ['Data', settings.dataDir ?? 'in memory']];
+  const table = lines.map(([name, value]) => `  ${name.padEnd(20)}${value}`).join('\n');
+  console.log(`\nFreight Driver is ready. Press Ctrl+C to stop it.\n\n${table}\n`);
+}
+
+/** Runs `demo`, `stand-in` or `serve` until the process is told to stop. */
+export async function run(command) {
+  try {
+    const settings = readSettings(command, process.env);
+    const server = await start(settings);
+    let stopping;
+    for (const signal of ['SIGTERM', 'SIGINT']) {
+      // A terminal and npm both pass on a Ctrl+C, so the signal can come twice.
+      process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+    }
+    announce(server.url, server.context);
+  } catch (error) {
+    if (!(error instanceof StartError)) throw error;
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import { buildApp } from './app.js';
+import { createAccessTokens } from './auth/accessTokens.js';
+import { createSessions } from './auth/sessions.js';
+import { claimFolder, keepOnce } from './db/marks.js';
+import { openDatabase } from './db/open.js';
+import { StartError } from './errors.js';
+import { createLog } from './log.js';
+import { openPhotoStore } from './media/photoStores.js';
+import { createRealtime } from './realtime/realtime.js';
+import { createSwitches } from './standIn/switches.js';
+
+// A phone sends again whatever is cut off, so stopping need not wait for a slow upload.
+const STOP_GRACE_MS = 8000;
+
+async function createContext({ settings, db, now, log }) {
+  const key =
+    settings.signingKey ?? (await keepOnce(db, 'signing_key', randomBytes(32).toString('hex')));
+  const accessTokens = createAccessTokens({ key, opsEmails: settings.opsEmails, now });
+  const sessions = createSessions({ db, now, accessTokens });
+  await sessions.loadRevocations();
+
+  const switches = settings.isDemo ? createSwitches() : undefined;
+  const realtime = createRealtime({ sessions, switches, now, log });
+  const photoStore = await openPhotoStore(settings);
+  return {
+    db,
+    region: settings.region,
+    now,
+    settings,
+    log,
+    photoStore,
+    realtime,
+    sessions,
+    switches,
+  };
+}
+
+async function listen(app, { host, port }) {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    throw new StartError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on HOST ${host} and PORT ${port}: ${error.code}`,
+    );
+  }
+  const hostname = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${hostname.includes(':') ? `[${hostname}]` : hostname}:${app.server.address().port}`;
+}
+
+async function closeApp(app, realtime) {
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+  // A connection that was busy when closing began stays open after its reply, unless it is swept.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const closed = app.close();
+  realtime.dropConnections();
+  await closed;
+  await realtime.io.close();
+  clearTimeout(deadline);
+  clearInterval(sweep);
+}
+
+/**
+ * Starts a server and gives `{url, app, context, stop}`. `prepare(context)` runs before it listens,
+ * while no other server on the database is starting.
+ */
+export async function start(settings, { now = Date.now, prepare } = {}) {
+  const log = createLog(settings);
+  const teardown = [];
+  async function stop() {
+    while (teardown.length > 0) await teardown.pop()();
+  }
+
+  try {
+    if (settings.dataDir) await claimFolder(settings);
+    const database = await openDatabase(settings, log);
+    teardown.push(database.close);
+
+    const context = await createContext({ settings, db: database.db, now, log });
+    const app = await buildApp(context);
+    teardown.push(() => closeApp(app, context.realtime));
+
+    if (database.pool) {
+      const { joinCluster } = await import('./realtime/cluster.js');
+      teardown.push(await joinCluster(database, context));
+    }
+    if (prepare) await database.exclusively(() => prepare(context));
+    return { url: await listen(app, settings), app, context, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
