@@ -19,6 +19,7 @@ CREATE TABLE "chat_messages" (
 	"media_id" uuid,
 	"service_id" uuid,
 	"sent_at" timestamp (3) with time zone NOT NULL,
+	"written_at" timestamp (3) with time zone,
 	CONSTRAINT "chat_messages_thread_id_seq_pk" PRIMARY KEY("thread_id","seq")
 );
 --> statement-breakpoint
@@ -84,7 +85,8 @@ CREATE TABLE "notifications" (
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"data" jsonb NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"inserted_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -113,6 +115,7 @@ CREATE TABLE "offers" (
 	"status" text NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"inserted_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"origin_key" text NOT NULL,
 	"origin_department_key" text,
 	"dest_key" text NOT NULL,
@@ -217,6 +220,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_subject" text,
 	"email" text,
+	"given_name" text,
 	"full_name" text,
 	"national_id" text,
 	"phone" text,
@@ -262,7 +266,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_licence_photo_id_media_id_fk" FOREIGN 
 CREATE UNIQUE INDEX "one_message_per_id" ON "chat_messages" USING btree ("thread_id","id");--> statement-breakpoint
 CREATE INDEX "chat_messages_by_media" ON "chat_messages" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_unanswered" ON "chat_threads" USING btree ("unanswered_since","id") WHERE "chat_threads"."unanswered_since" is not null;--> statement-breakpoint
-CREATE INDEX "chat_threads_by_activity" ON "chat_threads" USING btree ("last_message_at","id");--> statement-breakpoint
+CREATE INDEX "chat_threads_answered" ON "chat_threads" USING btree ("last_message_at","id") WHERE "chat_threads"."unanswered_since" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "trailers_approved_plate" ON "trailers" USING btree ("plate") WHERE "trailers"."status" = 'approved' and "trailers"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "trailers_awaiting_review" ON "trailers" USING btree ("updated_at","id") WHERE "trailers"."status" = 'pending_review' and "trailers"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "trailers_by_owner" ON "trailers" USING btree ("owner_id");--> statement-breakpoint
@@ -282,6 +286,7 @@ CREATE INDEX "open_offers_by_body_type" ON "offers" USING btree ("required_body_
 CREATE INDEX "open_offers_by_pay" ON "offers" USING btree ("pay_amount","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_pay_per_km" ON "offers" USING btree ("pay_per_km","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_position" ON "offers" USING btree ("origin_lat","origin_lng","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "open_offers_by_insertion" ON "offers" USING btree ("inserted_in","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "offers_by_age" ON "offers" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "pings_in_order" ON "pings" USING btree ("service_id","recorded_at");--> statement-breakpoint
 CREATE INDEX "trip_changes_by_trip" ON "trip_changes" USING btree ("service_id");--> statement-breakpoint

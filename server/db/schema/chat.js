@@ -20,7 +20,9 @@ export const chatThreads = pgTable(
     index('chat_threads_unanswered')
       .on(table.unansweredSince, table.id)
       .where(sql`${table.unansweredSince} is not null`),
-    index('chat_threads_by_activity').on(table.lastMessageAt, table.id),
+    index('chat_threads_answered')
+      .on(table.lastMessageAt, table.id)
+      .where(sql`${table.unansweredSince} is null`),
   ],
 );
 
@@ -36,7 +38,9 @@ export const chatMessages = pgTable(
     text: text(),
     mediaId: uuid().references(() => media.id),
     serviceId: tripReference(),
+    // `sentAt` is by the server's clock. `writtenAt` is by the phone's, perhaps hours earlier.
     sentAt: instant().notNull(),
+    writtenAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.threadId, table.seq] }),

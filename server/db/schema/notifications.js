@@ -1,5 +1,5 @@
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns.js';
+import { insertedIn, instant } from './columns.js';
 import { userReference } from './users.js';
 
 export const notifications = pgTable(
@@ -10,6 +10,7 @@ export const notifications = pgTable(
     kind: text().notNull(),
     data: jsonb().notNull(),
     createdAt: instant().notNull(),
+    insertedIn: insertedIn(),
   },
   (table) => [index('notifications_by_user').on(table.userId, table.createdAt, table.id)],
 );

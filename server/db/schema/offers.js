@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, version } from './columns.js';
+import { insertedIn, instant, version } from './columns.js';
 
 export const offers = pgTable(
   'offers',
@@ -30,6 +30,7 @@ export const offers = pgTable(
     status: text().notNull(),
     version: version(),
     createdAt: instant().notNull(),
+    insertedIn: insertedIn(),
 
     // For searching: the place names without case or accents, and a sort key.
     originKey: text().notNull(),
@@ -53,6 +54,7 @@ export const offers = pgTable(
       searchIndex('pay', table.payAmount, table.id),
       searchIndex('pay_per_km', table.payPerKm, table.id),
       searchIndex('position', table.originLat, table.originLng),
+      searchIndex('insertion', table.insertedIn),
       index('offers_by_age').on(table.createdAt, table.id),
     ];
   },

@@ -9,6 +9,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     authSubject: text().unique('one_user_per_subject'),
     email: text(),
+    // From Google. It signs an agent's chat messages, since agents fill in no profile.
+    givenName: text(),
     fullName: text(),
     nationalId: text().unique('one_user_per_national_id'),
     phone: text().unique('one_user_per_phone'),
