@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 
 import sqlite from 'node-sqlite3-wasm';
 
+import { createGps, createLocation } from './phoneLocation.js';
+
 /** What outlives the app's process: real SQLite, and the rest of a phone in memory. */
 export function createHardware() {
   return {
@@ -13,6 +15,7 @@ export function createHardware() {
     keptFiles: new Map(),
     cachedFiles: new Map(),
     events: new EventEmitter(),
+    gps: createGps(),
     isActive: true,
     isDiskFull: false,
     isKeychainLocked: false,
@@ -96,6 +99,7 @@ export function createDevice(hardware, run) {
         [keptFiles, cachedFiles, hardware.cameraRoll].forEach((files) => files.clear()),
       ),
     },
+    location: createLocation(hardware, reading),
     network: { subscribe: subscriptionTo('network') },
     appState: { subscribe: subscriptionTo('appState'), isActive: () => hardware.isActive },
   };

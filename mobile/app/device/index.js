@@ -4,6 +4,7 @@ import { appState } from './appState';
 import { cache } from './cache';
 import { openDatabase } from './database';
 import { files } from './files';
+import { location } from './location';
 import { network } from './network';
 import { secrets } from './secrets';
 
@@ -20,6 +21,7 @@ export const device = {
   secrets,
   cache,
   files,
+  location,
   network,
   appState,
   uuid: () => randomUUID(),

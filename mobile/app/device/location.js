@@ -1,0 +1,100 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+const TASK = 'trip-tracking';
+const PLACE_MAX_AGE_MS = 15 * 60_000;
+
+// No option means "60 s or 200 m", so this asks for a dense stream, which the core thins.
+const DENSE_STREAM = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 4000,
+  // Android would otherwise wait for 50 m. iOS may suspend an app that sets any distance.
+  ...(Platform.OS === 'android' && { distanceInterval: 0 }),
+  pausesUpdatesAutomatically: false,
+  activityType: Location.ActivityType.AutomotiveNavigation,
+  showsBackgroundLocationIndicator: true,
+};
+
+const placeOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
+
+const fixOf = (reading) => ({
+  ...placeOf(reading),
+  time: reading.timestamp,
+  speedMps: reading.coords.speed,
+  accuracyM: reading.coords.accuracy,
+  mocked: reading.mocked,
+});
+
+const isApproximate = ({ android, ios }) =>
+  android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+
+async function readAccess() {
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const foreground = await Location.getForegroundPermissionsAsync();
+  if (!foreground.granted) return foreground.status === 'undetermined' ? 'notAsked' : 'denied';
+  if (isApproximate(foreground)) return 'approximate';
+  return (await Location.getBackgroundPermissionsAsync()).granted ? 'granted' : 'whileInUse';
+}
+
+const isStarted = () => Location.hasStartedLocationUpdatesAsync(TASK);
+
+export const location = {
+  worksInBackground: true,
+
+  /** 'granted' (always, and precise), 'notAsked', 'denied', 'whileInUse', 'approximate' or 'off'. */
+  readAccess,
+
+  /** Shows the system's prompts, and gives the access that results. */
+  async requestAccess() {
+    // In this order: asked for the background first, iOS reports a grant that nobody gave.
+    const foreground = await Location.requestForegroundPermissionsAsync();
+    if (foreground.granted && !isApproximate(foreground)) {
+      await Location.requestBackgroundPermissionsAsync();
+    }
+    return readAccess();
+  },
+
+  /** Call as the bundle loads: the system unregisters a task that fires before it is defined. */
+  onFixes(handle) {
+    TaskManager.defineTask(TASK, ({ data }) => handle((data?.locations ?? []).map(fixOf)));
+  },
+
+  /** Android refuses this in the background. Starting again renews a request that has lapsed. */
+  start: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(TASK, {
+      ...DENSE_STREAM,
+      foregroundService: {
+        notificationTitle: title,
+        notificationBody: body,
+        killServiceOnDestroy: false,
+      },
+    }),
+
+  isStarted,
+
+  async stop() {
+    if (await isStarted()) await Location.stopLocationUpdatesAsync(TASK);
+  },
+
+  /** `{lat, lng}` or null, at once. It never asks for permission, and never throws. */
+  async lastKnownPlace() {
+    const reading = await Location.getLastKnownPositionAsync({ maxAge: PLACE_MAX_AGE_MS }).catch(
+      () => null,
+    );
+    return reading && placeOf(reading);
+  },
+
+  /** `{lat, lng}` or null. It asks for access while in use if it must, and never throws. */
+  async findPlace() {
+    try {
+      if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
+      return (
+        (await location.lastKnownPlace()) ??
+        placeOf(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }))
+      );
+    } catch {
+      return null;
+    }
+  },
+};
