@@ -92,3 +92,7 @@ export function formatAge(instant, now = Date.now()) {
   const minutes = Math.floor((now - new Date(instant).getTime()) / MINUTE_MS);
   return minutes < 1 ? t('common.justNow') : t('common.ago', { duration: formatDuration(minutes) });
 }
+
+/** "+57 300 123 4567". A number of another shape is left as it is. */
+export const formatPhone = (phone) =>
+  phone.replace(/^(\+\d\d)(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3 $4');

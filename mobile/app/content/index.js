@@ -1,12 +1,22 @@
 import { MESSAGES } from '@freight/domain/messages/index';
 import { I18n } from 'i18n-js';
+import { account } from './account.js';
+import { auth } from './auth.js';
+import { benefits } from './benefits.js';
 import { common } from './common.js';
+import { fleet } from './fleet.js';
+import { forms } from './forms.js';
 import { labels } from './labels.js';
 import { problems } from './problems.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
 export const AREAS = {
+  account,
+  auth,
+  benefits,
   common,
+  fleet,
+  forms,
   labels,
   problems,
 };

@@ -1,3 +1,4 @@
+import { accountsFeature } from './accounts/feature.js';
 import { tripsFeature } from './trips/feature.js';
 
 /**
@@ -6,4 +7,4 @@ import { tripsFeature } from './trips/feature.js';
  * - `start(session)`: defines its outbox writes and refreshers, and returns its commands;
  * - `releaseDevice(device)`, optional: undoes what it left running in the system, at sign-out.
  */
-export const FEATURES = [tripsFeature];
+export const FEATURES = [tripsFeature, accountsFeature];

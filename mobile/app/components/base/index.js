@@ -1,5 +1,6 @@
 export { Button, IconButton } from './Button';
 export { Card, Divider, RowsCard, Section } from './Card';
+export { CardHeading } from './CardHeading';
 export { Chip, StatusChip, WaitingChip } from './Chip';
 export { DateField } from './DateField';
 export { Field, FieldButton } from './Field';

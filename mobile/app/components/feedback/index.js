@@ -8,3 +8,4 @@ export { ProgressBar } from './ProgressBar';
 export { Sheet } from './Sheet';
 export { Bone, Skeleton, SkeletonCards } from './Skeleton';
 export { toast } from './Toast';
+export { ListState } from './ListState';

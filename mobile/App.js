@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Column } from './app/components/base/Column';
+import { ErrorBoundary } from './app/components/feedback';
+import { fontFiles } from './app/design-system/fontFiles';
+import { CoreContext } from './app/hooks/useCore';
+import { Root } from './app/navigation/Root';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App({ core }) {
+  // Without its fonts the app is still usable, so an error ends the wait too.
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <CoreContext value={core}>
+          <Provider store={core.store}>
+            <StatusBar style="dark" />
+            <Column>
+              <ErrorBoundary>
+                <Root fontsReady={fontsLoaded || Boolean(fontError)} />
+              </ErrorBoundary>
+            </Column>
+          </Provider>
+        </CoreContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

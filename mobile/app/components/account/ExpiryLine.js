@@ -1,0 +1,18 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { t } from '../../content';
+import { daysBetween, formatDate } from '../../content/format';
+import { tones } from '../../design-system';
+import { Fact } from '../base';
+
+const WARNING_DAYS = 30;
+
+/** Says that a `document` (licence or insurance) has expired or soon will. It is valid on its day. */
+export function ExpiryLine({ document, expiry, today }) {
+  if (!expiry || daysBetween(today, expiry) > WARNING_DAYS) return null;
+  const past = expiry < today;
+  return (
+    <Fact icon={TriangleAlert} color={tones[past ? 'error' : 'warning'].text}>
+      {t(`forms.expiry.${document}.${past ? 'past' : 'soon'}`, { date: formatDate(expiry) })}
+    </Fact>
+  );
+}

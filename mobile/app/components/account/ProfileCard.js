@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../content';
+import { formatDate, formatPhone } from '../../content/format';
+import { space, Text } from '../../design-system';
+import { Button, Card, DetailRow, Divider, IconTile, WaitingChip } from '../base';
+import { Notice } from '../feedback';
+import { ExpiryLine } from './ExpiryLine';
+
+export const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
+
+export function ProfileCard({ profile, today, onEdit }) {
+  const { fullName, roles, phone, nationalId, licenceNumber, licenceCategory, licenceExpiry } =
+    profile;
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <IconTile icon={UserRound} size={56} round />
+        <View style={styles.names}>
+          <Text variant="cardTitle">{fullName}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t(`labels.role.${roleOf(roles)}`)}
+          </Text>
+        </View>
+      </View>
+      {profile.pending && <WaitingChip />}
+      {profile.refusal && (
+        <Notice
+          tone="error"
+          icon={CircleAlert}
+          title={t('account.profileRefused')}
+          message={t('forms.correct')}
+        />
+      )}
+      <View>
+        <Divider />
+        <DetailRow
+          icon={Phone}
+          label={t('account.phone')}
+          value={phone ? formatPhone(phone) : '—'}
+        />
+        <Divider />
+        <DetailRow icon={IdCard} label={t('account.nationalId')} value={nationalId ?? '—'} />
+        {licenceNumber && (
+          <>
+            <Divider />
+            <DetailRow
+              icon={ScrollText}
+              label={t('account.licence')}
+              value={[licenceNumber, licenceCategory].filter(Boolean).join(' · ')}
+              note={licenceExpiry && t('account.validUntil', { date: formatDate(licenceExpiry) })}
+            />
+          </>
+        )}
+        <ExpiryLine document="licence" expiry={licenceExpiry} today={today} />
+      </View>
+      <Button
+        compact
+        variant="secondary"
+        icon={Pencil}
+        title={t('account.editProfile')}
+        onPress={onEdit}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1, gap: 2 },
+});

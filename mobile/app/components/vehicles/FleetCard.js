@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Container from 'lucide-react-native/icons/container';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Route from 'lucide-react-native/icons/route';
+import Truck from 'lucide-react-native/icons/truck';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Weight from 'lucide-react-native/icons/weight';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../content';
+import { formatPhone, formatWeight } from '../../content/format';
+import { space } from '../../design-system';
+import { ExpiryLine } from '../account/ExpiryLine';
+import { Card, CardHeading, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
+import { Notice } from '../feedback';
+
+export const FLEET_ICONS = { vehicle: Truck, trailer: Container };
+
+function driverOf({ driverId, driverName, driverPhone }, userId) {
+  if (driverId === userId) return t('fleet.youDrive');
+  return driverName ?? (driverPhone ? formatPhone(driverPhone) : t('fleet.noDriver'));
+}
+
+export const RejectReason = ({ record }) =>
+  record.status === 'rejected' && (
+    <Notice
+      tone="error"
+      icon={CircleAlert}
+      title={t('fleet.rejected')}
+      message={record.rejectReason}
+    />
+  );
+
+/** A vehicle or a trailer. Children go at its foot. */
+export function FleetCard({ kind, record, userId, today, onPress, children }) {
+  const isVehicle = kind === 'vehicle';
+  const subtitle = isVehicle
+    ? `${t(`labels.bodyType.${record.bodyType}`)} · ${record.brand} ${record.modelYear}`
+    : record.trailerType;
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.chips}>
+        {record.status && <StatusChip status={record.status} />}
+        {record.pending && <WaitingChip />}
+        {record.busy && <Chip icon={Route} label={t('fleet.onService')} />}
+        {record.refusal?.values && (
+          <Chip tone="error" icon={CircleAlert} label={t('forms.notSaved')} />
+        )}
+      </View>
+      <CardHeading
+        icon={FLEET_ICONS[kind]}
+        title={record.plate}
+        subtitle={subtitle}
+        opens={Boolean(onPress)}
+      />
+      <Divider />
+      <Facts>
+        <Fact icon={Weight}>{formatWeight(record.capacityKg)}</Fact>
+        {isVehicle && <Fact icon={UserRound}>{driverOf(record, userId)}</Fact>}
+        {record.ownerId !== userId && <Fact icon={KeyRound}>{t('fleet.someoneElses')}</Fact>}
+      </Facts>
+      <ExpiryLine document="insurance" expiry={record.insuranceExpiry} today={today} />
+      <ExpiryLine document="licence" expiry={record.driverLicenceExpiry} today={today} />
+      <RejectReason record={record} />
+      {record.refusal?.values && (
+        <Notice tone="error" icon={CircleAlert} message={reasonOf(record.refusal)} />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const reasonOf = ({ fields = {}, message }) => Object.values(fields)[0] ?? message;
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

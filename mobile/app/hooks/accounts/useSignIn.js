@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { config } from '../../config';
+import { t } from '../../content';
+import { googleClientIdOf, signInWithGoogle } from '../../device/googleSignIn';
+import { useAction } from '../useAction';
+import { useCore, useSession } from '../useCore';
+
+const CONFIG_RETRY_MS = 5000;
+
+/** Asks the server how to sign in, until it answers. Returns false while it does not. */
+function useServerReached() {
+  const core = useCore();
+  const [reached, setReached] = useState(true);
+  useEffect(() => {
+    let timer;
+    let isMounted = true;
+    async function ask() {
+      const answered = await core.loadConfig().then(
+        () => true,
+        () => false,
+      );
+      if (!isMounted) return;
+      setReached(answered);
+      if (!answered) timer = setTimeout(ask, CONFIG_RETRY_MS);
+    }
+    ask();
+    return () => {
+      isMounted = false;
+      clearTimeout(timer);
+    };
+  }, [core]);
+  return reached;
+}
+
+async function googleIdToken(clientId) {
+  const idToken = await signInWithGoogle(clientId).catch((cause) => {
+    const blocked = cause.code === 'ERR_WEB_BROWSER_BLOCKED';
+    throw new Error(t(blocked ? 'auth.popupBlocked' : 'auth.failed'), { cause });
+  });
+  if (!idToken) throw new Error(t('auth.cancelled'));
+  return idToken;
+}
+
+export function useSignIn() {
+  const core = useCore();
+  const { config: serverConfig } = useSession();
+  const reached = useServerReached();
+  const [problem, setProblem] = useState(null);
+  const clientId = googleClientIdOf(config, serverConfig);
+
+  const [signIn, busy] = useAction(
+    async (testToken) => {
+      setProblem(null);
+      if (!testToken && !clientId)
+        throw new Error(t(reached ? 'auth.notSetUp' : 'auth.unreachable'));
+      await core.signIn(testToken ?? (await googleIdToken(clientId)));
+    },
+    (error) => setProblem(error.message),
+  );
+
+  return { withGoogle: () => signIn(), withTestToken: signIn, busy, problem, reached };
+}

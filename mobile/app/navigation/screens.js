@@ -1,0 +1,18 @@
+import { lazyScreen } from './lazyScreen';
+
+/** In the order of the tab bar. The app opens on the first, so that one is not lazy. */
+export const TAB_SCREENS = {
+  Vehicles: lazyScreen(
+    async () => (await import('../screens/vehicles/VehiclesScreen')).VehiclesScreen,
+  ),
+  Benefits: lazyScreen(
+    async () => (await import('../screens/benefits/BenefitsScreen')).BenefitsScreen,
+  ),
+  Account: lazyScreen(async () => (await import('../screens/account/AccountScreen')).AccountScreen),
+};
+
+/** Opened over the tabs, and over profile setup. */
+export const STACK_SCREENS = {};
+
+/** Stack options by route name, for the screens that need any. */
+export const SCREEN_OPTIONS = {};

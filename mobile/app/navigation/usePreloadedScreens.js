@@ -1,0 +1,2 @@
+/** A phone has every screen in its bundle, so there is nothing to fetch ahead. */
+export function usePreloadedScreens() {}

@@ -1,0 +1,59 @@
+import Headset from 'lucide-react-native/icons/headset';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { ActivityIndicator } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { MenuRow, RowsCard, Screen, Section } from '../../components/base';
+import { config } from '../../config';
+import { t } from '../../content';
+import { colors, Text } from '../../design-system';
+import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
+import { useRefresher } from '../../hooks/useRefresher';
+import { useToday } from '../../hooks/useToday';
+import { selectProfile } from '../../services/accounts/selectors';
+
+const spinnerWhile = (busy) =>
+  busy ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined;
+
+export function AccountScreen({ navigation }) {
+  const profile = useSelector(selectProfile);
+  const today = useToday();
+  const load = useRefresher('profile');
+  const [signOut, signingOut] = useSignOut();
+  const [deleteAccount, deleting] = useDeleteAccount();
+  return (
+    <Screen title={t('common.tabs.Account')} refreshing={load.refreshing} onRefresh={load.refresh}>
+      <ProfileCard profile={profile} today={today} onEdit={() => navigation.navigate('Profile')} />
+      <Section title={t('account.help')}>
+        <RowsCard>
+          <MenuRow
+            icon={Headset}
+            title={t('account.support')}
+            onPress={() => navigation.navigate('Chat')}
+          />
+        </RowsCard>
+      </Section>
+      <Section title={t('account.session')}>
+        <RowsCard>
+          <MenuRow
+            icon={LogOut}
+            title={t('account.signOut')}
+            trailing={spinnerWhile(signingOut)}
+            onPress={signOut}
+          />
+          <MenuRow
+            icon={Trash}
+            color="destructive"
+            title={t('account.deleteAccount')}
+            trailing={spinnerWhile(deleting)}
+            onPress={deleteAccount}
+          />
+        </RowsCard>
+      </Section>
+      <Text variant="caption" color="secondaryText" align="center">
+        {t('common.appName')} · {t('account.version', { version: config.version })}
+      </Text>
+    </Screen>
+  );
+}

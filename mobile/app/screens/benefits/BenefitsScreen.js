@@ -1,0 +1,51 @@
+import { setStringAsync } from 'expo-clipboard';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/base';
+import { BenefitCard } from '../../components/benefits/BenefitCard';
+import { RedeemSheet } from '../../components/benefits/RedeemSheet';
+import { ListState, toast } from '../../components/feedback';
+import { t } from '../../content';
+import { useRefresher } from '../../hooks/useRefresher';
+import { useToday } from '../../hooks/useToday';
+import { selectBenefits } from '../../services/accounts/selectors';
+
+async function copy(code) {
+  const copied = await setStringAsync(code).catch(() => false);
+  if (copied) toast(t('benefits.copied'));
+  else toast(t('benefits.notCopied'), { tone: 'error' });
+}
+
+export function BenefitsScreen() {
+  const today = useToday();
+  const benefits = useSelector((state) => selectBenefits(state, today));
+  const load = useRefresher('benefits');
+  const [sheet, setSheet] = useState(null);
+  return (
+    <Screen title={t('common.tabs.Benefits')} refreshing={load.refreshing} onRefresh={load.refresh}>
+      {benefits.length === 0 && (
+        <ListState
+          load={load}
+          icon={BadgePercent}
+          title={t('benefits.empty')}
+          message={t('benefits.emptyHelp')}
+        />
+      )}
+      {benefits.map((benefit) => (
+        <BenefitCard
+          key={benefit.id}
+          benefit={benefit}
+          onPress={() => setSheet({ benefit, visible: true })}
+        />
+      ))}
+      {sheet && (
+        <RedeemSheet
+          {...sheet}
+          onCopy={() => copy(sheet.benefit.code)}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
+      )}
+    </Screen>
+  );
+}

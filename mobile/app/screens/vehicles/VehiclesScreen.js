@@ -1,0 +1,125 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button, MenuRow, RowsCard, Screen, Section } from '../../components/base';
+import { ListState, Notice, Sheet } from '../../components/feedback';
+import { FLEET_ICONS, FleetCard } from '../../components/vehicles/FleetCard';
+import { t } from '../../content';
+import { useLeaveVehicle } from '../../hooks/accounts/useFleetRemoval';
+import { useAction } from '../../hooks/useAction';
+import { useCommands, useUserId } from '../../hooks/useCore';
+import { useRefresher } from '../../hooks/useRefresher';
+import { useToday } from '../../hooks/useToday';
+import { selectTrailers, selectVehicles } from '../../services/accounts/selectors';
+
+const FORMS = { vehicle: 'VehicleForm', trailer: 'TrailerForm' };
+
+function RefusedRemoval({ record: { plate, refusal } }) {
+  const { outbox } = useCommands();
+  const [dismiss] = useAction(() => outbox.dismiss(refusal.entryId));
+  return (
+    <Notice
+      tone="error"
+      icon={CircleAlert}
+      title={t('fleet.removalRefused', { plate })}
+      message={refusal.message}
+    >
+      <Button compact variant="secondary" title={t('common.ok')} onPress={dismiss} />
+    </Notice>
+  );
+}
+
+function FleetSection({ kind, records, onEdit }) {
+  const userId = useUserId();
+  const today = useToday();
+  const leave = useLeaveVehicle();
+  if (records.length === 0) return null;
+  return (
+    <Section title={t(`fleet.${kind}.section`)}>
+      {records.map((record) => {
+        const isOwn = record.ownerId === userId;
+        return (
+          <Fragment key={record.id}>
+            {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
+            <FleetCard
+              kind={kind}
+              record={record}
+              userId={userId}
+              today={today}
+              onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
+            >
+              {!isOwn && kind === 'vehicle' && (
+                <Button
+                  compact
+                  variant="secondary"
+                  title={t('fleet.leave')}
+                  onPress={() => leave(record)}
+                />
+              )}
+            </FleetCard>
+          </Fragment>
+        );
+      })}
+    </Section>
+  );
+}
+
+function AddButton({ onChoose }) {
+  const [open, setOpen] = useState(false);
+  const chosen = useRef(null);
+  const close = (kind) => {
+    chosen.current = kind;
+    setOpen(false);
+  };
+  return (
+    <>
+      <Button title={t('fleet.add')} icon={Plus} onPress={() => setOpen(true)} />
+      <Sheet
+        visible={open}
+        title={t('fleet.addTitle')}
+        onClose={() => close(null)}
+        onHidden={() => chosen.current && onChoose(chosen.current)}
+      >
+        <RowsCard>
+          {Object.entries(FLEET_ICONS).map(([kind, icon]) => (
+            <MenuRow
+              key={kind}
+              icon={icon}
+              label={t(`fleet.${kind}.name`)}
+              title={t(`fleet.${kind}.name`)}
+              subtitle={t(`fleet.${kind}.nameHelp`)}
+              onPress={() => close(kind)}
+            />
+          ))}
+        </RowsCard>
+      </Sheet>
+    </>
+  );
+}
+
+export function VehiclesScreen({ navigation }) {
+  const vehicles = useSelector(selectVehicles);
+  const trailers = useSelector(selectTrailers);
+  const load = useRefresher('fleet');
+  const openForm = (kind, id) => navigation.navigate(FORMS[kind], { id });
+  return (
+    <Screen
+      title={t('common.tabs.Vehicles')}
+      refreshing={load.refreshing}
+      onRefresh={load.refresh}
+      footer={<AddButton onChoose={openForm} />}
+    >
+      {vehicles.length + trailers.length === 0 && (
+        <ListState
+          load={load}
+          icon={FLEET_ICONS.vehicle}
+          title={t('fleet.empty')}
+          message={t('fleet.emptyHelp')}
+        />
+      )}
+      <FleetSection kind="vehicle" records={vehicles} onEdit={openForm} />
+      <FleetSection kind="trailer" records={trailers} onEdit={openForm} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { config } from './app/config';
+import { setLanguage } from './app/content';
+import { device } from './app/device';
+import { finishGooglePopup } from './app/device/googleSignIn';
+import { createCore } from './app/services/core';
+
+// Google's popup loads this page only to hand its answer back. It must not start a second app.
+if (!finishGooglePopup()) {
+  setLanguage(device.language);
+  const core = createCore({ device, config });
+  registerRootComponent(() => <App core={core} />);
+}
