@@ -1,5 +1,6 @@
 // Values as people type or paste them. Each reader gives the clean value, or null when the text is
 // not one, and leaves its own result unchanged.
+import { foldText } from './foldText.js';
 
 // Messengers and contact lists wrap copied text in marks that cannot be seen.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
@@ -20,16 +21,8 @@ export const readLine = (text) =>
 export const readSymbols = (value) =>
   readLine(String(value).replace(APOSTROPHES, "'").normalize('NFKC').replace(DASHES, '-'));
 
-/** What two spellings of one place share: no case, accents or punctuation, and no "D.C.". */
-export function placeKey(name) {
-  return readSymbols(name)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\s.,;'()-]+/g, ' ')
-    .trim()
-    .replace(/( d ?c)+$/, '');
-}
+/** What all spellings of one place share, with or without the capital's "D.C.". */
+export const placeKey = (name) => foldText(readSymbols(name)).replace(/( d ?c)+$/, '');
 
 function readCode(value, pattern) {
   const code = readSymbols(value)

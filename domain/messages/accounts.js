@@ -7,7 +7,6 @@ export const accountMessages = {
     en: 'Another account has this national ID. If it is yours, contact support.',
     es: 'Otra cuenta tiene esta cédula. Si es tuya, comunícate con soporte.',
   },
-  profile_required: { en: 'Save your profile first', es: 'Primero guarda tu perfil' },
   account_on_service: {
     en: 'Finish or cancel your active services before you delete the account',
     es: 'Termina o cancela tus servicios activos antes de eliminar la cuenta',

@@ -8,6 +8,14 @@ export const tripMessages = {
     en: 'The terms of this offer changed. Check them and accept again.',
     es: 'Las condiciones de la oferta cambiaron. Revísalas y acepta de nuevo.',
   },
+  offer_on_service: {
+    en: 'This offer is taken. Cancel its service to withdraw it.',
+    es: 'La oferta está tomada. Cancela su servicio para retirarla.',
+  },
+  id_reused: {
+    en: 'Something else was already saved with this id',
+    es: 'Ya se guardó algo distinto con este identificador',
+  },
   no_approved_vehicle: {
     en: 'Register and get a vehicle approved first',
     es: 'Primero registra un vehículo y espera su aprobación',

@@ -95,7 +95,12 @@ export function across([blamed, ...others], holds, message) {
 
 export const idParams = record({ id });
 
+const pageSize = wholeNumber(1, LIMITS.pageRows, 'limit_invalid');
+
 export const pageFields = {
-  limit: wholeNumber(1, LIMITS.pageRows, 'limit_invalid').default(50),
+  limit: pageSize.default(50),
   cursor: optional(z.string(says('cursor_invalid')).max(500, 'cursor_invalid')),
 };
+
+/** For lists that are short, and wanted whole. */
+export const wholeListSchema = record({ ...pageFields, limit: pageSize.default(LIMITS.pageRows) });

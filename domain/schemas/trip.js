@@ -14,10 +14,9 @@ import {
   version,
 } from './fields.js';
 
-// No vehicle is not bad input: the refusal tells the user to register one.
 export const acceptSchema = record({
   serviceId: id,
-  vehicleId: optional(id),
+  vehicleId: id,
   trailerId: optional(id),
   offerVersion: version,
 });

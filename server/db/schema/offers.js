@@ -29,6 +29,8 @@ export const offers = pgTable(
     currency: text().notNull(),
     status: text().notNull(),
     version: version(),
+    // The version that last changed the terms. Being taken and reopened does not.
+    termsVersion: version(),
     createdAt: instant().notNull(),
     insertedIn: insertedIn(),
 

@@ -1,0 +1,11 @@
+import { notifications } from '../db/schema/notifications.js';
+
+/** Stores a notification for each user. Call what it returns after the commit, to send the hints. */
+export async function recordNotification(tx, { now, realtime }, { userIds, kind, data }) {
+  const createdAt = new Date(now());
+  const values = [...new Set(userIds)].map((userId) => ({ userId, kind, data, createdAt }));
+  const rows = values.length > 0 ? await tx.insert(notifications).values(values).returning() : [];
+  return () => {
+    for (const row of rows) realtime.toUsers([row.userId], 'notification:new', row);
+  };
+}

@@ -1,0 +1,40 @@
+import { idParams } from '@freight/domain/schemas/fields';
+import { offerPatchSchema, offerSchema, offerSearchSchema } from '@freight/domain/schemas/offer';
+import { presentOffer, presentOfferToAgent } from './present.js';
+import { editOffer, publishOffer } from './publish.js';
+import { loadOffer } from './records.js';
+import { createOfferSearch } from './search.js';
+
+export async function offerRoutes(app, { context }) {
+  const search = createOfferSearch(context);
+
+  app.get(
+    '/offers',
+    { schema: { summary: 'Search the open offers', querystring: offerSearchSchema } },
+    ({ user, query }) => search(user.id, query),
+  );
+
+  app.get(
+    '/offers/:id',
+    { schema: { summary: 'One offer, also when it is no longer open', params: idParams } },
+    async ({ params }) => presentOffer(await loadOffer(context.db, params.id)),
+  );
+
+  app.post(
+    '/ops/offers',
+    { schema: { summary: 'Publish an offer', body: offerSchema(context) } },
+    async ({ body }) => presentOfferToAgent(await publishOffer(context, body)),
+  );
+
+  app.patch(
+    '/ops/offers/:id',
+    {
+      schema: {
+        summary: 'Change an offer’s terms, or withdraw it',
+        params: idParams,
+        body: offerPatchSchema(context),
+      },
+    },
+    async ({ params, body }) => presentOfferToAgent(await editOffer(context, params.id, body)),
+  );
+}

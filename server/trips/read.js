@@ -1,0 +1,37 @@
+import { and, eq, not } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../db/paging.js';
+import { trips } from '../db/schema/trips.js';
+import { isTripOf, onlyTrip } from './access.js';
+import { involves, isActiveTrip } from './conditions.js';
+import { presentService, selectServices } from './present.js';
+
+const SECTIONS = { active: isActiveTrip, history: not(isActiveTrip) };
+
+/** The whole Service, for its driver, its owner or an agent; a 404 for anyone else. */
+export async function loadService(db, viewer, id) {
+  return presentService(onlyTrip(await selectServices(db).where(isTripOf(viewer, id))), viewer);
+}
+
+/** Newest first: by the end for history, and otherwise by the accept, which no step moves. */
+export async function listServices(db, viewer, { section, limit, cursor }) {
+  const sortedBy = section === 'history' ? 'statusChangedAt' : 'acceptedAt';
+  const { where, orderBy } = keyset(trips[sortedBy], trips.id, readCursor(cursor), {
+    descending: true,
+  });
+  const rows = await selectServices(db)
+    .where(and(involves(viewer.id), SECTIONS[section], where))
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  return toPage(rows, { limit, sortedBy, present: (row) => presentService(row, viewer) });
+}
+
+/** The Service as a transaction left it, which its people and the agents get after the commit. */
+export async function announceService(tx, { realtime }, afterCommit, id) {
+  const [row] = await selectServices(tx).where(eq(trips.id, id));
+  const service = presentService(row);
+  afterCommit(() => {
+    realtime.toUsers([...new Set([row.driverId, row.ownerId])], 'service:changed', service);
+    realtime.toAgents('service:changed', presentService(row, { isAgent: true }));
+  });
+  return service;
+}

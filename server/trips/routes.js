@@ -1,0 +1,52 @@
+import { id, idParams } from '@freight/domain/schemas/fields';
+import {
+  acceptSchema,
+  cancelSchema,
+  opsCancelSchema,
+  stepSchema,
+  tripListSchema,
+  tripPhotoSchema,
+} from '@freight/domain/schemas/trip';
+import { acceptOffer } from './accept.js';
+import { cancelTrip, cancelTripAsAgent } from './cancel.js';
+import { addPhoto, removePhoto } from './photos.js';
+import { listServices, loadService } from './read.js';
+import { advanceTrip } from './steps.js';
+
+export async function tripRoutes(app, { context }) {
+  app.get(
+    '/services',
+    { schema: { summary: 'The services that the user drives or owns', querystring: tripListSchema } },
+    ({ user, query }) => listServices(context.db, user, query),
+  );
+
+  app.get(
+    '/services/:id',
+    { schema: { summary: 'One service', params: idParams } },
+    ({ user, params }) => loadService(context.db, user, params.id),
+  );
+
+  const post = (url, summary, schema, work) =>
+    app.post(
+      url,
+      { schema: { summary, params: idParams, body: schema } },
+      ({ user, params, body }) => work(context, user, params.id, body),
+    );
+
+  post('/offers/:id/accept', 'Accept an offer', acceptSchema, acceptOffer);
+  post('/services/:id/status', 'Enter the next state', stepSchema, advanceTrip);
+  post('/services/:id/cancel', 'Cancel before loading', cancelSchema, cancelTrip);
+  post('/services/:id/photos', 'Attach an uploaded photo', tripPhotoSchema, addPhoto);
+  post('/ops/services/:id/cancel', 'Cancel in any active state', opsCancelSchema, cancelTripAsAgent);
+
+  app.delete(
+    '/services/:id/photos/:photoId',
+    {
+      schema: {
+        summary: 'Remove a photo whose step is not yet tapped',
+        params: idParams.extend({ photoId: id }),
+      },
+    },
+    ({ user, params }) => removePhoto(context, user, params.id, params.photoId),
+  );
+}

@@ -1,0 +1,27 @@
+import { eq, or } from 'drizzle-orm';
+import { appliedSaves, users } from '../db/schema/users.js';
+import { lockRows } from '../db/transact.js';
+import { Refusal } from '../errors.js';
+
+/**
+ * Locks the caller, which makes their saves take turns and keeps the account from being deleted
+ * meanwhile. With `phone`, also locks whoever has that number, and gives them as `holder`.
+ */
+export async function lockCaller(tx, userId, phone) {
+  const hasPhone = phone ? eq(users.phone, phone) : undefined;
+  const rows = await lockRows(tx, users, or(eq(users.id, userId), hasPhone));
+  const caller = rows.find((row) => row.id === userId);
+  if (!caller || caller.deletedAt) throw new Refusal(401, 'sign_in_required');
+  return { caller, holder: phone && rows.find((row) => row.phone === phone) };
+}
+
+/** Notes a `saveId`, and tells whether it was applied before. */
+export async function isRepeatedSave(tx, userId, saveId) {
+  if (!saveId) return false;
+  const noted = await tx
+    .insert(appliedSaves)
+    .values({ userId, id: saveId })
+    .onConflictDoNothing()
+    .returning();
+  return noted.length === 0;
+}
