@@ -3,17 +3,27 @@ import { LIMITS } from '@freight/domain/limits';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './auth/guard.js';
 import { authRoutes } from './auth/routes.js';
+import { benefitRoutes } from './benefits/routes.js';
+import { fleetRoutes } from './fleet/routes.js';
 import { applyConventions, sendError } from './http/conventions.js';
 import { pages } from './http/pages.js';
 import { addApiHeaders, limitRates } from './http/protection.js';
 import { statusRoutes } from './http/status.js';
 import { mediaRoutes } from './media/routes.js';
+import { offerRoutes } from './offers/routes.js';
 import { installSwitches } from './standIn/switches.js';
+import { tripRoutes } from './trips/routes.js';
+import { userRoutes } from './users/routes.js';
 
 function registerSubjects(app, context) {
   app.register(statusRoutes, { context });
   app.register(authRoutes, { context });
   app.register(mediaRoutes, { context });
+  app.register(userRoutes, { context });
+  app.register(fleetRoutes, { context });
+  app.register(offerRoutes, { context });
+  app.register(tripRoutes, { context });
+  app.register(benefitRoutes, { context });
 }
 
 // A reply that fits in one packet gains nothing, and the fastest level gets most of the saving.

@@ -13,7 +13,9 @@ export async function listBenefits({ db, now, region }, { limit, cursor }) {
   const rows = await db
     .select()
     .from(benefits)
-    .where(and(isNull(benefits.endedAt), gte(benefits.validUntil, regionDate(now(), region)), where))
+    .where(
+      and(isNull(benefits.endedAt), gte(benefits.validUntil, regionDate(now(), region)), where),
+    )
     .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, { limit, sortedBy: 'validUntil', present: presentBenefit });

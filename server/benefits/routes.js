@@ -11,7 +11,9 @@ export async function benefitRoutes(app, { context }) {
 
   app.put(
     '/ops/benefits/:id',
-    { schema: { summary: 'Add or edit a benefit', params: idParams, body: benefitSchema(context) } },
+    {
+      schema: { summary: 'Add or edit a benefit', params: idParams, body: benefitSchema(context) },
+    },
     ({ params, body }) => saveBenefit(context, params.id, body),
   );
 

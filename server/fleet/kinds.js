@@ -32,7 +32,10 @@ export const TRAILERS = {
       isNull(trailers.deletedAt),
       or(
         eq(trailers.ownerId, userId),
-        and(eq(trailers.status, 'approved'), sql`${trailers.ownerId} = any(${employersOf(userId)})`),
+        and(
+          eq(trailers.status, 'approved'),
+          sql`${trailers.ownerId} = any(${employersOf(userId)})`,
+        ),
       ),
     ),
 };

@@ -20,7 +20,7 @@ export function reviewRecord(context, kind, id, agent, { status, rejectReason, v
         await recordNotification(tx, context, {
           userIds: [row.ownerId],
           kind: `${name}_reviewed`,
-          data: { [`${name}Id`]: id, plate: row.plate, ...verdict },
+          data: { id, plate: row.plate, ...verdict },
         }),
       );
     }

@@ -29,7 +29,12 @@ export async function fleetRoutes(app, { context }) {
 
     app.get(
       `/${name}s`,
-      { schema: { summary: `The ${name}s that the user owns or may drive`, querystring: wholeListSchema } },
+      {
+        schema: {
+          summary: `The ${name}s that the user owns or may drive`,
+          querystring: wholeListSchema,
+        },
+      },
       ({ user, query }) => listRecords(context.db, kind, user, query),
     );
 

@@ -6,6 +6,8 @@ export async function recordNotification(tx, { now, realtime }, { userIds, kind,
   const values = [...new Set(userIds)].map((userId) => ({ userId, kind, data, createdAt }));
   const rows = values.length > 0 ? await tx.insert(notifications).values(values).returning() : [];
   return () => {
-    for (const row of rows) realtime.toUsers([row.userId], 'notification:new', row);
+    for (const { id, userId } of rows) {
+      realtime.toUsers([userId], 'notification:new', { id, kind, data, createdAt });
+    }
   };
 }

@@ -22,7 +22,9 @@ export const isInCircle = sql`${offers.originLat} between ${given('south')} and 
 export function circleAround({ lat, lng }, radiusKm) {
   const arc = radiusKm / EARTH_RADIUS_KM;
   const reachesPole = Math.abs(lat) + arc * DEGREES >= 90;
-  const halfWidth = reachesPole ? 360 : Math.asin(Math.sin(arc) / Math.cos(lat / DEGREES)) * DEGREES;
+  const halfWidth = reachesPole
+    ? 360
+    : Math.asin(Math.sin(arc) / Math.cos(lat / DEGREES)) * DEGREES;
   const wraps = Math.abs(lng) + halfWidth > 180;
   return {
     lat,

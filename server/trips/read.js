@@ -30,8 +30,7 @@ export async function announceService(tx, { realtime }, afterCommit, id) {
   const [row] = await selectServices(tx).where(eq(trips.id, id));
   const service = presentService(row);
   afterCommit(() => {
-    realtime.toUsers([...new Set([row.driverId, row.ownerId])], 'service:changed', service);
-    realtime.toAgents('service:changed', presentService(row, { isAgent: true }));
+    realtime.toUsers([row.driverId, row.ownerId], 'service:changed', service, { andAgents: true });
   });
   return service;
 }

@@ -16,7 +16,9 @@ import { advanceTrip } from './steps.js';
 export async function tripRoutes(app, { context }) {
   app.get(
     '/services',
-    { schema: { summary: 'The services that the user drives or owns', querystring: tripListSchema } },
+    {
+      schema: { summary: 'The services that the user drives or owns', querystring: tripListSchema },
+    },
     ({ user, query }) => listServices(context.db, user, query),
   );
 
@@ -37,7 +39,12 @@ export async function tripRoutes(app, { context }) {
   post('/services/:id/status', 'Enter the next state', stepSchema, advanceTrip);
   post('/services/:id/cancel', 'Cancel before loading', cancelSchema, cancelTrip);
   post('/services/:id/photos', 'Attach an uploaded photo', tripPhotoSchema, addPhoto);
-  post('/ops/services/:id/cancel', 'Cancel in any active state', opsCancelSchema, cancelTripAsAgent);
+  post(
+    '/ops/services/:id/cancel',
+    'Cancel in any active state',
+    opsCancelSchema,
+    cancelTripAsAgent,
+  );
 
   app.delete(
     '/services/:id/photos/:photoId',

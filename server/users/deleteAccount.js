@@ -16,6 +16,7 @@ import { lockCaller } from './saves.js';
 const ERASED_PROFILE = {
   authSubject: null,
   email: null,
+  givenName: null,
   fullName: null,
   nationalId: null,
   phone: null,

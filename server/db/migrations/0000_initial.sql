@@ -114,6 +114,7 @@ CREATE TABLE "offers" (
 	"currency" text NOT NULL,
 	"status" text NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"terms_version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"inserted_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"origin_key" text NOT NULL,
