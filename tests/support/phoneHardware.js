@@ -14,6 +14,9 @@ export function createHardware() {
     cameraRoll: new Map(),
     keptFiles: new Map(),
     cachedFiles: new Map(),
+    /** Every notification shown, and those still in the tray by key. Emit 'tap' with one's data. */
+    notifications: [],
+    tray: new Map(),
     events: new EventEmitter(),
     gps: createGps(),
     isActive: true,
@@ -100,6 +103,17 @@ export function createDevice(hardware, run) {
       ),
     },
     location: createLocation(hardware, reading),
+    notifications: {
+      askPermission: reading(() => true),
+      show: reading((notification) => {
+        hardware.notifications.push(notification);
+        hardware.tray.set(notification.key, notification);
+        return true;
+      }),
+      dismiss: reading((key) => hardware.tray.delete(key)),
+      dismissAll: reading(() => hardware.tray.clear()),
+      subscribeToTaps: subscriptionTo('tap'),
+    },
     network: { subscribe: subscriptionTo('network') },
     appState: { subscribe: subscriptionTo('appState'), isActive: () => hardware.isActive },
   };

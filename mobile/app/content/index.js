@@ -7,6 +7,7 @@ import { common } from './common.js';
 import { fleet } from './fleet.js';
 import { forms } from './forms.js';
 import { labels } from './labels.js';
+import { notifications } from './notifications.js';
 import { problems } from './problems.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
@@ -18,6 +19,7 @@ export const AREAS = {
   fleet,
   forms,
   labels,
+  notifications,
   problems,
 };
 

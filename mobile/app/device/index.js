@@ -6,6 +6,7 @@ import { openDatabase } from './database';
 import { files } from './files';
 import { location } from './location';
 import { network } from './network';
+import { notifications } from './notifications';
 import { secrets } from './secrets';
 
 const LANGUAGES = ['en', 'es'];
@@ -24,6 +25,7 @@ export const device = {
   location,
   network,
   appState,
+  notifications,
   uuid: () => randomUUID(),
   now: () => Date.now(),
   language: preferredLanguage(),

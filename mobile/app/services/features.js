@@ -1,4 +1,6 @@
 import { accountsFeature } from './accounts/feature.js';
+import { chatFeature } from './chat/feature.js';
+import { notifierFeature } from './notifications/feature.js';
 import { tripsFeature } from './trips/feature.js';
 
 /**
@@ -7,4 +9,4 @@ import { tripsFeature } from './trips/feature.js';
  * - `start(session)`: defines its outbox writes and refreshers, and returns its commands;
  * - `releaseDevice(device)`, optional: undoes what it left running in the system, at sign-out.
  */
-export const FEATURES = [tripsFeature, accountsFeature];
+export const FEATURES = [tripsFeature, accountsFeature, chatFeature, notifierFeature];

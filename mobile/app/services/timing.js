@@ -6,6 +6,8 @@ export const DEFAULT_TIMING = {
   longestRetry: 60_000,
   socketHeadStart: 1_500,
   lastSendBeforeSignOut: 6_000,
+  feedPoll: 60_000,
+  offerBurst: 3_000,
 };
 
 /** Waits for the work to end, however it ends, but no longer than `ms`. The work goes on. */

@@ -58,10 +58,13 @@ export function createSocket({ config, language, tokens, lanes, scope }) {
     /** Emits and waits for the acknowledgement. Never buffers: the outbox is the only queue. */
     async ask(event, payload) {
       if (!socket.connected) throw new NoAnswer();
-      return socket
-        .timeout(config.timing.acknowledgement)
-        .emitWithAck(event, payload)
-        .catch((cause) => Promise.reject(new NoAnswer({ cause })));
+      try {
+        return await socket.timeout(config.timing.acknowledgement).emitWithAck(event, payload);
+      } catch (cause) {
+        // After a change of network, the heartbeat takes over a minute to find the socket dead.
+        if (socket.connected) socket.disconnect();
+        throw new NoAnswer({ cause });
+      }
     },
   };
 }

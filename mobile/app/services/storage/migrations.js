@@ -15,5 +15,11 @@ export const MIGRATIONS = [
     body TEXT NOT NULL
   );
   CREATE TABLE media (id TEXT PRIMARY KEY, bytes INTEGER NOT NULL, uploadState TEXT NOT NULL);
+  CREATE TABLE messages (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    fromAgent INTEGER NOT NULL,
+    body TEXT NOT NULL
+  );
   `,
 ];

@@ -1,0 +1,94 @@
+import { MESSAGE_ENTRY, NEW_THREAD, selectThread, THREAD_KIND } from './selectors.js';
+import { historyCut, messagesSaved, PAGE_SIZE } from './slice.js';
+
+const NO_LIMIT = Number.MAX_SAFE_INTEGER;
+
+/** The phone's copy of the numbered messages, and of the thread's marks. */
+export async function openHistory({ db, store, records, outbox }) {
+  const thread = () => selectThread(store.getState());
+
+  async function pageBefore(seq) {
+    const rows = await db.all('SELECT body FROM messages WHERE seq < ? ORDER BY seq DESC LIMIT ?', [
+      seq,
+      PAGE_SIZE,
+    ]);
+    return rows.map((row) => JSON.parse(row.body));
+  }
+
+  async function countUnread(reader, readSeq) {
+    const [{ count }] = await reader.all(
+      'SELECT count(*) AS count FROM messages WHERE seq > ? AND fromAgent',
+      [readSeq],
+    );
+    return count;
+  }
+
+  async function dropBefore(tx, seq) {
+    await tx.run('DELETE FROM messages WHERE seq < ?', [seq]);
+    tx.afterCommit(() => store.dispatch(historyCut(seq)));
+  }
+
+  // Only a server restored from a backup gives a number or an id to a second message.
+  async function contradicts(tx, messages) {
+    for (const { seq, id } of messages) {
+      const clashes = await tx.all(
+        'SELECT 1 FROM messages WHERE (seq = ? AND id <> ?) OR (id = ? AND seq <> ?)',
+        [seq, id, id, seq],
+      );
+      if (clashes.length > 0) return true;
+    }
+    return false;
+  }
+
+  async function endOfRun(tx, seq) {
+    const later = await tx.all('SELECT seq FROM messages WHERE seq > ? ORDER BY seq', [seq]);
+    return seq + later.filter((row, index) => row.seq === seq + index + 1).length;
+  }
+
+  /**
+   * Saves messages from an acknowledgement, an event or a page, in any order and any number of
+   * times. `marks` only rise. `isNewestPage` starts the history at these messages; `isStale` first
+   * forgets what was held. Call it once in a transaction.
+   */
+  async function save(tx, { messages = [], marks = {}, isNewestPage, isStale }) {
+    let known = thread();
+    if (isStale || (await contradicts(tx, messages))) {
+      await dropBefore(tx, NO_LIMIT);
+      known = NEW_THREAD;
+    }
+    let { syncedSeq } = known;
+    if (isNewestPage) {
+      syncedSeq = messages.at(-1)?.seq ?? 0;
+      await dropBefore(tx, messages[0]?.seq ?? 0);
+    }
+
+    for (const message of messages) {
+      const row = [message.seq, message.id, Number(message.fromAgent), JSON.stringify(message)];
+      await tx.run('INSERT OR IGNORE INTO messages VALUES (?, ?, ?, ?)', row);
+    }
+    const next = {
+      ...known,
+      syncedSeq: syncedSeq === null ? null : await endOfRun(tx, syncedSeq),
+      userReadSeq: Math.max(known.userReadSeq, marks.userReadSeq ?? 0),
+      agentReadSeq: Math.max(known.agentReadSeq, marks.agentReadSeq ?? 0),
+    };
+    const unreadCount = await countUnread(tx, next.userReadSeq);
+    tx.afterCommit(() => store.dispatch(messagesSaved({ messages, unreadCount })));
+    await records.put(tx, THREAD_KIND, next);
+
+    // A message whose acknowledgement was lost is confirmed by coming back.
+    const ids = new Set(messages.map((message) => message.id));
+    const arrived = outbox
+      .entries()
+      .filter(({ id, type }) => type === MESSAGE_ENTRY && ids.has(id));
+    for (const entry of arrived) await outbox.remove(tx, entry, { keepCopy: true });
+  }
+
+  const [messages, unreadCount] = await Promise.all([
+    pageBefore(NO_LIMIT),
+    countUnread(db, thread().userReadSeq),
+  ]);
+  store.dispatch(messagesSaved({ messages, unreadCount }));
+
+  return { thread, pageBefore, save };
+}
