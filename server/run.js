@@ -17,7 +17,8 @@ function announce(url, { settings, log }) {
 export async function run(command) {
   try {
     const settings = readSettings(command, process.env);
-    const server = await start(settings);
+    const prepare = settings.isDemo ? (await import('./demo/index.js')).seedDemo : undefined;
+    const server = await start(settings, { prepare });
     let stopping;
     for (const signal of ['SIGTERM', 'SIGINT']) {
       // A terminal and npm both pass on a Ctrl+C, so the signal can come twice.
