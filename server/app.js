@@ -4,12 +4,14 @@ import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './auth/guard.js';
 import { authRoutes } from './auth/routes.js';
 import { benefitRoutes } from './benefits/routes.js';
+import { chatRoutes } from './chat/routes.js';
 import { fleetRoutes } from './fleet/routes.js';
 import { applyConventions, sendError } from './http/conventions.js';
 import { pages } from './http/pages.js';
 import { addApiHeaders, limitRates } from './http/protection.js';
 import { statusRoutes } from './http/status.js';
 import { mediaRoutes } from './media/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
 import { offerRoutes } from './offers/routes.js';
 import { installSwitches } from './standIn/switches.js';
 import { tripRoutes } from './trips/routes.js';
@@ -24,6 +26,8 @@ function registerSubjects(app, context) {
   app.register(offerRoutes, { context });
   app.register(tripRoutes, { context });
   app.register(benefitRoutes, { context });
+  app.register(chatRoutes, { context });
+  app.register(notificationRoutes, { context });
 }
 
 // A reply that fits in one packet gains nothing, and the fastest level gets most of the saving.

@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { notifications } from '../db/schema/notifications.js';
 
 /** Stores a notification for each user. Call what it returns after the commit, to send the hints. */
@@ -11,3 +12,9 @@ export async function recordNotification(tx, { now, realtime }, { userIds, kind,
     }
   };
 }
+
+/** Takes back the user's notifications of a kind, once they are no longer news. */
+export const withdrawNotifications = (tx, userId, kind) =>
+  tx
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.kind, kind)));

@@ -1,5 +1,3 @@
-import { Refusal } from '../errors.js';
-
 const FEED = ['notifier', 'feed'];
 
 /**
@@ -17,16 +15,21 @@ export function followFeed(session, onNews) {
     const items = [];
     let page;
     do {
-      page = await api.get('/notifications', { since, cursor: page?.nextCursor });
+      page = await api.get('/notifications', {
+        since,
+        until: page?.checkpoint,
+        cursor: page?.nextCursor,
+      });
       items.push(...page.items);
     } while (page.nextCursor);
-    return { ...page, items };
+    const offers = page.newOffers ? [{ kind: 'new_offers', data: page.newOffers }] : [];
+    return { ...page, items: [...items, ...offers] };
   }
 
   refreshers.define('notifications', async () => {
     askedAt = device.now();
     const { items, checkpoint, bodyTypes } = await readSince(place.checkpoint).catch((error) => {
-      if (error instanceof Refusal && error.fields?.since) place = { ...place, checkpoint: null };
+      if (error.code === 'invalid_input') place = { ...place, checkpoint: null };
       throw error;
     });
     // The first answer on a phone only marks the place: what it lists is old news.
