@@ -145,5 +145,5 @@ writeData(
     'Simplified from Natural Earth (https://www.naturalearthdata.com), which is in the public domain.',
     'A ring is a list of [lat, lng].',
   ],
-  { FRAME, HOME_RINGS: home, LAND_RINGS: land },
+  { HOME_RINGS: home, LAND_RINGS: land },
 );
