@@ -9,6 +9,7 @@ export const LIMITS = {
   noteCharacters: 1000,
   lineCharacters: 120,
   pageRows: 200,
+  silentMinutes: 15,
   minCapacityKg: 500,
   maxCapacityKg: 60000,
   minModelYear: 1970,

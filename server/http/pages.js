@@ -10,6 +10,9 @@ const BUILT_PAGES = {
   '/console': fileURLToPath(new URL('../../console/dist', import.meta.url)),
 };
 
+// Addresses that a page routes by itself, such as /console/trips/<id>. A file's name has a dot.
+const VIEWS = { '/console': ['/:section(^[a-z]+$)', '/:section(^[a-z]+$)/:id(^[a-z0-9-]+$)'] };
+
 // Metro's and Vite's files in these folders have a hash of their content in their names.
 const HASHED_FOLDERS = ['_expo', 'assets'];
 const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
@@ -46,6 +49,11 @@ async function builtPage(app, { at, root }) {
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });
+  for (const view of VIEWS[at] ?? []) {
+    app.get(at + view, { schema: { hide: true } }, (request, reply) =>
+      reply.sendFile('index.html'),
+    );
+  }
 }
 
 /** The paths of the pages that have been built. */
