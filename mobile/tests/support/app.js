@@ -1,0 +1,76 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { startLink } from '../../../tests/support/link';
+import App from '../../App';
+import { setLanguage } from '../../app/content';
+import { device } from '../../app/device';
+import { createCore } from '../../app/services/core';
+import { hardware, resetHardware } from './hardware';
+
+const QUICK_RETRIES = { firstRetry: 20, longestRetry: 200, lastSendBeforeSignOut: 500 };
+
+let running = null;
+
+afterEach(async () => {
+  await running?.core.stop();
+  running?.link.stop();
+  running = null;
+  resetHardware();
+  await AsyncStorage.clear();
+});
+
+/** Renders the whole app on its real core, signed in as `test:<as>` if that is given. */
+export async function launchApp(server, { as, language = 'en' } = {}) {
+  const link = await startLink(server.url);
+  const config = { apiUrl: link.url, timing: QUICK_RETRIES };
+  AppState.currentState = 'active';
+  setLanguage(language);
+
+  const app = {
+    link,
+    core: null,
+    setOffline: (isOffline) =>
+      act(async () => {
+        link.setOffline(isOffline);
+        hardware.events.emit('network', { isConnected: !isOffline });
+      }),
+    setActive: (isActive) =>
+      act(async () => {
+        AppState.currentState = isActive ? 'active' : 'background';
+        hardware.events.emit('appState', AppState.currentState);
+      }),
+    /** Only what the hardware holds survives. */
+    async restart() {
+      screen.unmount();
+      await app.core.stop();
+      await start();
+    },
+  };
+
+  async function start(name) {
+    app.core = createCore({ device: { ...device, language }, config });
+    await app.core.ready;
+    if (name) await app.core.signIn(`test:${name}`);
+    render(<App core={app.core} />);
+  }
+
+  running = app;
+  await start(as);
+  return app;
+}
+
+/** Presses the control with that name, once it is there and enabled. */
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const openTab = (name) => tap(name, 'tab');
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const see = (text) => screen.findByText(text);
+
+export const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());

@@ -1,0 +1,23 @@
+import { EventEmitter } from 'node:events';
+
+/** What the faked native modules keep. It outlives a restart of the app, and not a test. */
+export const hardware = { events: new EventEmitter() };
+
+export function resetHardware() {
+  hardware.database?.close();
+  hardware.events.removeAllListeners();
+  Object.assign(hardware, {
+    database: null,
+    keychain: new Map(),
+    isKeychainLocked: false,
+    /** Bytes by `file://` address. */
+    files: new Map(),
+    clipboard: '',
+    notificationsAllowed: true,
+    /** The content of each notification on show, by its identifier. */
+    tray: new Map(),
+    lastNotificationTap: null,
+  });
+}
+
+resetHardware();

@@ -1,0 +1,25 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createClient, signIn } from '../../../tests/support/client';
+import { fixturesFor } from '../../../tests/support/fixtures';
+
+/** One real server for the tests of a file: `{url, make, signIn(name), setSwitches(switches)}`. */
+export function serverForThisFile() {
+  let child;
+  const server = {
+    signIn: (name) => signIn(server.url, `test:${name}`),
+    setSwitches: (switches) => createClient(server.url).ok.post('/stand-in/switches', switches),
+  };
+
+  beforeAll(async () => {
+    child = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
+    [server.url] = await once(child, 'message');
+    server.make = fixturesFor(server);
+  });
+  afterAll(() => {
+    child.disconnect();
+    return once(child, 'exit');
+  });
+  return server;
+}

@@ -1,0 +1,6 @@
+// The real server, outside Jest's module system. It ends with the process that forked it.
+import { startServer } from '../../../tests/support/server.js';
+
+const server = await startServer();
+process.on('disconnect', () => server.stop().then(() => process.exit(0)));
+process.send(server.url);

@@ -1,0 +1,78 @@
+// Fakes the phone's native side. Everything above it, the app's device layer included, is real.
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import * as networking from './fakes/networking';
+import { hardware } from './hardware';
+
+jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
+jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID, webcrypto } = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: (bytes) => webcrypto.getRandomValues(bytes),
+    digestStringAsync: async (_sha256, text, { encoding }) =>
+      createHash('sha256').update(text).digest(encoding),
+  };
+});
+jest.mock('expo-clipboard', () => ({
+  async setStringAsync(text) {
+    require('./hardware').hardware.clipboard = text;
+    return true;
+  },
+}));
+jest.mock('expo-image', () => {
+  const { View } = require('react-native');
+  const cleared = async () => true;
+  const Image = (props) => <View {...props} />;
+  return { Image: Object.assign(Image, { clearMemoryCache: cleared, clearDiskCache: cleared }) };
+});
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    const { events } = require('./hardware').hardware;
+    events.on('network', listener);
+    return () => events.off('network', listener);
+  },
+}));
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, Marker: View, Polyline: View, Circle: View };
+});
+
+Object.assign(globalThis, networking);
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
+
+AppState.addEventListener = (_change, listener) => {
+  hardware.events.on('appState', listener);
+  return { remove: () => hardware.events.off('appState', listener) };
+};
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const EXPECTED_WARNINGS = [
+  // The core hears from the real server at any moment, which React cannot be told beforehand.
+  'not wrapped in act',
+  // From react-native-modal and the stack navigator.
+  'InteractionManager has been deprecated',
+];
+for (const level of ['error', 'warn']) {
+  const report = console[level];
+  console[level] = (message, ...details) => {
+    if (!EXPECTED_WARNINGS.some((words) => String(message).includes(words)))
+      report(message, ...details);
+  };
+}
