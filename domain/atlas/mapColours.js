@@ -3,15 +3,16 @@ import { palette, tones } from '../palette.js';
 /** The app's maps and the console's are drawn alike. */
 export const mapColours = {
   sea: '#D9EAF2',
-  abroad: '#ECEAE6',
-  home: '#FCFAF5',
+  abroad: '#E7E6E2',
+  home: '#F3F6EC',
+  settlement: '#E1E5D5',
   border: '#C9C4BA',
   town: palette.inputBorder,
   townName: palette.secondaryText,
   route: palette.secondaryText,
   driven: palette.mainGradient[0],
   origin: palette.text,
-  destination: palette.link,
+  destination: tones.success.text,
   stop: tones.warning.text,
   truck: palette.mainGradient[0],
 };

@@ -1,7 +1,7 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import MapView, { Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
-import { StopMark, TruckMark } from './marks';
+import { DestinationMark, OriginMark, StopMark, TruckMark } from './marks';
 import { MAP_PADDING, visiblePoints } from './mapView';
 
 const DASHES = 16;
@@ -63,8 +63,12 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
       {driven.length > 1 && (
         <Polyline coordinates={driven} strokeColor={mapColours.driven} strokeWidth={4} zIndex={1} />
       )}
-      <Marker coordinate={toCoordinate(origin)} title={origin.name} pinColor="green" />
-      <Marker coordinate={toCoordinate(destination)} title={destination.name} />
+      <Marker coordinate={toCoordinate(origin)} title={origin.name} anchor={CENTRE}>
+        <OriginMark />
+      </Marker>
+      <Marker coordinate={toCoordinate(destination)} title={destination.name} anchor={CENTRE}>
+        <DestinationMark />
+      </Marker>
       {stops.map((stop, index) => (
         <Marker key={index} coordinate={toCoordinate(stop)} anchor={CENTRE}>
           <StopMark />

@@ -35,17 +35,18 @@ function Pinned({ at: { x, y }, children, testID }) {
 /** The bundled map: coast, borders and towns. It needs no key and no signal. */
 export function OutlineMap({ view, origin, destination, path, position, stops }) {
   const { width, height } = view.size;
-  const { land, home } = useMemo(() => layOutLand(view), [view]);
+  const { abroad, home, settlements } = useMemo(() => layOutLand(view), [view]);
   const driven = useMemo(() => svgLine(path, view), [path, view]);
-  const { ends, towns } = layOutNames(view, { origin, destination, position });
+  const { ends, towns } = layOutNames(view, { origin, destination, path, position });
   const scale = scaleBarOf(view, width / 5);
 
   return (
     <View style={styles.map} aria-hidden>
       <Svg width={width} height={height}>
         <Rect width={width} height={height} fill={mapColours.sea} />
-        <Path d={land} fill={mapColours.abroad} stroke={mapColours.border} strokeWidth={0.5} />
+        <Path d={abroad} fill={mapColours.abroad} stroke={mapColours.border} strokeWidth={0.5} />
         <Path d={home} fill={mapColours.home} stroke={mapColours.border} {...ROUNDED} />
+        <Path d={settlements} fill={mapColours.settlement} />
         <Path
           d={svgLine([origin, destination], view)}
           fill="none"

@@ -5,7 +5,7 @@ const SCALE_STEPS_KM = [2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Room around the content for markers and their names. */
-export const MAP_PADDING = { top: 46, right: 48, bottom: 46, left: 48 };
+export const MAP_PADDING = { top: 42, right: 48, bottom: 56, left: 48 };
 
 function mercator(lat) {
   const onMap = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
@@ -37,13 +37,14 @@ export function fitView(bounds, size) {
     Math.max(1, size.width - MAP_PADDING.left - MAP_PADDING.right) / (east - west),
     Math.max(1, size.height - MAP_PADDING.top - MAP_PADDING.bottom) / (top - bottom),
   );
+  const middleY = (size.height + MAP_PADDING.top - MAP_PADDING.bottom) / 2;
   return {
     bounds,
     size,
     pixelsPerKm: pixelsPerDegree / (KM_PER_DEGREE * Math.cos(radians((south + north) / 2))),
     project: ({ lat, lng }) => ({
       x: size.width / 2 + (lng - (west + east) / 2) * pixelsPerDegree,
-      y: size.height / 2 - (mercator(lat) - (top + bottom) / 2) * pixelsPerDegree,
+      y: middleY - (mercator(lat) - (top + bottom) / 2) * pixelsPerDegree,
     }),
   };
 }
