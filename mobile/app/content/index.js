@@ -8,7 +8,9 @@ import { fleet } from './fleet.js';
 import { forms } from './forms.js';
 import { labels } from './labels.js';
 import { notifications } from './notifications.js';
+import { offers } from './offers.js';
 import { problems } from './problems.js';
+import { trips } from './trips.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
 export const AREAS = {
@@ -20,7 +22,9 @@ export const AREAS = {
   forms,
   labels,
   notifications,
+  offers,
   problems,
+  trips,
 };
 
 function textsIn(language) {

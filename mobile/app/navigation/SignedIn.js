@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { t } from '../content';
 import { colors, useReducedMotion } from '../design-system';
 import { CommandsContext, useCore } from '../hooks/useCore';
+import { TripNews } from '../screens/trips/TripNews';
 import { selectNeedsProfile } from '../services/accounts/selectors';
 import { navigationRef } from './navigationRef';
 import { screenLayout } from './screenLayout';
@@ -58,6 +59,7 @@ export function SignedIn() {
             />
           ))}
         </Stack.Navigator>
+        <TripNews />
       </NavigationContainer>
     </CommandsContext>
   );

@@ -1,7 +1,10 @@
+import { OffersScreen } from '../screens/offers/OffersScreen';
 import { lazyScreen } from './lazyScreen';
 
 /** In the order of the tab bar. The app opens on the first, so that one is not lazy. */
 export const TAB_SCREENS = {
+  Offers: OffersScreen,
+  Trips: lazyScreen(async () => (await import('../screens/trips/TripsScreen')).TripsScreen),
   Vehicles: lazyScreen(
     async () => (await import('../screens/vehicles/VehiclesScreen')).VehiclesScreen,
   ),
@@ -12,7 +15,14 @@ export const TAB_SCREENS = {
 };
 
 /** Opened over the tabs, and over profile setup. */
-export const STACK_SCREENS = {};
+export const STACK_SCREENS = {
+  OfferDetail: lazyScreen(
+    async () => (await import('../screens/offers/OfferDetailScreen')).OfferDetailScreen,
+  ),
+  TripDetail: lazyScreen(
+    async () => (await import('../screens/trips/TripDetailScreen')).TripDetailScreen,
+  ),
+};
 
 /** Stack options by route name, for the screens that need any. */
 export const SCREEN_OPTIONS = {};

@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature.js';
 import { chatFeature } from './chat/feature.js';
 import { notifierFeature } from './notifications/feature.js';
+import { offersFeature } from './offers/feature.js';
 import { tripsFeature } from './trips/feature.js';
 
 /**
@@ -9,4 +10,10 @@ import { tripsFeature } from './trips/feature.js';
  * - `start(session)`: defines its outbox writes and refreshers, and returns its commands;
  * - `releaseDevice(device)`, optional: undoes what it left running in the system, at sign-out.
  */
-export const FEATURES = [tripsFeature, accountsFeature, chatFeature, notifierFeature];
+export const FEATURES = [
+  tripsFeature,
+  offersFeature,
+  accountsFeature,
+  chatFeature,
+  notifierFeature,
+];

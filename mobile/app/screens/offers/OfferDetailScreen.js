@@ -1,0 +1,162 @@
+import { destinationOf, originOf } from '@freight/domain/distance';
+import { offerRefusal } from '@freight/domain/eligibility';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useSelector } from 'react-redux';
+import { Button, Card, DetailRow, Divider, Screen } from '../../components/base';
+import { EmptyState, ErrorState, Notice, SkeletonCards } from '../../components/feedback';
+import { RouteMap } from '../../components/maps/RouteMap';
+import { OfferSkeleton } from '../../components/offers/OfferSkeleton';
+import { CargoCard, Pay, Schedule } from '../../components/offers/Terms';
+import { TrailerChoice, VehicleChoice } from '../../components/offers/VehicleChoice';
+import { t } from '../../content';
+import { formatDistance } from '../../content/format';
+import { routeName } from '../../content/terms';
+import { useAccept } from '../../hooks/offers/useAccept';
+import { useOffer } from '../../hooks/offers/useOffer';
+import { useVehicleChoice } from '../../hooks/offers/useVehicleChoice';
+import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
+import { useNow } from '../../hooks/useNow';
+import { emptyKm } from '../../services/offers/figures';
+import { selectPosition } from '../../services/offers/slice';
+import { selectLoad } from '../../services/sync/slice';
+import { selectActiveTrips } from '../../services/trips/selectors';
+
+function Vehicles({ choice, onGoToVehicles }) {
+  const userId = useUserId();
+  const { load, vehicle, trailer, trailerChoices } = choice;
+  if (!choice.isKnown) {
+    return load.error ? <ErrorState onRetry={load.refresh} /> : <SkeletonCards count={1} />;
+  }
+  return (
+    <>
+      <VehicleChoice
+        choices={choice.choices}
+        userId={userId}
+        value={vehicle?.id}
+        onChange={choice.chooseVehicle}
+      >
+        {!vehicle && (
+          <Notice
+            tone="warning"
+            title={t(choice.hasApproved ? 'offers.noneFits' : 'messages.no_approved_vehicle')}
+          >
+            <Button
+              compact
+              variant="secondary"
+              title={t('offers.goToVehicles')}
+              onPress={onGoToVehicles}
+            />
+          </Notice>
+        )}
+      </VehicleChoice>
+      {trailerChoices.length > 0 && (
+        <TrailerChoice
+          choices={trailerChoices}
+          value={trailer?.id}
+          onChange={choice.chooseTrailer}
+        />
+      )}
+    </>
+  );
+}
+
+function OfferDetail({ offer, navigation }) {
+  const online = useOnline();
+  const position = useSelector(selectPosition);
+  const ownTrip = useSelector(selectActiveTrips).find((trip) => trip.offerId === offer.id);
+  const choice = useVehicleChoice(offer);
+  const [accept, accepting] = useAccept(offer, choice);
+  const refusal = offerRefusal(offer, useNow());
+  // Expiry alone is only a warning: the phone's clock may be wrong, and the server decides.
+  const isGone = !accepting && (Boolean(ownTrip) || offer.status !== 'open');
+
+  function footer() {
+    if (isGone && ownTrip) {
+      const openTrip = () => navigation.replace('TripDetail', { serviceId: ownTrip.id });
+      return (
+        <>
+          <Notice tone="success" icon={CircleCheck} title={t('offers.yours')} />
+          <Button title={t('offers.openService')} onPress={openTrip} />
+        </>
+      );
+    }
+    return (
+      <>
+        {refusal && !accepting && (
+          <Notice tone="error" icon={Lock} title={t(`messages.${refusal}`)} />
+        )}
+        {isGone ? (
+          <Button variant="secondary" title={t('offers.seeOthers')} onPress={navigation.goBack} />
+        ) : (
+          <Button
+            title={t('offers.accept')}
+            busy={accepting}
+            disabled={!online || !choice.isKnown}
+            onPress={accept}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('offers.title')}
+      subtitle={routeName(offer)}
+      offlineText={t('offers.acceptOffline')}
+      footer={footer()}
+      onBack={navigation.goBack}
+    >
+      <RouteMap
+        origin={{ ...originOf(offer), name: offer.originCity }}
+        destination={{ ...destinationOf(offer), name: offer.destCity }}
+        height={180}
+        label={t('offers.map', { origin: offer.originCity, destination: offer.destCity })}
+      />
+      <Card>
+        <Pay offer={offer} />
+        <Divider />
+        <Schedule offer={offer} />
+      </Card>
+      <CargoCard offer={offer}>
+        {position && (
+          <DetailRow
+            icon={LocateFixed}
+            label={t('offers.emptyLabel')}
+            value={formatDistance(emptyKm(offer, position))}
+            note={t('offers.emptyNote')}
+          />
+        )}
+      </CargoCard>
+      {!isGone && (
+        <Vehicles
+          choice={choice}
+          onGoToVehicles={() => navigation.popTo('Tabs', { screen: 'Vehicles' })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function OfferDetailScreen({ navigation, route }) {
+  const commands = useCommands();
+  const offer = useOffer(route.params.offerId);
+  const { error } = useSelector((state) => selectLoad(state, 'watchedOffers'));
+  if (offer) return <OfferDetail key={offer.id} offer={offer} navigation={navigation} />;
+
+  const seeOthers = { title: t('offers.seeOthers'), onPress: navigation.goBack };
+  return (
+    <Screen title={t('offers.title')} onBack={navigation.goBack}>
+      {offer === null && (
+        <EmptyState icon={SearchX} title={t('offers.missing')} action={seeOthers} />
+      )}
+      {offer === undefined && !error && <OfferSkeleton count={2} />}
+      {offer === undefined && error && (
+        <ErrorState message={error.message} onRetry={() => commands.refresh('watchedOffers')} />
+      )}
+    </Screen>
+  );
+}

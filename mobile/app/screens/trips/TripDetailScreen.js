@@ -1,0 +1,129 @@
+import { isActive, nextStatus } from '@freight/domain/tripFlow';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Truck from 'lucide-react-native/icons/truck';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, DetailRow, Screen, Section } from '../../components/base';
+import { EmptyState, ErrorState, SkeletonCards } from '../../components/feedback';
+import { CargoCard } from '../../components/offers/Terms';
+import { Timeline } from '../../components/trips/Timeline';
+import { ProofNotice, TripNotices } from '../../components/trips/TripNotices';
+import { TripSummary } from '../../components/trips/TripSummary';
+import { t } from '../../content';
+import { platesOf, routeName } from '../../content/terms';
+import { STATUS_ICONS } from '../../design-system';
+import { useNextStep } from '../../hooks/trips/useNextStep';
+import { useTrip } from '../../hooks/trips/useTrip';
+import { useAction } from '../../hooks/useAction';
+import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
+import { useNow } from '../../hooks/useNow';
+import { NO_FILTERS } from '../../services/offers/search';
+import { CancelTrip } from './CancelTrip';
+import { RoadButtons, SupportContacts } from './contacts';
+import { WayBack } from './WayBack';
+
+function NextStepButton({ trip, onAddPhoto }) {
+  const [takeStep, busy] = useNextStep(trip, onAddPhoto);
+  const status = nextStatus(trip.status);
+  return (
+    <Button
+      icon={STATUS_ICONS[status]}
+      title={t(`trips.steps.${status}`)}
+      disabled={busy}
+      style={styles.nextStep}
+      onPress={takeStep}
+    />
+  );
+}
+
+function NextLoadButton({ trip: { status, offer }, navigation }) {
+  const { changeSearch } = useCommands().offers;
+  const town = status === 'delivered' && offer.destCity;
+  function findLoad() {
+    const origin = { name: town, department: offer.destDepartment ?? undefined };
+    if (town) changeSearch({ ...NO_FILTERS, origin });
+    navigation.popTo('Tabs', { screen: 'Offers' });
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon={PackageSearch}
+      title={town ? t('trips.findNextLoad', { town }) : t('trips.findLoad')}
+      onPress={findLoad}
+    />
+  );
+}
+
+function TripDetail({ trip, reload, navigation }) {
+  const commands = useCommands();
+  const isDriver = trip.driverId === useUserId();
+  const online = useOnline();
+  const now = useNow();
+  const active = isActive(trip.status);
+  const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
+
+  // What a new state asks for is at the top.
+  const page = useRef(null);
+  useEffect(() => {
+    page.current.scrollTo({ y: 0, animated: false });
+  }, [trip.status]);
+
+  const footer = active ? (
+    isDriver && <NextStepButton trip={trip} onAddPhoto={() => {}} />
+  ) : (
+    <NextLoadButton trip={trip} navigation={navigation} />
+  );
+
+  return (
+    <Screen
+      title={t('trips.title')}
+      subtitle={routeName(trip.offer)}
+      offlineText={active && isDriver ? t('trips.offline') : undefined}
+      footer={footer}
+      scrollRef={page}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      onBack={navigation.goBack}
+    >
+      <TripNotices trip={trip} isDriver={isDriver} now={now} />
+      {!active && <ProofNotice trip={trip} online={online} />}
+      <TripSummary trip={trip}>
+        {active && <RoadButtons trip={trip} isDriver={isDriver} />}
+      </TripSummary>
+      {active && <ProofNotice trip={trip} online={online} />}
+      <Section title={t('trips.timeline')}>
+        <Timeline trip={trip} now={now} />
+      </Section>
+      <Section title={t('trips.load')}>
+        <CargoCard offer={trip.offer}>
+          <DetailRow
+            icon={Truck}
+            label={t('offers.vehicle')}
+            value={platesOf(trip)}
+            note={trip.driverName}
+          />
+        </CargoCard>
+      </Section>
+      <SupportContacts serviceId={trip.id} />
+      {active && <WayBack trip={trip} />}
+      {active && <CancelTrip trip={trip} isDriver={isDriver} now={now} onOpen={reload} />}
+    </Screen>
+  );
+}
+
+export function TripDetailScreen({ navigation, route }) {
+  const { trip, fetch, reload } = useTrip(route.params.serviceId);
+  if (trip) return <TripDetail key={trip.id} trip={trip} reload={reload} navigation={navigation} />;
+  return (
+    <Screen title={t('trips.title')} onBack={navigation.goBack}>
+      {fetch === 'pending' && <SkeletonCards count={2} />}
+      {fetch === 'failed' && <ErrorState onRetry={reload} />}
+      {['found', 'missing'].includes(fetch) && (
+        <EmptyState icon={SearchX} title={t('trips.missing')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ nextStep: { minHeight: 60 } });
