@@ -4,4 +4,4 @@ import { config } from '../../config';
 export const loadDrawing = async () =>
   config.hasMapsKey
     ? (await import('./GoogleMap')).GoogleMap
-    : (await import('./OutlineMap')).OutlineMap;
+    : (await import('./atlas')).OutlineMap;

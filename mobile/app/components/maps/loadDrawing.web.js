@@ -1,1 +1,1 @@
-export const loadDrawing = async () => (await import('./OutlineMap')).OutlineMap;
+export const loadDrawing = async () => (await import('./atlas')).OutlineMap;

@@ -15,7 +15,7 @@ const SUGGESTIONS = 6;
 function useAtlas() {
   const [atlas, setAtlas] = useState(null);
   useEffect(() => {
-    import('@freight/domain/atlas/towns').then(setAtlas, () => {});
+    import('../maps/atlas').then(setAtlas, () => {});
   }, []);
   return atlas;
 }

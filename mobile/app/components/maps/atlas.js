@@ -1,0 +1,3 @@
+// The app's one lazy way into the atlas: what two lazy files share is loaded at the start.
+export { findTowns, TOWNS } from '@freight/domain/atlas/towns';
+export { OutlineMap } from './OutlineMap';
