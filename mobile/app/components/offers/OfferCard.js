@@ -1,31 +1,47 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Package from 'lucide-react-native/icons/package';
-import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatDistance, formatWeight, formatWindow } from '../../content/format';
-import { Card, Divider, Fact, Facts } from '../base';
+import { space, Text } from '../../design-system';
+import { Card, Divider, Fact } from '../base';
 import { RouteAndPay } from './RouteAndPay';
+
+function Line({ aside, ...fact }) {
+  return (
+    <View style={styles.line}>
+      <Fact {...fact} />
+      {Boolean(aside) && (
+        <Text variant="caption" color="secondaryText" align="right" style={styles.aside}>
+          {aside}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 /** `away` says how far the pickup is. A new `today` redraws the words for near days. */
 export const OfferCard = memo(function OfferCard({ offer, away, onOpen }) {
+  const body = t(`labels.bodyType.${offer.requiredBodyType}`);
   return (
     <Card testID={`offer-${offer.id}`} onPress={() => onOpen(offer.id)}>
       <RouteAndPay offer={offer} />
       <Divider />
-      <Facts>
-        <Fact icon={Calendar} color="text">
+      <View style={styles.lines}>
+        <Line icon={Calendar} color="text" aside={formatDistance(offer.distanceKm)}>
           {formatWindow(offer.pickupFrom, offer.pickupTo)}
-        </Fact>
-        <Fact icon={Route}>{formatDistance(offer.distanceKm)}</Fact>
-        {Boolean(away) && <Fact icon={LocateFixed}>{away}</Fact>}
-        <Fact icon={Truck}>
-          {`${t(`labels.bodyType.${offer.requiredBodyType}`)} · ${formatWeight(offer.weightKg)}`}
-        </Fact>
-        <Fact icon={Package}>{offer.cargoType}</Fact>
-      </Facts>
+        </Line>
+        <Line icon={Truck} aside={away}>
+          {[body, formatWeight(offer.weightKg), offer.cargoType].join(' · ')}
+        </Line>
+      </View>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  lines: { gap: space.xs },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  aside: { maxWidth: '45%' },
 });

@@ -1,5 +1,4 @@
 import { BODY_TYPES } from '@freight/domain/vocabulary';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -101,7 +100,6 @@ export function SearchBar({ search, today, onChange }) {
         />
         <Pill
           title={t('offers.fitsMyVehicles')}
-          icon={search.fitsMyVehicles ? Check : undefined}
           selected={search.fitsMyVehicles}
           onPress={() => onChange({ fitsMyVehicles: !search.fitsMyVehicles })}
         />
@@ -171,5 +169,5 @@ const styles = StyleSheet.create({
   end: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   town: { flex: 1, minHeight: sizes.target, paddingLeft: space.md, paddingVertical: space.xs },
   split: { width: 1, marginVertical: space.sm, backgroundColor: colors.cardBorder },
-  pills: { gap: space.xs, paddingHorizontal: space.md },
+  pills: { gap: 6, paddingHorizontal: space.md },
 });

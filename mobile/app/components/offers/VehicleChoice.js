@@ -26,48 +26,68 @@ function Unusable({ icon, label, description, refusal }) {
   );
 }
 
-function Choice({ title, options, value, onChange, children }) {
+const vehicleOption = ({ vehicle, refusal }, userId) => ({
+  value: vehicle.id,
+  icon: Truck,
+  label: vehicle.plate,
+  description: [
+    t(`labels.bodyType.${vehicle.bodyType}`),
+    formatWeight(vehicle.capacityKg),
+    vehicle.driverId !== userId && vehicle.driverName,
+  ]
+    .filter(Boolean)
+    .join(' · '),
+  refusal,
+});
+
+const trailerOption = ({ trailer, refusal }) => ({
+  value: trailer.id,
+  icon: Container,
+  label: trailer.plate,
+  description: `${trailer.trailerType} · ${formatWeight(trailer.capacityKg)}`,
+  refusal,
+});
+
+function Choice({ title, options, ...list }) {
   const usable = options.filter((option) => !option.refusal);
+  if (usable.length === 0) return null;
   return (
     <Section title={title}>
-      <View style={styles.list}>
-        {children}
-        {usable.length > 0 && (
-          <OptionList label={title} options={usable} value={value} onChange={onChange} />
-        )}
-        {options.map((option) => option.refusal && <Unusable key={option.value} {...option} />)}
-      </View>
+      <OptionList label={title} options={usable} {...list} />
     </Section>
   );
 }
 
-/** Every vehicle; one that cannot take the load says why. Children go above them. */
-export function VehicleChoice({ choices, userId, ...props }) {
-  const options = choices.map(({ vehicle, refusal }) => ({
-    value: vehicle.id,
-    icon: Truck,
-    label: vehicle.plate,
-    description: [
-      t(`labels.bodyType.${vehicle.bodyType}`),
-      formatWeight(vehicle.capacityKg),
-      vehicle.driverId !== userId && vehicle.driverName,
-    ]
-      .filter(Boolean)
-      .join(' · '),
-    refusal,
-  }));
-  return <Choice title={t('offers.vehicle')} options={options} {...props} />;
-}
-
-export function TrailerChoice({ choices, ...props }) {
-  const options = choices.map(({ trailer, refusal }) => ({
-    value: trailer.id,
-    icon: Container,
-    label: trailer.plate,
-    description: `${trailer.trailerType} · ${formatWeight(trailer.capacityKg)}`,
-    refusal,
-  }));
-  return <Choice title={t('offers.trailer')} options={options} {...props} />;
+/** The vehicles and trailers to choose from, then the others, each with its reason. */
+export function VehicleChoice({ choice, userId }) {
+  const vehicles = choice.choices.map((each) => vehicleOption(each, userId));
+  const trailers = choice.trailerChoices.map(trailerOption);
+  const unusable = [...vehicles, ...trailers].filter((option) => option.refusal);
+  return (
+    <>
+      <Choice
+        title={t('offers.vehicle')}
+        options={vehicles}
+        value={choice.vehicle?.id}
+        onChange={choice.chooseVehicle}
+      />
+      <Choice
+        title={t('offers.trailer')}
+        options={trailers}
+        value={choice.trailer?.id}
+        onChange={choice.chooseTrailer}
+      />
+      {unusable.length > 0 && (
+        <Section title={t('offers.unusable')}>
+          <View style={styles.list}>
+            {unusable.map((option) => (
+              <Unusable key={option.value} {...option} />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Handshake from 'lucide-react-native/icons/handshake';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
 import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { formatMoney } from '../../content/format';
@@ -53,10 +54,11 @@ const explainRefusal = (error) =>
     message: t('offers.notAccepted'),
   });
 
-/** Returns `[accept, busy]`. What is accepted is always the copy of the offer that was shown. */
+/** Returns `[accept, isSending]`. What is accepted is always the copy of the offer that was shown. */
 export function useAccept(offer, choice) {
   const navigation = useNavigation();
   const commands = useCommands();
+  const [isSending, setSending] = useState(false);
 
   async function explainNoVehicle() {
     const { hasApproved, choices } = choice;
@@ -74,25 +76,29 @@ export function useAccept(offer, choice) {
   }
 
   async function send(seen) {
+    setSending(true);
     try {
       const ids = { vehicleId: choice.vehicle.id, trailerId: choice.trailer?.id };
       const trip = await commands.offers.accept(seen, ids);
       // On a slow link the user may have moved on, and is not pulled away.
       if (navigation.isFocused()) navigation.replace('TripDetail', { serviceId: trip.id });
       else toast(routeName(seen), { title: t('offers.accepted') });
+      setSending(false);
     } catch (error) {
-      if (TOLD_ELSEWHERE.includes(error.code)) return;
+      if (TOLD_ELSEWHERE.includes(error.code)) return setSending(false);
       commands.refresh('fleet');
       const current =
         error.code === 'offer_changed' &&
         (await commands.offers.reloadOffer(seen.id).catch(() => null));
+      setSending(false);
       if (!current) await explainRefusal(error);
       else if (await askAgain(seen, current)) await send(current);
     }
   }
 
-  return useAction(async () => {
+  const [accept] = useAction(async () => {
     if (!choice.vehicle) await explainNoVehicle();
     else if (await askToAccept(offer, choice)) await send(offer);
   });
+  return [accept, isSending];
 }

@@ -1,19 +1,24 @@
 import { destinationOf, originOf } from '@freight/domain/distance';
 import { offerRefusal } from '@freight/domain/eligibility';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Truck from 'lucide-react-native/icons/truck';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Card, DetailRow, Divider, Screen } from '../../components/base';
+import { Button, Card, DetailRow, Divider, Fact, Screen } from '../../components/base';
 import { EmptyState, ErrorState, Notice, SkeletonCards } from '../../components/feedback';
 import { RouteMap } from '../../components/maps/RouteMap';
 import { OfferSkeleton } from '../../components/offers/OfferSkeleton';
 import { CargoCard, Pay, Schedule } from '../../components/offers/Terms';
-import { TrailerChoice, VehicleChoice } from '../../components/offers/VehicleChoice';
+import { VehicleChoice } from '../../components/offers/VehicleChoice';
 import { t } from '../../content';
 import { formatDistance } from '../../content/format';
-import { routeName } from '../../content/terms';
+import { platesOf, routeName } from '../../content/terms';
+import { space, tones } from '../../design-system';
 import { useAccept } from '../../hooks/offers/useAccept';
 import { useOffer } from '../../hooks/offers/useOffer';
 import { useVehicleChoice } from '../../hooks/offers/useVehicleChoice';
@@ -24,42 +29,36 @@ import { selectPosition } from '../../services/offers/slice';
 import { selectLoad } from '../../services/sync/slice';
 import { selectActiveTrips } from '../../services/trips/selectors';
 
-function Vehicles({ choice, onGoToVehicles }) {
+function Vehicles({ choice }) {
   const userId = useUserId();
-  const { load, vehicle, trailer, trailerChoices } = choice;
-  if (!choice.isKnown) {
-    return load.error ? <ErrorState onRetry={load.refresh} /> : <SkeletonCards count={1} />;
-  }
+  const { isKnown, load } = choice;
+  if (isKnown) return <VehicleChoice choice={choice} userId={userId} />;
+  return load.error ? <ErrorState onRetry={load.refresh} /> : <SkeletonCards count={1} />;
+}
+
+/** Says above Accept what it will use, since the choice itself is further down the page. */
+function ChosenVehicle({ choice, onChange, onGoToVehicles }) {
+  const { vehicle, hasApproved, choices, trailerChoices } = choice;
+  const hasOthers = [choices, trailerChoices].some((each) => each[1] && !each[1].refusal);
+  const link = { compact: true, variant: 'link', style: styles.link };
   return (
-    <>
-      <VehicleChoice
-        choices={choice.choices}
-        userId={userId}
-        value={vehicle?.id}
-        onChange={choice.chooseVehicle}
-      >
-        {!vehicle && (
-          <Notice
-            tone="warning"
-            title={t(choice.hasApproved ? 'offers.noneFits' : 'messages.no_approved_vehicle')}
-          >
-            <Button
-              compact
-              variant="secondary"
-              title={t('offers.goToVehicles')}
-              onPress={onGoToVehicles}
-            />
-          </Notice>
-        )}
-      </VehicleChoice>
-      {trailerChoices.length > 0 && (
-        <TrailerChoice
-          choices={trailerChoices}
-          value={trailer?.id}
-          onChange={choice.chooseTrailer}
-        />
+    <View style={styles.chosen}>
+      {vehicle ? (
+        <>
+          <Fact icon={Truck} color="text">
+            {t('offers.withVehicle', { plates: platesOf(choice) })}
+          </Fact>
+          {hasOthers && <Button {...link} title={t('offers.change')} onPress={onChange} />}
+        </>
+      ) : (
+        <>
+          <Fact icon={Info} color={tones.warning.text}>
+            {t(hasApproved ? 'offers.noneFits' : 'messages.no_approved_vehicle')}
+          </Fact>
+          <Button {...link} title={t('offers.goToVehicles')} onPress={onGoToVehicles} />
+        </>
       )}
-    </>
+    </View>
   );
 }
 
@@ -69,6 +68,8 @@ function OfferDetail({ offer, navigation }) {
   const ownTrip = useSelector(selectActiveTrips).find((trip) => trip.offerId === offer.id);
   const choice = useVehicleChoice(offer);
   const [accept, accepting] = useAccept(offer, choice);
+  const page = useRef(null);
+  const vehiclesTop = useRef(0);
   const refusal = offerRefusal(offer, useNow());
   // Expiry alone is only a warning: the phone's clock may be wrong, and the server decides.
   const isGone = !accepting && (Boolean(ownTrip) || offer.status !== 'open');
@@ -87,6 +88,13 @@ function OfferDetail({ offer, navigation }) {
       <>
         {refusal && !accepting && (
           <Notice tone="error" icon={Lock} title={t(`messages.${refusal}`)} />
+        )}
+        {!isGone && choice.isKnown && (
+          <ChosenVehicle
+            choice={choice}
+            onChange={() => page.current.scrollTo({ y: vehiclesTop.current })}
+            onGoToVehicles={() => navigation.popTo('Tabs', { screen: 'Vehicles' })}
+          />
         )}
         {isGone ? (
           <Button variant="secondary" title={t('offers.seeOthers')} onPress={navigation.goBack} />
@@ -108,6 +116,7 @@ function OfferDetail({ offer, navigation }) {
       subtitle={routeName(offer)}
       offlineText={t('offers.acceptOffline')}
       footer={footer()}
+      scrollRef={page}
       onBack={navigation.goBack}
     >
       <RouteMap
@@ -132,10 +141,12 @@ function OfferDetail({ offer, navigation }) {
         )}
       </CargoCard>
       {!isGone && (
-        <Vehicles
-          choice={choice}
-          onGoToVehicles={() => navigation.popTo('Tabs', { screen: 'Vehicles' })}
-        />
+        <View
+          style={styles.vehicles}
+          onLayout={({ nativeEvent }) => (vehiclesTop.current = nativeEvent.layout.y)}
+        >
+          <Vehicles choice={choice} />
+        </View>
       )}
     </Screen>
   );
@@ -160,3 +171,14 @@ export function OfferDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  vehicles: { gap: space.sm },
+  chosen: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  link: { maxWidth: '50%', marginVertical: -space.xs, marginRight: -space.xs },
+});
