@@ -40,8 +40,9 @@ export const TRAILERS = {
     ),
 };
 
+// The conditions are nested, since Drizzle drops the table from a column that is selected directly.
 export const isBusy = ({ table, tripColumn }) =>
-  sql`exists (select from ${trips} where ${tripColumn} = ${table.id} and ${isActiveTrip})`;
+  sql`exists (select from ${trips} where ${and(eq(tripColumn, table.id), isActiveTrip)})`;
 
 export const withoutDocuments = (kind) =>
   Object.fromEntries(kind.documents.map((name) => [name, null]));

@@ -11,7 +11,10 @@ export async function offerRoutes(app, { context }) {
   app.get(
     '/offers',
     { schema: { summary: 'Search the open offers', querystring: offerSearchSchema } },
-    ({ user, query }) => search(user.id, query),
+    async ({ user, query }, reply) => {
+      const page = await search(user.id, query);
+      return reply.type('application/json').send(page);
+    },
   );
 
   app.get(

@@ -4,6 +4,7 @@ import { instant } from '@freight/domain/schemas/fields';
 import { placeKey } from '@freight/domain/typed';
 import { and, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { jsonObject } from '../db/json.js';
 import { keyset, readCursor, toPage } from '../db/paging.js';
 import { offers } from '../db/schema/offers.js';
 import { heaviestLoads } from './fit.js';
@@ -12,6 +13,9 @@ import { presentOffer } from './present.js';
 
 const { placeholder } = sql;
 const decimal = z.string().regex(/^\d{1,20}(\.\d{1,4})?$/);
+
+// Decoding each column only to encode it again took half of the server's time on a page.
+const OFFER_JSON = sql`${jsonObject(presentOffer(offers))}::text`;
 
 const SORTS = {
   pickup: { key: offers.pickupFrom, cursorValue: instant },
@@ -54,7 +58,7 @@ export function searchStatement(db, sort, values) {
     .map((name) => FILTERS[name](values));
   const isListed = sql`${offers.status} = 'open' and ${offers.pickupTo} >= ${placeholder('now')}`;
   return db
-    .select({ ...presentOffer(offers), sortValue: key })
+    .select({ id: offers.id, sortValue: key, json: OFFER_JSON })
     .from(offers)
     .where(and(isListed, ...filters, where))
     .orderBy(...orderBy)
@@ -69,7 +73,7 @@ function pickupBounds(date, today, region) {
   return { ...(date > today && { dayStart: startOf(day) }), dayEnd: startOf(day + 1) };
 }
 
-/** Returns `search(userId, query)`, which gives a page of open offers. */
+/** Returns `search(userId, query)`, which gives a page of open offers as JSON text. */
 export function createOfferSearch({ db, now, region }) {
   // Building a statement costs more than running it, so each shape is built and prepared once.
   const statements = new Map();
@@ -115,10 +119,12 @@ export function createOfferSearch({ db, now, region }) {
     return run(sort, withinKm ? { ...values, ...circleAround(query, withinKm) } : values);
   }
 
-  return async (userId, query) =>
-    toPage(await findRows(userId, query), {
+  return async (userId, query) => {
+    const { items, nextCursor } = toPage(await findRows(userId, query), {
       limit: query.limit,
       sortedBy: 'sortValue',
-      present: ({ sortValue, ...offer }) => offer,
+      present: (row) => row.json,
     });
+    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  };
 }

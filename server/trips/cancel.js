@@ -31,7 +31,7 @@ function cancel(context, user, serviceId, { asAgent, id, reason, note, occurredA
       values: { cancelledBy, cancelReason: reason, cancelNote: note },
     });
     const freed = await revise(tx, offers, offer, { status: reopen ? 'open' : 'withdrawn' });
-    const service = await announceService(tx, context, afterCommit, serviceId);
+    await announceService(tx, context, afterCommit, serviceId);
     afterCommit(() => announceOffer(context, offer, freed));
     afterCommit(
       await notifyAboutTrip(tx, context, trip, {
@@ -40,7 +40,7 @@ function cancel(context, user, serviceId, { asAgent, id, reason, note, occurredA
         data: { cancelledBy },
       }),
     );
-    return service;
+    return loadService(tx, user, serviceId);
   });
 }
 

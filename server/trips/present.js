@@ -1,19 +1,15 @@
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { jsonObject } from '../db/json.js';
 import { tripChanges, tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 
-const asJson = (column) =>
-  column.dataType === 'date'
-    ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : column;
-
 /** A trip's rows in another table, as a JSON array. */
 function childRows(table, names, order) {
-  const pairs = names.map((name) => sql`${sql.raw(`'${name}'`)}, ${asJson(table[name])}`);
+  const row = jsonObject(Object.fromEntries(names.map((name) => [name, table[name]])));
   return sql`(
-    select coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)}) order by ${order}), '[]')
+    select coalesce(json_agg(${row} order by ${order}), '[]')
     from ${table} where ${table.serviceId} = ${trips.id})`;
 }
 
