@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readPhone } from '@freight/domain/phone';
+import { DEFAULT_REGION } from '@freight/domain/region';
+import { readRegionTime } from '@freight/domain/schemas/offer';
+import * as typed from '@freight/domain/typed';
+import fc from 'fast-check';
+
+const READERS = { ...typed, readPhone, readRegionTime };
+const read = (name, value) => READERS[name](value, DEFAULT_REGION);
+const holds = (...property) => fc.assert(fc.property(...property), { seed: 11, numRuns: 300 });
+
+// For each reader: a clean value, then ways of typing it. Null stands for a refusal.
+const SPELLINGS = {
+  readPlate: [
+    ['ABC123', 'abc 123', 'ABC-123', ' a.b.c·123\n', 'ＡＢＣ１２３', '\u200eABC–123'],
+    [null, 'AB1234', 'ABC12', 'ABC1234', 'ÑBC123', '123ABC', ''],
+  ],
+  readTrailerPlate: [
+    ['R12345', 'r-12345', 'R 12.345'],
+    [null, 'T12345', 'R1234', 'ABC123'],
+  ],
+  readNationalId: [
+    [
+      '1020304050',
+      '1.020.304.050',
+      '1 020 304 050',
+      '1,020,304,050',
+      'C.C. 1’020.304.050',
+      1020304050,
+    ],
+    ['01234', '01234'],
+    [null, '1234', '1234567890123', '12345x', 1e21],
+  ],
+  readPhone: [
+    [
+      '+573001234567',
+      '300 123 4567',
+      '+57 300 1234567',
+      '573001234567',
+      '(300) 123-4567',
+      '0057 300 123 4567',
+      '\u202a+57 300\u00a01234567\u202c',
+      3001234567,
+    ],
+    ['+584121234567', '+58 412 1234567'],
+    [null, '300 123 456', '300 123 45678', 'call me', ''],
+  ],
+  readWholeNumber: [
+    [
+      10_000,
+      '10.000',
+      '10,000',
+      '10 000',
+      '10\u202f000',
+      "10'000",
+      '10000 kg',
+      '10.000,00',
+      '010000',
+      10_000,
+    ],
+    [
+      null,
+      '10,5',
+      '10.5',
+      10.5,
+      10.125,
+      '1.00.000',
+      '0.500',
+      '10 t',
+      '-500',
+      '1e4',
+      '0x10',
+      1e21,
+      '',
+    ],
+  ],
+  readAmount: [
+    ['2500000', '$ 2.500.000', '2’500.000', 'COP 2,500,000.00', '$2500000 pesos', 2_500_000],
+    ['2500000.50', '2.500.000,5', '2,500,000.50', 2_500_000.5],
+    [null, '2.500.00', '2500.000', '2,500.000', 'USD 2500', '-2500', '2.5 millones'],
+  ],
+  readKilometres: [
+    [1020.5, '1.020,5 km', '1020.5', 1020.5],
+    [415.125, 415.125],
+  ],
+  readDegrees: [
+    [-74.081, '-74,081', '−74.081°', -74.081],
+    [null, 'NaN', '4.6.1', ''],
+  ],
+  readDate: [
+    ['2032-02-29', '2032-02-29', '29/2/2032', '29-02-2032', '2032/2/29'],
+    [null, '2031-02-29', '2031-13-01', '0000-01-01', '1/2/31', '2031-03', 'tomorrow'],
+  ],
+  readRegionTime: [
+    [
+      '2031-03-16T01:00:00.000Z',
+      '2031-03-15T20:00',
+      '15/3/2031 20:00',
+      '2031-03-15T20:00:00-05:00',
+    ],
+    [null, '2031-03-15', '2031-03-15 24:00', '2031-02-30T08:00:00Z', '0000-01-01T00:00:00Z'],
+  ],
+  placeKey: [['bogota', 'bogota', ' BOGOTÁ ', 'Bogotá D.C.', 'Bogota\u0301, DC']],
+  readLine: [['José Peña', ' Jose\u0301 \t Peña\u200b\n']],
+};
+
+for (const [name, groups] of Object.entries(SPELLINGS)) {
+  test(`${name} gives one value for every spelling, and leaves that value alone`, () => {
+    for (const [clean, ...spellings] of groups) {
+      for (const spelling of spellings) assert.equal(read(name, spelling), clean, String(spelling));
+      if (clean !== null) assert.equal(read(name, clean), clean);
+    }
+    const unit = fc.constantFrom(...'0123456789 .,-/+$:Rabcé\u0301\u200b\0');
+    holds(fc.string({ unit }), (text) => {
+      const value = read(name, text);
+      if (value !== null) assert.equal(read(name, value), value);
+    });
+  });
+}
+
+test('an amount reads back from the way that any of these countries prints it', () => {
+  const locale = fc.constantFrom('es-CO', 'en-US', 'fr-FR', 'de-CH');
+  holds(fc.nat(2e9), locale, (cents, language) => {
+    const printed = (cents / 100).toLocaleString(language);
+    assert.equal(Number(read('readAmount', printed)), cents / 100);
+  });
+});
+
+test('text can be stored unless it has a NUL or half of a surrogate pair', () => {
+  const unit = fc.constantFrom('a', 'ñ', '\0', '\ud83d', '\ude9a');
+  holds(fc.string({ unit, maxLength: 4 }), (text) => {
+    assert.equal(typed.isStorableText(text), text.isWellFormed() && !text.includes('\0'));
+  });
+});
