@@ -47,6 +47,9 @@ async function builtPage(app, { at, root }) {
     setHeaders(reply, file) {
       const isHashed = HASHED_FOLDERS.includes(path.relative(root, file).split(path.sep)[0]);
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // The app's pop-up comes back from Google to this page. Any other policy here would make the
+      // browser cut it off from its opener, and every sign-in would read as cancelled.
+      if (at === '/app') reply.header('cross-origin-opener-policy', 'unsafe-none');
     },
   });
   for (const view of VIEWS[at] ?? []) {
