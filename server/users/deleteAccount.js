@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { chatMessages, chatThreads } from '../db/schema/chat.js';
 import { trailers, vehicles } from '../db/schema/fleet.js';
 import { media } from '../db/schema/media.js';
@@ -34,8 +34,8 @@ async function eraseFleet(tx, userId, at) {
     const { table } = kind;
     await tx
       .update(table)
-      .set({ ...deletionOf(kind, at), version: nextVersion(table) })
-      .where(and(eq(table.ownerId, userId), isNull(table.deletedAt)));
+      .set({ ...deletionOf(kind, at), plate: '', rejectReason: null, version: nextVersion(table) })
+      .where(eq(table.ownerId, userId));
   }
   await tx
     .update(vehicles)

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { chatMessages, chatThreads, media, pings, users } from '../../server/db/schema/index.js';
+import {
+  chatMessages,
+  chatThreads,
+  media,
+  pings,
+  users,
+  vehicles,
+} from '../../server/db/schema/index.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
 
@@ -128,6 +135,7 @@ test('deleting an owner erases the documents and frees the plate, phone and sign
   await make.approvedTrailer(owner);
   await owner.ok.delete('/me');
   assert.equal(await db.$count(media, eq(media.uploaderId, owner.id)), 0);
+  assert.equal(await db.$count(vehicles, eq(vehicles.plate, owner.vehicle.plate)), 0);
   assert.deepEqual(await notificationsOf(owner), []);
 
   const { phone, nationalId } = owner.user;
