@@ -6,7 +6,7 @@ import { authRoutes } from './auth/routes.js';
 import { benefitRoutes } from './benefits/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { fleetRoutes } from './fleet/routes.js';
-import { applyConventions, sendError } from './http/conventions.js';
+import { answerUnreadable, applyConventions, sendError } from './http/conventions.js';
 import { pages } from './http/pages.js';
 import { addApiHeaders, limitRates } from './http/protection.js';
 import { statusRoutes } from './http/status.js';
@@ -65,11 +65,12 @@ export async function buildApp(context) {
     // While stopping, requests on open connections are served rather than refused.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: answerUnreadable,
   });
   app.decorate('routeTable', []);
   applyConventions(app);
   app.register(api, { context, routeTable: app.routeTable });
-  app.register(pages, { context });
+  app.register(pages, { context, routeTable: app.routeTable });
   await app.ready();
   return app;
 }

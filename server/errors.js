@@ -84,11 +84,11 @@ export function errorBody({ code, fields }, language) {
 export function describeError(error) {
   const cause = rootCause(error);
   const quotesValues = 'params' in cause || UNSTORABLE_CODE.test(cause.code);
-  const frames = error.stack?.split(error.message).at(-1);
+  const frames = error.stack?.replace(error.message, '').match(/^ +at .*$/gm);
   return {
     type: cause.constructor.name,
     code: cause.code,
     message: quotesValues ? undefined : cause.message,
-    stack: frames?.trim(),
+    stack: frames?.join('\n'),
   };
 }

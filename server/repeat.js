@@ -1,20 +1,23 @@
-/** Runs a job at an interval, never twice at once. Returns a stop that waits for a run under way. */
+/**
+ * Runs `job(signal)` at an interval, never twice at once. Returns a stop, which aborts the signal
+ * and waits for a run that is under way.
+ */
 export function repeat(name, intervalMs, log, job, { firstAfterMs = intervalMs } = {}) {
-  let stopped = false;
+  const stopping = new AbortController();
   let running;
   let timer;
 
   function schedule(delayMs) {
     timer = setTimeout(() => {
-      running = job()
+      running = job(stopping.signal)
         .catch((err) => log.warn({ err }, `${name} failed`))
-        .then(() => stopped || schedule(intervalMs));
+        .then(() => stopping.signal.aborted || schedule(intervalMs));
     }, delayMs).unref();
   }
 
   schedule(firstAfterMs);
   return async () => {
-    stopped = true;
+    stopping.abort();
     clearTimeout(timer);
     await running;
   };

@@ -8,7 +8,11 @@ const PAGE_NAMES = { '/app': 'Drivers’ app', '/console': 'Operations console' 
 function announce(url, { settings, log }) {
   if (!settings.isDemo) return log.info({ url }, 'listening');
   const pages = builtPagePaths().map((at) => [PAGE_NAMES[at], `${url}${at}/`]);
-  const lines = [...pages, ['API', url], ['Data', settings.dataDir ?? 'in memory']];
+  const lines = [
+    ...pages,
+    ['API reference', `${url}/docs`],
+    ['Data', settings.dataDir ?? 'in memory'],
+  ];
   const table = lines.map(([name, value]) => `  ${name.padEnd(20)}${value}`).join('\n');
   console.log(`\nFreight Driver is ready. Press Ctrl+C to stop it.\n\n${table}\n`);
 }

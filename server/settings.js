@@ -107,7 +107,8 @@ export function readSettings(command, variables) {
   if (problems.length > 0) throw new StartError([...new Set(problems)].join('\n'));
 
   const isDemo = command !== 'serve';
-  const folder = env.DATA_DIR ?? DEFAULT_FOLDERS[command];
+  const needsFolder = !env.DATABASE_URL || !env.S3_BUCKET_URL;
+  const folder = env.DATA_DIR ?? (needsFolder ? DEFAULT_FOLDERS[command] : undefined);
   return {
     isDemo,
     port: env.PORT,

@@ -2,20 +2,24 @@ import { randomBytes } from 'node:crypto';
 import { buildApp } from './app.js';
 import { createAccessTokens } from './auth/accessTokens.js';
 import { createSessions } from './auth/sessions.js';
-import { claimFolder, keepOnce } from './db/marks.js';
+import { checkFolderMark, keepOnce, markFolder } from './db/marks.js';
 import { openDatabase } from './db/open.js';
 import { StartError } from './errors.js';
 import { createLog } from './log.js';
 import { openPhotoStore } from './media/photoStores.js';
 import { createRealtime } from './realtime/realtime.js';
+import { scheduleRetention } from './retention.js';
 import { createSwitches } from './standIn/switches.js';
 
 // A phone sends again whatever is cut off, so stopping need not wait for a slow upload.
 const STOP_GRACE_MS = 8000;
+const UNUSABLE_FOLDER_CODES = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC'];
 
 async function createContext({ settings, db, now, log }) {
-  const key =
-    settings.signingKey ?? (await keepOnce(db, 'signing_key', randomBytes(32).toString('hex')));
+  // Always partly the database's own, so that a token is worth nothing against another database,
+  // a demo's included, even under the same SIGNING_KEY.
+  const kept = await keepOnce(db, 'signing_key', randomBytes(32).toString('hex'));
+  const key = kept + (settings.signingKey ?? '');
   const accessTokens = createAccessTokens({ key, opsEmails: settings.opsEmails, now });
   const sessions = createSessions({ db, now, accessTokens });
   await sessions.loadRevocations();
@@ -74,9 +78,10 @@ export async function start(settings, { now = Date.now, prepare } = {}) {
   }
 
   try {
-    if (settings.dataDir) await claimFolder(settings);
+    if (settings.dataDir) await checkFolderMark(settings);
     const database = await openDatabase(settings, log);
     teardown.push(database.close);
+    if (settings.dataDir) await markFolder(settings);
 
     const context = await createContext({ settings, db: database.db, now, log });
     const app = await buildApp(context);
@@ -86,10 +91,13 @@ export async function start(settings, { now = Date.now, prepare } = {}) {
       const { joinCluster } = await import('./realtime/cluster.js');
       teardown.push(await joinCluster(database, context));
     }
-    if (prepare) await database.exclusively(() => prepare(context));
+    if (prepare) await database.exclusively('start', () => prepare(context));
+    teardown.push(scheduleRetention(database, context));
     return { url: await listen(app, settings), app, context, stop };
   } catch (error) {
     await stop();
-    throw error;
+    const isFolderUnusable = settings.dataDir && UNUSABLE_FOLDER_CODES.includes(error.code);
+    if (!isFolderUnusable) throw error;
+    throw new StartError(`Cannot write to DATA_DIR ${settings.dataDir}: ${error.code}`);
   }
 }

@@ -2,9 +2,11 @@ import { Outage, Refusal } from '../errors.js';
 import { TEST_AGENT_EMAIL } from '../settings.js';
 
 const TEST_TOKEN = /^test:[^\p{C}]{1,200}$/u;
+const TEST_USER = { email: null, givenName: null };
+const TEST_AGENT = { email: TEST_AGENT_EMAIL, givenName: 'Andrea' };
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
-/** Returns `identify(idToken)`, which gives `{subject, email}` or refuses. */
+/** Returns `identify(idToken)`, which gives `{subject, email, givenName}` or refuses. */
 export function createIdentifier({ settings, now }) {
   let googleKeys;
 
@@ -32,7 +34,7 @@ export function createIdentifier({ settings, now }) {
       });
       // The address decides who is an agent, so one that Google has not verified is left out.
       const email = payload.email_verified === true ? payload.email?.toLowerCase() : null;
-      return { subject: payload.sub, email: email ?? null };
+      return { subject: payload.sub, email: email ?? null, givenName: payload.given_name ?? null };
     } catch (error) {
       throw error instanceof errors.JOSEError ? new Refusal(401, 'sign_in_failed') : error;
     }
@@ -40,7 +42,7 @@ export function createIdentifier({ settings, now }) {
 
   return async function identify(idToken) {
     if (settings.isDemo && TEST_TOKEN.test(idToken)) {
-      return { subject: idToken, email: idToken === 'test:agent' ? TEST_AGENT_EMAIL : null };
+      return { subject: idToken, ...(idToken === 'test:agent' ? TEST_AGENT : TEST_USER) };
     }
     if (settings.googleClientIds.length === 0) throw new Refusal(401, 'sign_in_failed');
     return askGoogle(idToken);

@@ -43,14 +43,14 @@ export function createSessions({ db, now, accessTokens }) {
       return claims;
     },
 
-    async open({ subject, email }) {
+    async open({ subject, email, givenName }) {
       const refreshToken = randomBytes(32).toString('base64url');
       const createdAt = new Date(now());
       return db.transaction(async (tx) => {
         const [user] = await tx
           .insert(users)
-          .values({ authSubject: subject, email, createdAt })
-          .onConflictDoUpdate({ target: users.authSubject, set: { email } })
+          .values({ authSubject: subject, email, givenName, createdAt })
+          .onConflictDoUpdate({ target: users.authSubject, set: { email, givenName } })
           .returning();
         const [{ id }] = await tx
           .insert(sessions)

@@ -15,12 +15,16 @@ function checkMark(place, mark, settings) {
   throw new StartError(`${place} holds ${mark} data and cannot be used for ${user}.`);
 }
 
-/** Marks a new data folder as demo or production, and refuses one of the other kind. */
-export async function claimFolder(settings) {
-  const file = path.join(settings.dataDir, 'kind');
-  if (!existsSync(file)) await writeDurably(file, `${kindOf(settings)}\n`);
-  checkMark(`The folder ${settings.dataDir}`, (await readFile(file, 'utf8')).trim(), settings);
+const markFile = ({ dataDir }) => path.join(dataDir, 'kind');
+
+/** Refuses a data folder of the other kind. */
+export async function checkFolderMark(settings) {
+  if (!existsSync(markFile(settings))) return;
+  const mark = await readFile(markFile(settings), 'utf8');
+  checkMark(`The folder ${settings.dataDir}`, mark.trim(), settings);
 }
+
+export const markFolder = (settings) => writeDurably(markFile(settings), `${kindOf(settings)}\n`);
 
 async function readMeta(db, key) {
   const [row] = await db.select().from(meta).where(eq(meta.key, key));

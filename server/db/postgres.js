@@ -1,40 +1,59 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { StartError } from '../errors.js';
+import { StartError, toRefusal } from '../errors.js';
 
 export { migrate } from 'drizzle-orm/node-postgres/migrator';
 
-const START_LOCK = 7_340_211;
+// Under the app's own 15 s, so that a phone hears "try later" from a database that has gone silent.
+const QUERY_TIMEOUT_MS = 10_000;
+
+// A lost connection also emits 'error', which ends the process if nobody listens. Whoever was using
+// the connection learns of it from their query.
+const ignoreErrorEvents = (client) => client.on('error', () => {});
 
 // Drizzle's own transaction never returns a connection on which BEGIN failed, so a few outages
-// would empty the pool for good.
-function leakProofTransactions(pool, options) {
+// would empty the pool. It also returns one whose ROLLBACK timed out, still inside the transaction.
+function safeTransactions(pool, options) {
   const handles = new WeakMap();
   return async (work, config) => {
     const client = await pool.connect();
+    let isSuspect = false;
     try {
       if (!handles.has(client)) handles.set(client, drizzle(client, options));
       return await handles.get(client).transaction(work, config);
+    } catch (error) {
+      isSuspect = toRefusal(error).statusCode === 503;
+      throw error;
     } finally {
-      client.release();
+      client.release(isSuspect);
     }
   };
 }
 
 export async function connect(settings, options, log) {
-  const pool = new pg.Pool({
+  const connection = {
     connectionString: settings.databaseUrl,
-    max: settings.databasePoolSize,
     connectionTimeoutMillis: 5000,
-    idleTimeoutMillis: 5 * 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+  };
+  const pool = new pg.Pool({
+    ...connection,
+    max: settings.databasePoolSize,
+    idleTimeoutMillis: 5 * 60_000,
+    query_timeout: QUERY_TIMEOUT_MS,
     // A server that vanishes in mid-transaction must not hold its row locks against the others.
     idle_in_transaction_session_timeout: 60_000,
   });
-  // A lost connection is also an 'error' event, which ends the process if nobody listens.
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
-  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', ignoreErrorEvents);
+
+  /** A connection outside the pool, with no time limit on its queries. The caller ends it. */
+  async function connectAlone() {
+    const client = ignoreErrorEvents(new pg.Client(connection));
+    await client.connect();
+    return client;
+  }
 
   try {
     await pool.query('select 1');
@@ -44,20 +63,20 @@ export async function connect(settings, options, log) {
   }
 
   const db = drizzle(pool, options);
-  db.transaction = leakProofTransactions(pool, options);
+  db.transaction = safeTransactions(pool, options);
 
   return {
     db,
     pool,
-    /** Servers that start together take turns. */
-    async exclusively(work) {
-      const client = await pool.connect();
+    connectAlone,
+    async exclusively(name, work) {
+      const client = await connectAlone();
       try {
-        await client.query('select pg_advisory_lock($1)', [START_LOCK]);
-        return await work();
+        await client.query('select pg_advisory_lock(hashtext($1))', [`freight-driver:${name}`]);
+        return await work(drizzle(client, options));
       } finally {
-        // Closing the connection frees the lock.
-        client.release(true);
+        // The lock ends with the connection.
+        await client.end();
       }
     },
     close: () => pool.end(),

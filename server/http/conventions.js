@@ -8,8 +8,22 @@ export function sendError(error, request, reply) {
   if (refusal.statusCode >= 500) request.log.error({ err: error }, 'a request failed');
   if (refusal.statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  // Closing on a client that is still sending would show it a reset, and it would try for ever.
+  if (refusal.statusCode === 413) reply.removeHeader('connection');
   const language = languageOf(request.headers['accept-language']);
   reply.code(refusal.statusCode).type('application/json').send(errorBody(refusal, language));
+}
+
+/** For what never became a request: broken HTTP, or headers that are too long. */
+export function answerUnreadable(error, socket) {
+  // A timeout or a cut is left unanswered, because a phone takes a 400 as final.
+  const isMalformed = error.code?.startsWith('HPE_') && error.code !== 'HPE_INVALID_EOF_STATE';
+  if (isMalformed && socket.writable) {
+    const body = JSON.stringify(errorBody({ code: 'malformed_request' }, 'en'));
+    const head = `content-type: application/json\r\ncontent-length: ${body.length}`;
+    socket.write(`HTTP/1.1 400 Bad Request\r\nconnection: close\r\n${head}\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }
 
 function compileValidator({ schema, httpPart, method }) {

@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
+import { deleteAccountPage } from './deleteAccountPage.js';
+import { openApiPage } from './openApi.js';
 
 const BUILT_PAGES = {
   '/app': fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
@@ -39,7 +41,7 @@ const PAGE_HEADERS = {
 };
 
 async function builtPage(app, { at, root }) {
-  app.get(at, { schema: { hide: true } }, (request, reply) => reply.redirect(`${at}/`));
+  app.get(at, (request, reply) => reply.redirect(`${at}/`));
   await app.register(serveStatic, {
     root,
     prefix: `${at}/`,
@@ -64,12 +66,15 @@ export const builtPagePaths = () =>
   Object.keys(BUILT_PAGES).filter((at) => existsSync(BUILT_PAGES[at]));
 
 /** Everything that a browser opens. It is public, and outside the API's hooks. */
-export async function pages(app) {
+export async function pages(app, { context, routeTable }) {
   await app.register(helmet, PAGE_HEADERS);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
 
   const built = builtPagePaths();
   for (const at of built) app.register(builtPage, { at, root: BUILT_PAGES[at] });
-  const home = built.includes('/app') ? '/app/' : '/health';
-  app.get('/', { schema: { hide: true } }, (request, reply) => reply.redirect(home));
+  const hasApp = built.includes('/app');
+  app.register(openApiPage, { routeTable });
+  app.register(deleteAccountPage, { context, hasApp });
+  const home = hasApp ? '/app/' : '/docs';
+  app.get('/', (request, reply) => reply.redirect(home));
 }

@@ -1,6 +1,6 @@
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { Outage } from '../errors.js';
+import { Outage, StartError } from '../errors.js';
 import { writeDurably } from '../files.js';
 
 const S3_TIMEOUT_MS = 10_000;
@@ -47,6 +47,12 @@ async function s3Store({ bucketUrl, ...credentials }) {
       throw new Outage('The photo store failed', { cause });
     }
   }
+
+  // Wrong keys or a missing bucket should stop the start, not a driver's first upload.
+  await send('PUT', 'write-check', Buffer.from('ok')).catch(({ cause }) => {
+    const reason = cause.cause?.code ?? cause.message;
+    throw new StartError(`Cannot write to the bucket at S3_BUCKET_URL: ${reason}`);
+  });
 
   return {
     put: (key, bytes) => send('PUT', key, bytes),

@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@freight/domain/limits';
+import { id, idParams, record } from '@freight/domain/schemas/fields';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { media } from '../db/schema/media.js';
@@ -11,8 +12,10 @@ const FORM_OVERHEAD_BYTES = 16 * 1024;
 // Three days of trips and chats hold fewer photos, and a phone sends them one at a time.
 const UPLOADS_PER_MINUTE = 300;
 
-const id = z.guid().toLowerCase();
-const upload = z.object({ id, file: z.instanceof(Buffer) });
+const upload = record({
+  id,
+  file: z.instanceof(Buffer).meta({ type: 'string', format: 'binary' }),
+});
 
 async function readForm(request) {
   if (request.headers['content-length'] > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES) {
@@ -38,10 +41,10 @@ export async function mediaRoutes(app, { context }) {
   app.post(
     '/media',
     {
-      config: { rateLimit: { max: UPLOADS_PER_MINUTE } },
+      config: { form: upload, rateLimit: { max: UPLOADS_PER_MINUTE } },
       schema: {
         summary: 'Upload a JPEG',
-        description: 'A multipart form with `id`, a UUID that the client makes, and `file`.',
+        description: 'The client makes `id`. Sending the same photo again changes nothing.',
         consumes: ['multipart/form-data'],
       },
     },
@@ -54,7 +57,7 @@ export async function mediaRoutes(app, { context }) {
 
   app.get(
     '/media/:id',
-    { schema: { summary: 'Download a photo', params: z.object({ id }) } },
+    { schema: { summary: 'Download a photo', params: idParams } },
     async (request, reply) => {
       const [photo] = await context.db
         .select()

@@ -8,21 +8,24 @@ import { isInUse } from './uses.js';
 // With the hash in the key, no upload can replace the bytes of another, whoever wins a race for an id.
 export const keyOf = ({ id, hash }) => `${id}-${hash}.jpg`;
 
-/** Stores a JPEG, the bytes before the row. Saving the same photo again changes nothing. */
-export async function saveMedia({ db, photoStore, now }, { id, userId, jpeg }) {
-  if (!isWholeJpeg(jpeg)) throw new Refusal(400, 'not_a_jpeg', { file: 'not_a_jpeg' });
-  const hash = createHash('sha256').update(jpeg).digest('hex');
-  const key = keyOf({ id, hash });
-
-  await photoStore.put(key, jpeg);
+async function storeNew({ db, photoStore, now }, photo, jpeg) {
+  await photoStore.put(keyOf(photo), jpeg);
   const [kept] = await db
     .insert(media)
-    .values({ id, uploaderId: userId, bytes: jpeg.length, hash, createdAt: new Date(now()) })
-    // An update that changes nothing, so that the row comes back whether or not it is new.
-    .onConflictDoUpdate({ target: media.id, set: { id } })
+    .values({ ...photo, bytes: jpeg.length, createdAt: new Date(now()) })
+    // An update that changes nothing, so that the winner of a race comes back.
+    .onConflictDoUpdate({ target: media.id, set: { id: photo.id } })
     .returning();
+  if (kept.hash !== photo.hash) await photoStore.remove(keyOf(photo));
+  return kept;
+}
 
-  if (kept.hash !== hash) await photoStore.remove(key);
+/** Stores a JPEG, the bytes before the row. Saving the same photo again changes nothing. */
+export async function saveMedia(context, { id, userId, jpeg }) {
+  if (!isWholeJpeg(jpeg)) throw new Refusal(400, 'not_a_jpeg', { file: 'not_a_jpeg' });
+  const hash = createHash('sha256').update(jpeg).digest('hex');
+  const [known] = await context.db.select().from(media).where(eq(media.id, id));
+  const kept = known ?? (await storeNew(context, { id, uploaderId: userId, hash }, jpeg));
   if (kept.hash !== hash || kept.uploaderId !== userId) throw new Refusal(409, 'media_id_taken');
 }
 
@@ -39,12 +42,12 @@ export async function requireOwnMedia(db, userId, ids) {
 }
 
 /** Erases the uploads that match a condition and that no record uses. Returns how many. */
-export async function eraseUnusedMedia({ db, photoStore }, condition) {
+export async function eraseUnusedMedia({ db, photoStore }, condition, signal) {
   const isErasable = and(condition, sql`not ${isInUse}`);
   let erased = 0;
   for (;;) {
     const batch = await db.select({ id: media.id }).from(media).where(isErasable).limit(100);
-    if (batch.length === 0) return erased;
+    if (batch.length === 0 || signal?.aborted) return erased;
     for (const { id } of batch) {
       // The row goes only if its bytes do, so a failure leaves something to try again.
       await db.transaction(async (tx) => {

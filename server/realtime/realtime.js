@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 
+const EVERYONE = 'everyone';
 const AGENTS = 'agents';
 const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
@@ -21,12 +22,12 @@ export function createRealtime({ sessions, switches, now, log }) {
     allowRequest: (request, decide) => decide(null, !switches?.current.offline),
   });
   let isOverLimit;
+  let forward;
 
   io.use((socket, next) => {
     const { auth, headers } = socket.handshake;
-    socket.data.language = languageOf(
-      auth.language ? String(auth.language) : headers['accept-language'],
-    );
+    const asked = typeof auth.language === 'string' ? auth.language : headers['accept-language'];
+    socket.data.language = languageOf(asked);
     try {
       Object.assign(socket.data, sessions.authenticate(auth.token));
       next();
@@ -53,6 +54,7 @@ export function createRealtime({ sessions, switches, now, log }) {
   io.on('connection', (socket) => {
     const { user, expiresAt } = socket.data;
     socket.join([
+      EVERYONE,
       userRoom(user.id),
       sessionRoom(user.sessionId),
       ...(user.isAgent ? [AGENTS] : []),
@@ -77,8 +79,22 @@ export function createRealtime({ sessions, switches, now, log }) {
   }
   switches?.onOffline(dropConnections);
 
+  /** Emits to this server's own sockets. */
+  function deliver({ rooms, event, payload }) {
+    // To Socket.IO no rooms means everyone, and it encodes an event even when nobody is there.
+    const occupied = rooms.filter((room) => io.sockets.adapter.rooms.has(room));
+    if (occupied.length > 0) io.local.to(occupied).emit(event, payload);
+  }
+
+  function send(hint) {
+    deliver(hint);
+    forward?.(hint);
+  }
+
   return {
     io,
+    deliver,
+    forwardWith: (toOtherServers) => void (forward = toOtherServers),
     dropConnections,
     events: () => [...handlers.keys()],
 
@@ -95,11 +111,9 @@ export function createRealtime({ sessions, switches, now, log }) {
 
     /** One copy to each of these users' sockets, and to the agents' too if asked. */
     toUsers(userIds, event, payload, { andAgents = false } = {}) {
-      const rooms = [...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])];
-      // To Socket.IO, no rooms means everyone.
-      if (rooms.length > 0) io.to(rooms).emit(event, payload);
+      send({ rooms: [...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])], event, payload });
     },
-    toAgents: (event, payload) => void io.to(AGENTS).emit(event, payload),
-    toEveryone: (event, payload) => void io.emit(event, payload),
+    toAgents: (event, payload) => send({ rooms: [AGENTS], event, payload }),
+    toEveryone: (event, payload) => send({ rooms: [EVERYONE], event, payload }),
   };
 }

@@ -44,3 +44,11 @@ export async function emptySnapshot() {
   }
   return openAsBlob(file);
 }
+
+/** The settings of the S3 store that TEST_S3_* names. */
+export const S3_ENV = {
+  S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL,
+  S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
+  S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
+};
+export const needsS3 = { skip: !S3_ENV.S3_BUCKET_URL && 'needs TEST_S3_BUCKET_URL' };

@@ -34,7 +34,10 @@ export async function startServer({ now, env, settings, command = 'stand-in', pr
   const server = await start(
     { ...readSettings(command, variables), memorySnapshot, ...settings },
     { now: clock.now, prepare },
-  );
+  ).catch(async (error) => {
+    await database?.drop();
+    throw error;
+  });
   const anonymous = createClient(server.url);
 
   return {
