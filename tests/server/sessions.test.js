@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { sessions } from '../../server/db/schema/users.js';
+import { connectSocket, createClient, eventually } from '../support/client.js';
+import { startServer } from '../support/server.js';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+const SIGNING_KEY = 'one key that the operator gave to both servers';
+
+describe('sessions', () => {
+  let server;
+  const refresh = ({ refreshToken }, at = server) =>
+    at.anonymous.post('/auth/refresh', { refreshToken });
+  const statusWith = async ({ accessToken }, at = server) =>
+    (await createClient(at.url, { accessToken }).get('/me')).status;
+  const signOut = ({ refreshToken }) =>
+    server.anonymous.ok.post('/auth/sign-out', { refreshToken });
+
+  before(async () => (server = await startServer({ env: { SIGNING_KEY } })));
+  after(() => server.stop());
+
+  test('a test token always gives the same user, and only test:agent is an agent', async () => {
+    const [ana, again, agent] = await Promise.all(['ana', 'ana', 'agent'].map(server.signIn));
+    assert.equal(again.id, ana.id);
+    assert.deepEqual([ana.user.isAgent, agent.user.isAgent], [false, true]);
+  });
+
+  test('an access token lasts 15 minutes', async () => {
+    const ana = await server.signIn('ana');
+    server.clock.advance(14 * MINUTE);
+    assert.equal(await statusWith(ana), 200);
+    server.clock.advance(MINUTE);
+    assert.equal(await statusWith(ana), 401);
+    assert.equal(await statusWith((await refresh(ana)).body), 200);
+  });
+
+  test('an access token with another user’s claims is refused', async () => {
+    const [ana, agent] = await Promise.all(['ana', 'agent'].map(server.signIn));
+    const [header, , signature] = ana.accessToken.split('.');
+    const accessToken = [header, agent.accessToken.split('.')[1], signature].join('.');
+    assert.equal(await statusWith({ accessToken }), 401);
+    assert.equal(await statusWith({ accessToken: ana.refreshToken }), 401);
+  });
+
+  test('S3: a refresh token can be used again, also five times at once', async () => {
+    const ana = await server.signIn('ana');
+    const replies = await Promise.all(Array.from({ length: 5 }, () => refresh(ana)));
+    for (const { body } of replies) assert.equal(await statusWith(body), 200);
+  });
+
+  test('a session ends 90 days after its last use', async () => {
+    const ana = await server.signIn('ana');
+    for (let use = 0; use < 2; use += 1) {
+      server.clock.advance(89 * DAY);
+      assert.equal((await refresh(ana)).status, 200);
+    }
+    server.clock.advance(90 * DAY);
+    const { status, body } = await refresh(ana);
+    assert.deepEqual([status, body.code], [401, 'refresh_refused']);
+  });
+
+  test('refresh tokens are stored only as hashes', async () => {
+    const ana = await server.signIn('ana');
+    const stored = JSON.stringify(await server.context.db.select().from(sessions));
+    assert.ok(stored.includes(ana.id) && !stored.includes(ana.refreshToken));
+  });
+
+  test('signing out ends that device’s tokens and socket, and no other’s', async () => {
+    const [phone, tablet] = await Promise.all(['ana', 'ana'].map(server.signIn));
+    const [phoneSocket, tabletSocket] = await Promise.all([phone.connect(), tablet.connect()]);
+    await signOut(phone);
+    await signOut(phone);
+
+    await eventually(() => phoneSocket.disconnected);
+    assert.equal((await refresh(phone)).body.code, 'refresh_refused');
+    assert.deepEqual([await statusWith(phone), await statusWith(tablet)], [401, 200]);
+    await assert.rejects(connectSocket(server.url, phone.accessToken), /sign_in_required/);
+    assert.ok(tabletSocket.connected);
+  });
+
+  test('a socket is closed when its token expires', async () => {
+    const ana = await server.signIn('ana');
+    server.clock.advance(15 * MINUTE - 3000);
+    const socket = await connectSocket(server.url, ana.accessToken);
+    assert.equal(
+      await new Promise((done) => socket.on('disconnect', done)),
+      'io server disconnect',
+    );
+  });
+
+  test('a server on the wrong database honours no token, and does not say to wipe', async (t) => {
+    const other = await startServer({ env: { SIGNING_KEY }, now: server.clock.now() });
+    t.after(other.stop);
+    const ana = await server.signIn('ana');
+
+    assert.equal(await statusWith(ana, other), 401);
+    const { status, body } = await refresh(ana, other);
+    assert.deepEqual([status, body.code], [401, 'refresh_unknown']);
+  });
+});
