@@ -5,7 +5,7 @@ import { media } from '../db/schema/media.js';
 import { tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 
-const REFERENCES = [
+export const REFERENCES = [
   users.licencePhotoId,
   vehicles.registrationPhotoId,
   vehicles.insurancePhotoId,
