@@ -8,11 +8,15 @@ import { eventually } from './client.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
+let scratch;
+
 /** A new folder that is removed when the tests' process ends. */
 export function temporaryFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'freight-test-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  if (!scratch) {
+    scratch = mkdtempSync(path.join(tmpdir(), 'freight-test-'));
+    process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
+  }
+  return mkdtempSync(scratch + path.sep);
 }
 
 /** Runs `freight-driver` with only these settings. It is killed when the test `t` ends. */
