@@ -82,6 +82,21 @@ test('pages add up to every offer once, in order, and a refresh keeps them all',
   assert.equal(selectOfferList(phone.state).nextCursor, null);
 });
 
+test('a page that a refresh has overtaken is asked for again from the new end', async () => {
+  const ids = [];
+  const publish = async (hours) => (await make.offer({ pickupFrom: make.timeIn(hours * HOUR) })).id;
+  for (let hours = 2; hours < 24; hours++) ids.push(await publish(hours));
+  await signIn();
+  const slow = holdNextReply(/cursor=/);
+  const loading = offers().loadMore();
+  await waitFor(() => slow.isWritten);
+  ids.unshift(await publish(1));
+  await phone.commands.refresh('offers');
+  slow.release();
+  await loading;
+  assert.deepEqual(listed(), ids);
+});
+
 test('a slow answer neither delays nor replaces a newer search', async () => {
   const [bogota, cali] = [await make.offer(), await make.offer(FROM_CALI)];
   await signIn();

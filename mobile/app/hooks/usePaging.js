@@ -1,15 +1,19 @@
-import { useState } from 'react';
-import { useAction } from './useAction';
+import { useCallback, useEffect, useState } from 'react';
+import { useOnline } from './useCore';
 
-/** For a list that loads its next page at its end. A failure stays in view until it is retried. */
+/** For a list that loads its next page at its end. What failed offline goes again with the signal. */
 export function usePaging(loadNext) {
-  const [failed, setFailed] = useState(false);
-  const [load] = useAction(
-    () => {
-      setFailed(false);
-      return loadNext();
-    },
-    () => setFailed(true),
-  );
-  return { failed, load };
+  const online = useOnline();
+  const [failure, setFailure] = useState(null);
+  const load = useCallback(() => {
+    setFailure(null);
+    loadNext().catch(() => setFailure('new'));
+  }, [loadNext]);
+
+  useEffect(() => {
+    if (failure === 'new' && !online) setFailure('awaitingSignal');
+    if (failure === 'awaitingSignal' && online) load();
+  }, [failure, online, load]);
+
+  return { failed: failure !== null, load };
 }

@@ -57,7 +57,11 @@ export function startListing({ device, store, refreshers }, { fetchOpenOffers })
 
   async function loadPage({ key, search, measuredFrom, nextCursor: cursor }) {
     const params = { ...searchParams(search), ...measuredFrom, limit: PAGE, cursor };
-    store.dispatch(offerActions.pageLoaded({ key, cursor, ...(await fetchOpenOffers(params)) }));
+    const page = await fetchOpenOffers(params);
+    const shown = selectOfferList(store.getState());
+    // A refresh has meanwhile moved the end of the list, and the reader is still waiting there.
+    if (shown?.key === key && shown.nextCursor !== cursor) return loadMore();
+    store.dispatch(offerActions.pageLoaded({ key, cursor, ...page }));
   }
 
   async function loadMore() {
