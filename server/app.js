@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import { LIMITS } from '@freight/domain/limits';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './auth/guard.js';
@@ -6,6 +5,7 @@ import { authRoutes } from './auth/routes.js';
 import { benefitRoutes } from './benefits/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { fleetRoutes } from './fleet/routes.js';
+import { compressJson } from './http/compression.js';
 import { answerUnreadable, applyConventions, sendError } from './http/conventions.js';
 import { pages } from './http/pages.js';
 import { addApiHeaders, limitRates } from './http/protection.js';
@@ -30,15 +30,6 @@ function registerSubjects(app, context) {
   app.register(notificationRoutes, { context });
 }
 
-// A reply that fits in one packet gains nothing, and the fastest level gets most of the saving.
-const JSON_COMPRESSION = {
-  encodings: ['gzip'],
-  threshold: 1400,
-  syncThreshold: 128 * 1024,
-  zlibOptions: { level: 1 },
-  globalDecompression: false,
-};
-
 async function api(app, { context, routeTable }) {
   app.addHook('onRoute', (route) => {
     if (route.method !== 'HEAD') routeTable.push(route);
@@ -47,7 +38,7 @@ async function api(app, { context, routeTable }) {
   if (context.switches) installSwitches(app, context.switches);
   guardRoutes(app, context);
   context.realtime.attach(app.server, await limitRates(app, context.settings));
-  await app.register(compress, JSON_COMPRESSION);
+  compressJson(app);
   registerSubjects(app, context);
 }
 

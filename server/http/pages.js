@@ -17,15 +17,13 @@ const VIEWS = { '/console': ['/:section(^[a-z]+$)', '/:section(^[a-z]+$)/:id(^[a
 
 // Metro's and Vite's files in these folders have a hash of their content in their names.
 const HASHED_FOLDERS = ['_expo', 'assets'];
-const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
 
 const PAGE_HEADERS = {
   contentSecurityPolicy: {
     directives: {
-      scriptSrc: ["'self'", "'wasm-unsafe-eval'", GOOGLE_SIGN_IN],
-      styleSrc: ["'self'", "'unsafe-inline'", GOOGLE_SIGN_IN],
-      connectSrc: ["'self'", 'blob:', 'data:', GOOGLE_SIGN_IN],
-      frameSrc: [GOOGLE_SIGN_IN],
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      connectSrc: ["'self'", 'blob:', 'data:'],
       workerSrc: ["'self'", 'blob:'],
       imgSrc: ["'self'", 'blob:', 'data:'],
       mediaSrc: ["'self'", 'blob:'],
@@ -34,9 +32,6 @@ const PAGE_HEADERS = {
       upgradeInsecureRequests: null,
     },
   },
-  // Google's pop-up answers through `window.opener`, and checks the origin that it is opened from.
-  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
-  referrerPolicy: { policy: 'strict-origin' },
   strictTransportSecurity: { includeSubDomains: false },
 };
 
