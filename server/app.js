@@ -14,6 +14,7 @@ import { mediaRoutes } from './media/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { offerRoutes } from './offers/routes.js';
 import { installSwitches } from './standIn/switches.js';
+import { trackingRoutes } from './tracking/routes.js';
 import { tripRoutes } from './trips/routes.js';
 import { userRoutes } from './users/routes.js';
 
@@ -25,6 +26,7 @@ function registerSubjects(app, context) {
   app.register(fleetRoutes, { context });
   app.register(offerRoutes, { context });
   app.register(tripRoutes, { context });
+  app.register(trackingRoutes, { context });
   app.register(benefitRoutes, { context });
   app.register(chatRoutes, { context });
   app.register(notificationRoutes, { context });

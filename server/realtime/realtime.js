@@ -5,7 +5,7 @@ import { languageOf } from '../language.js';
 
 const EVERYONE = 'everyone';
 const AGENTS = 'agents';
-const userRoom = (id) => `user:${id}`;
+export const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
 /**
@@ -43,7 +43,7 @@ export function createRealtime({ sessions, switches, now, log }) {
       await switches?.beforeWrite();
       sessions.authenticate(socket.handshake.auth.token);
       if (await isOverLimit(user)) throw new Refusal(429, 'rate_limited');
-      return await handle(parseInput(schema, payload), user);
+      return await handle(parseInput(schema, payload), user, socket);
     } catch (err) {
       const refusal = toRefusal(err);
       if (refusal.statusCode >= 500) log.error({ err }, 'a socket request failed');
@@ -104,7 +104,7 @@ export function createRealtime({ sessions, switches, now, log }) {
     },
 
     /**
-     * Answers a client's event. `handle(input, user)` returns the acknowledgement or throws a
+     * Answers a client's event. `handle(input, user, socket)` returns the acknowledgement or throws a
      * Refusal, which is acknowledged as `{error: {code, message, fields?, status}}`.
      */
     onRequest: (event, schema, handle) => void handlers.set(event, { schema, handle }),

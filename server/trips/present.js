@@ -4,6 +4,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../db/json.js';
 import { tripChanges, tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
+import { driverLastHeardAt } from '../tracking/lastHeard.js';
 
 /** A trip's rows in another table, as a JSON array. */
 function childRows(table, names, order) {
@@ -16,6 +17,7 @@ function childRows(table, names, order) {
 const SERVICE_COLUMNS = {
   ...getTableColumns(trips),
   driverName: users.fullName,
+  driverLastHeardAt,
   photos: childRows(
     tripPhotos,
     Object.keys(getTableColumns(tripPhotos)),

@@ -3,7 +3,7 @@ import { chatMessages, chatThreads } from '../db/schema/chat.js';
 import { trailers, vehicles } from '../db/schema/fleet.js';
 import { media } from '../db/schema/media.js';
 import { notifications } from '../db/schema/notifications.js';
-import { pings } from '../db/schema/pings.js';
+import { pings, positions } from '../db/schema/pings.js';
 import { tripPhotos, trips } from '../db/schema/trips.js';
 import { appliedSaves, users } from '../db/schema/users.js';
 import { lockRows, revise, transact } from '../db/transact.js';
@@ -58,6 +58,7 @@ async function eraseFromTrips(tx, userId) {
     .where(involves(userId));
 
   const driven = tx.select({ id: trips.id }).from(trips).where(eq(trips.driverId, userId));
+  await tx.delete(positions).where(inArray(positions.serviceId, driven));
   await tx.delete(pings).where(inArray(pings.serviceId, driven));
   await tx
     .update(tripPhotos)

@@ -141,9 +141,24 @@ CREATE TABLE "pings" (
 	"speed_kmh" real,
 	"accuracy_m" real,
 	"mocked" boolean DEFAULT false NOT NULL,
+	"after_cancellation" boolean DEFAULT false NOT NULL,
 	"recorded_at" timestamp (3) with time zone NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "pings_service_id_id_pk" PRIMARY KEY("service_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "positions" (
+	"service_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" real,
+	"recorded_at" timestamp (3) with time zone,
+	"seen_at" timestamp (3) with time zone,
+	"rival" jsonb,
+	"revision" integer NOT NULL,
+	"heard_at" timestamp (3) with time zone NOT NULL,
+	"any_mocked" boolean NOT NULL,
+	"any_after_cancellation" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "removed_trip_photos" (

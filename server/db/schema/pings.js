@@ -2,6 +2,8 @@ import {
   boolean,
   doublePrecision,
   index,
+  integer,
+  jsonb,
   pgTable,
   primaryKey,
   real,
@@ -20,6 +22,8 @@ export const pings = pgTable(
     speedKmh: real(),
     accuracyM: real(),
     mocked: boolean().notNull().default(false),
+    // Recorded after someone else cancelled the trip, and so for operations' eyes only.
+    afterCancellation: boolean().notNull().default(false),
     recordedAt: instant().notNull(),
     receivedAt: instant().notNull(),
   },
@@ -28,3 +32,21 @@ export const pings = pgTable(
     index('pings_in_order').on(table.serviceId, table.recordedAt),
   ],
 );
+
+/**
+ * One row for each trip that has sent pings. The fix is the latest believed, and null until there
+ * is one. `seenAt` is its time by the server's clock, and `heardAt` when the last batch came.
+ */
+export const positions = pgTable('positions', {
+  serviceId: uuid().primaryKey(),
+  lat: doublePrecision(),
+  lng: doublePrecision(),
+  accuracyM: real(),
+  recordedAt: instant(),
+  seenAt: instant(),
+  rival: jsonb(),
+  revision: integer().notNull(),
+  heardAt: instant().notNull(),
+  anyMocked: boolean().notNull(),
+  anyAfterCancellation: boolean().notNull(),
+});

@@ -1,0 +1,37 @@
+// A phone's clock can be wrong by any amount, and can be put right in mid-trip.
+import { follow, isPoor, relocate } from './odometer.js';
+
+const DAY_MS = 24 * 60 * 60_000;
+const AFTER_OWN_END_MS = 5 * 60_000;
+
+/** A difference this small may be only the request's time on the way. */
+export const CLOCK_SLACK_MS = 2 * 60_000;
+
+/** What to add to the phone's times to get the server's. */
+export function clockOffset(sentAt, receivedAt) {
+  const offset = receivedAt - sentAt;
+  return Math.abs(offset) > CLOCK_SLACK_MS ? offset : 0;
+}
+
+export const isPossibleDate = (time, { acceptedAt, receivedAt }) =>
+  time <= receivedAt + DAY_MS && time >= acceptedAt - DAY_MS;
+
+/** Whether `earlier` claims a time that has not come, while `point` is of the present. */
+export const wasDatedAhead = (earlier, point, now) =>
+  earlier?.time > now + CLOCK_SLACK_MS && Math.abs(point.time - now) <= CLOCK_SLACK_MS;
+
+/** As `follow`, for points as they come: one that was dated ahead must not freeze the rest. */
+export function followLive(odometer, point, now) {
+  return wasDatedAhead(odometer.latest, point, now) && !isPoor(point)
+    ? relocate(odometer, point)
+    : follow(odometer, point);
+}
+
+const endedByDriver = (trip) => trip.status === 'delivered' || trip.cancelledBy === 'driver';
+
+/** The tap and the ping were both timed by the phone, so its clock's error does not matter. */
+export const isAfterOwnEnd = (trip, time) =>
+  endedByDriver(trip) && time > Number(trip.statusChangedAt) + AFTER_OWN_END_MS;
+
+export const isAfterOthersCancel = (trip, serverTime) =>
+  trip.status === 'cancelled' && !endedByDriver(trip) && serverTime > Number(trip.endedAt);

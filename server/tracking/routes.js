@@ -1,0 +1,37 @@
+import { idParams } from '@freight/domain/schemas/fields';
+import { pingBatchSchema, pingListSchema } from '@freight/domain/schemas/ping';
+import { loadTrip } from '../trips/access.js';
+import { createIntake } from './intake.js';
+import { startLivePositions } from './live.js';
+import { listPings, readPosition, readTrack } from './read.js';
+
+export async function trackingRoutes(app, { context }) {
+  const live = startLivePositions(context);
+  app.addHook('onClose', async () => live.stop());
+  const receive = createIntake(context, live.announce);
+
+  app.post(
+    '/services/:id/pings',
+    {
+      schema: {
+        summary: "Store the driver's pings. All but those listed as rejected are stored, once",
+        params: idParams,
+        body: pingBatchSchema,
+      },
+    },
+    ({ user, params, body }) => receive(user, params.id, body),
+  );
+
+  const get = (url, schema, read) =>
+    app.get(url, { schema: { ...schema, params: idParams } }, async ({ user, params, query }) =>
+      read(context, user, await loadTrip(context.db, user, params.id), query),
+    );
+
+  get(
+    '/services/:id/pings',
+    { summary: 'Every stored ping, oldest first', querystring: pingListSchema },
+    listPings,
+  );
+  get('/services/:id/track', { summary: 'Latest position, distance, path and stops' }, readTrack);
+  get('/services/:id/position', { summary: 'The latest position alone' }, readPosition);
+}
