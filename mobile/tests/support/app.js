@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { startLink } from '../../../tests/support/link';
 import App from '../../App';
@@ -21,8 +21,9 @@ afterEach(async () => {
 });
 
 /** Renders the whole app on its real core, signed in as `test:<as>` if that is given. */
-export async function launchApp(server, { as, language = 'en' } = {}) {
+export async function launchApp(server, { as, language = 'en', intercept } = {}) {
   const link = await startLink(server.url);
+  if (intercept) link.intercept = intercept;
   const config = { apiUrl: link.url, timing: QUICK_RETRIES };
   AppState.currentState = 'active';
   setLanguage(language);
@@ -63,6 +64,13 @@ export async function launchApp(server, { as, language = 'en' } = {}) {
 /** Presses the control with that name, once it is there and enabled. */
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Presses a button of the dialog or sheet that shows `question`, and not one behind it. */
+export async function answer(question, name) {
+  let modal = await screen.findByText(question);
+  while (modal.type !== 'Modal') modal = modal.parent;
+  fireEvent.press(within(modal).getByRole('button', { name }));
 }
 
 export const openTab = (name) => tap(name, 'tab');

@@ -13,6 +13,7 @@ export function resetHardware() {
     /** Bytes by `file://` address. */
     files: new Map(),
     clipboard: '',
+    dateDialog: null,
     notificationsAllowed: true,
     /** The content of each notification on show, by its identifier. */
     tray: new Map(),

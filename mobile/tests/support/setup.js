@@ -47,6 +47,13 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => events.off('network', listener);
   },
 }));
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  // Android's dialogs. A test answers one through `hardware.dateDialog`.
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: () => new Promise((resolve) => (hardware.dateDialog = resolve)),
+    dismiss: async () => true,
+  }));
+}
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
