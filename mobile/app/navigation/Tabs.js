@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { RunningTripBar } from '../screens/tracking/RunningTripBar';
 import { screenLayout } from './screenLayout';
 import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
@@ -10,7 +11,12 @@ export function Tabs() {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <RunningTripBar navigation={props.navigation} />
+          <TabBar {...props} />
+        </>
+      )}
     >
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Tab.Screen key={name} name={name} component={component} />

@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/feature.js';
 import { chatFeature } from './chat/feature.js';
 import { notifierFeature } from './notifications/feature.js';
 import { offersFeature } from './offers/feature.js';
+import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
 
 /**
@@ -16,4 +17,5 @@ export const FEATURES = [
   accountsFeature,
   chatFeature,
   notifierFeature,
+  trackingFeature,
 ];

@@ -7,7 +7,13 @@ export const DEFAULT_TIMING = {
   socketHeadStart: 1_500,
   lastSendBeforeSignOut: 6_000,
   feedPoll: 60_000,
+  feedPollSparing: 5 * 60_000,
   offerBurst: 3_000,
+  taskSending: 10_000,
+  lastSendBeforeStop: 5_000,
+  fixWatchdog: 30_000,
+  positionPoll: 20_000,
+  simulationTick: 1_000,
 };
 
 /** Waits for the work to end, however it ends, but no longer than `ms`. The work goes on. */

@@ -12,6 +12,8 @@ export function resetHardware() {
     isKeychainLocked: false,
     /** Bytes by `file://` address. */
     files: new Map(),
+    /** `access` and `answer`, the user's at the prompts: always, whileInUse, approximate or denied. */
+    gps: { isOn: true, access: 'always', answer: 'always', place: null, task: null, prompts: [] },
     clipboard: '',
     dateDialog: null,
     notificationsAllowed: true,

@@ -8,6 +8,8 @@ import { hardware } from './hardware';
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-location', () => require('./fakes/location'));
+jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

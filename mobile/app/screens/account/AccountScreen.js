@@ -12,6 +12,7 @@ import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/accounts/selectors';
+import { LocationSharingRow } from '../tracking/LocationSharingRow';
 
 const spinnerWhile = (busy) =>
   busy ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined;
@@ -25,6 +26,9 @@ export function AccountScreen({ navigation }) {
   return (
     <Screen title={t('common.tabs.Account')} refreshing={load.refreshing} onRefresh={load.refresh}>
       <ProfileCard profile={profile} today={today} onEdit={() => navigation.navigate('Profile')} />
+      <RowsCard>
+        <LocationSharingRow />
+      </RowsCard>
       <Section title={t('account.help')}>
         <RowsCard>
           <MenuRow

@@ -41,9 +41,9 @@ export function followFeed(session, onNews) {
 
   const poll = () => refreshers.request('notifications');
 
-  async function pollIfDue() {
+  async function pollIfDue(everyMs = timing.feedPoll) {
     // The clock may have been set back.
-    if (Math.abs(device.now() - askedAt) >= timing.feedPoll) await poll();
+    if (Math.abs(device.now() - askedAt) >= everyMs) await poll();
   }
 
   socket.on('notification:new', poll);
@@ -57,7 +57,10 @@ export function followFeed(session, onNews) {
     }, waitMs);
   });
 
-  const pollTimer = setInterval(() => device.appState.isActive() && poll(), timing.feedPoll);
+  // A connected socket says when there is news, so polling only covers a hint that was lost.
+  const pollTimer = setInterval(() => {
+    if (device.appState.isActive()) pollIfDue(socket.isConnected() ? timing.feedPollSparing : 0);
+  }, timing.feedPoll);
   scope.onClose(() => {
     clearInterval(pollTimer);
     clearTimeout(burstTimer);

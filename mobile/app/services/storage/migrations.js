@@ -21,5 +21,8 @@ export const MIGRATIONS = [
     fromAgent INTEGER NOT NULL,
     body TEXT NOT NULL
   );
+  CREATE TABLE pings (seq INTEGER PRIMARY KEY, serviceId TEXT NOT NULL, body TEXT NOT NULL);
+  CREATE INDEX pingsByTrip ON pings (serviceId, seq);
+  CREATE TABLE trackLogs (serviceId TEXT PRIMARY KEY, body TEXT NOT NULL);
   `,
 ];

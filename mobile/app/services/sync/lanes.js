@@ -1,6 +1,6 @@
 /**
- * A lane calls `sendNext` until it returns false. When it throws, the lane tries again for ever,
- * with capped, jittered backoff. Lanes are independent, so one that is stuck silences no other.
+ * A lane calls `sendNext({isHurried})` until it returns false. When it throws, it tries again for
+ * ever, with capped, jittered backoff. Lanes are independent, so a stuck one silences no other.
  */
 function createLane(sendNext, { scope, timing, now }) {
   let draining = null;
@@ -34,9 +34,10 @@ function createLane(sendNext, { scope, timing, now }) {
     // Lets `wake` store this promise before the loop can end.
     await null;
     while (wasWoken && !scope.isClosed()) {
+      const isHurried = wasHurried;
       wasWoken = wasHurried = false;
       try {
-        if (await sendNext()) wasWoken = true;
+        if (await sendNext({ isHurried })) wasWoken = true;
         failures = 0;
       } catch (error) {
         // A hurry during the attempt means that things have changed since it began.

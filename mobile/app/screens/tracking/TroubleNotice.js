@@ -1,0 +1,34 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Button } from '../../components/base';
+import { Notice } from '../../components/feedback';
+import { t } from '../../content';
+import { links } from '../../device/links';
+import { useAction } from '../../hooks/useAction';
+import { useLocationRequest } from '../../hooks/useStartGate';
+import { adviceFor } from '../../hooks/useTracking';
+
+/** Tells the driver why the trip is not being tracked, and offers the way to mend it. */
+export function TroubleNotice({ trouble }) {
+  const [ask] = useAction(useLocationRequest());
+  const isInSettings = links.canOpenSettings && !['notAsked', 'weak'].includes(trouble);
+  return (
+    <Notice
+      icon={TriangleAlert}
+      tone={trouble === 'weak' ? 'warning' : 'error'}
+      title={t(`tracking.trouble.${trouble}`)}
+      message={adviceFor(trouble)}
+    >
+      {trouble === 'notAsked' && (
+        <Button compact variant="secondary" title={t('tracking.allow')} onPress={ask} />
+      )}
+      {isInSettings && (
+        <Button
+          compact
+          variant="secondary"
+          title={t('common.openSettings')}
+          onPress={links.openSettings}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,94 @@
+import { isActive } from '@freight/domain/tripFlow';
+import { Mutex } from 'async-mutex';
+
+import { t } from '../../content/index.js';
+import { waitAtMost } from '../timing.js';
+import { selectTrackedTrip } from './selectors.js';
+import { accessRead } from './slice.js';
+
+const UNSENT_PROOF = 'unsent-proof';
+const OVERDUE_FIX_MS = 90_000;
+
+/** Keeps the device's location updates on while a trip is tracked, and off otherwise. */
+export function followTrips(session, logbook) {
+  const { device, config, scope, store, records, outbox, lanes, commands } = session;
+  const { readAccess, start, stop, isStarted } = device.location;
+  const location = scope.guard({ readAccess, start, stop, isStarted });
+  const turns = new Mutex();
+  let hasWarned = false;
+
+  const trackedId = () => selectTrackedTrip(store.getState())?.id;
+  const unsentProof = () =>
+    outbox.entries().find((entry) => entry.type.startsWith('trip.') && !entry.refusal);
+
+  async function checkAccess() {
+    const access = await location.readAccess();
+    store.dispatch(accessRead(access));
+    return access;
+  }
+
+  // Once updates stop, nothing wakes a closed app to send what is left.
+  async function windDown() {
+    await waitAtMost(config.timing.lastSendBeforeStop, lanes.wake());
+    const entry = unsentProof();
+    if (entry) {
+      hasWarned = true;
+      await commands.notifier.show({
+        key: UNSENT_PROOF,
+        title: t('tracking.unsentProof.title'),
+        body: t('tracking.unsentProof.body'),
+        target: { screen: 'Tabs', params: { screen: 'Trips' } },
+      });
+    }
+    await location.stop();
+  }
+
+  async function forgetEndedTrips() {
+    for (const { serviceId, waiting } of logbook.list()) {
+      const hasEnded = !isActive(records.get('trip', serviceId)?.status);
+      if (hasEnded && waiting === 0) await logbook.remove(serviceId);
+    }
+  }
+
+  async function matchTrip() {
+    const serviceId = trackedId();
+    if (!serviceId) {
+      if (await location.isStarted()) await windDown();
+    } else if (logbook.get(serviceId).isSimulated) {
+      await location.stop();
+    } else if (device.appState.isActive()) {
+      // Without "always" this still gives fixes while the app is open. Asking again would prompt.
+      if (['notAsked', 'denied'].includes(await checkAccess())) return;
+      await location.start({
+        title: t('tracking.service.title'),
+        body: t('tracking.service.body'),
+      });
+    }
+    await forgetEndedTrips();
+  }
+
+  // A failure shows as the age of the last fix, and the next look tries again.
+  const align = () => turns.runExclusive(matchTrip).catch(() => {});
+
+  let followedId = trackedId();
+  store.subscribe(() => {
+    if (hasWarned && !unsentProof()) {
+      hasWarned = false;
+      commands.notifier.dismiss(UNSENT_PROOF);
+    }
+    if (trackedId() === followedId) return;
+    followedId = trackedId();
+    align();
+  });
+  scope.onClose(device.appState.subscribe((isActive) => isActive && align()));
+
+  // Location can be switched off and on from the shade, with the app in front all along.
+  const watchdog = setInterval(() => {
+    const isOverdue = device.now() - store.getState().tracking.lastFixAt > OVERDUE_FIX_MS;
+    if (followedId && isOverdue) align();
+  }, config.timing.fixWatchdog);
+  scope.onClose(() => clearInterval(watchdog));
+
+  align();
+  return { align, checkAccess };
+}

@@ -1,0 +1,93 @@
+import { followLive } from '@freight/domain/tracking/clock';
+import { isPingDue } from '@freight/domain/tracking/sampling';
+import { simplifyPath } from '@freight/domain/tracking/track';
+
+import { selectTrackedTrip, startedAtOf } from './selectors.js';
+import { fixArrived } from './slice.js';
+
+const TRAIL_POINTS = 300;
+const WORTH_ADOPTING_M = 200;
+
+const degrees = (angle) => Number(angle.toFixed(6));
+// Phones report a negative speed or accuracy when they do not know it.
+const measured = (value, scale = 1) =>
+  value != null && value >= 0 ? Math.round(value * scale) : undefined;
+
+const isUsable = ({ lat, lng, time }) =>
+  [lat, lng, time].every(Number.isFinite) && !Number.isNaN(new Date(time).getTime());
+
+const cleaned = (fix) => ({
+  lat: degrees(fix.lat),
+  lng: degrees(fix.lng),
+  time: Math.round(fix.time),
+  speedKmh: measured(fix.speedMps, 3.6),
+  accuracyM: measured(fix.accuracyM),
+  mocked: fix.mocked || undefined,
+});
+
+const shortened = (trail) =>
+  trail.length > TRAIL_POINTS ? simplifyPath(trail, TRAIL_POINTS / 2) : trail;
+
+function withPing(log, { lat, lng, time, accuracyM }, now) {
+  const point = { lat, lng, time, accuracyM };
+  const odometer = followLive(log.odometer, point, now);
+  // Until the truck has covered some distance, an earlier point can only have been outvoted.
+  const behind = odometer.metres > 0 ? log.trail : [];
+  const trail = odometer.counted === point ? shortened([...behind, { lat, lng }]) : log.trail;
+  return { ...log, lastPing: point, odometer, trail, waiting: log.waiting + 1 };
+}
+
+/** Turns the device's fixes into saved pings. Deliveries may overlap, repeat or be out of order. */
+export function createRecorder({ device, db, store }, logbook) {
+  let newestSeen = null;
+
+  // A first fix from before the Start is the system's cached one, and is nobody's business. If such
+  // fixes keep coming, they are live, and it is the phone's clock that is ahead of the satellites'.
+  function ofThisTrip(fixes, trip, log) {
+    const startedAt = startedAtOf(trip);
+    const previous = newestSeen?.serviceId === trip.id ? newestSeen.time : Infinity;
+    newestSeen = { serviceId: trip.id, time: fixes.at(-1).time };
+    if (log.lastPing) return fixes;
+    return fixes.filter(({ time }) => time >= startedAt || time > previous);
+  }
+
+  async function save(tx, given) {
+    const trip = selectTrackedTrip(store.getState());
+    if (!trip) return;
+    const now = device.now();
+    const before = logbook.get(trip.id);
+    const fixes = ofThisTrip(given, trip, before);
+    let log = before;
+    for (const fix of fixes) {
+      if (!isPingDue(log.lastPing, fix, now)) continue;
+      const { time, ...fields } = fix;
+      const ping = { id: device.uuid(), ...fields, recordedAt: new Date(time).toISOString() };
+      const row = [trip.id, JSON.stringify(ping)];
+      await tx.run('INSERT INTO pings (serviceId, body) VALUES (?, ?)', row);
+      log = withPing(log, fix, now);
+    }
+    if (log !== before) await logbook.put(tx, log);
+    const newest = fixes.at(-1)?.time;
+    if (newest >= log.lastPing?.time) {
+      tx.afterCommit(() => store.dispatch(fixArrived(Math.min(newest, now))));
+    }
+  }
+
+  return {
+    async record(fixes) {
+      const usable = fixes.filter(isUsable).map(cleaned);
+      usable.sort((a, b) => a.time - b.time);
+      if (usable.length > 0) await db.transaction((tx) => save(tx, usable));
+    },
+
+    /** After a change of phone in mid-trip, the server knows of more road than this log does. */
+    async adopt(serviceId, { distanceKm, path }) {
+      const metres = distanceKm * 1000;
+      if (metres < logbook.get(serviceId).odometer.metres + WORTH_ADOPTING_M) return;
+      await logbook.change(serviceId, ({ odometer }) => ({
+        odometer: { ...odometer, metres },
+        trail: shortened(path),
+      }));
+    },
+  };
+}

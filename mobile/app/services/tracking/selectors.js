@@ -1,0 +1,51 @@
+import { kilometresOf, NEW_ODOMETER } from '@freight/domain/tracking/odometer';
+import { SILENT_AFTER_MS } from '@freight/domain/tracking/sampling';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectDrivenTrip } from '../trips/selectors.js';
+
+/** What `device.location.readAccess` last said, or null. */
+export const selectAccess = (state) => state.tracking.access;
+
+export const selectLog = (state, serviceId) => state.tracking.logs[serviceId];
+
+/** The server's track of a trip that is being watched. `latest.localTime` is by this phone's clock. */
+export const selectServedTrack = (state, serviceId) => state.tracking.served[serviceId];
+
+/** The trip being driven, unless the reply to a ping has said that it is over. */
+export function selectTrackedTrip(state) {
+  const trip = selectDrivenTrip(state);
+  return trip && !selectLog(state, trip.id)?.isOver ? trip : undefined;
+}
+
+export const startedAtOf = (trip) =>
+  Date.parse(trip.events.find((event) => event.status === 'en_route_pickup').occurredAt);
+
+/** The tracked trip as this phone knows it, with or without signal; null when there is none. */
+export const selectOwnTracking = createSelector(
+  [selectTrackedTrip, (state) => state.tracking],
+  (trip, { access, lastFixAt, logs }) => {
+    if (!trip) return null;
+    const log = logs[trip.id];
+    const odometer = log?.odometer ?? NEW_ODOMETER;
+    return {
+      serviceId: trip.id,
+      startedAt: startedAtOf(trip),
+      access: log?.isSimulated ? 'granted' : access,
+      isSimulated: Boolean(log?.isSimulated),
+      lastFixAt: lastFixAt ?? log?.lastPing?.time ?? null,
+      position: odometer.latest,
+      path: log?.trail ?? [],
+      distanceKm: kilometresOf(odometer),
+      waiting: log?.waiting ?? 0,
+    };
+  },
+);
+
+/** Why tracking is not working, or null: a kind of access, 'silent' (no fixes) or 'weak' (poor ones). */
+export function troubleOf({ access, startedAt, lastFixAt, position }, now) {
+  const isLongAgo = (time) => now - Math.max(time ?? 0, startedAt) > SILENT_AFTER_MS;
+  if (access && access !== 'granted') return access;
+  if (isLongAgo(lastFixAt)) return 'silent';
+  return isLongAgo(position?.time) ? 'weak' : null;
+}

@@ -1,0 +1,33 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const trackingSlice = createSlice({
+  name: 'tracking',
+  initialState: { access: null, lastFixAt: null, logs: {}, served: {} },
+  reducers: {
+    accessRead(state, { payload: access }) {
+      state.access = access;
+    },
+    fixArrived(state, { payload: time }) {
+      state.lastFixAt = time;
+    },
+    logSaved(state, { payload: log }) {
+      state.logs[log.serviceId] = log;
+    },
+    logRemoved(state, { payload: serviceId }) {
+      delete state.logs[serviceId];
+    },
+    trackFetched(state, { payload: { serviceId, track } }) {
+      state.served[serviceId] = track;
+    },
+    positionHeard(state, { payload: { serviceId, latest } }) {
+      const track = state.served[serviceId];
+      if (!track || track.latest?.recordedAt === latest.recordedAt) return;
+      if (track.latest?.seenAt > latest.seenAt) return;
+      track.latest = latest;
+      track.path.push({ lat: latest.lat, lng: latest.lng });
+    },
+  },
+});
+
+export const { accessRead, fixArrived, logSaved, logRemoved, trackFetched, positionHeard } =
+  trackingSlice.actions;
