@@ -2,12 +2,14 @@ export const fleet = {
   en: {
     empty: 'No vehicles yet',
     emptyHelp: 'Register your truck. Once it is approved, you can accept offers.',
-    add: 'Add vehicle or trailer',
+    title: 'My fleet',
+    trailers: 'Trailers',
+    add: 'Add',
+    addLabel: 'Add vehicle or trailer',
     addTitle: 'What are you adding?',
     vehicle: {
       name: 'Vehicle',
       nameHelp: 'A truck, van or tractor',
-      section: 'Vehicles',
       newTitle: 'New vehicle',
       plate: 'Plate',
       photo: 'Registration card photo',
@@ -16,7 +18,6 @@ export const fleet = {
     trailer: {
       name: 'Trailer',
       nameHelp: 'Pulled by a tractor',
-      section: 'Trailers',
       newTitle: 'New trailer',
       plate: 'Trailer plate',
       photo: 'Registration photo',
@@ -65,17 +66,18 @@ export const fleet = {
     leave: 'Leave this vehicle',
     leaveTitle: 'Stop driving %{plate}?',
     leaveHelp: 'Only its owner can assign it to you again.',
-    gone: 'This is no longer in your list',
   },
   es: {
     empty: 'Aún no tienes vehículos',
     emptyHelp: 'Registra tu camión. Cuando sea aprobado, podrás aceptar ofertas.',
-    add: 'Agregar vehículo o remolque',
+    title: 'Mi flota',
+    trailers: 'Remolques',
+    add: 'Agregar',
+    addLabel: 'Agregar vehículo o remolque',
     addTitle: '¿Qué vas a agregar?',
     vehicle: {
       name: 'Vehículo',
       nameHelp: 'Un camión, camioneta o tractocamión',
-      section: 'Vehículos',
       newTitle: 'Nuevo vehículo',
       plate: 'Placa',
       photo: 'Foto de la tarjeta de propiedad',
@@ -84,7 +86,6 @@ export const fleet = {
     trailer: {
       name: 'Remolque',
       nameHelp: 'Lo hala un tractocamión',
-      section: 'Remolques',
       newTitle: 'Nuevo remolque',
       plate: 'Placa del remolque',
       photo: 'Foto de la tarjeta de registro',
@@ -134,6 +135,5 @@ export const fleet = {
     leave: 'Dejar este vehículo',
     leaveTitle: '¿Dejar de conducir %{plate}?',
     leaveHelp: 'Solo su propietario puede asignártelo de nuevo.',
-    gone: 'Esto ya no está en tu lista',
   },
 };

@@ -1,6 +1,6 @@
 export const forms = {
   en: {
-    draftRestored: 'You left this unsaved, so we kept it.',
+    unsaved: 'We kept the changes that you made here. They are not saved yet.',
     discard: 'Discard changes',
     notSaved: 'Not saved',
     correct: 'Correct it and save again.',
@@ -11,7 +11,7 @@ export const forms = {
     },
   },
   es: {
-    draftRestored: 'Dejaste esto sin guardar y lo conservamos.',
+    unsaved: 'Conservamos los cambios que hiciste aquí. Aún no están guardados.',
     discard: 'Descartar cambios',
     notSaved: 'No se guardó',
     correct: 'Corrígelo y guarda de nuevo.',

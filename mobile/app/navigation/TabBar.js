@@ -60,6 +60,7 @@ export function TabBar({ state, navigation, insets, badges = {} }) {
 
 const styles = StyleSheet.create({
   bar: {
+    paddingHorizontal: space.xxs,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   rows: { gap: 0, paddingVertical: space.xxs },
   divider: { height: 1, backgroundColor: colors.cardBorder },
   section: { gap: space.sm, marginTop: space.sm },
-  sectionTitle: { textTransform: 'uppercase', letterSpacing: 0.6, paddingLeft: space.xxs },
+  sectionTitle: { textTransform: 'uppercase', letterSpacing: 0.6 },
 });

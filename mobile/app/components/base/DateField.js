@@ -15,12 +15,14 @@ export function DateField({
   value,
   onChange,
   min,
+  clearable,
   error,
   hint,
   placeholder = t('common.chooseDate'),
 }) {
   const [sheetOpen, setSheetOpen] = useState(false);
-  const day = value || min || dateToDay(new Date());
+  // A picker cannot open on a day before its minimum, where an expired document's date lies.
+  const day = [value, min].filter(Boolean).sort().at(-1) ?? dateToDay(new Date());
   const picker = {
     mode: 'date',
     value: dayToDate(day),
@@ -44,6 +46,14 @@ export function DateField({
         error={error}
         onPress={open}
       />
+      {clearable && Boolean(value) && (
+        <Button
+          variant="link"
+          title={t('common.clearDate')}
+          style={{ alignSelf: 'flex-start' }}
+          onPress={() => onChange('')}
+        />
+      )}
       <Sheet
         visible={sheetOpen}
         title={label}

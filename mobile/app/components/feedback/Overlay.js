@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useId } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Modal from 'react-native-modal';
 import { colors, motion, useReducedMotion } from '../../design-system';
 import { KeyboardFrame } from '../base/KeyboardFrame';
+import Modal from './Modal';
 import { sharedValue, useSharedValue } from './sharedValue';
 import { ToastOutlet } from './Toast';
 

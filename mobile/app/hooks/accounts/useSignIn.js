@@ -3,7 +3,7 @@ import { config } from '../../config';
 import { t } from '../../content';
 import { googleClientIdOf, signInWithGoogle } from '../../device/googleSignIn';
 import { useAction } from '../useAction';
-import { useCore, useSession } from '../useCore';
+import { useCore } from '../useCore';
 
 const CONFIG_RETRY_MS = 5000;
 
@@ -32,7 +32,12 @@ function useServerReached() {
   return reached;
 }
 
-async function googleIdToken(clientId) {
+async function googleIdToken(core) {
+  const knownClientId = () => googleClientIdOf(config, core.store.getState().session.config);
+  if (!knownClientId()) await core.loadConfig();
+  const clientId = knownClientId();
+  if (!clientId) throw new Error(t('auth.notSetUp'));
+
   const idToken = await signInWithGoogle(clientId).catch((cause) => {
     const blocked = cause.code === 'ERR_WEB_BROWSER_BLOCKED';
     throw new Error(t(blocked ? 'auth.popupBlocked' : 'auth.failed'), { cause });
@@ -43,17 +48,13 @@ async function googleIdToken(clientId) {
 
 export function useSignIn() {
   const core = useCore();
-  const { config: serverConfig } = useSession();
   const reached = useServerReached();
   const [problem, setProblem] = useState(null);
-  const clientId = googleClientIdOf(config, serverConfig);
 
   const [signIn, busy] = useAction(
     async (testToken) => {
       setProblem(null);
-      if (!testToken && !clientId)
-        throw new Error(t(reached ? 'auth.notSetUp' : 'auth.unreachable'));
-      await core.signIn(testToken ?? (await googleIdToken(clientId)));
+      await core.signIn(testToken ?? (await googleIdToken(core)));
     },
     (error) => setProblem(error.message),
   );

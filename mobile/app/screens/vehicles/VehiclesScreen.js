@@ -1,11 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, MenuRow, RowsCard, Screen, Section } from '../../components/base';
 import { ListState, Notice, Sheet } from '../../components/feedback';
 import { FLEET_ICONS, FleetCard } from '../../components/vehicles/FleetCard';
 import { t } from '../../content';
+import { space, Text } from '../../design-system';
 import { useLeaveVehicle } from '../../hooks/accounts/useFleetRemoval';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useUserId } from '../../hooks/useCore';
@@ -30,71 +32,62 @@ function RefusedRemoval({ record: { plate, refusal } }) {
   );
 }
 
-function FleetSection({ kind, records, onEdit }) {
+function FleetCards({ kind, records, onEdit }) {
   const userId = useUserId();
   const today = useToday();
   const leave = useLeaveVehicle();
-  if (records.length === 0) return null;
-  return (
-    <Section title={t(`fleet.${kind}.section`)}>
-      {records.map((record) => {
-        const isOwn = record.ownerId === userId;
-        return (
-          <Fragment key={record.id}>
-            {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
-            <FleetCard
-              kind={kind}
-              record={record}
-              userId={userId}
-              today={today}
-              onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
-            >
-              {!isOwn && kind === 'vehicle' && (
-                <Button
-                  compact
-                  variant="secondary"
-                  title={t('fleet.leave')}
-                  onPress={() => leave(record)}
-                />
-              )}
-            </FleetCard>
-          </Fragment>
-        );
-      })}
-    </Section>
-  );
+  return records.map((record) => {
+    const isOwn = record.ownerId === userId;
+    return (
+      <Fragment key={record.id}>
+        {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
+        <FleetCard
+          kind={kind}
+          record={record}
+          userId={userId}
+          today={today}
+          onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
+        >
+          {!isOwn && kind === 'vehicle' && (
+            <Button
+              compact
+              variant="secondary"
+              title={t('fleet.leave')}
+              onPress={() => leave(record)}
+            />
+          )}
+        </FleetCard>
+      </Fragment>
+    );
+  });
 }
 
-function AddButton({ onChoose }) {
-  const [open, setOpen] = useState(false);
+function AddSheet({ visible, onClose, onChoose }) {
   const chosen = useRef(null);
   const close = (kind) => {
     chosen.current = kind;
-    setOpen(false);
+    onClose();
   };
   return (
-    <>
-      <Button title={t('fleet.add')} icon={Plus} onPress={() => setOpen(true)} />
-      <Sheet
-        visible={open}
-        title={t('fleet.addTitle')}
-        onClose={() => close(null)}
-        onHidden={() => chosen.current && onChoose(chosen.current)}
-      >
-        <RowsCard>
-          {Object.entries(FLEET_ICONS).map(([kind, icon]) => (
-            <MenuRow
-              key={kind}
-              icon={icon}
-              label={t(`fleet.${kind}.name`)}
-              title={t(`fleet.${kind}.name`)}
-              subtitle={t(`fleet.${kind}.nameHelp`)}
-              onPress={() => close(kind)}
-            />
-          ))}
-        </RowsCard>
-      </Sheet>
-    </>
+    <Sheet
+      visible={visible}
+      title={t('fleet.addTitle')}
+      onClose={() => close(null)}
+      onHidden={() => chosen.current && onChoose(chosen.current)}
+    >
+      <RowsCard>
+        {Object.entries(FLEET_ICONS).map(([kind, icon]) => (
+          <MenuRow
+            key={kind}
+            icon={icon}
+            label={t(`fleet.${kind}.name`)}
+            title={t(`fleet.${kind}.name`)}
+            subtitle={t(`fleet.${kind}.nameHelp`)}
+            onPress={() => close(kind)}
+          />
+        ))}
+      </RowsCard>
+    </Sheet>
   );
 }
 
@@ -102,14 +95,22 @@ export function VehiclesScreen({ navigation }) {
   const vehicles = useSelector(selectVehicles);
   const trailers = useSelector(selectTrailers);
   const load = useRefresher('fleet');
+  const [adding, setAdding] = useState(false);
   const openForm = (kind, id) => navigation.navigate(FORMS[kind], { id });
   return (
-    <Screen
-      title={t('common.tabs.Vehicles')}
-      refreshing={load.refreshing}
-      onRefresh={load.refresh}
-      footer={<AddButton onChoose={openForm} />}
-    >
+    <Screen title={t('common.tabs.Vehicles')} refreshing={load.refreshing} onRefresh={load.refresh}>
+      <View style={styles.top}>
+        <Text variant="title" style={styles.title}>
+          {t('fleet.title')}
+        </Text>
+        <Button
+          compact
+          icon={Plus}
+          title={t('fleet.add')}
+          label={t('fleet.addLabel')}
+          onPress={() => setAdding(true)}
+        />
+      </View>
       {vehicles.length + trailers.length === 0 && (
         <ListState
           load={load}
@@ -118,8 +119,18 @@ export function VehiclesScreen({ navigation }) {
           message={t('fleet.emptyHelp')}
         />
       )}
-      <FleetSection kind="vehicle" records={vehicles} onEdit={openForm} />
-      <FleetSection kind="trailer" records={trailers} onEdit={openForm} />
+      <FleetCards kind="vehicle" records={vehicles} onEdit={openForm} />
+      {trailers.length > 0 && (
+        <Section title={t('fleet.trailers')}>
+          <FleetCards kind="trailer" records={trailers} onEdit={openForm} />
+        </Section>
+      )}
+      <AddSheet visible={adding} onClose={() => setAdding(false)} onChoose={openForm} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  title: { flexGrow: 1 },
+});

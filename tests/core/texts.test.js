@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { MESSAGES } from '@freight/domain/messages/index';
+import * as vocabulary from '@freight/domain/vocabulary';
+
+import { AREAS } from '../../mobile/app/content/index.js';
+
+const APP = new URL('../../mobile/app/', import.meta.url);
+
+function flatten(value, key) {
+  if (typeof value === 'string') return [[key, value]];
+  return Object.entries(value).flatMap(([name, inner]) => flatten(inner, `${key}.${name}`));
+}
+
+function textsIn(language) {
+  const areas = Object.entries(AREAS).flatMap(([name, area]) => flatten(area[language], name));
+  const messages = Object.entries(MESSAGES).map(([code, text]) => [
+    `messages.${code}`,
+    text[language],
+  ]);
+  return new Map([...areas, ...messages]);
+}
+
+const english = textsIn('en');
+const spanish = textsIn('es');
+
+const placeholdersOf = (text) => [...new Set(text.match(/%\{\w+\}/g))].sort();
+
+test('every text exists in both languages, with the same placeholders', () => {
+  assert.deepEqual([...spanish.keys()].sort(), [...english.keys()].sort());
+  for (const [key, text] of english) {
+    assert.ok(text?.trim() && spanish.get(key)?.trim(), `${key} is empty`);
+    // A singular may spell its count out.
+    if (key.endsWith('.one')) continue;
+    assert.deepEqual(placeholdersOf(spanish.get(key)), placeholdersOf(text), key);
+  }
+});
+
+test('every key that the app uses exists', () => {
+  const keys = [...english.keys()].map((key) => key.replace(/\.(one|other)$/, ''));
+  const known = [...english.keys(), ...keys];
+  const areas = [...Object.keys(AREAS), 'messages'].join('|');
+  // The first argument of t(), and any other string that begins like a key.
+  const usage = new RegExp(
+    String.raw`\bt\(\s*['\`]([^'\`]+\.[^'\`$]*)['\`]|'((?:${areas})\.[\w.]+)'|\`((?:${areas})\.[^\`]+)\``,
+    'g',
+  );
+  const files = readdirSync(APP, { recursive: true }).filter(
+    (name) => name.endsWith('.js') && !name.includes('entryTypes'),
+  );
+
+  const used = files.flatMap((file) =>
+    [...readFileSync(new URL(file, APP), 'utf8').matchAll(usage)].map((match) => ({
+      file,
+      key: match.slice(1).find(Boolean),
+    })),
+  );
+  const missing = used.filter(({ key }) => {
+    const parts = key.split(/\$\{[^}]*\}/).map((part) => part.replaceAll('.', '\\.'));
+    const pattern = new RegExp(`^${parts.join('.*')}$`);
+    return !known.some((candidate) => pattern.test(candidate));
+  });
+  assert.ok(used.length > 100, 'the search found the keys');
+  assert.deepEqual(missing, []);
+});
+
+test('every value of the vocabulary has a label', () => {
+  const groups = {
+    bodyType: vocabulary.BODY_TYPES,
+    status: [
+      ...vocabulary.REVIEW_STATUSES,
+      ...vocabulary.OFFER_STATUSES,
+      ...vocabulary.TRIP_STATUSES,
+    ],
+    photoKind: vocabulary.PHOTO_KINDS,
+    cancelReason: vocabulary.CANCEL_REASONS,
+    shipperType: vocabulary.SHIPPER_TYPES,
+    role: vocabulary.ROLES,
+    benefitCategory: vocabulary.BENEFIT_CATEGORIES,
+  };
+  for (const [group, values] of Object.entries(groups)) {
+    for (const value of values) assert.ok(english.has(`labels.${group}.${value}`), value);
+  }
+});
