@@ -1,6 +1,6 @@
 import { lt, or, sql } from 'drizzle-orm';
 import { media } from './db/schema/media.js';
-import { pings } from './db/schema/pings.js';
+import { pings, positions } from './db/schema/pings.js';
 import { eraseUnusedMedia } from './media/store.js';
 import { repeat } from './repeat.js';
 
@@ -32,8 +32,11 @@ export async function applyRetention(context, signal) {
   const { db, now, settings } = context;
   const daysAgo = (days) => new Date(now() - days * DAY_MS);
   const isAbandoned = lt(media.createdAt, daysAgo(UNATTACHED_UPLOAD_DAYS));
+  const cutoff = daysAgo(settings.positionRetentionDays);
+  // A trip's latest position is a copy of one of its pings.
+  await db.delete(positions).where(lt(positions.heardAt, cutoff));
   return {
-    positions: await deletePingsBefore(db, daysAgo(settings.positionRetentionDays), signal),
+    positions: await deletePingsBefore(db, cutoff, signal),
     uploads: await eraseUnusedMedia(context, isAbandoned, signal),
   };
 }

@@ -4,6 +4,8 @@ import { Outage, StartError } from '../errors.js';
 import { writeDurably } from '../files.js';
 
 const S3_TIMEOUT_MS = 10_000;
+// A new store may allocate its space on the first write.
+const S3_FIRST_WRITE_MS = 60_000;
 
 function memoryStore() {
   const photos = new Map();
@@ -31,13 +33,13 @@ async function s3Store({ bucketUrl, ...credentials }) {
   const { AwsClient } = await import('aws4fetch');
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
 
-  async function send(method, key, body) {
+  async function send(method, key, body, timeoutMs = S3_TIMEOUT_MS) {
     try {
       const response = await client.fetch(`${bucketUrl.replace(/\/$/, '')}/${key}`, {
         method,
         body,
         headers: body && { 'content-type': 'image/jpeg' },
-        signal: AbortSignal.timeout(S3_TIMEOUT_MS),
+        signal: AbortSignal.timeout(timeoutMs),
       });
       const bytes = Buffer.from(await response.arrayBuffer());
       if (response.ok) return bytes;
@@ -49,7 +51,7 @@ async function s3Store({ bucketUrl, ...credentials }) {
   }
 
   // Wrong keys or a missing bucket should stop the start, not a driver's first upload.
-  await send('PUT', 'write-check', Buffer.from('ok')).catch(({ cause }) => {
+  await send('PUT', 'write-check', Buffer.from('ok'), S3_FIRST_WRITE_MS).catch(({ cause }) => {
     const reason = cause.cause?.code ?? cause.message;
     throw new StartError(`Cannot write to the bucket at S3_BUCKET_URL: ${reason}`);
   });

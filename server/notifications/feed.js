@@ -13,6 +13,19 @@ async function takeCheckpoint(db) {
   return rows[0].checkpoint;
 }
 
+/**
+ * A dump that is restored into a new PostgreSQL brings transaction ids from that server's future.
+ * Their rows would be hidden now, and turn up as news later.
+ */
+export async function adoptRestoredRows(db) {
+  for (const table of [notifications, offers]) {
+    await db
+      .update(table)
+      .set({ insertedIn: sql`'1'` })
+      .where(sql`${table.insertedIn} >= pg_snapshot_xmax(pg_current_snapshot())`);
+  }
+}
+
 function committedBetween({ insertedIn }, since, until) {
   const isIn = (checkpoint) =>
     sql`pg_visible_in_snapshot(${insertedIn}, ${checkpoint}::pg_snapshot)`;

@@ -40,7 +40,10 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
   const intrusion = { id: randomUUID(), threadId: driver.id, text: 'Hola' };
   const ping = { id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() };
   const stolenLicence = { ...stranger.user, licencePhotoId: driver.user.licencePhotoId };
-  const emit = async (...event) => (await (await stranger.connect()).emitWithAck(...event)).error;
+  async function emit(...event) {
+    const ack = await (await stranger.connect()).emitWithAck(...event);
+    return ack.error ?? { status: 200, ack };
+  }
 
   return {
     'POST /media': [409, () => stranger.postMedia(photo.mediaId, makeJpeg())],
@@ -87,6 +90,7 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'POST /chat/read': [200, () => post('/chat/read', { seq: 1, threadId: driver.id })],
     'GET /notifications': [200, () => get('/notifications')],
     'socket message:send': [404, () => emit('message:send', intrusion)],
+    'socket service:watch': [200, () => emit('service:watch', { serviceId: service.id })],
     // Last, since it ends the stranger.
     'DELETE /me': [200, () => stranger.delete(`/me?id=${driver.id}`)],
   };
@@ -164,10 +168,15 @@ describe('who can reach what', () => {
     const [theirs, strangers] = await Promise.all([driver.connect(), stranger.connect()]);
     const heard = new Set();
     strangers.onAny((event) => heard.add(event));
+    await strangers.emitWithAck('service:watch', { serviceId: service.id });
 
+    const ping = { id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() };
+    await driver.ok.post(`/services/${service.id}/pings`, { pings: [ping] });
     await make.addPhoto(driver, service, 'incident');
     await agent.ok.post(`/ops/threads/${driver.id}/messages`, { id: randomUUID(), text: 'Listo' });
-    await Promise.all([theirs.waitFor('service:changed'), theirs.waitFor('message:new')]);
+    for (const event of ['service:position', 'service:changed', 'message:new']) {
+      await theirs.waitFor(event);
+    }
     // Events arrive in order, so once this one is here, any leak would be too.
     await make.offer();
     await strangers.waitFor('offer:published');

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { media } from '../../server/db/schema/media.js';
-import { pings } from '../../server/db/schema/pings.js';
+import { pings, positions } from '../../server/db/schema/pings.js';
 import { keyOf } from '../../server/media/store.js';
 import { REFERENCES } from '../../server/media/uses.js';
 import { applyRetention } from '../../server/retention.js';
@@ -29,7 +29,8 @@ test('old positions and abandoned uploads are deleted, and proof is not', async 
       recordedAt: new Date(recordedAt),
       receivedAt: new Date(clock.now()),
     });
-  await addPing(clock.now());
+  const ping = { id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() };
+  await driver.ok.post(`/services/${service.id}/pings`, { pings: [ping] });
   await addPing(clock.now() + 6 * 365 * DAY);
 
   clock.advance(89 * DAY);
@@ -40,9 +41,12 @@ test('old positions and abandoned uploads are deleted, and proof is not', async 
   assert.deepEqual(await applyRetention(context), { positions: 0, uploads: 1 });
   assert.equal(await context.photoStore.get(keyOf(stored)), null);
 
+  assert.equal(await context.db.$count(positions), 1);
+
   clock.advance(275 * DAY);
   assert.deepEqual(await applyRetention(context), { positions: 2, uploads: 0 });
   assert.equal(await context.db.$count(pings), 1);
+  assert.equal(await context.db.$count(positions), 0);
 
   const ana = await server.signIn('ana');
   const kept = [...service.photos.map(({ mediaId }) => mediaId), ana.user.licencePhotoId];
