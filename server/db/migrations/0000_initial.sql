@@ -316,4 +316,5 @@ CREATE INDEX "trips_by_driver" ON "trips" USING btree ("driver_id","status_chang
 CREATE INDEX "trips_by_owner" ON "trips" USING btree ("owner_id","status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "trips_by_end" ON "trips" USING btree ("ended_at","id") WHERE "trips"."ended_at" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_revocation" ON "sessions" USING btree ("revoked_at");--> statement-breakpoint
 CREATE INDEX "users_by_licence_photo" ON "users" USING btree ("licence_photo_id");

@@ -38,7 +38,10 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull(),
     revokedAt: instant(),
   },
-  (table) => [index('sessions_by_user').on(table.userId)],
+  (table) => [
+    index('sessions_by_user').on(table.userId),
+    index('sessions_by_revocation').on(table.revokedAt),
+  ],
 );
 
 /** The `saveId` of every form save that was applied, so that a late copy cannot undo a newer one. */
