@@ -2,6 +2,7 @@ import { LIMITS } from '@freight/domain/limits';
 import { Server } from 'socket.io';
 import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
+import { endWithToken } from './expiry.js';
 
 const EVERYONE = 'everyone';
 const AGENTS = 'agents';
@@ -52,7 +53,7 @@ export function createRealtime({ sessions, switches, now, log }) {
   }
 
   io.on('connection', (socket) => {
-    const { user, expiresAt } = socket.data;
+    const { user } = socket.data;
     socket.join([
       EVERYONE,
       userRoom(user.id),
@@ -60,8 +61,7 @@ export function createRealtime({ sessions, switches, now, log }) {
       ...(user.isAgent ? [AGENTS] : []),
     ]);
 
-    const expiry = setTimeout(() => socket.disconnect(true), expiresAt - now());
-    socket.on('disconnect', () => clearTimeout(expiry));
+    endWithToken(socket, { sessions, now });
 
     for (const [event, handler] of handlers) {
       socket.on(event, async (...args) => {

@@ -39,6 +39,13 @@ export function createSocket({ config, language, tokens, lanes, scope }) {
     throw new NoAnswer();
   });
 
+  // Should this fail, the server closes the socket and the lane reconnects.
+  socket.on('session:expiring', async () => {
+    const token = await tokens.replace(socket.auth.token).catch(() => null);
+    if (!token || !socket.connected) return;
+    socket.auth.token = token;
+    socket.emit('session:renew', token);
+  });
   socket.on('disconnect', () => lane.retryLater());
   scope.onClose(() => socket.off().disconnect());
 

@@ -1,0 +1,95 @@
+import { fixturesFor } from '../support/fixtures.js';
+import { MINUTE, north, northbound, pingOf, storedPings, timesOf } from '../support/tracks.js';
+import { button, dialog, signIn, text } from './support/app.js';
+import { expect, test } from './support/test.js';
+import { expectStatus, IN_BOGOTA, openService } from './support/trips.js';
+
+const bar = (page) => page.getByRole('button', { name: /^Open the running service/ });
+
+test.describe('with location allowed', () => {
+  test.use(IN_BOGOTA);
+
+  test('check 8: five minutes offline and hidden arrive with their own times', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const make = fixturesFor(server);
+    const driver = await make.driverWithTruck('ana');
+    const { id } = await make.service(driver, 'in_transit');
+    await page.clock.install();
+    await signIn(page, 'ana');
+    await expect.poll(async () => (await storedPings(driver, id)).length).toBe(1);
+
+    const setVisibility = (value) =>
+      page.evaluate((state) => {
+        Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, value);
+    await context.setOffline(true);
+    await setVisibility('hidden');
+    const windows = [];
+    const pageTime = () => page.evaluate(() => Date.now());
+    for (let minute = 1; minute <= 5; minute += 1) {
+      const from = await pageTime();
+      await page.clock.fastForward(MINUTE + 1000);
+      await expect(bar(page)).toHaveAccessibleName(new RegExp(`To send ${minute}$`));
+      windows.push([from + MINUTE, await pageTime()]);
+    }
+    expect(await storedPings(driver, id)).toHaveLength(1);
+
+    await context.setOffline(false);
+    await expect(bar(page)).toHaveAccessibleName(/To send 0$/);
+    const times = timesOf(await storedPings(driver, id)).slice(1);
+    expect(times).toHaveLength(5);
+    windows.forEach(([from, to], index) => {
+      expect(times[index]).toBeGreaterThanOrEqual(from);
+      expect(times[index]).toBeLessThanOrEqual(to);
+    });
+
+    await setVisibility('visible');
+    await bar(page).click();
+    await expect(text(page, 'tracking works only while this page is open')).toBeVisible();
+  });
+});
+
+test('T10: the owner sees how old the position is, and sees it move', async ({ page, server }) => {
+  const make = fixturesFor(server);
+  const owner = await make.person('marta', { roles: ['owner'] });
+  const driver = await make.person('luis', { roles: ['driver'] });
+  driver.vehicle = await make.approvedVehicle(owner, { driverPhone: driver.user.phone });
+  const service = await make.service(driver, 'in_transit');
+  const send = (fixes) =>
+    driver.ok.post(`/services/${service.id}/pings`, { pings: fixes.map(pingOf) });
+  await send(
+    northbound({ startAt: Date.now() - 45 * MINUTE, count: 31, everyMs: MINUTE, kmh: 60 }),
+  );
+
+  await signIn(page, 'marta');
+  await openService(page, service);
+  await expect(text(page, 'No recent position')).toBeVisible();
+  await expect(text(page, /^1[56] min ago$/)).toBeVisible();
+  await expect(text(page, '30 km', { exact: true })).toBeVisible();
+
+  await send([{ ...north(45_000), time: Date.now() }]);
+  await expect(text(page, 'just now', { exact: true })).toBeVisible();
+  await expect(text(page, 'No recent position')).toBeHidden();
+});
+
+test('at a desk with no location, the demo simulates the drive', async ({ page, server }) => {
+  const make = fixturesFor(server);
+  const driver = await make.driverWithTruck('ana');
+  const service = await make.service(driver);
+  await signIn(page, 'ana');
+  await openService(page, service);
+  await button(page, 'Start to pickup').click();
+  await button(dialog(page), 'Continue').click();
+  await expect(dialog(page).getByText('Location is needed to start')).toBeVisible();
+  await button(dialog(page), 'Simulate the drive').click();
+  await button(dialog(page), 'Yes, start').click();
+  await expectStatus(page, 'En route to pickup');
+
+  const distanceKm = async () => (await driver.ok.get(`/services/${service.id}/track`)).distanceKm;
+  await expect.poll(distanceKm).toBeGreaterThan(1);
+  expect((await storedPings(driver, service.id)).every((ping) => ping.mocked)).toBe(true);
+});

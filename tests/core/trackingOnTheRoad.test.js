@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import net from 'node:net';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { selectOwnTracking } from '../../mobile/app/services/tracking/selectors.js';
+import { readFixes, startingAt } from '../../scripts/lib/fixes.js';
+import { startDrivingPhone } from '../support/drivingPhone.js';
+import { fixturesFor, HOUR } from '../support/fixtures.js';
+import { startServer } from '../support/server.js';
+import { MINUTE, north, northbound } from '../support/tracks.js';
+import { waitFor } from '../support/waitFor.js';
+
+const { FIELD_DATA } = process.env;
+const HEARTBEAT_BYTES_AN_HOUR = (3600 / 25) * (3 + 7);
+
+let server, make;
+before(async () => {
+  server = await startServer();
+  make = fixturesFor(server);
+});
+after(() => server.stop());
+
+const now = () => server.clock.now();
+
+/** Counts the bytes between the phone and the server, in both directions. */
+async function startMeter(t) {
+  const meter = { bytes: 0 };
+  const relay = net.createServer((near) => {
+    const far = net.connect(new URL(server.url).port, '127.0.0.1');
+    for (const side of [near, far]) {
+      side.on('data', (chunk) => (meter.bytes += chunk.length)).on('error', () => {});
+      side.on('close', () => [near, far].forEach((end) => end.destroy()));
+    }
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => relay.close());
+  return Object.assign(meter, { url: `http://127.0.0.1:${relay.address().port}` });
+}
+
+for (const isActive of [false, true]) {
+  const where = isActive ? 'on screen' : 'in the background';
+  test(`an hour at 80 km/h ${where} takes under 150 KB, with the position under 90 s old`, async (t) => {
+    for (let count = 0; count < 25; count += 1) await make.offer();
+    const meter = await startMeter(t);
+    const trip = await startDrivingPhone(t, { ...server, url: meter.url }, make);
+    trip.phone.setActive(isActive);
+    const fixes = northbound({ startAt: now() + 1000, count: 3600, everyMs: 1000, kmh: 80 });
+    const { io } = server.context.realtime;
+    const sockets = () => io.local.in(`user:${trip.driver.id}`).fetchSockets();
+    await trip.drive(fixes.slice(0, 1));
+    await waitFor(async () => (await sockets()).length > 0);
+    meter.bytes = HEARTBEAT_BYTES_AN_HOUR;
+
+    let sharedAt = fixes[0].time;
+    await trip.drive(fixes, async ({ time }) => {
+      assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
+      if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
+      // The server's timer runs on real time, so the test gives its notice.
+      const [socket] = await sockets();
+      if (socket.data.expiresAt - now() > MINUTE) return;
+      socket.emit('session:expiring');
+      await waitFor(() => socket.data.expiresAt - now() > MINUTE);
+    });
+
+    t.diagnostic(`${meter.bytes} bytes, ${trip.batches().length} batches`);
+    assert.ok(meter.bytes <= 150_000, `${meter.bytes} bytes`);
+  });
+}
+
+test('a socket is renewed only by a token of its own session', async () => {
+  const [ana, luis] = [await make.person(), await make.person()];
+  const client = await ana.connect();
+  const [socket] = await server.context.realtime.io.local.in(`user:${ana.id}`).fetchSockets();
+  const { expiresAt } = socket.data;
+  server.clock.advance(MINUTE);
+  (await luis.connect()).close();
+  for (const token of [luis.accessToken, 'forged', { not: 'text' }])
+    client.emit('session:renew', token);
+  await client.emitWithAck('service:watch', {});
+  client.close();
+  assert.equal(socket.data.expiresAt, expiresAt);
+});
+
+async function replay(t, fixes) {
+  const trip = await startDrivingPhone(t, server, make);
+  trip.phone.setOffline(true);
+  await trip.drive(startingAt(fixes, now() + 1000));
+  await trip.phone.restart();
+  trip.phone.setOffline(false);
+  await waitFor(() => trip.waiting() === 0);
+  const track = await trip.track();
+  assert.equal(selectOwnTracking(trip.phone.state).distanceKm, track.distanceKm);
+  const stopMs = track.stops.map(({ from, to }) => Date.parse(to) - Date.parse(from));
+  const pings = (await trip.stored()).length;
+  t.diagnostic(`${pings} pings, ${track.distanceKm} km`);
+  return { ...track, pings, longestStopMs: Math.max(...stopMs) };
+}
+
+const assertBetween = (value, least, most) =>
+  assert.ok(value >= least && value <= most, `${value} is not between ${least} and ${most}`);
+
+test('T8: drift at a long stop adds no distance, and the stop is found', async (t) => {
+  const leg = { count: 21, everyMs: 30_000, kmh: 60 };
+  const dock = north(10_000);
+  const drift = Array.from({ length: 160 }, (_, index) => {
+    const accuracyM = index % 5 === 0 ? 900 : 35;
+    const time = 10 * MINUTE + (index + 1) * 30_000;
+    return { ...north(accuracyM * 0.8 * Math.sin(index), dock), accuracyM, time };
+  });
+  const { distanceKm, stops, longestStopMs } = await replay(t, [
+    ...northbound({ ...leg, startAt: 0 }),
+    ...drift,
+    ...northbound({ ...leg, startAt: 91 * MINUTE, from: dock }),
+  ]);
+  assert.deepEqual([distanceKm, stops.length], [20, 1]);
+  assertBetween(longestStopMs, 79 * MINUTE, 82 * MINUTE);
+});
+
+describe('recorded tracks', { skip: !FIELD_DATA && 'FIELD_DATA is not set' }, () => {
+  const recorded = (t, name) => replay(t, readFixes(path.join(FIELD_DATA, 'tracks', name)));
+
+  test('T1: a car in a city makes 64 to 68 pings', async (t) => {
+    const { pings, distanceKm } = await recorded(t, 'city-1hz.csv');
+    assertBetween(pings, 64, 68);
+    assertBetween(distanceKm, 12.5, 13.7);
+  });
+
+  test("T8: a noisy phone's day is 78 to 95 km, with a stop of over an hour", async (t) => {
+    const { distanceKm, longestStopMs } = await recorded(t, 'noisy-phone-30s.csv');
+    assertBetween(distanceKm, 78, 95);
+    assert.ok(longestStopMs > HOUR, `${longestStopMs} ms`);
+  });
+
+  test('a bus that stops and goes keeps its distance', async (t) => {
+    assertBetween((await recorded(t, 'stop-and-go-22s.csv')).distanceKm, 19.5, 21.4);
+  });
+});
+
+test('the drive command takes a service from assigned to delivered', async () => {
+  server.clock.set(Date.now());
+  const driver = await make.driverWithTruck('rehearsal');
+  const { lat: destLat, lng: destLng } = north(20_000);
+  const { id } = await make.service(driver, 'assigned', { destLat, destLng });
+  const script = fileURLToPath(new URL('../../scripts/drive.js', import.meta.url));
+  const options = ['--server', server.url, '--as', 'rehearsal', '--speed', '9999', '--deliver'];
+  const { stdout } = await promisify(execFile)(process.execPath, [script, ...options]);
+
+  assert.match(stdout, /The server has (19\.[89]|20\.0) km/);
+  assert.equal((await driver.ok.get(`/services/${id}`)).status, 'delivered');
+});
