@@ -10,6 +10,7 @@ import { STATUS_ICONS } from '../../design-system';
 import { selectDrivenTrip } from '../../services/trips/selectors';
 import { useAction } from '../useAction';
 import { useCommands } from '../useCore';
+import { useStartGate } from '../useStartGate';
 
 /**
  * Returns `[takeStep, busy]`. The step is named when the button is tapped, so neither a second tap
@@ -19,6 +20,7 @@ export function useNextStep(trip, addPhoto) {
   const navigation = useNavigation();
   const { trips } = useCommands();
   const running = useSelector(selectDrivenTrip);
+  const mayStart = useStartGate();
   const cancelLabel = t('trips.notYet');
 
   async function askForPhoto(refusal, kind) {
@@ -61,6 +63,7 @@ export function useNextStep(trip, addPhoto) {
     const [missingKind] = missingPhotoKinds(status, trip.photos);
     if (missingKind) return askForPhoto(refusal, missingKind);
     if (refusal === 'driver_busy') return pointToRunningTrip();
+    if (status === 'en_route_pickup' && !(await mayStart(trip))) return;
     if (await confirmStep(status)) await trips.advance(trip.id, status);
   });
 }

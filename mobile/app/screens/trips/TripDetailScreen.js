@@ -19,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/offers/search';
+import { TripTracking } from '../tracking/TripTracking';
 import { CancelTrip } from './CancelTrip';
 import { RoadButtons, SupportContacts } from './contacts';
 import { WayBack } from './WayBack';
@@ -92,6 +93,7 @@ function TripDetail({ trip, reload, navigation }) {
         {active && <RoadButtons trip={trip} isDriver={isDriver} />}
       </TripSummary>
       {active && <ProofNotice trip={trip} online={online} />}
+      <TripTracking trip={trip} />
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>
