@@ -13,7 +13,7 @@ const TEXTS = {
     contact: 'Ask support for help',
     outcome: 'What is deleted',
     erased:
-      'Your profile, documents, support chat, recorded positions and sessions are erased at once. This cannot be undone.',
+      'Your profile, documents, support chat and recorded positions are erased at once, and every device is signed out. This cannot be undone.',
     kept: 'Past services and their proof photos are kept, without your profile, as the record of those loads.',
   },
   es: {
@@ -28,7 +28,7 @@ const TEXTS = {
     contact: 'Pide ayuda a soporte',
     outcome: 'Qué se elimina',
     erased:
-      'Tu perfil, documentos, chat de soporte, ubicaciones registradas y sesiones se borran de inmediato. No se puede deshacer.',
+      'Tu perfil, documentos, chat de soporte y ubicaciones registradas se borran de inmediato, y se cierran todas tus sesiones. No se puede deshacer.',
     kept: 'Los servicios pasados y sus fotos de prueba se conservan, sin tu perfil, como registro de esas cargas.',
   },
 };
@@ -49,6 +49,7 @@ function render(language, { hasApp, email, phone }) {
 <html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
+<link rel="icon" href="data:,">
 <title>${text.title}</title>
 <style>
   body { max-width: 36rem; margin: 2rem auto; padding: 0 1.25rem; font: 1rem/1.6 system-ui, sans-serif;

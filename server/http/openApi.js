@@ -43,7 +43,10 @@ async function buildReference(routeTable) {
     },
     transform: ({ url, schema, route }) => ({ url, schema: route.config?.described ?? schema }),
   });
-  await reference.register(import('@fastify/swagger-ui'), { routePrefix: '/docs' });
+  await reference.register(import('@fastify/swagger-ui'), {
+    routePrefix: '/docs',
+    uiConfig: { layout: 'BaseLayout' },
+  });
   for (const route of routeTable) {
     const { method, url } = route;
     reference.route({ method, url, config: { described: describe(route) }, handler() {} });

@@ -4,6 +4,9 @@ import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { openDatabase } from '../../server/db/open.js';
+import { readSettings } from '../../server/settings.js';
 import { createClient, eventually, makeJpeg, signIn } from '../support/client.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { PRODUCTION_ENV } from '../support/google.js';
@@ -68,6 +71,24 @@ test('every commit is synced to the disk', async (t) => {
     await server.signIn('ana');
     assert.ok(fsync.mock.callCount() >= commits);
   }
+});
+
+test('the database is vacuumed and checkpointed while it runs', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const { db, close } = await openDatabase(readSettings('demo', env), console);
+  t.after(close);
+  async function readProgress() {
+    const { rows } = await db.execute(sql`
+      select checkpoint_lsn::text as checkpoint, vacuum_count::int as vacuums
+      from pg_control_checkpoint(), pg_stat_user_tables where relname = 'sessions'`);
+    return rows[0];
+  }
+  const before = await readProgress();
+  t.mock.timers.tick(10 * 60_000);
+  t.mock.timers.reset();
+
+  await eventually(async () => (await readProgress()).checkpoint !== before.checkpoint);
+  assert.equal((await readProgress()).vacuums, before.vacuums + 1);
 });
 
 test('a copy of the stopped folder is a working backup', async (t) => {
