@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import { NoAnswer } from '../errors.js';
+import { NoAnswer, Refusal } from '../errors.js';
 
 /**
  * The session's socket, kept connected from the first `open()` on. A lane does the reconnecting,
@@ -62,16 +62,23 @@ export function createSocket({ config, language, tokens, lanes, scope }) {
         (async () => listener(...details))().catch(() => {});
       });
     },
-    /** Emits and waits for the acknowledgement. Never buffers: the outbox is the only queue. */
+    /**
+     * Emits and gives the acknowledgement, or throws a Refusal or NoAnswer. Never buffers: the
+     * outbox is the only queue.
+     */
     async ask(event, payload) {
       if (!socket.connected) throw new NoAnswer();
-      try {
-        return await socket.timeout(config.timing.acknowledgement).emitWithAck(event, payload);
-      } catch (cause) {
-        // After a change of network, the heartbeat takes over a minute to find the socket dead.
-        if (socket.connected) socket.disconnect();
-        throw new NoAnswer({ cause });
-      }
+      const answer = await socket
+        .timeout(config.timing.acknowledgement)
+        .emitWithAck(event, payload)
+        .catch(() => null);
+      if (answer && !answer.error) return answer;
+      const status = answer?.error.status;
+      // After a change of network, the heartbeat takes over a minute to find the socket dead.
+      // And only a new connection can bring a new token.
+      if (socket.connected && (!answer || status === 401)) socket.disconnect();
+      const isVerdict = status < 500 && ![401, 429].includes(status);
+      throw isVerdict ? new Refusal(answer.error) : new NoAnswer();
     },
   };
 }

@@ -1,14 +1,12 @@
 import { messageRefusal, messageText } from '@freight/domain/chat';
 
-import { NoAnswer, Refusal, refuseWith } from '../errors.js';
+import { refuseWith } from '../errors.js';
 import { selectUpload } from '../media/slice.js';
 import { selectRecords } from '../records/slice.js';
 import { removeDraft } from '../storage/drafts.js';
 import { MESSAGE_ENTRY } from './selectors.js';
 
 export const CHAT_DRAFT = 'chat';
-
-const isTryLater = ({ status }) => [401, 408, 429].includes(status) || status >= 500;
 
 /** Messages leave through a lane of their own, one at a time, so they arrive in the order written. */
 export function startSending(session, receive) {
@@ -21,10 +19,7 @@ export function startSending(session, receive) {
     // A background task has seconds, and its socket may be dead without knowing. And some networks
     // let no WebSocket through.
     if (!isInFront || !socket.isConnected()) return api.post('/chat/messages', message);
-
-    const { message: stored, error } = await socket.ask('message:send', message);
-    if (error) throw isTryLater(error) ? new NoAnswer() : new Refusal(error);
-    return stored;
+    return (await socket.ask('message:send', message)).message;
   }
 
   outbox.define(MESSAGE_ENTRY, { lane: 'chat', send, confirm: receive, keepsCopy: true });
