@@ -203,6 +203,13 @@ test('S4: with the keychain locked, the task saves the ping and wipes nothing', 
   assert.equal((await trip.stored()).length, 2);
 });
 
+test('a cold start for each fix neither stops tracking nor sends each ping alone', async (t) => {
+  const trip = await startTrip(t);
+  trip.phone.setActive(false);
+  await trip.drive(road(7), () => trip.phone.restart());
+  assert.deepEqual([trip.gps.isStarted, trip.batches().length, trip.waiting()], [true, 1, 6]);
+});
+
 test('sign-out sends the pings that were being held, and stops the task', async (t) => {
   const trip = await startTrip(t);
   await trip.drive(road(3));

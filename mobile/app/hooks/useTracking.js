@@ -9,7 +9,9 @@ export const { worksInBackground } = device.location;
 
 /** What to do about a kind of trouble. */
 export const adviceFor = (trouble) =>
-  t(`tracking.advice.${worksInBackground || trouble === 'weak' ? trouble : 'web'}`);
+  t(
+    `tracking.advice.${worksInBackground || ['weak', 'notAsked'].includes(trouble) ? trouble : 'web'}`,
+  );
 
 /** Only the demo's web app may make a drive up. */
 export const useCanSimulate = () => Boolean(useRegion().testSignIn) && !worksInBackground;

@@ -5,7 +5,13 @@ import { NotSaved } from './errors.js';
 import { lockAccount, readAccount, saveAccount, wipeAccount } from './session/account.js';
 import { openSession } from './session/openSession.js';
 import { createScope } from './session/scope.js';
-import { configLoaded, signedIn, signedOut, storageFailed } from './session/slice.js';
+import {
+  configLoaded,
+  sessionOpening,
+  signedIn,
+  signedOut,
+  storageFailed,
+} from './session/slice.js';
 import { createDatabase } from './storage/database.js';
 import { createStore } from './store.js';
 import { DEFAULT_TIMING } from './timing.js';
@@ -34,6 +40,7 @@ export function createCore({ device, config: given }) {
   async function open(userId) {
     const own = (scope = createScope());
     const onEnded = (notice) => transitions.runExclusive(() => scope === own && end(notice));
+    store.dispatch(sessionOpening(userId));
     try {
       const parts = { device, config, store, database, loadConfig, onEnded };
       ({ commands } = await openSession({ userId, scope, ...parts }));

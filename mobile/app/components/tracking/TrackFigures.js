@@ -15,7 +15,10 @@ export function TrackFigures({ figures, style }) {
   return (
     <View style={[styles.row, style]}>
       {Object.entries(figures).map(([label, value], index) => (
-        <View key={label} style={[styles.figure, index > 0 && styles.ruled]}>
+        <View
+          key={label}
+          style={[styles.figure, index > 0 && styles.ruled, index === 1 && styles.long]}
+        >
           <Text variant="strong" align="center" color={index === 0 ? 'link' : 'text'}>
             {value}
           </Text>
@@ -30,6 +33,7 @@ export function TrackFigures({ figures, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.xxs },
+  figure: { flexGrow: 1, maxWidth: '36%', justifyContent: 'center', paddingHorizontal: space.xxs },
+  long: { flexShrink: 1, maxWidth: '100%' },
   ruled: { borderLeftWidth: 1, borderLeftColor: colors.cardBorder },
 });

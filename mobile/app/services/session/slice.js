@@ -5,6 +5,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'starting', userId: null, notice: null, config: DEFAULT_REGION },
   reducers: {
+    // Features read their selectors as they start, and some of those ask who the user is.
+    sessionOpening(state, { payload: userId }) {
+      state.userId = userId;
+    },
     signedIn(state, { payload: userId }) {
       Object.assign(state, { status: 'signedIn', userId, notice: null });
     },
@@ -20,7 +24,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, storageFailed, configLoaded } = sessionSlice.actions;
+export const { sessionOpening, signedIn, signedOut, storageFailed, configLoaded } =
+  sessionSlice.actions;
 
 export const selectUserId = (state) => state.session.userId;
 export const selectRegion = (state) => state.session.config;
