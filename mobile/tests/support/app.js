@@ -83,4 +83,6 @@ export async function type(label, text) {
 
 export const see = (text) => screen.findByText(text);
 
-export const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+// By count: a failed match on an element takes seconds to print, at every try.
+export const untilGone = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));

@@ -22,7 +22,10 @@ export class XMLHttpRequest {
   onloadend = null;
   aborter = new node.AbortController();
   uploadListeners = {};
-  upload = { addEventListener: (name, listener) => (this.uploadListeners[name] = listener) };
+  upload = {
+    addEventListener: (name, listener) => (this.uploadListeners[name] = listener),
+    removeEventListener: (name) => delete this.uploadListeners[name],
+  };
 
   open(method, url) {
     Object.assign(this, { method, url });
