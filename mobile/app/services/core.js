@@ -2,7 +2,13 @@ import { Mutex } from 'async-mutex';
 
 import { createHttp } from './api/http.js';
 import { NotSaved } from './errors.js';
-import { lockAccount, readAccount, saveAccount, wipeAccount } from './session/account.js';
+import {
+  disownAccount,
+  lockAccount,
+  readAccount,
+  saveAccount,
+  wipeAccount,
+} from './session/account.js';
 import { openSession } from './session/openSession.js';
 import { createScope } from './session/scope.js';
 import {
@@ -99,6 +105,8 @@ export function createCore({ device, config: given }) {
 
   async function signOut() {
     const tokens = await device.secrets.read().catch(() => null);
+    // Before Sign-in shows: whoever closes the app at that sight must not find the account again.
+    await disownAccount(database).catch(() => {});
     await end(null);
     if (!tokens) return;
     // Offline, the token stays valid on the server until it expires, but nobody holds it.

@@ -18,6 +18,10 @@ export function saveAccount(database, user) {
   });
 }
 
+/** From here on, a start finds no account and wipes the rest. */
+export const disownAccount = (database) =>
+  database.transaction((tx) => tx.run('DELETE FROM account'));
+
 const releaseDevice = (device) => FEATURES.map((feature) => feature.releaseDevice?.(device));
 
 /** Hides the account's data, and keeps it in case the same person signs in again. */
