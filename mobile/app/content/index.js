@@ -9,6 +9,7 @@ import { forms } from './forms.js';
 import { labels } from './labels.js';
 import { notifications } from './notifications.js';
 import { offers } from './offers.js';
+import { photos } from './photos.js';
 import { problems } from './problems.js';
 import { trips } from './trips.js';
 
@@ -23,6 +24,7 @@ export const AREAS = {
   labels,
   notifications,
   offers,
+  photos,
   problems,
   trips,
 };

@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 
 const EXTENSION = '.jpg';
 
-// Where the picker, the camera, the manipulator and the signature pad leave their output.
-const LEFTOVER_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator', 'Signatures'];
+// Where the picker, the camera and the manipulator leave their output.
+const LEFTOVER_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator'];
 
 // Paths are worked out at each use, because iOS moves the app's folders on an update.
 const keptFolder = () => new Directory(Paths.document, 'photos');

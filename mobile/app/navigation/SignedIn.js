@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { t } from '../content';
 import { colors, useReducedMotion } from '../design-system';
 import { CommandsContext, useCore } from '../hooks/useCore';
+import { PhotoCaptureHost } from '../screens/photos/PhotoCaptureHost';
 import { TripNews } from '../screens/trips/TripNews';
 import { selectNeedsProfile } from '../services/accounts/selectors';
 import { navigationRef } from './navigationRef';
@@ -34,33 +35,35 @@ export function SignedIn() {
 
   return (
     <CommandsContext value={commands}>
-      <NavigationContainer
-        key={needsProfile}
-        ref={navigationRef}
-        theme={theme}
-        documentTitle={documentTitle}
-      >
-        <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
-          {needsProfile ? (
-            <Stack.Screen name="ProfileSetup" component={STACK_SCREENS.Profile} />
-          ) : (
-            <Stack.Screen
-              name="Tabs"
-              component={Tabs}
-              initialParams={beganAtSetup ? { screen: 'Vehicles' } : undefined}
-            />
-          )}
-          {Object.entries(STACK_SCREENS).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={SCREEN_OPTIONS[name]}
-            />
-          ))}
-        </Stack.Navigator>
-        <TripNews />
-      </NavigationContainer>
+      <PhotoCaptureHost navigation={navigationRef}>
+        <NavigationContainer
+          key={needsProfile}
+          ref={navigationRef}
+          theme={theme}
+          documentTitle={documentTitle}
+        >
+          <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+            {needsProfile ? (
+              <Stack.Screen name="ProfileSetup" component={STACK_SCREENS.Profile} />
+            ) : (
+              <Stack.Screen
+                name="Tabs"
+                component={Tabs}
+                initialParams={beganAtSetup ? { screen: 'Vehicles' } : undefined}
+              />
+            )}
+            {Object.entries(STACK_SCREENS).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={SCREEN_OPTIONS[name]}
+              />
+            ))}
+          </Stack.Navigator>
+          <TripNews />
+        </NavigationContainer>
+      </PhotoCaptureHost>
     </CommandsContext>
   );
 }

@@ -1,0 +1,40 @@
+import { useCallback, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { Thumbnail } from '../../components/photos/Thumbnail';
+import { t } from '../../content';
+import { selectUpload } from '../../services/media/slice';
+import { useAction } from '../useAction';
+import { useCommands } from '../useCore';
+import { usePhotoUri } from './usePhotoUri';
+
+/**
+ * A saved photo with its upload's state; a tap opens it, under `label` and `caption`. `isDraft` is
+ * for one that is not waiting to be sent yet. It also takes `size`, `style` and `onRemove`.
+ */
+export function PhotoThumbnail({ mediaId, label = t('photos.photo'), caption, isDraft, ...rest }) {
+  const { outbox, media } = useCommands();
+  const upload = useSelector((state) => selectUpload(state, mediaId));
+  const { reload, ...picture } = usePhotoUri(mediaId, Boolean(upload));
+  const [viewedUri, setViewedUri] = useState(null);
+  const closeViewer = useCallback(() => setViewedUri(null), []);
+  const [retry] = useAction(() => outbox.retry(mediaId));
+  // Asked for afresh: the file may have moved, or left the cache, since the thumbnail drew it.
+  const [view] = useAction(async () => setViewedUri(await media.uriOf(mediaId)));
+
+  return (
+    <>
+      <Thumbnail
+        {...rest}
+        {...picture}
+        label={label}
+        upload={isDraft && upload?.uploadState === 'queued' ? undefined : upload}
+        onPress={() => (picture.missing ? reload() : view())}
+        onRetry={() => retry()}
+      />
+      {viewedUri && (
+        <PhotoViewer uri={viewedUri} title={label} caption={caption} onClose={closeViewer} />
+      )}
+    </>
+  );
+}
