@@ -14,6 +14,14 @@ export function resetHardware() {
     files: new Map(),
     /** `access` and `answer`, the user's at the prompts: always, whileInUse, approximate or denied. */
     gps: { isOn: true, access: 'always', answer: 'always', place: null, task: null, prompts: [] },
+    isDiskFull: false,
+    cameraAllowed: true,
+    /** What the user does in the system's picker: gives a file's bytes, or null to cancel. */
+    pickFromGallery: async () => null,
+    pickedWhileKilled: null,
+    /** A JPEG of what is drawn on the signature pad. */
+    signature: null,
+    bitmapsHeld: 0,
     clipboard: '',
     dateDialog: null,
     notificationsAllowed: true,

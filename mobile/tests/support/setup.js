@@ -56,7 +56,10 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
     dismiss: async () => true,
   }));
 }
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('expo-camera', () => require('./fakes/camera'));
+jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
+jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
+jest.mock('react-native-webview', () => require('./fakes/webView'));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return { __esModule: true, default: View, Marker: View, Polyline: View, Circle: View };

@@ -19,6 +19,10 @@ export class File extends Entry {
     return hardware.files.get(this.uri)?.length ?? 0;
   }
 
+  async bytes() {
+    return hardware.files.get(this.uri);
+  }
+
   write(content, { encoding } = {}) {
     hardware.files.set(this.uri, Buffer.from(content, encoding));
   }

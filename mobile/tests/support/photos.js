@@ -1,0 +1,29 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { testCard } from '../../../tests/support/pictures';
+import { tap } from './app';
+import { hardware } from './hardware';
+
+const untilClosed = (title) => waitFor(() => expect(screen.queryByText(title)).toBeNull());
+
+/** On the crop step, accepts the photo and waits until it is saved. */
+export async function acceptPhoto() {
+  await tap('Use photo');
+  await untilClosed('Check the photo');
+}
+
+/** Taps the control of that name, which asks for a photo, and takes one with the camera. */
+export async function addPhoto(name) {
+  await tap(name);
+  await tap('Take a photo');
+  await tap('Take the photo');
+  await acceptPhoto();
+}
+
+/** Taps the control of that name, which takes a signature, and signs on the screen. */
+export async function addSignature(name) {
+  await tap(name);
+  await tap('Sign on the screen');
+  hardware.signature = testCard();
+  await tap('Use signature');
+  await untilClosed('Use signature');
+}
