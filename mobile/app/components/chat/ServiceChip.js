@@ -1,0 +1,10 @@
+import Route from 'lucide-react-native/icons/route';
+import { t } from '../../content';
+import { routeName } from '../../content/terms';
+import { Chip } from '../base';
+
+/** `route` is `{originCity, destCity}`, when the phone knows it. */
+export function ServiceChip({ route, style }) {
+  const label = route ? t('chat.about', { route: routeName(route) }) : t('chat.service');
+  return <Chip tone="brand" icon={Route} label={label} style={style} />;
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Bubble } from '../../components/chat/Bubble';
+import { t } from '../../content';
+import { formatDateTime, formatDay } from '../../content/format';
+import { space, Text } from '../../design-system';
+import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
+import { showError } from '../../hooks/useAction';
+import { useCommands } from '../../hooks/useCore';
+import { selectUpload } from '../../services/media/slice';
+
+const PHOTO_SIZE = 208;
+
+export const MessageRow = memo(function MessageRow({ day, message, ...marks }) {
+  const { chat } = useCommands();
+  const { id, mediaId, refusal, sentAt } = message;
+  // A photo that will not upload holds back what follows it, so it can be given up.
+  const isStuck = useSelector((state) => selectUpload(state, mediaId)?.uploadState === 'failed');
+  const photo = mediaId && (
+    <PhotoThumbnail
+      mediaId={mediaId}
+      size={PHOTO_SIZE}
+      label={t('chat.photo')}
+      caption={formatDateTime(sentAt)}
+    />
+  );
+  return (
+    <View>
+      {day && (
+        <Text variant="label" color="secondaryText" align="center" style={styles.day}>
+          {formatDay(day)}
+        </Text>
+      )}
+      <Bubble
+        {...marks}
+        message={message}
+        photo={photo}
+        onRetry={refusal ? () => chat.retry(id).catch(showError) : null}
+        onDelete={refusal || isStuck ? () => chat.discard(id).catch(showError) : null}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ day: { marginTop: space.md, marginBottom: space.xxs } });
