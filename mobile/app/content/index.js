@@ -3,6 +3,7 @@ import { I18n } from 'i18n-js';
 import { account } from './account.js';
 import { auth } from './auth.js';
 import { benefits } from './benefits.js';
+import { chat } from './chat.js';
 import { common } from './common.js';
 import { fleet } from './fleet.js';
 import { forms } from './forms.js';
@@ -18,6 +19,7 @@ export const AREAS = {
   account,
   auth,
   benefits,
+  chat,
   common,
   fleet,
   forms,

@@ -9,6 +9,7 @@ import { PhotoCaptureHost } from '../screens/photos/PhotoCaptureHost';
 import { TripNews } from '../screens/trips/TripNews';
 import { selectNeedsProfile } from '../services/accounts/selectors';
 import { navigationRef } from './navigationRef';
+import { Notifications } from './Notifications';
 import { screenLayout } from './screenLayout';
 import { SCREEN_OPTIONS, STACK_SCREENS } from './screens';
 import { Tabs } from './Tabs';
@@ -62,6 +63,7 @@ export function SignedIn() {
             ))}
           </Stack.Navigator>
           <TripNews />
+          {!needsProfile && <Notifications />}
         </NavigationContainer>
       </PhotoCaptureHost>
     </CommandsContext>

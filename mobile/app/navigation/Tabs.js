@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 import { RunningTripBar } from '../screens/tracking/RunningTripBar';
+import { selectUnreadCount } from '../services/chat/selectors';
 import { screenLayout } from './screenLayout';
 import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
@@ -7,6 +9,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator();
 
 export function Tabs() {
+  const unreadCount = useSelector(selectUnreadCount);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -14,7 +17,7 @@ export function Tabs() {
       tabBar={(props) => (
         <>
           <RunningTripBar navigation={props.navigation} />
-          <TabBar {...props} />
+          <TabBar {...props} badges={{ Account: unreadCount }} />
         </>
       )}
     >

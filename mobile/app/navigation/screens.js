@@ -16,6 +16,7 @@ export const TAB_SCREENS = {
 
 /** Opened over the tabs, and over profile setup. */
 export const STACK_SCREENS = {
+  Chat: lazyScreen(async () => (await import('../screens/chat/ChatScreen')).ChatScreen),
   OfferDetail: lazyScreen(
     async () => (await import('../screens/offers/OfferDetailScreen')).OfferDetailScreen,
   ),

@@ -12,6 +12,7 @@ import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/accounts/selectors';
+import { selectUnreadCount } from '../../services/chat/selectors';
 import { LocationSharingRow } from '../tracking/LocationSharingRow';
 
 const spinnerWhile = (busy) =>
@@ -19,6 +20,7 @@ const spinnerWhile = (busy) =>
 
 export function AccountScreen({ navigation }) {
   const profile = useSelector(selectProfile);
+  const unreadCount = useSelector(selectUnreadCount);
   const today = useToday();
   const load = useRefresher('profile');
   const [signOut, signingOut] = useSignOut();
@@ -34,6 +36,7 @@ export function AccountScreen({ navigation }) {
           <MenuRow
             icon={Headset}
             title={t('account.support')}
+            badge={unreadCount}
             onPress={() => navigation.navigate('Chat')}
           />
         </RowsCard>
