@@ -1,6 +1,10 @@
 import { OffersScreen } from '../screens/offers/OffersScreen';
 import { lazyScreen } from './lazyScreen';
 
+// On the web, what two lazy files share is loaded at start. The forms therefore share one file,
+// which keeps their validation and phone-number libraries off the first screen.
+const form = (name) => lazyScreen(async () => (await import('../screens/forms'))[name]);
+
 /** In the order of the tab bar. The app opens on the first, so that one is not lazy. */
 export const TAB_SCREENS = {
   Offers: OffersScreen,
@@ -17,6 +21,9 @@ export const TAB_SCREENS = {
 /** Opened over the tabs, and over profile setup. */
 export const STACK_SCREENS = {
   Chat: lazyScreen(async () => (await import('../screens/chat/ChatScreen')).ChatScreen),
+  Profile: form('ProfileScreen'),
+  VehicleForm: form('VehicleFormScreen'),
+  TrailerForm: form('TrailerFormScreen'),
   OfferDetail: lazyScreen(
     async () => (await import('../screens/offers/OfferDetailScreen')).OfferDetailScreen,
   ),

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { confirm, toast } from '../../components/feedback';
+import { t } from '../../content';
+import { selectTrailers, selectVehicles } from '../../services/accounts/selectors';
+import { isUnchanged } from '../forms/formValues';
+import { useDraftForm } from '../forms/useDraftForm';
+import { useCommands } from '../useCore';
+import { useDeleteFromFleet } from './useFleetRemoval';
+
+const SELECTORS = { vehicle: selectVehicles, trailer: selectTrailers };
+
+const find = (state, kind, id) => SELECTORS[kind](state).find((record) => record.id === id);
+
+const agreesToReview = ({ plate }) =>
+  confirm({
+    icon: Hourglass,
+    tone: 'warning',
+    title: t('fleet.reviewAgainTitle'),
+    message: t('fleet.reviewAgainHelp', { plate }),
+    confirmLabel: t('fleet.reviewAgain'),
+    cancelLabel: t('fleet.keepEditing'),
+  });
+
+/**
+ * The form of a vehicle or trailer: a new one, or the one with `openedId`.
+ *
+ * `check(values, record)` may stop a save by resolving to false or to a refusal.
+ * `changesMore(values, record)` says that saving matters although the fields are the same.
+ */
+export function useFleetForm({ kind, openedId, schema, valuesOf, check, changesMore }) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const { accounts, drafts, outbox } = useCommands();
+  const [id, setId] = useState(openedId);
+  const record = useSelector((state) => find(state, kind, id));
+  const draftKey = `${kind}:${id ?? 'new'}`;
+  const close = () => navigation.isFocused() && navigation.goBack();
+
+  async function closeUnchanged() {
+    await drafts.remove(draftKey);
+    if (record.refusal) await outbox.dismiss(record.refusal.entryId);
+    toast(t('fleet.unchanged'));
+    close();
+  }
+
+  async function onSave(values) {
+    const isStanding = ['approved', 'pending_review'].includes(record?.status);
+    if (isStanding && isUnchanged(record, values) && !changesMore?.(values, record))
+      return closeUnchanged();
+    const checked = (await check?.(values, record)) ?? true;
+    if (checked !== true) return checked;
+    if (record?.status === 'approved' && !(await agreesToReview(record))) return null;
+
+    const saved = await accounts.save({ kind, id, values, draftKey });
+    if (saved.refusal) {
+      setId(saved.id);
+      return saved.refusal;
+    }
+    const { plate } = values;
+    const isQueued = find(store.getState(), kind, saved.id)?.pending;
+    if (isQueued) toast(t('fleet.savedOnPhone', { plate }), { icon: Clock });
+    else toast(t('fleet.sentToReview', { plate }));
+    close();
+    return null;
+  }
+
+  const form = useDraftForm({ draftKey, schema, record, valuesOf, onSave });
+  const remove = useDeleteFromFleet({ kind, record, draftKey, onDeleted: close });
+  return { kind, form, record, draftKey, remove };
+}

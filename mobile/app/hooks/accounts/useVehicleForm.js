@@ -1,0 +1,76 @@
+import { vehicleSchema } from '@freight/domain/schemas/vehicle';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { z } from 'zod';
+import { confirm } from '../../components/feedback';
+import { t } from '../../content';
+import { formatPhone } from '../../content/format';
+import { selectProfile } from '../../services/accounts/selectors';
+import { formValuesOf } from '../forms/formValues';
+import { useCommands, useRegion } from '../useCore';
+import { useFleetForm } from './useFleetForm';
+
+const FIELDS = [
+  'plate',
+  'bodyType',
+  'brand',
+  'modelYear',
+  'capacityKg',
+  'driverPhone',
+  'registrationPhotoId',
+  'insuranceExpiry',
+  'insurancePhotoId',
+];
+
+function valuesOf(vehicle) {
+  const values = formValuesOf(FIELDS, vehicle);
+  return { ...values, driver: values.driverPhone ? 'other' : 'self' };
+}
+
+// To the API no phone means that the owner drives, so an empty box must not pass for that choice.
+const phoneByChoice = ({ driver, driverPhone, ...values }) => ({
+  ...values,
+  driverPhone: driver === 'self' ? null : driverPhone.trim() || '?',
+});
+
+async function confirmDriver(accounts, phone) {
+  let name;
+  try {
+    name = await accounts.lookUpDriver(phone);
+  } catch (error) {
+    const message =
+      error.code === 'no_answer'
+        ? t('fleet.driverNeedsConnection')
+        : (error.fields?.phone ?? error.message);
+    return { fields: { driverPhone: message } };
+  }
+  return confirm({
+    icon: UserRound,
+    title: t('fleet.assignTitle', { name }),
+    message: t('fleet.assignHelp', { phone: formatPhone(phone) }),
+    confirmLabel: t('fleet.assign'),
+    cancelLabel: t('fleet.keepEditing'),
+  });
+}
+
+export function useVehicleForm(openedId) {
+  const { accounts } = useCommands();
+  const region = useRegion();
+  const ownerDrives = useSelector((state) => selectProfile(state)?.roles.includes('driver'));
+  const schema = useMemo(
+    () => z.preprocess(phoneByChoice, vehicleSchema({ region, now: Date.now })),
+    [region],
+  );
+  const fleetForm = useFleetForm({
+    kind: 'vehicle',
+    openedId,
+    schema,
+    valuesOf,
+    check: ({ driverPhone }, vehicle) =>
+      !driverPhone || driverPhone === vehicle?.driverPhone || confirmDriver(accounts, driverPhone),
+    // After its driver has left, saving "Me" gives the vehicle a driver again.
+    changesMore: (_values, vehicle) => ownerDrives && !vehicle.driverId,
+  });
+  return { ...fleetForm, ownerDrives };
+}
