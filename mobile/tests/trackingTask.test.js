@@ -48,7 +48,7 @@ afterEach(async () => {
 test('check 8: five minutes parked, offline and in the background, arrive with their own times', async () => {
   const stored = await startTracking('parked');
   link.setOffline(true);
-  const fixes = northbound({ startAt: Date.now(), count: 361, everyMs: 1000 });
+  const fixes = northbound({ startAt: Date.now(), count: 381, everyMs: 1000 });
   for (let minute = 0; minute < 5; minute += 1) {
     await boot('background');
     await drive(fixes.slice(minute * 60, (minute + 1) * 60));
