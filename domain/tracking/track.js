@@ -10,10 +10,11 @@ const SHORTEST_STOP_MS = 5 * 60_000;
 /** The same line in at most `limit` points, keeping its bends. */
 export function simplifyPath(points, limit) {
   let line = points.map(({ lat, lng }) => ({ x: lng, y: lat }));
-  let tolerance = FINEST_DEGREES;
+  // Passes too fine to reach the limit are the slow ones, so a long line skips them.
+  let tolerance = FINEST_DEGREES * Math.max(1, line.length / limit) ** 1.25;
   do {
     line = simplify(line, tolerance);
-    tolerance *= 1.5;
+    tolerance *= 2;
   } while (line.length > limit);
   return line.map(({ x, y }) => ({ lat: y, lng: x }));
 }

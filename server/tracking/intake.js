@@ -10,7 +10,8 @@ import { Refusal } from '../errors.js';
 import { shareRuns } from './sharedRuns.js';
 import { prepareStatements } from './statements.js';
 
-const SHARING = { concurrency: 2, jobsPerRun: 200 };
+// Sizes are in pings. A few connections of the pool are always left to the other routes.
+const SHARING = { usualRuns: 2, mostRuns: 6, fullSize: 400 };
 
 // Also keeps a value too small for a `real` column from failing the shared statement.
 const toTenths = (value) => (value == null ? null : Math.round(value * 10) / 10);
@@ -115,5 +116,6 @@ export function createIntake({ db, now }, announce) {
   }
 
   const submit = shareRuns(storeAll, SHARING);
-  return (user, serviceId, batch) => submit({ user, serviceId, batch, receivedAt: now() });
+  return (user, serviceId, batch) =>
+    submit({ user, serviceId, batch, receivedAt: now() }, batch.pings.length || 1);
 }

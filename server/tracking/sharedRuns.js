@@ -1,14 +1,29 @@
 /**
- * Returns `submit(job)`. Jobs that arrive while `work(jobs)` is busy go together in its next run,
- * and so share one commit. `work` gives one result a job; an Error among them fails only that job.
+ * Returns `submit(job, size)`. Jobs that arrive while `work(jobs)` is busy go together in its next
+ * run, and so share one commit. Beyond `usualRuns` at once, another starts only for a full load.
+ * `work` gives one result a job; an Error among them fails only that job.
  */
-export function shareRuns(work, { concurrency, jobsPerRun }) {
+export function shareRuns(work, { usualRuns, mostRuns, fullSize }) {
   const waiting = [];
-  let workers = 0;
+  let waitingSize = 0;
+  let runs = 0;
+
+  const isWorthARun = (others) =>
+    waiting.length > 0 && others < (waitingSize >= fullSize ? mostRuns : usualRuns);
+
+  function takeLoad() {
+    const taken = [];
+    const leaveAtMost = waitingSize - fullSize;
+    while (waiting.length > 0 && waitingSize > leaveAtMost) {
+      taken.push(waiting.shift());
+      waitingSize -= taken.at(-1).size;
+    }
+    return taken;
+  }
 
   async function runWhileNeeded() {
-    while (waiting.length > 0) {
-      const taken = waiting.splice(0, jobsPerRun);
+    while (isWorthARun(runs - 1)) {
+      const taken = takeLoad();
       const results = await work(taken.map(({ job }) => job)).catch((error) =>
         taken.map(() => error),
       );
@@ -16,14 +31,15 @@ export function shareRuns(work, { concurrency, jobsPerRun }) {
         (results[index] instanceof Error ? reject : resolve)(results[index]);
       });
     }
-    workers -= 1;
+    runs -= 1;
   }
 
-  return (job) =>
+  return (job, size) =>
     new Promise((resolve, reject) => {
-      waiting.push({ job, resolve, reject });
-      if (workers >= concurrency) return;
-      workers += 1;
+      waiting.push({ job, size, resolve, reject });
+      waitingSize += size;
+      if (!isWorthARun(runs)) return;
+      runs += 1;
       // After the other requests that this turn of the event loop has read.
       setImmediate(runWhileNeeded);
     });
