@@ -12,6 +12,7 @@ import { notifications } from './notifications.js';
 import { offers } from './offers.js';
 import { photos } from './photos.js';
 import { problems } from './problems.js';
+import { tracking } from './tracking.js';
 import { trips } from './trips.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
@@ -28,6 +29,7 @@ export const AREAS = {
   offers,
   photos,
   problems,
+  tracking,
   trips,
 };
 
