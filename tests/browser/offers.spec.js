@@ -1,7 +1,7 @@
 import { DAY, fixturesFor, HOUR } from '../support/fixtures.js';
 import { button, dialog, signIn, tab, text } from './support/app.js';
 import { expect, test } from './support/test.js';
-import { IN_BOGOTA, offerCard } from './support/trips.js';
+import { IN_BOGOTA, offerCard, serviceCard } from './support/trips.js';
 
 const CALI = { originCity: 'Cali', originLat: 3.4372, originLng: -76.5225 };
 const choose = (page, name) => dialog(page).getByRole('radio', { name }).click();
@@ -141,4 +141,28 @@ test('a cold start offline shows the saved offers and services, with Accept disa
   await expect(button(page, 'Accept')).toBeDisabled();
   await server.setSwitches({ offline: false });
   await expect(button(page, 'Accept')).toBeEnabled();
+});
+
+test('History is newest first, and loads older services as it scrolls', async ({
+  page,
+  server,
+}) => {
+  const make = fixturesFor(server);
+  const ana = await make.driverWithTruck('ana');
+  const services = [];
+  for (let n = 0; n < 32; n++) {
+    services.unshift(await make.service(ana));
+    await ana.ok.post(`/services/${services[0].id}/cancel`, make.cancelInput());
+  }
+  await signIn(page, 'ana');
+  await tab(page, 'My services').click();
+  await tab(page, 'History').click();
+  await expect(serviceCard(page).first()).toHaveAttribute(
+    'data-testid',
+    `service-${services[0].id}`,
+  );
+  await expect(async () => {
+    await serviceCard(page).last().scrollIntoViewIfNeeded();
+    expect(await serviceCard(page, services.at(-1)).count()).toBe(1);
+  }).toPass();
 });

@@ -78,8 +78,14 @@ export const trips = {
     },
 
     neededFor: 'Needed for “%{step}”',
-    photos: 'Photos',
-    photoCount: '%{count} of %{limit} photos',
+    photos: 'Photos · %{count} of %{limit}',
+    addAnother: 'Add another',
+    photoNames: {
+      loading: 'Loading',
+      delivery: 'Delivery',
+      delivery_document: 'Document',
+      incident: 'Incident',
+    },
     photoHints: {
       loading: 'Show the cargo on the truck, secured.',
       delivery: 'Show the cargo where you left it.',
@@ -95,7 +101,6 @@ export const trips = {
     required: 'Required',
     added: 'Added',
     remove: 'Remove',
-    removePhoto: 'Remove %{photo}',
     removeQuestion: 'Remove this photo?',
     removeHelp: 'It will no longer be part of this service.',
     keepPhoto: 'Keep photo',
@@ -110,7 +115,7 @@ export const trips = {
     wayBack: 'Loads for the way back',
     wayBackHelp: 'Open loads near %{town} for this truck, which is free once it delivers.',
     wayBackNone: 'No open load near %{town} fits this truck yet.',
-    fromDelivery: '%{distance} from your delivery',
+    fromDelivery: '%{distance} empty',
 
     cancel: 'Cancel service',
     cancelReason: 'Why are you cancelling?',
@@ -210,8 +215,14 @@ export const trips = {
     },
 
     neededFor: 'Necesario para «%{step}»',
-    photos: 'Fotos',
-    photoCount: '%{count} de %{limit} fotos',
+    photos: 'Fotos · %{count} de %{limit}',
+    addAnother: 'Agregar otra',
+    photoNames: {
+      loading: 'Cargue',
+      delivery: 'Entrega',
+      delivery_document: 'Documento',
+      incident: 'Novedad',
+    },
     photoHints: {
       loading: 'Muestra la carga asegurada en el vehículo.',
       delivery: 'Muestra la carga donde la dejaste.',
@@ -227,7 +238,6 @@ export const trips = {
     required: 'Obligatorio',
     added: 'Listo',
     remove: 'Quitar',
-    removePhoto: 'Quitar %{photo}',
     removeQuestion: '¿Quitar esta foto?',
     removeHelp: 'Dejará de hacer parte de este servicio.',
     keepPhoto: 'Conservar foto',
@@ -243,7 +253,7 @@ export const trips = {
     wayBackHelp:
       'Cargas abiertas cerca de %{town} para este vehículo, que queda libre al entregar.',
     wayBackNone: 'Aún no hay cargas cerca de %{town} para este vehículo.',
-    fromDelivery: 'A %{distance} de tu entrega',
+    fromDelivery: '%{distance} en vacío',
 
     cancel: 'Cancelar servicio',
     cancelReason: '¿Por qué cancelas?',

@@ -1,11 +1,19 @@
 import { expect } from '@playwright/test';
 import { button, dialog, tab, text } from './app.js';
+import { addPhoto, addSignature } from './photos.js';
 
 const STEPS = {
   en_route_pickup: ['Start to pickup', 'Yes, start', 'En route to pickup'],
   loading: ['Arrived and loading', 'Yes, I have arrived', 'Loading'],
   in_transit: ['Loaded and departed', 'Yes, I am leaving', 'In transit'],
   delivered: ['Delivered', 'Yes, it is delivered', 'Delivered'],
+};
+
+const ADD_PHOTO = {
+  loading: 'Add loading photo',
+  delivery: 'Add delivery photo',
+  delivery_document: 'Add signed document',
+  incident: 'Add incident photo',
 };
 
 /** For `test.use`: a phone that lets the app see where it is, which Start needs. */
@@ -71,3 +79,8 @@ export async function cancelService(page, reason, note) {
 
 export const expectProofReceived = (page) =>
   expect(text(page, 'Proof of delivery received')).toBeVisible();
+
+export const addTripPhoto = (page, kind) => addPhoto(page, button(page, ADD_PHOTO[kind]));
+
+export const signForDelivery = (page) =>
+  addSignature(page, button(page, ADD_PHOTO.delivery_document));

@@ -43,5 +43,5 @@ export const OfferCard = memo(function OfferCard({ offer, away, onOpen }) {
 const styles = StyleSheet.create({
   lines: { gap: space.xs },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  aside: { maxWidth: '45%' },
+  aside: { flexShrink: 0, maxWidth: '45%' },
 });

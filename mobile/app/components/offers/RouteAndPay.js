@@ -5,7 +5,7 @@ import { space, Text } from '../../design-system';
 import { payPerKm } from '../../services/offers/figures';
 import { Stops } from './Stops';
 
-const ROUTE_MIN_WIDTH = 140;
+const ROUTE_MIN_WIDTH = 120;
 
 export const formatPayPerKm = (offer) =>
   t('offers.perKm', { amount: formatMoney(payPerKm(offer), offer.currency) });
@@ -29,5 +29,5 @@ export function RouteAndPay({ offer }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stops: { flexGrow: 1, flexShrink: 1 },
-  pay: { alignItems: 'flex-end', gap: 2 },
+  pay: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

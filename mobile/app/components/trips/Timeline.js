@@ -7,7 +7,7 @@ import { t } from '../../content';
 import { formatDateTime, formatDuration } from '../../content/format';
 import { describeChanges } from '../../content/terms';
 import { colors, Icon, radius, space, STATUS_ICONS, Text, tones } from '../../design-system';
-import { timelineOf } from '../../services/trips/timeline';
+import { timelineOf } from '../../services/trips/progress';
 import { Card, Fact } from '../base';
 
 const DOT = 28;

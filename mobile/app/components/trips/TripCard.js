@@ -9,6 +9,7 @@ import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { deliveryLine, pickupLine, platesOf } from '../../content/terms';
 import { space } from '../../design-system';
+import { hasStuckPhoto } from '../../services/trips/progress';
 import { Card, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
 import { RouteAndPay } from '../offers/RouteAndPay';
 
@@ -19,7 +20,7 @@ function nextTime({ status, statusChangedAt, offer }) {
 
 export function TripCard({ trip, isDriver, onPress }) {
   const next = isDriver && nextStatus(trip.status);
-  const isStuck = trip.photos.some((photo) => photo.refusal);
+  const isStuck = hasStuckPhoto(trip);
   return (
     <Card testID={`service-${trip.id}`} onPress={onPress}>
       <View style={styles.chips}>

@@ -8,6 +8,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { t } from '../../content';
 import { formatAge } from '../../content/format';
 import { describeChanges } from '../../content/terms';
+import { hasStuckPhoto } from '../../services/trips/progress';
 import { Notice } from '../feedback';
 import { cancellationReason, cancellationTitle } from './Timeline';
 
@@ -18,7 +19,7 @@ export const lastHeardLine = ({ driverLastHeardAt }, now) =>
 
 /** Says plainly whether what the driver saved has reached the server. */
 export function ProofNotice({ trip, online }) {
-  if (trip.photos.some((photo) => photo.refusal)) {
+  if (hasStuckPhoto(trip)) {
     return (
       <Notice
         tone="error"

@@ -15,13 +15,17 @@ import { platesOf, routeName } from '../../content/terms';
 import { STATUS_ICONS } from '../../design-system';
 import { useNextStep } from '../../hooks/trips/useNextStep';
 import { useTrip } from '../../hooks/trips/useTrip';
+import { useTripCapture } from '../../hooks/trips/useTripCapture';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/offers/search';
+import { hasStuckPhoto } from '../../services/trips/progress';
 import { TripTracking } from '../tracking/TripTracking';
 import { CancelTrip } from './CancelTrip';
 import { RoadButtons, SupportContacts } from './contacts';
+import { StuckPhotos } from './StuckPhotos';
+import { NeededPhotos, OtherPhotos } from './TripPhotos';
 import { WayBack } from './WayBack';
 
 function NextStepButton({ trip, onAddPhoto }) {
@@ -61,6 +65,7 @@ function TripDetail({ trip, reload, navigation }) {
   const isDriver = trip.driverId === useUserId();
   const online = useOnline();
   const now = useNow();
+  const addPhoto = useTripCapture(trip);
   const active = isActive(trip.status);
   const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
 
@@ -71,10 +76,14 @@ function TripDetail({ trip, reload, navigation }) {
   }, [trip.status]);
 
   const footer = active ? (
-    isDriver && <NextStepButton trip={trip} onAddPhoto={() => {}} />
+    isDriver && <NextStepButton trip={trip} onAddPhoto={addPhoto} />
   ) : (
     <NextLoadButton trip={trip} navigation={navigation} />
   );
+  const photos = { trip, isDriver, onAdd: addPhoto };
+  const proof = <ProofNotice trip={trip} online={online} />;
+  // On the road it comes and goes with every tap, so there it must not push the buttons about.
+  const proofLeads = !active || hasStuckPhoto(trip);
 
   return (
     <Screen
@@ -88,15 +97,18 @@ function TripDetail({ trip, reload, navigation }) {
       onBack={navigation.goBack}
     >
       <TripNotices trip={trip} isDriver={isDriver} now={now} />
-      {!active && <ProofNotice trip={trip} online={online} />}
+      {proofLeads && proof}
+      <StuckPhotos trip={trip} />
       <TripSummary trip={trip}>
         {active && <RoadButtons trip={trip} isDriver={isDriver} />}
       </TripSummary>
-      {active && <ProofNotice trip={trip} online={online} />}
+      <NeededPhotos {...photos} />
+      {!proofLeads && proof}
       <TripTracking trip={trip} />
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>
+      <OtherPhotos {...photos} />
       <Section title={t('trips.load')}>
         <CargoCard offer={trip.offer}>
           <DetailRow
@@ -108,8 +120,8 @@ function TripDetail({ trip, reload, navigation }) {
         </CargoCard>
       </Section>
       <SupportContacts serviceId={trip.id} />
-      {active && <WayBack trip={trip} />}
       {active && <CancelTrip trip={trip} isDriver={isDriver} now={now} onOpen={reload} />}
+      {active && <WayBack trip={trip} />}
     </Screen>
   );
 }

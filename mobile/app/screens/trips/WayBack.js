@@ -24,7 +24,10 @@ export function WayBack({ trip }) {
   );
   if (!offers) return null;
 
-  const away = (offer) => formatDistance(emptyKm(offer, destinationOf(trip.offer)));
+  function away(offer) {
+    const km = emptyKm(offer, destinationOf(trip.offer));
+    return km >= 1 && t('trips.fromDelivery', { distance: formatDistance(km) });
+  }
   return (
     <Section title={t('trips.wayBack')}>
       <Text variant="caption" color="secondaryText" style={{ paddingLeft: space.xxs }}>
@@ -36,7 +39,7 @@ export function WayBack({ trip }) {
         <OfferCard
           key={offer.id}
           offer={offer}
-          away={t('trips.fromDelivery', { distance: away(offer) })}
+          away={away(offer)}
           onOpen={(offerId) => navigation.push('OfferDetail', { offerId })}
         />
       ))}

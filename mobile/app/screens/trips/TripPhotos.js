@@ -1,0 +1,157 @@
+import { LIMITS } from '@freight/domain/limits';
+import {
+  isActive,
+  missingPhotoKinds,
+  nextStatus,
+  removePhotoRefusal,
+} from '@freight/domain/tripFlow';
+import { PHOTO_KINDS } from '@freight/domain/vocabulary';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { Card, Chip, Divider, Section } from '../../components/base';
+import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
+import { t } from '../../content';
+import { formatDateTime } from '../../content/format';
+import { colors, sizes, space, Text } from '../../design-system';
+import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
+import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
+import { useCommands } from '../../hooks/useCore';
+
+// Three fit a row on a phone 360 wide.
+const TILE = 92;
+
+const neededKinds = (trip, isDriver) =>
+  isDriver ? missingPhotoKinds(nextStatus(trip.status), []) : [];
+
+// One that was lost or refused is shown apart, with what can be done about it.
+const photosOf = (trip, kind) =>
+  trip.photos.filter((photo) => photo.kind === kind && !photo.refusal);
+
+const captionOf = ({ takenAt, lat, lng }) =>
+  [formatDateTime(takenAt), lat != null && `${lat.toFixed(4)}, ${lng.toFixed(4)}`]
+    .filter(Boolean)
+    .join(' · ');
+
+function TripPhoto({ trip, photo, isDriver }) {
+  const remove = usePhotoRemoval(useCommands().trips.removePhoto);
+  const mayRemove = isDriver && !removePhotoRefusal(trip, photo);
+  return (
+    <PhotoThumbnail
+      mediaId={photo.mediaId}
+      label={t(`labels.photoKind.${photo.kind}`)}
+      caption={captionOf(photo)}
+      size={TILE}
+      style={styles.photo}
+      onRemove={mayRemove ? () => remove(trip.id, photo.id) : undefined}
+    />
+  );
+}
+
+function FirstPhoto({ kind, onAdd }) {
+  return (
+    <>
+      <Text variant="caption" color="secondaryText">
+        {t(`trips.photoHints.${kind}`)}
+      </Text>
+      <AddPhotoTile
+        title={t(`trips.addPhoto.${kind}`)}
+        style={styles.wideTile}
+        onPress={() => onAdd(kind)}
+      />
+    </>
+  );
+}
+
+function NeededPhoto({ trip, kind, onAdd }) {
+  const photos = photosOf(trip, kind);
+  const isMissing = photos.length === 0;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="strong" style={styles.title}>
+          {t(`labels.photoKind.${kind}`)}
+        </Text>
+        {isMissing ? (
+          <Chip tone="warning" icon={Camera} label={t('trips.required')} />
+        ) : (
+          <Chip tone="success" icon={Check} label={t('trips.added')} />
+        )}
+      </View>
+      {isMissing ? (
+        <FirstPhoto kind={kind} onAdd={onAdd} />
+      ) : (
+        <View style={styles.tiles}>
+          {photos.map((photo) => (
+            <TripPhoto key={photo.id} trip={trip} photo={photo} isDriver />
+          ))}
+          <AddPhotoTile
+            label={t(`trips.addPhoto.${kind}`)}
+            title={t('trips.addAnother')}
+            style={styles.squareTile}
+            onPress={() => onAdd(kind)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+/** Exactly the photos that the driver's next step needs. */
+export function NeededPhotos({ trip, isDriver, onAdd }) {
+  const kinds = neededKinds(trip, isDriver);
+  if (kinds.length === 0) return null;
+  return (
+    <Section title={t('trips.neededFor', { step: t(`trips.steps.${nextStatus(trip.status)}`) })}>
+      {kinds.map((kind) => (
+        <NeededPhoto key={kind} trip={trip} kind={kind} onAdd={onAdd} />
+      ))}
+    </Section>
+  );
+}
+
+/** The proof of earlier steps, and incidents. */
+export function OtherPhotos({ trip, isDriver, onAdd }) {
+  const needed = neededKinds(trip, isDriver);
+  const photos = PHOTO_KINDS.flatMap((kind) => (needed.includes(kind) ? [] : photosOf(trip, kind)));
+  const mayAdd = isDriver && isActive(trip.status);
+  if (photos.length === 0 && !mayAdd) return null;
+  return (
+    <Section title={t('trips.photos', { count: trip.photos.length, limit: LIMITS.photosPerTrip })}>
+      <Card style={styles.card}>
+        {photos.length > 0 && (
+          <View style={styles.tiles}>
+            {photos.map((photo) => (
+              <View key={photo.id} style={styles.captioned}>
+                <TripPhoto trip={trip} photo={photo} isDriver={isDriver} />
+                <Text variant="label">{t(`trips.photoNames.${photo.kind}`)}</Text>
+                <Text variant="caption" color="secondaryText">
+                  {formatDateTime(photo.takenAt)}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {photos.length > 0 && mayAdd && <Divider />}
+        {mayAdd && <FirstPhoto kind="incident" onAdd={onAdd} />}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  title: { flexShrink: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.xs },
+  // A signature is white on white without it.
+  photo: { borderWidth: 1, borderColor: colors.cardBorder },
+  captioned: { width: TILE, gap: 2 },
+  wideTile: { flexDirection: 'row', gap: space.xs, minHeight: sizes.button },
+  squareTile: { width: TILE, minWidth: TILE, minHeight: TILE },
+});
