@@ -1,6 +1,7 @@
 import { fillThread, replyTo, threadOf } from '../support/chat.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { button, signIn, tab, text } from './support/app.js';
+import { addPhoto } from './support/photos.js';
 import { expect, test } from './support/test.js';
 import { IN_BOGOTA, openService } from './support/trips.js';
 
@@ -26,7 +27,10 @@ async function people(server) {
   return { make, ana: await make.driverWithTruck('ana'), agent: await make.agent() };
 }
 
-test('check 10: Cancel in transit opens the chat with the service attached', async ({ page, server }) => {
+test('check 10: Cancel in transit opens the chat with the service attached', async ({
+  page,
+  server,
+}) => {
   const { make, ana, agent } = await people(server);
   const service = await make.service(ana, 'in_transit');
   await signIn(page, 'ana');
@@ -43,7 +47,11 @@ test('check 10: Cancel in transit opens the chat with the service attached', asy
   expect((await ana.ok.get(`/services/${service.id}`)).status).toBe('in_transit');
 });
 
-test('check 11: a message sent offline shows a clock, then a tick, then that it was read', async ({ page, context, server }) => {
+test('check 11: a message sent offline shows a clock, then a tick, then that it was read', async ({
+  page,
+  context,
+  server,
+}) => {
   const { ana, agent } = await people(server);
   const typed = '<b>Peaje</b> de Chusacá 🚚\n& más';
   await signIn(page, 'ana');
@@ -60,7 +68,10 @@ test('check 11: a message sent offline shows a clock, then a tick, then that it 
   await expect(mark(page, '<b>Peaje</b>', 'Read')).toBeVisible();
 });
 
-test('a reply shows a banner and a badge, and a refused message can be sent again', async ({ page, server }) => {
+test('a reply shows a banner and a badge, and a refused message can be sent again', async ({
+  page,
+  server,
+}) => {
   const { ana, agent } = await people(server);
   const firstPoll = page.waitForResponse('**/notifications*');
   await signIn(page, 'ana');
@@ -80,7 +91,10 @@ test('a reply shows a banner and a badge, and a refused message can be sent agai
   await expect(tab(page, 'Account')).toHaveText('Account');
 });
 
-test('a long thread draws only its end, and stays still while old messages are read', async ({ page, server }) => {
+test('a long thread draws only its end, and stays still while old messages are read', async ({
+  page,
+  server,
+}) => {
   const { ana, agent } = await people(server);
   await fillThread(server.context, ana, agent, 10_000);
   await signIn(page, 'ana');
@@ -101,4 +115,20 @@ test('a long thread draws only its end, and stays still while old messages are r
 
   await toNewest.click();
   await expect(bubble(page, 'Fresh news')).toBeInViewport();
+});
+
+test('photos go both ways, from the tray to the thread', async ({ page, server }) => {
+  const { ana, agent } = await people(server);
+  await replyTo(agent, ana, 'Is it this gate?', { mediaId: await agent.upload() });
+  await signIn(page, 'ana');
+  await openChat(page);
+  await expect(bubble(page, 'Is it this gate?').locator('img')).toBeVisible();
+
+  await addPhoto(page, button(page, 'Attach a photo'));
+  await expect(button(page, 'Remove: Attached photo 1')).toBeVisible();
+  await send(page, 'No, this one');
+  await expect(mark(page, 'No, this one', 'Sent')).toBeVisible();
+  await expect(button(page, 'Remove: Attached photo 1')).toBeHidden();
+  const [, { mediaId }] = await threadOf(agent, ana);
+  expect((await agent.get(`/media/${mediaId}`)).status).toBe(200);
 });
