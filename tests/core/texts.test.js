@@ -38,28 +38,29 @@ test('every text exists in both languages, with the same placeholders', () => {
   }
 });
 
-test('every key that the app uses exists', () => {
-  const keys = [...english.keys()].map((key) => key.replace(/\.(one|other)$/, ''));
-  const known = [...english.keys(), ...keys];
+/** The first argument of t(), and any other string that begins like a key. */
+function keysIn(source) {
   const areas = [...Object.keys(AREAS), 'messages'].join('|');
-  // The first argument of t(), and any other string that begins like a key.
   const usage = new RegExp(
-    String.raw`\bt\(\s*['\`]([^'\`]+\.[^'\`$]*)['\`]|'((?:${areas})\.[\w.]+)'|\`((?:${areas})\.[^\`]+)\``,
+    `\\bt\\(\\s*['\`]([\\w*.]+)['\`]|['\`]((?:${areas})\\.[\\w*.]+)['\`]`,
     'g',
   );
-  const files = readdirSync(APP, { recursive: true }).filter(
-    (name) => name.endsWith('.js') && !name.includes('entryTypes'),
-  );
+  const code = source
+    // Outbox entry types look like keys.
+    .replace(/const [A-Z_]+ = '[^']*';/g, '')
+    .replace(/\$\{[^{}`]*\}/g, '*');
+  return [...code.matchAll(usage)].map((match) => match[1] ?? match[2]);
+}
 
+test('every key that the app uses exists', () => {
+  const known = [...english.keys()];
+  const files = readdirSync(APP, { recursive: true }).filter((name) => name.endsWith('.js'));
   const used = files.flatMap((file) =>
-    [...readFileSync(new URL(file, APP), 'utf8').matchAll(usage)].map((match) => ({
-      file,
-      key: match.slice(1).find(Boolean),
-    })),
+    keysIn(readFileSync(new URL(file, APP), 'utf8')).map((key) => ({ file, key })),
   );
   const missing = used.filter(({ key }) => {
-    const parts = key.split(/\$\{[^}]*\}/).map((part) => part.replaceAll('.', '\\.'));
-    const pattern = new RegExp(`^${parts.join('.*')}$`);
+    // A key may name a group, as that of a text with a singular and a plural does.
+    const pattern = new RegExp(`^${key.replaceAll('.', '\\.').replaceAll('*', '.*')}(\\.|$)`);
     return !known.some((candidate) => pattern.test(candidate));
   });
   assert.ok(used.length > 100, 'the search found the keys');
