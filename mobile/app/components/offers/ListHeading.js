@@ -48,6 +48,5 @@ const styles = StyleSheet.create({
     marginTop: -space.md,
     marginBottom: -space.sm,
     marginRight: -space.sm,
-    paddingLeft: space.xxs,
   },
 });

@@ -6,7 +6,7 @@ import { Section } from '../../components/base';
 import { OfferCard } from '../../components/offers/OfferCard';
 import { t } from '../../content';
 import { formatDistance } from '../../content/format';
-import { space, Text } from '../../design-system';
+import { Text } from '../../design-system';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { emptyKm } from '../../services/offers/figures';
 import { selectWayBack } from '../../services/offers/slice';
@@ -30,7 +30,7 @@ export function WayBack({ trip }) {
   }
   return (
     <Section title={t('trips.wayBack')}>
-      <Text variant="caption" color="secondaryText" style={{ paddingLeft: space.xxs }}>
+      <Text variant="caption" color="secondaryText">
         {t(offers.length > 0 ? 'trips.wayBackHelp' : 'trips.wayBackNone', {
           town: trip.offer.destCity,
         })}
