@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { selectOwnTracking, troubleOf } from '../../mobile/app/services/tracking/selectors.js';
+import {
+  selectKnownTrack,
+  selectOwnTracking,
+  troubleOf,
+} from '../../mobile/app/services/tracking/selectors.js';
 import { makeJpeg } from '../support/client.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
@@ -170,6 +174,8 @@ test('T11: after an offline Delivered nothing is recorded, and the driver is tol
   await trip.drive([later]);
   assert.equal(trip.gps.isStarted, false);
   assert.equal(phone.hardware.tray.get('unsent-proof').title, 'Your proof has not been sent yet');
+
+  assert.equal(selectKnownTrack(phone.state, id).latest.lat, earlier.lat);
 
   server.clock.advance(HOUR);
   await reconnect(trip);

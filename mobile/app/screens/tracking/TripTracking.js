@@ -17,7 +17,7 @@ import { formatAge, formatDistance, formatNumber } from '../../content/format';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { useCanSimulate, useOwnTracking, worksInBackground } from '../../hooks/useTracking';
-import { selectServedTrack } from '../../services/tracking/selectors';
+import { selectKnownTrack } from '../../services/tracking/selectors';
 import { TroubleNotice } from './TroubleNotice';
 
 function OwnTracking({ own, trouble, now }) {
@@ -83,7 +83,7 @@ function ServedTracking({ status, track, now }) {
 export function TripTracking({ trip: { id, status, offer } }) {
   const { tracking } = useCommands();
   const { own, trouble, now } = useOwnTracking();
-  const track = useSelector((state) => selectServedTrack(state, id));
+  const track = useSelector((state) => selectKnownTrack(state, id));
   const isOwn = own?.serviceId === id;
 
   useFocusEffect(

@@ -12,6 +12,18 @@ export const selectLog = (state, serviceId) => state.tracking.logs[serviceId];
 /** The server's track of a trip that is being watched. `latest.localTime` is by this phone's clock. */
 export const selectServedTrack = (state, serviceId) => state.tracking.served[serviceId];
 
+/** The server's track, or this phone's if that goes further, as after a delivery with no signal. */
+export const selectKnownTrack = createSelector([selectServedTrack, selectLog], (served, log) => {
+  const latest = log?.odometer.latest;
+  if (!latest || served?.distanceKm >= kilometresOf(log.odometer)) return served;
+  return {
+    latest: { ...latest, localTime: latest.time },
+    distanceKm: kilometresOf(log.odometer),
+    path: log.trail,
+    stops: served?.stops ?? [],
+  };
+});
+
 /** The trip being driven, unless the reply to a ping has said that it is over. */
 export function selectTrackedTrip(state) {
   const trip = selectDrivenTrip(state);
