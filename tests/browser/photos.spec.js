@@ -1,0 +1,108 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { LIMITS } from '@freight/domain/limits';
+import { fixturesFor } from '../support/fixtures.js';
+import { describePicture, testCard, UPRIGHT } from '../support/pictures.js';
+import { button, signIn } from './support/app.js';
+import {
+  acceptPhoto,
+  addPhoto,
+  addSignature,
+  chooseFromGallery,
+  dragOver,
+} from './support/photos.js';
+import { expect, test } from './support/test.js';
+import { openService } from './support/trips.js';
+
+/** Opens a running service. `next()` gives each photo in turn, as the server stored it. */
+async function openTrip({ page, server }, status = 'loading') {
+  const make = fixturesFor(server);
+  const driver = await make.driverWithTruck('ana');
+  const service = await make.service(driver, status);
+  await signIn(page, 'ana');
+  await openService(page, service);
+
+  const seen = new Set(service.photos.map(({ id }) => id));
+  const unseen = async () =>
+    (await driver.ok.get(`/services/${service.id}`)).photos.filter(({ id }) => !seen.has(id));
+  async function next() {
+    await expect.poll(unseen).toHaveLength(1);
+    const [photo] = await unseen();
+    seen.add(photo.id);
+    const reply = await fetch(`${server.url}/media/${photo.mediaId}`, {
+      headers: { authorization: `Bearer ${driver.accessToken}` },
+    });
+    const bytes = Buffer.from(await reply.arrayBuffer());
+    expect(bytes.length).toBeLessThanOrEqual(LIMITS.photoBytes);
+    return describePicture(bytes);
+  }
+  return { next, add: button(page, 'Add loading photo') };
+}
+
+test('P6: all eight orientations arrive upright, without EXIF', async ({ page, server }) => {
+  const { add, next } = await openTrip({ page, server });
+  for (const orientation of [1, 2, 3, 4, 5, 6, 7, 8]) {
+    await addPhoto(page, add, testCard({ width: 400, height: 2000, orientation }));
+    expect(await next()).toEqual({ width: 320, height: 1600, corners: UPRIGHT, hasExif: false });
+  }
+});
+
+test('P6: real photos keep their shape', async ({ page, server }) => {
+  test.skip(!process.env.FIELD_DATA, 'FIELD_DATA is not set');
+  const folder = path.join(process.env.FIELD_DATA, 'photos');
+  const { add, next } = await openTrip({ page, server });
+  for (const name of readdirSync(folder)) {
+    await addPhoto(page, add, path.join(folder, name));
+    const [width, height] = name.startsWith('Portrait') ? [1067, 1600] : [1600, 1067];
+    expect(await next(), name).toMatchObject({ width, height, hasExif: false });
+  }
+});
+
+test('a photo is turned and cropped as the screen showed it', async ({ page, server }) => {
+  const { add, next } = await openTrip({ page, server });
+  await add.click();
+  await chooseFromGallery(page, testCard({ width: 600, height: 800 }));
+  await button(page, 'Rotate').click();
+  const area = page.getByRole('img', { name: /part that will be kept/ });
+  await dragOver(page, area, [
+    [0.9, 0.5],
+    [0.45, 0.5],
+  ]);
+  await acceptPhoto(page);
+  expect(await next()).toMatchObject({
+    height: 600,
+    corners: ['blue', 'blue', 'yellow', 'yellow'],
+  });
+});
+
+test('a denied camera or a file that is no picture is explained', async ({ page, server }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  const { add, next } = await openTrip({ page, server });
+  await add.click();
+  await button(page, 'Take a photo').click();
+  await expect(page.getByText('The camera is not allowed')).toBeVisible();
+
+  await chooseFromGallery(page, Buffer.from('not a picture'));
+  await expect(page.getByText('That file cannot be opened as a picture')).toBeVisible();
+
+  await chooseFromGallery(page);
+  await acceptPhoto(page);
+  expect((await next()).corners).toEqual(UPRIGHT);
+});
+
+test('a signature is stored on white, and an empty one is refused', async ({ page, server }) => {
+  const { next } = await openTrip({ page, server }, 'in_transit');
+  const add = button(page, 'Add signed document');
+  await add.click();
+  await button(page, 'Sign on the screen').click();
+  await button(page, 'Use signature').click();
+  await expect(page.getByText('Nothing is signed yet')).toBeVisible();
+  await button(page.getByRole('dialog'), 'Back').click();
+  await button(page.getByRole('dialog'), 'Close').click();
+
+  await addSignature(page, add);
+  expect((await next()).corners).toEqual(Array(4).fill('white'));
+});
