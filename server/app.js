@@ -13,6 +13,7 @@ import { statusRoutes } from './http/status.js';
 import { mediaRoutes } from './media/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { offerRoutes } from './offers/routes.js';
+import { opsRoutes } from './ops/routes.js';
 import { installSwitches } from './standIn/switches.js';
 import { trackingRoutes } from './tracking/routes.js';
 import { tripRoutes } from './trips/routes.js';
@@ -30,6 +31,7 @@ function registerSubjects(app, context) {
   app.register(benefitRoutes, { context });
   app.register(chatRoutes, { context });
   app.register(notificationRoutes, { context });
+  app.register(opsRoutes, { context });
 }
 
 async function api(app, { context, routeTable }) {

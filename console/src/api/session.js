@@ -1,0 +1,119 @@
+import { clearDrafts } from './drafts';
+import { takeGoogleAnswer } from './googleSignIn';
+import { ApiError, request } from './request';
+
+const STORAGE_KEY = 'console.session';
+const NOT_AN_AGENT = 'This account is not an operations agent. Ask for its address to be added.';
+const ENDED = 'Your session has ended. Sign in again.';
+
+// Each tab keeps its own drafts, so each has to hear of a sign-out.
+const signOuts = new BroadcastChannel('console.signOut');
+const listeners = new Set();
+let state = { status: 'starting' };
+
+function publish(next) {
+  state = next;
+  for (const listener of listeners) listener();
+}
+
+export const getSessionState = () => state;
+
+export function subscribeToSession(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+const post = (url, data) => request({ method: 'POST', url, data });
+
+// If the server cannot be told, nobody holds the token any more and it expires unused.
+const revoke = (refreshToken) => post('/auth/sign-out', { refreshToken }).catch(() => {});
+
+/** One agent's access to the API. Calls that outlive it cannot affect the next session. */
+function openSession({ agent, refreshToken, accessToken }) {
+  let token = accessToken && Promise.resolve(accessToken);
+
+  function end(notice) {
+    if (state.session !== session) return;
+    localStorage.removeItem(STORAGE_KEY);
+    publish({ status: 'signedOut', notice });
+  }
+
+  async function refresh() {
+    try {
+      return (await post('/auth/refresh', { refreshToken })).accessToken;
+    } catch (error) {
+      token = null;
+      if (error.status === 401) end(ENDED);
+      throw error;
+    }
+  }
+
+  /** Runs `attempt(accessToken)`, and once more if that token has expired. Callers share a refresh. */
+  async function withToken(attempt) {
+    const used = (token ??= refresh());
+    const accessToken = await used;
+    try {
+      return await attempt(accessToken);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      if (token === used) token = null;
+      return attempt(await (token ??= refresh()));
+    }
+  }
+
+  async function call(options) {
+    try {
+      return await withToken((accessToken) =>
+        request({ ...options, headers: { Authorization: `Bearer ${accessToken}` } }),
+      );
+    } catch (error) {
+      if (error.status === 403 && options.url.startsWith('/ops/')) end(NOT_AN_AGENT);
+      throw error;
+    }
+  }
+
+  const session = {
+    agent,
+    renewToken: () => (token = refresh()),
+    get: (url, options) => call({ url, ...options }),
+    send: (method, url, data, options) => call({ method, url, data, ...options }),
+    signOut() {
+      end();
+      clearDrafts();
+      signOuts.postMessage(null);
+      revoke(refreshToken);
+    },
+  };
+  publish({ status: 'signedIn', session });
+}
+
+export async function signIn(idToken) {
+  publish({ status: 'starting' });
+  try {
+    const { user, accessToken, refreshToken } = await post('/auth/google', { idToken });
+    if (!user.isAgent) {
+      revoke(refreshToken);
+      throw new ApiError({ message: NOT_AN_AGENT });
+    }
+    const agent = { id: user.id, email: user.email };
+    localStorage.setItem(STORAGE_KEY, JSON.stringify({ agent, refreshToken }));
+    openSession({ agent, refreshToken, accessToken });
+  } catch (error) {
+    publish({ status: 'signedOut', notice: error.message });
+  }
+}
+
+function adoptStoredSession(notice) {
+  const stored = JSON.parse(localStorage.getItem(STORAGE_KEY));
+  if (stored) openSession(stored);
+  else publish({ status: 'signedOut', notice });
+}
+
+/** Called once, at start. From then on every tab follows a sign-in or sign-out in another. */
+export function resumeSession() {
+  addEventListener('storage', ({ key }) => key === STORAGE_KEY && adoptStoredSession());
+  signOuts.addEventListener('message', clearDrafts);
+  const answer = takeGoogleAnswer();
+  if (answer?.idToken) signIn(answer.idToken);
+  else adoptStoredSession(answer?.problem);
+}

@@ -1,0 +1,16 @@
+import { STATUS_TONES, tones } from '@freight/domain/palette';
+import { labelOf } from '../labels';
+
+export const toneStyle = (tone) => ({ color: tones[tone].text, background: tones[tone].tint });
+
+export function Chip({ tone, children }) {
+  return (
+    <span className="chip" style={toneStyle(tone)}>
+      {children}
+    </span>
+  );
+}
+
+export function StatusChip({ status }) {
+  return <Chip tone={STATUS_TONES[status] ?? 'neutral'}>{labelOf(status)}</Chip>;
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useAction } from '../hooks/useAction';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+
+function Question({ title, confirmLabel, action, onClose, children }) {
+  const { run, isBusy, problem } = useAction(() => action().then(onClose));
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <div className="stack">
+        <p>{children}</p>
+        {problem && <Notice tone="error">{problem}</Notice>}
+        <div className="row end">
+          <Button onClick={onClose}>Back</Button>
+          <Button kind="danger" isBusy={isBusy} onClick={run}>
+            {confirmLabel}
+          </Button>
+        </div>
+      </div>
+    </Dialog>
+  );
+}
+
+/** A button for a write that cannot be undone. `children` says what will happen. */
+export function ConfirmButton({ label, ...question }) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button kind="danger" onClick={() => setAsking(true)}>
+        {label}
+      </Button>
+      {isAsking && <Question {...question} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

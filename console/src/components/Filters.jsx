@@ -1,0 +1,49 @@
+import { Search } from 'lucide-react';
+import { useState } from 'react';
+import { labelOf } from '../labels';
+import { Button } from './Button';
+
+export function Tabs({ label, options, value, onChange }) {
+  return (
+    <div className="tabs" role="group" aria-label={label}>
+      {options.map((option) => (
+        <button
+          key={option}
+          type="button"
+          aria-pressed={option === value}
+          onClick={() => onChange(option)}
+        >
+          {labelOf(option)}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+/** Searches on Enter, and shows everything again when it is emptied. */
+export function SearchBox({ label, value, onSearch }) {
+  const [text, setText] = useState(value);
+  return (
+    <form
+      role="search"
+      className="search"
+      onSubmit={(event) => {
+        event.preventDefault();
+        onSearch(text.trim());
+      }}
+    >
+      <input
+        type="search"
+        aria-label={label}
+        placeholder={label}
+        maxLength={100}
+        value={text}
+        onChange={({ target }) => {
+          setText(target.value);
+          if (target.value === '') onSearch('');
+        }}
+      />
+      <Button type="submit" icon={Search} aria-label="Search" />
+    </form>
+  );
+}

@@ -1,0 +1,99 @@
+import { MESSAGES } from '@freight/domain/messages/index';
+import { useId } from 'react';
+import { FormProvider, useFormContext, useFormState } from 'react-hook-form';
+import { labelOf } from '../labels';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+/** Lays out a `useServerForm`: its fields, a failed save's message, and its two buttons. */
+export function Form({
+  serverForm,
+  submitLabel,
+  submitKind = 'main',
+  isReadOnly,
+  onLeave,
+  children,
+}) {
+  const { form, submit, discard, wasRestored } = serverForm;
+  const { errors, isSubmitting, isDirty } = useFormState({ control: form.control });
+  const hasText = isDirty || wasRestored;
+
+  function leave() {
+    if (hasText && !confirm('Discard what you typed?')) return;
+    discard();
+    onLeave();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <form className="stack" noValidate onSubmit={submit}>
+        {wasRestored && <Notice tone="neutral">What you typed earlier is still here.</Notice>}
+        <fieldset className="stack" disabled={isReadOnly}>
+          {children}
+        </fieldset>
+        {errors.root && <Notice tone="error">{errors.root.message}</Notice>}
+        <div className="row end">
+          <Button onClick={leave}>{hasText ? 'Discard' : 'Back'}</Button>
+          <Button type="submit" kind={submitKind} isBusy={isSubmitting} disabled={isReadOnly}>
+            {submitLabel}
+          </Button>
+        </div>
+      </form>
+    </FormProvider>
+  );
+}
+
+/** A label, a hint and an error around `children(props)`, which draws the control. */
+export function FieldFrame({ name, label, hint, children }) {
+  const id = useId();
+  const { errors } = useFormState({ name });
+  // The schemas name a message by its key; the server sends it as text.
+  const problem = MESSAGES[errors[name]?.message]?.en ?? errors[name]?.message;
+  const note = problem ?? hint;
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {children({
+        id,
+        'aria-invalid': Boolean(problem),
+        'aria-describedby': note ? `${id}-note` : undefined,
+      })}
+      {note && (
+        <span id={`${id}-note`} className={`small ${problem ? 'problem' : 'muted'}`}>
+          {note}
+        </span>
+      )}
+    </div>
+  );
+}
+
+/** An input, or a text area when it has `rows`. */
+export function TextField({ name, label, hint, onChange, ...rest }) {
+  const { register } = useFormContext();
+  const Control = rest.rows ? 'textarea' : 'input';
+  return (
+    <FieldFrame name={name} label={label} hint={hint}>
+      {(props) => (
+        <Control autoComplete="off" {...props} {...rest} {...register(name, { onChange })} />
+      )}
+    </FieldFrame>
+  );
+}
+
+export function SelectField({ name, label, hint, options, nameOf = labelOf }) {
+  const { register } = useFormContext();
+  return (
+    <FieldFrame name={name} label={label} hint={hint}>
+      {(props) => (
+        <select {...props} {...register(name)}>
+          <option value="">Choose…</option>
+          {options.map((option) => (
+            <option key={option} value={option}>
+              {nameOf(option)}
+            </option>
+          ))}
+        </select>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,11 @@
+import { useSearchParams } from 'wouter';
+
+/** Filters kept in the address, so that Back and a reload return to the same list. */
+export function useUrlFilters(defaults) {
+  const [params, setParams] = useSearchParams();
+  const filters = Object.fromEntries(
+    Object.entries(defaults).map(([name, value]) => [name, params.get(name) ?? value]),
+  );
+  const setFilter = (name, value) => setParams({ ...filters, [name]: value }, { replace: true });
+  return [filters, setFilter];
+}

@@ -1,0 +1,23 @@
+import '@fontsource/poppins/latin-400.css';
+import '@fontsource/poppins/latin-500.css';
+import '@fontsource/poppins/latin-600.css';
+import './styles/base.css';
+import './styles/layout.css';
+import './styles/controls.css';
+import './styles/content.css';
+import './styles/inbox.css';
+import './styles/map.css';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { resumeSession } from './api/session';
+import { App } from './App';
+import { applyPalette } from './styles/applyPalette';
+
+applyPalette(document.documentElement);
+resumeSession();
+
+createRoot(document.getElementById('root')).render(
+  <StrictMode>
+    <App />
+  </StrictMode>,
+);

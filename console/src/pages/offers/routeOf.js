@@ -1,0 +1,4 @@
+import { townLabel } from '@freight/domain/atlas/towns';
+
+export const routeOf = (offer) =>
+  `${townLabel(offer.originCity, offer.originDepartment)} → ${townLabel(offer.destCity, offer.destDepartment)}`;

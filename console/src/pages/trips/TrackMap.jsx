@@ -1,0 +1,54 @@
+import { mapColours } from '@freight/domain/atlas/mapColours';
+import { destinationOf, originOf } from '@freight/domain/distance';
+import L from 'leaflet';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useConsole } from '../../hooks/useConsole';
+import { pin, useAtlasMap, useLayers } from '../../maps/useAtlasMap';
+
+export function TrackMap({ offer, track }) {
+  const { format } = useConsole();
+  const [container, map] = useAtlasMap();
+  const ends = [originOf(offer), destinationOf(offer)];
+
+  // Only at first and for a new route: a position must not undo the agent's zoom.
+  const showAll = useEffectEvent(() =>
+    map?.fitBounds([...ends, ...track.path], { padding: [48, 48], maxZoom: 11, animate: false }),
+  );
+  const route = JSON.stringify(ends);
+  useEffect(() => void showAll(), [map, route]);
+
+  const draw = useCallback(() => {
+    const [origin, destination] = [originOf(offer), destinationOf(offer)];
+    const { path, stops, latest } = track;
+    const line = (points, style) => L.polyline(points, { interactive: false, ...style });
+    return [
+      line([origin, destination], { color: mapColours.route, weight: 2, dashArray: '5 7' }),
+      line(path, { color: mapColours.driven, weight: 4 }),
+      pin(origin, { kind: 'origin', size: 24, text: 'A', label: `Pickup: ${offer.originCity}` }),
+      pin(destination, {
+        kind: 'destination',
+        size: 24,
+        text: 'B',
+        label: `Delivery: ${offer.destCity}`,
+      }),
+      ...stops.map((stop, index) =>
+        pin(stop, {
+          kind: 'stop',
+          size: 20,
+          text: index + 1,
+          label: `Stop ${index + 1}: ${format.time(stop.from)} to ${format.time(stop.to)}`,
+        }),
+      ),
+      latest &&
+        pin(latest, {
+          kind: 'truck',
+          size: 18,
+          label: `Truck at ${latest.lat.toFixed(4)}, ${latest.lng.toFixed(4)}`,
+          zIndexOffset: 1000,
+        }),
+    ].filter(Boolean);
+  }, [offer, track, format]);
+  useLayers(map, draw);
+
+  return <div ref={container} className="map" />;
+}

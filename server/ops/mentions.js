@@ -1,0 +1,21 @@
+import { foldText } from '@freight/domain/foldText';
+import { or, sql } from 'drizzle-orm';
+
+const ACCENTED = Array.from({ length: 0x180 - 0xc0 }, (_, at) => String.fromCharCode(0xc0 + at));
+const ANY_GAP = `[\\s.,;:()'’"-]*`;
+
+function patternFor(character) {
+  if (character === ' ') return ANY_GAP;
+  if (/[!-/:-@[-`{-~]/.test(character)) return `\\${character}`;
+  const spellings = ACCENTED.filter((accented) => foldText(accented) === character);
+  return spellings.length > 0 ? `[${character}${spellings.join('')}]` : character;
+}
+
+/**
+ * True where one of the columns contains the typed text, whatever its accents, case or
+ * punctuation. It is a pattern because the `unaccent` extension is not on every database.
+ */
+export function mentions(text, ...columns) {
+  const pattern = [...foldText(text)].map(patternFor).join('');
+  return or(...columns.map((column) => sql`${column} ~* ${pattern}`));
+}

@@ -1,0 +1,52 @@
+import { offerRefusal } from '@freight/domain/eligibility';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../db/paging.js';
+import { offers } from '../db/schema/offers.js';
+import { trips } from '../db/schema/trips.js';
+import { Refusal } from '../errors.js';
+import { presentOfferToAgent } from '../offers/present.js';
+import { mentions } from './mentions.js';
+
+const selectOffers = (db) =>
+  db
+    .select({ ...presentOfferToAgent(offers), serviceId: trips.id, serviceStatus: trips.status })
+    .from(offers)
+    .leftJoin(trips, and(eq(trips.offerId, offers.id), sql`${trips.status} <> 'cancelled'`));
+
+const present = (offer, now) => ({
+  ...offer,
+  isExpired: offer.status === 'open' && offerRefusal(offer, now) !== null,
+  isEditable: offer.status !== 'withdrawn' && offer.serviceStatus !== 'delivered',
+});
+
+// An offer that nobody took in time is still stored as open.
+function hasStatus(status, now) {
+  if (status !== 'open' && status !== 'expired') return eq(offers.status, status);
+  const compare = status === 'open' ? gte : lt;
+  return and(eq(offers.status, 'open'), compare(offers.pickupTo, new Date(now)));
+}
+
+/** Newest first. */
+export async function listOffers({ db, now }, { status, search, limit, cursor }) {
+  const at = now();
+  const { where, orderBy } = keyset(offers.createdAt, offers.id, readCursor(cursor), {
+    descending: true,
+  });
+  const rows = await selectOffers(db)
+    .where(
+      and(
+        status ? hasStatus(status, at) : undefined,
+        search ? mentions(search, offers.originKey, offers.destKey, offers.shipperName) : undefined,
+        where,
+      ),
+    )
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  return toPage(rows, { limit, sortedBy: 'createdAt', present: (row) => present(row, at) });
+}
+
+export async function readOffer({ db, now }, id) {
+  const [offer] = await selectOffers(db).where(eq(offers.id, id));
+  if (!offer) throw new Refusal(404, 'not_found');
+  return present(offer, now());
+}

@@ -1,0 +1,45 @@
+import { readPhone } from '@freight/domain/phone';
+import { readNationalId } from '@freight/domain/typed';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../db/paging.js';
+import { users } from '../db/schema/users.js';
+import { mentions } from './mentions.js';
+
+export const PERSON_COLUMNS = {
+  id: users.id,
+  fullName: users.fullName,
+  email: users.email,
+  phone: users.phone,
+  nationalId: users.nationalId,
+  roles: users.roles,
+  licenceNumber: users.licenceNumber,
+  licenceCategory: users.licenceCategory,
+  licenceExpiry: users.licenceExpiry,
+  licencePhotoId: users.licencePhotoId,
+  createdAt: users.createdAt,
+};
+
+// Ten digits can be a phone or a national ID, so they are tried as both.
+function matches(search, region) {
+  const phone = readPhone(search, region);
+  const nationalId = readNationalId(search);
+  if (!phone && !nationalId) return mentions(search, users.fullName);
+  return or(
+    phone ? eq(users.phone, phone) : undefined,
+    nationalId ? eq(users.nationalId, nationalId) : undefined,
+  );
+}
+
+/** Users with a profile, by phone, national ID or part of the name. Newest first. */
+export async function findPeople({ db, region }, { search, limit, cursor }) {
+  const { where, orderBy } = keyset(users.createdAt, users.id, readCursor(cursor), {
+    descending: true,
+  });
+  const rows = await db
+    .select(PERSON_COLUMNS)
+    .from(users)
+    .where(and(isNotNull(users.fullName), matches(search, region), where))
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  return toPage(rows, { limit, sortedBy: 'createdAt', present: (row) => row });
+}

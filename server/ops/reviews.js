@@ -1,0 +1,58 @@
+import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../db/paging.js';
+import { users } from '../db/schema/users.js';
+import { TRAILERS, VEHICLES } from '../fleet/kinds.js';
+import { PERSON_COLUMNS } from './people.js';
+
+export const REVIEWED_KINDS = [VEHICLES, TRAILERS];
+
+export const isWaiting = (table) =>
+  and(sql`${table.status} = 'pending_review'`, isNull(table.deletedAt));
+
+async function oldestWaiting(db, { name, table }, { limit, after }) {
+  const { where, orderBy } = keyset(table.updatedAt, table.id, after);
+  const rows = await db
+    .select(getTableColumns(table))
+    .from(table)
+    .where(and(isWaiting(table), where))
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  // Approval would be refused while another record holds the plate, so the agent is told whose.
+  const holders = await db
+    .select({ plate: table.plate, name: users.fullName })
+    .from(table)
+    .innerJoin(users, eq(users.id, table.ownerId))
+    .where(
+      and(
+        inArray(
+          table.plate,
+          rows.map(({ plate }) => plate),
+        ),
+        sql`${table.status} = 'approved'`,
+        isNull(table.deletedAt),
+      ),
+    );
+  const holderOf = new Map(holders.map((holder) => [holder.plate, holder.name]));
+  return rows.map((row) => ({ ...row, kind: name, plateHolder: holderOf.get(row.plate) ?? null }));
+}
+
+/** Vehicles and trailers in one queue, oldest first, each with its owner and driver. */
+export async function listReviews({ db }, { limit, cursor }) {
+  const page = { limit, after: readCursor(cursor) };
+  const waiting = await Promise.all(REVIEWED_KINDS.map((kind) => oldestWaiting(db, kind, page)));
+  const rows = waiting.flat().sort((a, b) => a.updatedAt - b.updatedAt || (a.id < b.id ? -1 : 1));
+
+  const userIds = rows.flatMap(({ ownerId, driverId }) => [ownerId, driverId ?? ownerId]);
+  const people = await db.select(PERSON_COLUMNS).from(users).where(inArray(users.id, userIds));
+  const personOf = new Map(people.map((person) => [person.id, person]));
+
+  return toPage(rows, {
+    limit,
+    sortedBy: 'updatedAt',
+    present: ({ deletedAt, ...row }) => ({
+      ...row,
+      owner: personOf.get(row.ownerId),
+      driver: personOf.get(row.driverId) ?? null,
+    }),
+  });
+}

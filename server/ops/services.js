@@ -1,0 +1,111 @@
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { keyset, readCursor, toPage } from '../db/paging.js';
+import { positions } from '../db/schema/pings.js';
+import { tripPhotos, trips } from '../db/schema/trips.js';
+import { users } from '../db/schema/users.js';
+import { Refusal } from '../errors.js';
+import { isActiveTrip } from '../trips/conditions.js';
+import { mentions } from './mentions.js';
+import { isSilentAt, lastSignAt } from './silence.js';
+
+const drivers = alias(users, 'drivers');
+const owners = alias(users, 'owners');
+
+const plate = sql`${trips.vehicle} ->> 'plate'`;
+const epochMs = (time) => sql`(date_part('epoch', ${time}) * 1000)`;
+
+const hasLateProof = sql`(${trips.status} = 'cancelled' and (
+  ${positions.anyAfterCancellation} is true or exists (
+    select from ${tripPhotos}
+    where ${tripPhotos.serviceId} = ${trips.id} and ${tripPhotos.receivedAt} > ${trips.endedAt})))`;
+
+// One descending number puts the silent trucks first, longest silent on top, and then the rest by
+// their accept. Ordering those by position too would shuffle the table at every ping.
+const ABOVE_ANY_TIME = sql.raw('1e14');
+const urgency = (now) =>
+  sql`round(case when ${isSilentAt(now)} then ${ABOVE_ANY_TIME} - ${epochMs(lastSignAt)}
+    else ${epochMs(trips.acceptedAt)} end)`.mapWith(Number);
+
+const SECTIONS = {
+  active: (now) => ({ where: isActiveTrip, key: urgency(now), cursorValue: z.int() }),
+  flagged: () => ({ where: or(positions.anyMocked, hasLateProof), key: trips.acceptedAt }),
+  history: () => ({ where: isNotNull(trips.endedAt), key: trips.endedAt }),
+};
+
+export const SERVICE_SECTIONS = Object.keys(SECTIONS);
+
+const person = ({ id, fullName, phone }) => ({ id, fullName, phone });
+
+function selectRows(db, now) {
+  return db
+    .select({
+      id: trips.id,
+      status: trips.status,
+      acceptedAt: trips.acceptedAt,
+      endedAt: trips.endedAt,
+      terms: trips.terms,
+      plate,
+      driver: person(drivers),
+      owner: person(owners),
+      seenAt: positions.seenAt,
+      isSilent: isSilentAt(now),
+      hasMockedPositions: sql`${positions.anyMocked} is true`,
+      hasLateProof,
+    })
+    .from(trips)
+    .leftJoin(positions, eq(positions.serviceId, trips.id))
+    .innerJoin(drivers, eq(drivers.id, trips.driverId))
+    .innerJoin(owners, eq(owners.id, trips.ownerId));
+}
+
+function present({ terms, seenAt, ...row }, now) {
+  const { originCity, originDepartment, destCity, destDepartment, deliveryBy } = terms;
+  return {
+    ...row,
+    offer: { originCity, originDepartment, destCity, destDepartment, deliveryBy },
+    // By the server's clock, since the agent's may be off.
+    positionAgeSeconds: seenAt && Math.max(0, Math.round((now - seenAt) / 1000)),
+  };
+}
+
+function matches(db, search) {
+  const named = db.select({ id: users.id }).from(users).where(mentions(search, users.fullName));
+  return or(mentions(search, plate), inArray(trips.driverId, named));
+}
+
+export async function listServiceRows({ db, now }, { section, search, limit, cursor }) {
+  const at = now();
+  const { where: inSection, key, cursorValue } = SECTIONS[section](at);
+  const { where, orderBy } = keyset(key, trips.id, readCursor(cursor, cursorValue), {
+    descending: true,
+  });
+  // The page is chosen on narrow rows, and only its own trips are then read in full.
+  const chosen = await db
+    .select({ id: trips.id, key })
+    .from(trips)
+    .leftJoin(positions, eq(positions.serviceId, trips.id))
+    .where(and(inSection, search ? matches(db, search) : undefined, where))
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  const rows = await selectRows(db, at).where(
+    inArray(
+      trips.id,
+      chosen.map(({ id }) => id),
+    ),
+  );
+  const rowOf = new Map(rows.map((row) => [row.id, row]));
+  return toPage(chosen, {
+    limit,
+    sortedBy: 'key',
+    present: ({ id }) => present(rowOf.get(id), at),
+  });
+}
+
+export async function readServiceRow({ db, now }, id) {
+  const at = now();
+  const [row] = await selectRows(db, at).where(eq(trips.id, id));
+  if (!row) throw new Refusal(404, 'not_found');
+  return present(row, at);
+}
