@@ -16,7 +16,10 @@ export function formatDuration(milliseconds) {
 /** Numbers as the region writes them, and times by its clocks, whatever the browser's zone. */
 export function createFormat(region) {
   const numberLocale = new Intl.Locale(`und-${region.country}`).maximize().baseName;
-  const numbers = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 2 });
+  const numbers = new Intl.NumberFormat(numberLocale, {
+    maximumFractionDigits: 2,
+    useGrouping: 'always',
+  });
   const dayParts = { day: 'numeric', month: 'short' };
   const timeParts = { ...dayParts, hour: '2-digit', minute: '2-digit', timeZone: region.timeZone };
   const thisYear = new Intl.DateTimeFormat('en-GB', timeParts);

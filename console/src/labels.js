@@ -1,6 +1,6 @@
 // Only the words that are not simply their code with a capital letter and spaces.
 const LABELS = {
-  en_route_pickup: 'On the way to pickup',
+  en_route_pickup: 'En route to pickup',
   delivery_document: 'Signed document',
   shipper_request: 'Shipper’s request',
 };

@@ -60,7 +60,7 @@ test('a service shows its track, stops and photos, and follows the truck', async
   await openConsole(page, `trips/${service.id}`);
   await expect(region(page, 'Timeline').getByRole('listitem')).toHaveText([
     /Assigned/,
-    /On the way to pickup/,
+    /En route to pickup/,
     /Loading/,
     /In transit/,
   ]);

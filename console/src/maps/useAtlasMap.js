@@ -1,11 +1,12 @@
 import 'leaflet/dist/leaflet.css';
 import { ABROAD_RINGS, HOME_RINGS } from '@freight/domain/atlas/data/outlines';
 import { ATLAS_CREDIT, mapColours } from '@freight/domain/atlas/mapColours';
-import { placeTownLabels } from '@freight/domain/atlas/townLabels';
+import { boxAround, placeTownLabels } from '@freight/domain/atlas/townLabels';
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 
 const PIXELS_PER_TOWN = 9000;
+const PIN_RADIUS = 16;
 const MAINLAND = HOME_RINGS.reduce((a, b) => (b.length > a.length ? b : a));
 
 /** Leaflet reads a string as HTML, so all text is handed to it inside an element. */
@@ -37,11 +38,17 @@ function drawLand(map) {
 
 function keepTownsNamed(map) {
   const names = L.layerGroup().addTo(map);
-  map.on('moveend', () => {
+  map.on('moveend redrawn', () => {
+    const occupied = [];
+    map.eachLayer((layer) => {
+      if (layer.options.pane !== 'markerPane') return;
+      occupied.push(boxAround(map.latLngToContainerPoint(layer.getLatLng()), PIN_RADIUS));
+    });
     const { x: width, y: height } = map.getSize();
     const labels = placeTownLabels({
       project: (town) => map.latLngToContainerPoint(town),
       size: { width, height },
+      occupied,
       limit: Math.ceil((width * height) / PIXELS_PER_TOWN),
     });
     names.clearLayers();
@@ -89,6 +96,7 @@ export function useLayers(map, draw) {
   useEffect(() => {
     if (!map) return;
     const group = L.layerGroup(draw()).addTo(map);
+    map.fire('redrawn');
     return () => group.remove();
   }, [map, draw]);
 }

@@ -50,7 +50,7 @@ export function RouteFields() {
           <TownField
             name={`${end}City`}
             label={`${title} town`}
-            hint={values[`${end}Department`] || 'Pick a town, or enter coordinates.'}
+            hint={values[`${end}Department`] || 'Or enter coordinates.'}
             onType={() => forgetTown(end)}
             onPick={(town) => place(end, town)}
           />
