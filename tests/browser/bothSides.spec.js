@@ -1,5 +1,5 @@
 import { fixturesFor } from '../support/fixtures.js';
-import { button, dialog, tab, text } from './support/app.js';
+import { button, dialog, text } from './support/app.js';
 import * as desk from './support/console.js';
 import { addPhotoTo, fillIn, fillVehicle, openNewForm } from './support/forms.js';
 import { expect, test } from './support/test.js';
