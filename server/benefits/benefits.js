@@ -5,7 +5,7 @@ import { keyset, readCursor, toPage } from '../db/paging.js';
 import { benefits } from '../db/schema/benefits.js';
 import { Refusal } from '../errors.js';
 
-export const presentBenefit = ({ createdAt, endedAt, ...benefit }) => benefit;
+const presentBenefit = ({ createdAt, endedAt, ...benefit }) => benefit;
 
 /** Those that can be used today, the first to expire first. */
 export async function listBenefits({ db, now, region }, { limit, cursor }) {

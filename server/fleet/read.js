@@ -33,7 +33,7 @@ function presentDriver({ driver, ownerId }, viewer, seesAll) {
 }
 
 /** A Vehicle or a Trailer. Its documents are for its owner and for agents. */
-export function presentRecord(kind, row, viewer) {
+function presentRecord(kind, row, viewer) {
   const { deletedAt, driver, ...record } = row;
   const seesAll = viewer.isAgent || viewer.id === row.ownerId;
   return {

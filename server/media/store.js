@@ -62,6 +62,3 @@ export async function eraseUnusedMedia({ db, photoStore }, condition, signal) {
     }
   }
 }
-
-/** Erases those of these photos that no record uses. Call it after the commit that freed them. */
-export const eraseMedia = (context, ids) => eraseUnusedMedia(context, inArray(media.id, ids));

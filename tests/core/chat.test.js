@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import {
   selectHasOlderMessages,
@@ -10,17 +10,11 @@ import {
 import { fillThread, linesOn, phoneOf, replyTo, threadOf } from '../support/chat.js';
 import { makeJpeg } from '../support/client.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { startServer } from '../support/server.js';
 import { waitFor } from '../support/waitFor.js';
 
-let server, make, agent;
-
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-  agent = await make.agent();
-});
-after(() => server.stop());
+const { server, make, agent } = await startMarketplace();
 
 async function setUp(t, options) {
   const ana = await make.person();

@@ -1,19 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { phoneOf, replyTo } from '../support/chat.js';
-import { fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { waitFor } from '../support/waitFor.js';
 
-let server, make, agent;
-
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-  agent = await make.agent();
-});
-after(() => server.stop());
+const { make, agent } = await startMarketplace();
 
 const shownOn = (phone) =>
   phone.hardware.notifications.map(({ title, body }) => `${title} | ${body}`);

@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { connectSocket } from '../support/client.js';
 import { needsPostgres } from '../support/database.js';
-import { fixturesFor, HOUR } from '../support/fixtures.js';
+import { HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { startServer } from '../support/server.js';
 
-let server, make, agent;
-
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-  agent = await make.agent();
-});
-after(() => server.stop());
+const { server, make, agent } = await startMarketplace();
 
 const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 const seqsOf = (page) => page.items.map((message) => message.seq);

@@ -1,23 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../server/db/schema/notifications.js';
 import { offers } from '../../server/db/schema/offers.js';
 import { transact } from '../../server/db/transact.js';
 import { recordNotification } from '../../server/notifications/record.js';
 import { needsPostgres } from '../support/database.js';
-import { fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { startMarketplace } from '../support/marketplace.js';
 
-let server, make, agent;
-
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-  agent = await make.agent();
-});
-after(() => server.stop());
+const { server, make, agent } = await startMarketplace();
 
 /** Returns a function that gives the user's news since it was last called. */
 async function follow(user) {

@@ -1,18 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
-import { HOUR, fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { test } from 'node:test';
+import { HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
 
 const MINUTE = 60_000;
-let server, make, agent;
-
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-  agent = await make.agent();
-});
-after(() => server.stop());
+const { server, make, agent } = await startMarketplace();
 
 /** Every row of a list, read two at a time so that the cursor is used. */
 async function readAll(path, filters = {}) {

@@ -12,7 +12,7 @@ import { Button, Card, DetailRow, Divider, IconTile, WaitingChip } from '../base
 import { Notice } from '../feedback';
 import { ExpiryLine } from './ExpiryLine';
 
-export const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
+const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
 
 export function ProfileCard({ profile, today, onEdit }) {
   const { fullName, roles, phone, nationalId, licenceNumber, licenceCategory, licenceExpiry } =

@@ -13,7 +13,7 @@ function unlist(state, id) {
   }
 }
 
-export const findListed = (state, id) =>
+const findListed = (state, id) =>
   listsOf(state)
     .flatMap((list) => list.offers)
     .find((offer) => offer.id === id);
