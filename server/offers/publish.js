@@ -7,8 +7,10 @@ import { parseInput, Refusal } from '../errors.js';
 import { changeTerms } from '../trips/changeTerms.js';
 import { termsOf } from './present.js';
 import { announceOffer, loadOffer, lockOffer, termColumns } from './records.js';
+import { withTownsSpelt } from './spelling.js';
 
-export async function publishOffer(context, { id = randomUUID(), ...terms }) {
+export async function publishOffer(context, { id = randomUUID(), ...typed }) {
+  const terms = withTownsSpelt(typed);
   const [created] = await context.db
     .insert(offers)
     .values({ id, ...termColumns(terms), status: 'open', createdAt: new Date(context.now()) })
@@ -41,7 +43,7 @@ export function editOffer(context, id, { status, version, ...edits }) {
   return transact(context, async (tx, afterCommit) => {
     const offer = await lockOffer(tx, id);
     const before = termsOf(offer);
-    const terms = withEdits(before, edits);
+    const terms = withEdits(before, withTownsSpelt(edits));
     const changes = differences(before, terms);
     const withdraws = status !== undefined && status !== offer.status;
     if (isEmpty(changes) && !withdraws) return offer;

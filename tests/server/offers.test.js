@@ -75,6 +75,13 @@ test('phones hear of an offer that is published or withdrawn, and it leaves the 
   await assertRefused(agent.patch(`/ops/offers/${id}`, { weightKg: 1 }), 409, 'offer_withdrawn');
 });
 
+test('a known town is published as it is spelt, and another place as typed', async () => {
+  const offer = await make.offer({ originCity: ' BOGOTA ', destCity: 'Finca la Esperanza' });
+  assert.deepEqual([offer.originCity, offer.destCity], ['Bogotá', 'Finca la Esperanza']);
+  const edited = await agent.ok.patch(`/ops/offers/${offer.id}`, { destCity: 'ibague' });
+  assert.equal(edited.destCity, 'Ibagué');
+});
+
 test('towns match whole, without case or accents, and by department', async () => {
   const { publish, assertFinds } = board();
   const bogota = await publish({ originCity: 'Bogotá' });
