@@ -8,7 +8,8 @@ import { buffer } from 'node:stream/consumers';
  *
  * `link.intercept({method, path, body})` decides each request's fate, at once or later. It returns
  * nothing to pass it on, 'dropRequest', 'dropReply', 'duplicate', `{holdReply: promise}`, or an
- * answer of its own, `{status, headers, body}`. `link.filterSocketData(direction, chunk)` may return
+ * answer of its own, `{status, headers, body}`. Its second argument sends the server a copy of the
+ * request, whenever it is called. `link.filterSocketData(direction, chunk)` may return
  * false to cut the socket in place of passing that chunk 'up' or 'down'.
  */
 export async function startLink(serverUrl) {
@@ -36,7 +37,7 @@ export async function startLink(serverUrl) {
     const body = await buffer(request);
     const seen = { method: request.method, path: request.url, body };
     link.requests.push(seen);
-    const fate = await link.intercept(seen);
+    const fate = await link.intercept(seen, () => forward(request, body));
     if (fate === 'dropRequest') return null;
     if (fate?.status) return fate;
     const copies = fate === 'duplicate' ? [body, body] : [body];

@@ -1,0 +1,51 @@
+import { ACCESS_TOKEN_MS } from '../../../server/auth/accessTokens.js';
+import { DAY, HOUR } from '../../support/fixtures.js';
+import { choose } from './scenario.js';
+
+const SKEWS_MS = [0, HOUR / 6, -HOUR / 6, 5 * HOUR, -5 * HOUR, 400 * DAY, -400 * DAY];
+
+async function restartServer({ world }) {
+  const { backend, network, seats, people, agent } = world;
+  const links = seats.map(({ phone }) => phone.link);
+  const wereOffline = links.map((link) => link.isOffline);
+  network.isServerDown = true;
+  for (const link of links) link.setOffline(true);
+  await backend.restart();
+  for (const client of [agent, ...people]) client.url = backend.server.url;
+  for (const link of links) link.serverUrl = backend.server.url;
+  links.forEach((link, index) => link.setOffline(wereOffline[index]));
+  network.isServerDown = false;
+}
+
+/** The holder signs out, whatever the warning says, and whoever has no phone takes this one. */
+async function switchAccount({ world, seat }) {
+  await seat.openApp();
+  if (!seat.isSignedIn()) return;
+  const { phone, person } = seat;
+  const { core, commands } = phone;
+  await seat.attempt(async () => {
+    const unsent = await commands.sendBeforeSignOut();
+    if (seat.isDead) return;
+    person.ledger.warnOfLoss(unsent);
+    await core.signOut();
+    seat.person = world.people.find((other) => world.seats.every((each) => each.person !== other));
+  });
+  await seat.openApp();
+}
+
+/** The faults that are steps. Those of single requests are in network.js. */
+export const FAULTS = {
+  loseSignal: ({ seat }) => seat.phone.setOffline(true),
+  regainSignal: ({ world, pick }) =>
+    choose(
+      world.seats.filter(({ phone }) => phone.link.isOffline),
+      pick,
+    )?.phone.setOffline(false),
+  leaveOrReturn: ({ seat: { phone } }) => phone.setActive(!phone.hardware.isActive),
+  killAtWrite: ({ seat, pick }) => (seat.writesToLive = pick % 10),
+  fillDisk: ({ seat, pick }) => (seat.writesToFail = 1 + (pick % 12)),
+  skewClock: ({ seat, pick }) => (seat.skewMs = choose(SKEWS_MS, pick)),
+  expireTokens: ({ world }) => world.backend.passTime(ACCESS_TOKEN_MS + 1000),
+  restartServer,
+  switchAccount,
+};

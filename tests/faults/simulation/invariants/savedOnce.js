@@ -1,0 +1,87 @@
+import { takeExcuse } from '../ledger.js';
+
+const describe = ({ kind, mark, status = '' }) => `${kind} ${status} "${mark}"`;
+
+function* checkCounts(deeds, storedMarks) {
+  for (const deed of deeds) {
+    const count = storedMarks.filter((mark) => mark === deed.mark).length;
+    if (count > 1) yield `doubled: ${describe(deed)} is on the server ${count} times`;
+    if (count === 0 && !takeExcuse(deed)) yield `lost: ${describe(deed)}`;
+  }
+}
+
+function* checkKind(ledger, kind, storedMarks, deeds = ledger.all(kind)) {
+  yield* checkCounts(deeds, storedMarks);
+  for (const mark of storedMarks) {
+    if (!ledger.find(kind, mark)) yield `invented: this person made no ${kind} "${mark}"`;
+  }
+}
+
+function* checkSteps(ledger, trips) {
+  const events = trips.flatMap((trip) => trip.events);
+  yield* checkCounts(
+    ledger.all('step'),
+    events.map(({ id }) => id),
+  );
+  for (const { id, occurredAt } of events) {
+    const deed = ledger.find('step', id);
+    if (deed && deed.occurredAt !== occurredAt) yield `altered: the time of ${describe(deed)}`;
+  }
+}
+
+function* checkPhotos(ledger, photos) {
+  const marks = photos.map(({ lat }) => lat);
+  const removals = ledger.all('removal');
+  const isRemoved = ({ mark }) =>
+    !marks.includes(mark) && removals.some((deed) => deed.photoMark === mark && !deed.isRefused);
+  const kept = ledger.all('photo').filter((deed) => !isRemoved(deed));
+  yield* checkKind(ledger, 'photo', marks, kept);
+  for (const removal of removals) {
+    if (marks.includes(removal.photoMark) && !takeExcuse(removal)) {
+      yield `lost: the removal of photo "${removal.photoMark}"`;
+    }
+  }
+}
+
+// A save replaces those before it, so the server must hold the last one that has no excuse, or a later.
+function* checkVehicles(ledger, vehicles) {
+  const deeds = ledger.all('vehicle').filter((deed) => !deed.isInvalid);
+  for (const id of new Set(deeds.map((deed) => deed.id))) {
+    const brand = vehicles.find((vehicle) => vehicle.id === id)?.brand;
+    const isStored = (deed) => (deed.isRemoval ? !brand : deed.mark === brand);
+    const last = deeds.findLast((deed) => deed.id === id && (isStored(deed) || !takeExcuse(deed)));
+    if (last && !isStored(last)) {
+      yield `lost: ${last.isRemoval ? 'the removal of a vehicle' : describe(last)}; the server has ${brand}`;
+    }
+  }
+  for (const deed of ledger.all('vehicle').filter(({ isInvalid }) => isInvalid)) {
+    const isLast = ledger.all('vehicle').findLast(({ id }) => id === deed.id) === deed;
+    if (isLast && !takeExcuse(deed)) yield `lost: ${describe(deed)} was refused in silence`;
+  }
+}
+
+async function* checkPictures(person, { photos, messages }) {
+  const pictures = [
+    ...photos.map(({ lat, mediaId }) => [person.ledger.find('photo', lat), mediaId]),
+    ...messages.map(({ text, mediaId }) => [person.ledger.find('message', text), mediaId]),
+  ];
+  for (const [deed, mediaId] of pictures.filter(([deed]) => deed?.jpeg)) {
+    const { status, body } = await person.get(`/media/${mediaId}`);
+    // The server drops a picture's metadata, which is at its start.
+    const isSame = status === 200 && body.includes(deed.jpeg.subarray(-100));
+    if (!isSame) yield `lost: the picture of ${describe(deed)}`;
+  }
+}
+
+/** Everything shown as saved is on the server exactly once, or the user was told why not. */
+export async function* savedOnce(person, held) {
+  const { ledger } = person;
+  const marks = (rows, field) => rows.map((row) => row[field]);
+  yield* checkCounts(ledger.all('trip'), marks(held.trips, 'id'));
+  yield* checkSteps(ledger, held.trips);
+  yield* checkPhotos(ledger, held.photos);
+  yield* checkKind(ledger, 'ping', marks(held.pings, 'lat'));
+  yield* checkKind(ledger, 'message', marks(held.messages, 'text'));
+  yield* checkVehicles(ledger, held.vehicles);
+  yield* checkPictures(person, held);
+}

@@ -1,0 +1,28 @@
+/** Faults put into the product's source as it loads, to show that the simulation can fail. */
+export const MUTANTS = {
+  'no-deduplication': {
+    file: 'server/chat/post.js',
+    from: 'const { id, text,',
+    to: 'const id = crypto.randomUUID(); const { text,',
+  },
+  'show-before-save': {
+    file: 'mobile/app/services/storage/database.js',
+    from: 'committed.push(show)',
+    to: 'show()',
+  },
+};
+
+let mutant;
+
+// The two hooks that `register` of node:module calls.
+export function initialize(name) {
+  mutant = MUTANTS[name];
+}
+
+export async function load(url, context, nextLoad) {
+  const loaded = await nextLoad(url, context);
+  if (!url.endsWith(mutant.file)) return loaded;
+  const source = String(loaded.source);
+  if (!source.includes(mutant.from)) throw new Error(`${mutant.file} has no "${mutant.from}"`);
+  return { ...loaded, source: source.replace(mutant.from, mutant.to) };
+}

@@ -1,0 +1,109 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { waitAtMost } from '../../../mobile/app/services/timing.js';
+import { AGENT_ACTIONS } from './agentActions.js';
+import { FAULTS } from './faults.js';
+import { bookedOnce } from './invariants/bookedOnce.js';
+import { agrees, queuesEmpty } from './invariants/inStep.js';
+import { keptPrivate } from './invariants/keptPrivate.js';
+import { savedOnce } from './invariants/savedOnce.js';
+import { scenarioOf } from './scenario.js';
+import { readServer } from './serverState.js';
+import { USER_ACTIONS } from './userActions.js';
+import { createWorld } from './world.js';
+
+// The next step does not wait for a slow one, so that they overlap.
+const PATIENCE_MS = 30;
+const SETTLING_MS = 15_000;
+
+function report(world, person, violations) {
+  for (const violation of violations) world.violations.add(`${violation} (${person.name})`);
+}
+
+async function act(world, seat, name, pick) {
+  await seat.openApp();
+  if (!seat.isSignedIn()) return;
+  const { phone, person } = seat;
+  const turn = { world, phone, person, pick, commands: phone.commands };
+  const action = seat.attempt(() => USER_ACTIONS[name](turn));
+  await waitAtMost(PATIENCE_MS, action);
+}
+
+async function takeStep(world, { name, phone, pick }) {
+  const seat = world.seats[phone];
+  if (name === 'raceForOffer') {
+    await Promise.all(world.seats.map((each) => act(world, each, 'accept', pick)));
+  } else if (name in USER_ACTIONS) await act(world, seat, name, pick);
+  else await (AGENT_ACTIONS[name] ?? FAULTS[name])({ world, seat, person: seat.person, pick });
+  await sleep(pick % 3);
+  await world.network.afterStep();
+  if (seat.isSignedIn()) report(world, seat.person, keptPrivate(world, seat));
+}
+
+async function heal(world) {
+  for (const seat of world.seats) Object.assign(seat, { writesToLive: Infinity, writesToFail: 0 });
+  await world.network.heal();
+  for (const seat of world.seats) {
+    if (!seat.phone.hardware.isActive) seat.phone.setActive(true);
+    seat.phone.setOffline(false);
+    await seat.openApp();
+  }
+}
+
+/** Gives what the server holds once the phones have caught up, or have had long enough. */
+async function settle(world) {
+  const deadline = Date.now() + SETTLING_MS;
+  const isBusy = ({ phone }) =>
+    !queuesEmpty(phone).next().done || Object.values(phone.state.loads).some((one) => one.loading);
+  for (; ; await sleep(10)) {
+    const isLate = Date.now() > deadline;
+    for (const seat of world.seats) await act(world, seat, 'dismissRefusals');
+    if (world.seats.some(isBusy) && !isLate) continue;
+    // Trips and chat must arrive unasked. The fleet is fetched when its screen opens.
+    await Promise.all(world.seats.map(({ phone }) => phone.commands?.refresh('fleet')));
+    const server = await readServer(world);
+    const isInStep = ({ phone, person }) => agrees(phone, server.get(person)).next().done;
+    if (isLate || (world.seats.every(isInStep) && !world.seats.some(isBusy))) return server;
+  }
+}
+
+function tally(trips, holdings) {
+  const count = (kind) => holdings.reduce((sum, held) => sum + held[kind].length, 0);
+  const ended = (status) => trips.filter((trip) => trip.status === status).length;
+  return {
+    ...{ trips: trips.length, delivered: ended('delivered'), cancelled: ended('cancelled') },
+    ...{ photos: count('photos'), pings: count('pings'), messages: count('messages') },
+  };
+}
+
+async function check(world, server) {
+  for (const seat of world.seats) {
+    const { phone, person } = seat;
+    report(world, person, queuesEmpty(phone));
+    report(world, person, agrees(phone, server.get(person)));
+    report(world, person, keptPrivate(world, seat));
+  }
+  for (const [person, held] of server) {
+    for await (const violation of savedOnce(person, held)) report(world, person, [violation]);
+  }
+  const trips = [...server].flatMap(([person, held]) =>
+    held.trips.filter(({ driverId }) => driverId === person.id),
+  );
+  const violations = [...world.violations, ...bookedOnce(trips)];
+  return { violations, stored: tally(trips, [...server.values()]) };
+}
+
+/** Plays one seed, heals everything, and gives `{violations, stored}`. */
+export async function runSeed(backend, seed, { onStep } = {}) {
+  const scenario = scenarioOf(seed);
+  const world = await createWorld(backend, scenario);
+  try {
+    for (const step of scenario.steps) {
+      onStep?.({ ...step, holder: world.seats[step.phone].person.name });
+      await takeStep(world, step);
+    }
+    await heal(world);
+    return await check(world, await settle(world));
+  } finally {
+    world.stop();
+  }
+}

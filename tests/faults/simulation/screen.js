@@ -1,0 +1,60 @@
+import { selectVehicles } from '../../../mobile/app/services/accounts/selectors.js';
+import { selectMessages } from '../../../mobile/app/services/chat/selectors.js';
+import { selectOwnTracking } from '../../../mobile/app/services/tracking/selectors.js';
+import { ADD_PHOTO, REMOVE_PHOTO } from '../../../mobile/app/services/trips/entryTypes.js';
+import {
+  selectTripRefusals,
+  selectTripsById,
+} from '../../../mobile/app/services/trips/selectors.js';
+
+const flag = (deed, name) => deed && (deed[name] = true);
+
+function readTrips(state, ledger) {
+  for (const { id: serviceId, events, photos } of Object.values(selectTripsById(state))) {
+    ledger.note('trip', serviceId, { isShown: true });
+    for (const { id, status, occurredAt } of events.filter((event) => event.pending)) {
+      ledger.note('step', id, { serviceId, status, occurredAt, isShown: true });
+    }
+    for (const { lat } of photos) flag(ledger.find('photo', lat), 'isShown');
+  }
+  const refused = selectTripRefusals(state).flatMap((entry) => [entry, ...entry.setAside]);
+  for (const { id, type, payload } of refused) {
+    if (type === ADD_PHOTO) flag(ledger.find('photo', payload.lat), 'isRefused');
+    else if (type !== REMOVE_PHOTO) flag(ledger.find('step', id), 'isRefused');
+    else {
+      const removals = ledger.all('removal').filter(({ photoId }) => photoId === payload.photoId);
+      for (const removal of removals) flag(removal, 'isRefused');
+    }
+  }
+}
+
+function readChat(state, ledger) {
+  for (const { text, refusal } of selectMessages(state)) {
+    flag(ledger.find('message', text), refusal ? 'isRefused' : 'isShown');
+  }
+}
+
+function readVehicles(state, ledger) {
+  for (const { id, brand, refusal } of selectVehicles(state)) {
+    flag(ledger.find('vehicle', brand), 'isShown');
+    if (!refusal) continue;
+    const removal = ledger.all('vehicle').findLast((deed) => deed.id === id && deed.isRemoval);
+    flag(refusal.values ? ledger.find('vehicle', refusal.values.brand) : removal, 'isRefused');
+  }
+}
+
+function readTracking(state, ledger) {
+  const serviceId = selectOwnTracking(state)?.serviceId;
+  flag(ledger.find('ping', state.tracking.logs[serviceId]?.lastPing?.lat), 'isShown');
+}
+
+/** Reads every state that this run of the app shows, through the screens' selectors, into the model. */
+export function watchScreen(world, seat) {
+  const { store } = seat.phone.core;
+  store.subscribe(() => {
+    if (store !== seat.phone.core.store || !seat.isSignedIn()) return;
+    const state = store.getState();
+    const { ledger } = world.people.find(({ id }) => id === state.session.userId);
+    for (const read of [readTrips, readChat, readVehicles, readTracking]) read(state, ledger);
+  });
+}

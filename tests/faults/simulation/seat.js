@@ -1,0 +1,61 @@
+import { startPhone } from '../../support/phone.js';
+import { watchScreen } from './screen.js';
+
+const TIMING = { firstRetry: 5, longestRetry: 60, lastSendBeforeSignOut: 40, socketHeadStart: 100 };
+
+/** A phone and whoever holds it. Its app can die at any write, and is opened when next needed. */
+export async function startSeat(world, person) {
+  const phone = await startPhone(world.backend.server.url, { timing: TIMING });
+  const { hardware } = phone;
+  let die;
+  let death;
+
+  function beginLife() {
+    seat.isDead = false;
+    death = new Promise((resolve) => (die = resolve));
+    watchScreen(world, seat);
+  }
+
+  const seat = {
+    phone,
+    person,
+    isDead: false,
+    skewMs: 0,
+    writesToLive: Infinity,
+    writesToFail: 0,
+    isSignedIn: () => !seat.isDead && phone.state.session.status === 'signedIn',
+
+    /** Waits for something that the app does, unless it dies first. Only coded errors are its own. */
+    attempt: (work) =>
+      Promise.race([work(), death]).catch((error) => {
+        if (!error.code || error.code.startsWith('ERR_')) {
+          world.violations.add(`crash: ${error.stack}`);
+        }
+      }),
+
+    async openApp() {
+      if (seat.isDead) {
+        const ready = phone.launch();
+        beginLife();
+        await seat.attempt(() => ready);
+      }
+      if (seat.isDead || seat.isSignedIn()) return;
+      await seat.attempt(() => phone.core.signIn(seat.person.user.authSubject));
+    },
+  };
+
+  hardware.now = () => world.backend.now() + seat.skewMs;
+  hardware.beforeWrite = () => {
+    hardware.isDiskFull = (seat.writesToFail -= 1) >= 0;
+    if ((seat.writesToLive -= 1) >= 0) return;
+    seat.writesToLive = Infinity;
+    seat.isDead = true;
+    phone.kill();
+    die();
+  };
+
+  beginLife();
+  await seat.openApp();
+  await phone.until(({ loads }) => loads.fleet?.loaded);
+  return seat;
+}

@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { seedsFrom, simulate } from './simulate.js';
+
+const hasViolations = ({ violations }) => violations.length > 0;
+
+test('nothing is lost, doubled, stuck or leaked in a quick set of seeds', async () => {
+  const results = await simulate(seedsFrom(1, 6));
+  assert.deepEqual(results.filter(hasViolations), []);
+  for (const kind of ['trips', 'cancelled', 'photos', 'pings', 'messages']) {
+    assert.ok(
+      results.some(({ stored }) => stored[kind] > 0),
+      `no ${kind} in any seed`,
+    );
+  }
+});
+
+for (const [mutant, finding] of [
+  ['no-deduplication', /^doubled: message/],
+  ['show-before-save', /^lost: /],
+]) {
+  test(`the simulation catches ${mutant}`, async () => {
+    const isCaught = ({ violations }) => violations.some((violation) => finding.test(violation));
+    const results = await simulate(seedsFrom(1, 100), { mutant, onResult: isCaught });
+    assert.ok(results.some(isCaught));
+  });
+}

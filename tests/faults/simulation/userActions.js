@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { missingPhotoKinds, nextStatus } from '@freight/domain/tripFlow';
+import { selectTrailers, selectVehicles } from '../../../mobile/app/services/accounts/selectors.js';
+import { selectMessages } from '../../../mobile/app/services/chat/selectors.js';
+import {
+  selectActiveTrips,
+  selectTripRefusals,
+} from '../../../mobile/app/services/trips/selectors.js';
+import { pictureNumber } from './pictures.js';
+import { choose } from './scenario.js';
+
+const FIX_EVERY_MS = 61_000;
+const UNKNOWN_PHONE = '+573209999999';
+
+// Each action gets `{world, phone, commands, person, pick}`, and does what the screen lets it.
+
+async function doing(deed, command) {
+  await command;
+  deed.isShown = true;
+}
+
+const newPicture = (world) => pictureNumber(world.nextSerial());
+const newPlace = (world) => ({ lat: (4600 + world.nextSerial()) / 1000, lng: -74.08 });
+const ownTrips = ({ phone, person }) =>
+  selectActiveTrips(phone.state).filter(({ driverId }) => driverId === person.id);
+const ownVehicles = ({ phone, person }) =>
+  selectVehicles(phone.state).filter(({ ownerId }) => ownerId === person.id);
+
+async function accept({ world, phone, commands, pick }) {
+  const vehicles = selectVehicles(phone.state).filter(({ status }) => status === 'approved');
+  const vehicle = choose(vehicles, Math.floor(pick / 100));
+  if (!vehicle) return;
+  const offers = world.offers.filter((offer) => offer.requiredBodyType === vehicle.bodyType);
+  const choice = { vehicleId: vehicle.id, trailerId: selectTrailers(phone.state)[0]?.id };
+  await commands.offers.accept(choose(offers, pick), choice);
+}
+
+function photograph({ world, phone, commands, person }, trip, kind) {
+  const [jpeg, place] = [newPicture(world), newPlace(world)];
+  const deed = person.ledger.note('photo', place.lat, { serviceId: trip.id, jpeg });
+  return doing(deed, commands.trips.addPhoto(trip.id, kind, phone.snap(jpeg, place)));
+}
+
+async function workOnTrip(turn) {
+  const [trip] = ownTrips(turn);
+  if (!trip) return accept(turn);
+  const status = nextStatus(trip.status);
+  const [kind] = missingPhotoKinds(status, trip.photos);
+  await (kind ? photograph(turn, trip, kind) : turn.commands.trips.advance(trip.id, status));
+}
+
+async function photographIncident(turn) {
+  const trip = choose(ownTrips(turn), turn.pick);
+  if (trip) await photograph(turn, trip, 'incident');
+}
+
+async function removePhoto(turn) {
+  const { world, commands, person, pick } = turn;
+  const photos = ownTrips(turn).flatMap((trip) => trip.photos);
+  const photo = choose(photos, pick);
+  if (!photo) return;
+  const details = { photoId: photo.id, photoMark: photo.lat };
+  const deed = person.ledger.note('removal', world.nextSerial(), details);
+  await doing(deed, commands.trips.removePhoto(photo.serviceId, photo.id));
+}
+
+async function cancelTrip({ phone, commands, pick }) {
+  const trip = choose(selectActiveTrips(phone.state), pick);
+  if (trip) await commands.trips.cancel(trip.id, { reason: 'vehicle_breakdown' });
+}
+
+async function drive({ world, phone, person }) {
+  world.backend.passTime(FIX_EVERY_MS);
+  const place = newPlace(world);
+  person.ledger.note('ping', place.lat);
+  await phone.hardware.gps.deliver([{ ...place, time: phone.hardware.now(), accuracyM: 5 }]);
+}
+
+async function write({ world, phone, commands, person }, jpeg) {
+  const text = `${person.name} writes ${world.nextSerial()}.`;
+  const deed = person.ledger.note('message', text, { jpeg });
+  const mediaIds = jpeg ? [await commands.media.keep(phone.snap(jpeg))] : [];
+  await doing(deed, commands.chat.send({ text, mediaIds }));
+}
+
+function saveVehicle({ world, commands, person, pick }, id, fields) {
+  const brand = `Brand ${world.nextSerial()}`;
+  const isInvalid = pick % 7 === 0;
+  const values = { ...fields, brand, ...(isInvalid && { driverPhone: UNKNOWN_PHONE }) };
+  person.ledger.note('vehicle', brand, { id, isInvalid: values.driverPhone === UNKNOWN_PHONE });
+  return commands.accounts.save({ kind: 'vehicle', id, values });
+}
+
+async function addVehicle(turn) {
+  const { world, phone, commands, person } = turn;
+  if (person.employer) return;
+  const upload = () => commands.media.keep(phone.snap(newPicture(world)));
+  await saveVehicle(turn, randomUUID(), await world.make.vehicleInput({ upload }));
+}
+
+async function editVehicle(turn) {
+  const vehicle = choose(ownVehicles(turn), turn.pick);
+  if (!vehicle) return;
+  const { plate, bodyType, modelYear, capacityKg, driverPhone } = vehicle;
+  const { registrationPhotoId, insuranceExpiry, insurancePhotoId } = vehicle;
+  await saveVehicle(turn, vehicle.id, {
+    ...{ plate, bodyType, modelYear, capacityKg, driverPhone },
+    ...{ registrationPhotoId, insuranceExpiry, insurancePhotoId },
+  });
+}
+
+async function removeVehicle(turn) {
+  const { world, commands, person, pick } = turn;
+  const added = ownVehicles(turn).filter(
+    ({ id }) => !world.people.some(({ vehicle }) => vehicle.id === id),
+  );
+  const id = choose(added, pick)?.id;
+  if (!id) return;
+  const deed = person.ledger.note('vehicle', world.nextSerial(), { id, isRemoval: true });
+  await doing(deed, commands.accounts.remove({ kind: 'vehicle', id }));
+}
+
+async function dismissRefusals({ phone, commands }) {
+  const { state } = phone;
+  for (const { id } of selectTripRefusals(state)) await commands.trips.dismissRefusal(id);
+  for (const { id, refusal } of selectMessages(state)) if (refusal) await commands.chat.discard(id);
+  for (const { refusal } of selectVehicles(state)) {
+    if (refusal) await commands.outbox.dismiss(refusal.entryId);
+  }
+}
+
+export const USER_ACTIONS = {
+  accept,
+  workOnTrip,
+  photographIncident,
+  removePhoto,
+  cancelTrip,
+  drive,
+  sendMessage: (turn) => write(turn),
+  sendPhotoMessage: (turn) => write(turn, newPicture(turn.world)),
+  addVehicle,
+  editVehicle,
+  removeVehicle,
+  dismissRefusals,
+};

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { signIn } from '../../support/client.js';
+import { fixturesFor, HOUR } from '../../support/fixtures.js';
+import { createLedger } from './ledger.js';
+import { createNetwork } from './network.js';
+import { pictureNumber } from './pictures.js';
+import { startSeat } from './seat.js';
+
+const OFFER_HOURS = 12;
+
+async function makePerson(url, make, overrides) {
+  const person = await signIn(url, `test:${randomUUID()}`);
+  // One picture serves as all of a person's documents, which keeps a seed cheap.
+  const documentId = await person.upload(pictureNumber(0));
+  person.upload = () => documentId;
+  person.user = await person.ok.put('/me', await make.profileInput(person, overrides));
+  return person;
+}
+
+// Two flatbeds compete for loads. Two tractors do too, and for their owner's only trailer.
+async function makePeople(url, make) {
+  const [ana, marta, luis, bruno] = await Promise.all(
+    [{}, {}, { roles: ['driver'] }, {}].map((overrides) => makePerson(url, make, overrides)),
+  );
+  const tractor = { bodyType: 'tractor' };
+  [ana.vehicle, bruno.vehicle, luis.vehicle, marta.vehicle] = await Promise.all([
+    make.approvedVehicle(ana),
+    make.approvedVehicle(bruno),
+    make.approvedVehicle(marta, { ...tractor, driverPhone: luis.user.phone }),
+    make.approvedVehicle(marta, tractor),
+    make.approvedTrailer(marta),
+  ]);
+  luis.employer = marta;
+  return Object.entries({ ana, marta, luis, bruno }).map(([name, person]) =>
+    Object.assign(person, { name, ledger: createLedger() }),
+  );
+}
+
+/** New people, trucks and offers on the backend, with one person more than there are phones. */
+export async function createWorld(backend, { fates }) {
+  // The offers of the seed before expire.
+  backend.passTime((OFFER_HOURS + 1) * HOUR);
+  const make = fixturesFor({ url: backend.server.url, context: { now: backend.now } });
+  let serial = 0;
+
+  const world = {
+    backend,
+    make,
+    agent: await make.agent(),
+    people: await makePeople(backend.server.url, make),
+    network: createNetwork(),
+    offers: [],
+    /** What went wrong while the steps ran, as opposed to what is found after them. */
+    violations: new Set(),
+    /** Marks what a user makes, so that it can be told apart without trusting the app's ids. */
+    nextSerial: () => (serial += 1),
+    async publishOffer(requiredBodyType) {
+      const pickup = { pickupFrom: make.timeIn(HOUR), pickupTo: make.timeIn(OFFER_HOURS * HOUR) };
+      world.offers.push(await make.offer({ requiredBodyType, ...pickup }));
+    },
+    stop: () => world.seats.forEach((seat) => seat.phone.stop()),
+  };
+  for (const bodyType of ['flatbed', 'flatbed', 'tractor', 'tractor']) {
+    await world.publishOffer(bodyType);
+  }
+  world.seats = await Promise.all(fates.map((_, index) => startSeat(world, world.people[index])));
+  world.seats.forEach((seat, index) => world.network.disturb(seat.phone.link, fates[index]));
+  return world;
+}
