@@ -36,6 +36,7 @@ export const pingBatchSchema = record({
     .pipe(z.array(z.union([ping, rejection])))
     .meta({ items: z.toJSONSchema(ping, { io: 'input', target: 'openapi-3.0' }) }),
   sentAt: optional(instant).catch(null),
+  endTappedAt: optional(instant).catch(null),
 });
 
 export const pingListSchema = record({

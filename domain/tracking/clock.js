@@ -29,9 +29,16 @@ export function followLive(odometer, point, now) {
 
 const endedByDriver = (trip) => trip.status === 'delivered' || trip.cancelledBy === 'driver';
 
-/** The tap and the ping were both timed by the phone, so its clock's error does not matter. */
-export const isAfterOwnEnd = (trip, time) =>
-  endedByDriver(trip) && time > Number(trip.statusChangedAt) + AFTER_OWN_END_MS;
+/**
+ * The tap and the ping were both timed by a phone, so a steady error does not matter. The clock may
+ * have been set back between them, though: the phone that made the tap, and so stopped recording,
+ * names it in `endTappedAt` and is believed.
+ */
+export function isAfterOwnEnd(trip, time, endTappedAt) {
+  const tappedAt = Math.round(Number(trip.statusChangedAt));
+  const isLate = endedByDriver(trip) && time > tappedAt + AFTER_OWN_END_MS;
+  return isLate && Date.parse(endTappedAt) !== tappedAt;
+}
 
 export const isAfterOthersCancel = (trip, serverTime) =>
   trip.status === 'cancelled' && !endedByDriver(trip) && serverTime > Number(trip.endedAt);

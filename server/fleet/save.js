@@ -3,7 +3,7 @@ import { vehicles } from '../db/schema/fleet.js';
 import { differences, isEmpty, lockRows, revise, transact } from '../db/transact.js';
 import { Refusal } from '../errors.js';
 import { requireOwnMedia } from '../media/store.js';
-import { isRepeatedSave, lockCaller } from '../users/saves.js';
+import { isRepeatedSave, lockCaller, noteEarlyDeletion, wasDeletedEarly } from '../users/saves.js';
 import { isDriver } from './drivers.js';
 import { deletionOf, isBusy, VEHICLES } from './kinds.js';
 import { loadRecord } from './read.js';
@@ -39,7 +39,8 @@ export function saveRecord(context, kind, { id, user, input, countLookup }) {
   async function save(tx) {
     const { caller, holder } = await lockCaller(tx, user.id, driverPhone);
     const row = await lockOwnRecord(tx, kind, id, user.id);
-    if (row?.deletedAt) throw new Refusal(409, 'record_deleted');
+    const isDeleted = row ? row.deletedAt : await wasDeletedEarly(tx, user.id, id);
+    if (isDeleted) throw new Refusal(409, 'record_deleted');
     if ((await isRepeatedSave(tx, user.id, saveId)) && row) return;
 
     if (kind === VEHICLES) {
@@ -67,14 +68,19 @@ export function saveRecord(context, kind, { id, user, input, countLookup }) {
   );
 }
 
-export function deleteRecord(context, kind, id, userId) {
-  return transact(context, async (tx) => {
+/** An unknown id is not found, and its first save, which may still be on its way, is then refused. */
+export async function deleteRecord(context, kind, id, userId) {
+  const found = await transact(context, async (tx) => {
+    await lockCaller(tx, userId);
     const row = await lockOwnRecord(tx, kind, id, userId);
-    if (!row) throw new Refusal(404, 'not_found');
-    if (row.deletedAt) return;
-    await requireIdle(tx, kind, id);
-    await revise(tx, kind.table, row, deletionOf(kind, new Date(context.now())));
+    if (!row) await noteEarlyDeletion(tx, userId, id);
+    else if (!row.deletedAt) {
+      await requireIdle(tx, kind, id);
+      await revise(tx, kind.table, row, deletionOf(kind, new Date(context.now())));
+    }
+    return row;
   });
+  if (!found) throw new Refusal(404, 'not_found');
 }
 
 /** Succeeds for any vehicle that the user does not drive, since a repeat finds it so. */

@@ -52,7 +52,8 @@ function takeBatch({ batch, receivedAt }, trip, marker, rows) {
 
   for (const ping of batch.pings) {
     const time = Date.parse(ping.recordedAt);
-    const code = ping.code ?? (isAfterOwnEnd(trip, time) && 'recorded_after_end');
+    const code =
+      ping.code ?? (isAfterOwnEnd(trip, time, batch.endTappedAt) && 'recorded_after_end');
     if (code) {
       rejected.push({ id: ping.id, code });
       continue;

@@ -1,4 +1,4 @@
-import { eq, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { appliedSaves, users } from '../db/schema/users.js';
 import { lockRows } from '../db/transact.js';
 import { Refusal } from '../errors.js';
@@ -25,3 +25,11 @@ export async function isRepeatedSave(tx, userId, saveId) {
     .returning();
   return noted.length === 0;
 }
+
+// A record that was deleted before its first save arrived has no row, so its id is noted as used.
+export const noteEarlyDeletion = (tx, userId, id) =>
+  tx.insert(appliedSaves).values({ userId, id }).onConflictDoNothing();
+
+export const wasDeletedEarly = async (tx, userId, id) =>
+  (await tx.$count(appliedSaves, and(eq(appliedSaves.userId, userId), eq(appliedSaves.id, id)))) >
+  0;

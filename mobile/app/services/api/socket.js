@@ -6,7 +6,7 @@ import { NoAnswer, Refusal } from '../errors.js';
  * The session's socket, kept connected from the first `open()` on. A lane does the reconnecting,
  * because the library gives up when the server refuses a token or closes the socket itself.
  */
-export function createSocket({ config, language, tokens, lanes, scope }) {
+export function createSocket({ config, language, tokens, lanes, scope, onMissed }) {
   // WebSocket only: long polling would need sticky sessions behind a load balancer.
   const socket = io(config.apiUrl, {
     transports: ['websocket'],
@@ -56,10 +56,10 @@ export function createSocket({ config, language, tokens, lanes, scope }) {
       isWanted = true;
       return lane.wake();
     },
-    /** Events only hint at what a refresh fetches anyway, so a listener's failure is dropped. */
+    /** An event comes only once, so `onMissed` hears when a listener fails, as on a full disk. */
     on(event, listener) {
       socket.on(event, (...details) => {
-        (async () => listener(...details))().catch(() => {});
+        (async () => listener(...details))().catch(onMissed);
       });
     },
     /**

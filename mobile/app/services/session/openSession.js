@@ -51,12 +51,13 @@ export async function openSession({ userId, scope, device, config, onEnded, ...s
   const send = scopedSend(createHttp({ config, language, onReach }), scope);
   const tokens = createTokens({ secrets: scope.guard(device.secrets), send, onEnded });
   const api = createApi({ send, tokens });
-  const socket = createSocket({ config, language, tokens, lanes, scope });
+  const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
+  const onMissed = refreshers.requestAll;
+  const socket = createSocket({ config, language, tokens, lanes, scope, onMissed });
 
   const records = await openRecords({ db, store });
   const media = await openMedia({ device, config, db, store, api, files });
   const outbox = await openOutbox({ device, db, store, media, lanes });
-  const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   refreshers.define('config', () => shared.loadConfig(send, cache));
 
   const commands = {

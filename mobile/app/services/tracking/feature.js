@@ -27,6 +27,11 @@ async function startTracking(session) {
 
   return {
     take,
+    /** Joins the transaction of the tap that ends a trip. */
+    async noteEnd(tx, serviceId, endTappedAt) {
+      const log = logbook.get(serviceId);
+      if (log.waiting > 0) await logbook.put(tx, { ...log, endTappedAt });
+    },
     checkAccess: follower.checkAccess,
     /** Shows the system's prompts, and gives the access that results. */
     async requestAccess() {

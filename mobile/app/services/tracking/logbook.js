@@ -12,6 +12,8 @@ const newLog = (serviceId) => ({
   // When the last batch went, and the time of the newest believed position that has gone.
   sentAt: null,
   sharedAt: null,
+  // The time of this phone's own Delivered or Cancel, which came after every ping that it holds.
+  endTappedAt: null,
   isOver: false,
   isSimulated: false,
 });

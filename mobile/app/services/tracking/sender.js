@@ -33,13 +33,16 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
   const isResting = (log) =>
     Math.abs(device.now() - refusedAt.get(log.serviceId)) < REFUSED_PAUSE_MS;
 
-  async function sendBatch({ serviceId, odometer }) {
+  async function sendBatch({ serviceId, odometer, endTappedAt }) {
     const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
     const sentAt = device.now();
     const { serviceStatus } = await api.post(`/services/${serviceId}/pings`, {
       pings: rows.map((row) => JSON.parse(row.body)),
       sentAt: new Date(sentAt).toISOString(),
+      ...(endTappedAt && { endTappedAt }),
     });
+    // The ending may have overtaken this batch, which was then judged without knowing of the tap.
+    if (logbook.get(serviceId).endTappedAt !== endTappedAt) return;
     const hasEnded = !isActive(serviceStatus) && isTracked({ serviceId });
 
     // Every ping now has its verdict, and a rejected one would only be rejected again.

@@ -10,7 +10,7 @@ import { ADD_PHOTO, CANCEL, movesTrip, REMOVE_PHOTO, STEP } from './entryTypes.j
 import { selectDrivenTrip, selectTrip } from './selectors.js';
 
 /** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
-export function createTripActions({ userId, device, store, db, outbox, media }) {
+export function createTripActions({ userId, device, store, db, outbox, media, commands }) {
   const nowText = () => new Date(device.now()).toISOString();
   const entryOf = (id) => outbox.entries().find((entry) => entry.id === id);
 
@@ -36,6 +36,8 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
   async function queueMove(tx, type, serviceId, payload) {
     await dropRefusedMoves(tx, serviceId);
     await outbox.add(tx, { type, subject: serviceId, payload });
+    const endsTrip = type === CANCEL || payload.status === 'delivered';
+    if (endsTrip) await commands.tracking.noteEnd(tx, serviceId, payload.occurredAt);
   }
 
   function queuePhoto(tx, serviceId, kind, mediaId, { takenAt = nowText(), lat, lng }) {
