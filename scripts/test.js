@@ -10,7 +10,9 @@ function runNodeTests(folder) {
   const files = readdirSync(path.join(root, 'tests', folder), { recursive: true })
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join('tests', folder, name));
-  return run(process.execPath, ['--test', '--test-reporter=spec', ...files]);
+  // Two at once on any machine, since many tests mostly wait.
+  const options = ['--test', '--test-concurrency=2', '--test-reporter=spec'];
+  return run(process.execPath, [...options, ...files]);
 }
 
 async function withPages(runSuite) {
