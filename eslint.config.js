@@ -33,7 +33,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['{mobile,console}/**/*.{js,jsx}'],
+    files: ['{mobile,console,bench/app/shell}/**/*.{js,jsx}'],
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import net from 'node:net';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
@@ -10,12 +8,12 @@ import { selectOwnTracking } from '../../mobile/app/services/tracking/selectors.
 import { readFixes, startingAt } from '../../scripts/lib/fixes.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
+import { driveMeteredHour } from '../support/meteredHour.js';
 import { startServer } from '../support/server.js';
 import { MINUTE, north, northbound } from '../support/tracks.js';
 import { waitFor } from '../support/waitFor.js';
 
 const { FIELD_DATA } = process.env;
-const HEARTBEAT_BYTES_AN_HOUR = (3600 / 25) * (3 + 7);
 
 let server, make;
 before(async () => {
@@ -26,49 +24,13 @@ after(() => server.stop());
 
 const now = () => server.clock.now();
 
-/** Counts the bytes between the phone and the server, in both directions. */
-async function startMeter(t) {
-  const meter = { bytes: 0 };
-  const relay = net.createServer((near) => {
-    const far = net.connect(new URL(server.url).port, '127.0.0.1');
-    for (const side of [near, far]) {
-      side.on('data', (chunk) => (meter.bytes += chunk.length)).on('error', () => {});
-      side.on('close', () => [near, far].forEach((end) => end.destroy()));
-    }
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => relay.close());
-  return Object.assign(meter, { url: `http://127.0.0.1:${relay.address().port}` });
-}
-
 for (const isActive of [false, true]) {
   const where = isActive ? 'on screen' : 'in the background';
   test(`an hour at 80 km/h ${where} takes under 150 KB, with the position under 90 s old`, async (t) => {
     for (let count = 0; count < 25; count += 1) await make.offer();
-    const meter = await startMeter(t);
-    const trip = await startDrivingPhone(t, { ...server, url: meter.url }, make);
-    trip.phone.setActive(isActive);
-    const fixes = northbound({ startAt: now() + 1000, count: 3600, everyMs: 1000, kmh: 80 });
-    const { io } = server.context.realtime;
-    const sockets = () => io.local.in(`user:${trip.driver.id}`).fetchSockets();
-    await trip.drive(fixes.slice(0, 1));
-    await waitFor(async () => (await sockets()).length > 0);
-    meter.bytes = HEARTBEAT_BYTES_AN_HOUR;
-
-    let sharedAt = fixes[0].time;
-    await trip.drive(fixes, async ({ time }) => {
-      assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
-      if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
-      // The server's timer runs on real time, so the test gives its notice.
-      const [socket] = await sockets();
-      if (socket.data.expiresAt - now() > MINUTE) return;
-      socket.emit('session:expiring');
-      await waitFor(() => socket.data.expiresAt - now() > MINUTE);
-    });
-
-    t.diagnostic(`${meter.bytes} bytes, ${trip.batches().length} batches`);
-    assert.ok(meter.bytes <= 150_000, `${meter.bytes} bytes`);
+    const { bytes, batches } = await driveMeteredHour(t, server, make, { isActive });
+    t.diagnostic(`${bytes} bytes, ${batches} batches`);
+    assert.ok(bytes <= 150_000, `${bytes} bytes`);
   });
 }
 

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
+import { selectOwnTracking } from '../../mobile/app/services/tracking/selectors.js';
+import { startDrivingPhone } from './drivingPhone.js';
+import { MINUTE, northbound } from './tracks.js';
+import { waitFor } from './waitFor.js';
+
+const SECONDS = 3600;
+const HEARTBEAT_BYTES = (SECONDS / 25) * (3 + 7);
+
+/** Counts the bytes between the phone and the server, in both directions. */
+async function startMeter(t, server) {
+  const meter = { bytes: 0 };
+  const relay = net.createServer((near) => {
+    const far = net.connect(new URL(server.url).port, '127.0.0.1');
+    for (const side of [near, far]) {
+      side.on('data', (chunk) => (meter.bytes += chunk.length)).on('error', () => {});
+      side.on('close', () => [near, far].forEach((end) => end.destroy()));
+    }
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => relay.close());
+  return Object.assign(meter, { url: `http://127.0.0.1:${relay.address().port}` });
+}
+
+/**
+ * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took and its `batches`.
+ * Meanwhile `offersAnHour` offers that fit the truck are published, and leave the list again.
+ */
+export async function driveMeteredHour(t, server, make, { isActive, offersAnHour = 0 }) {
+  const { now } = server.clock;
+  const meter = await startMeter(t, server);
+  // The wait that gathers a burst of offers runs on real time, and is shorter than their spacing.
+  const timing = { offerBurst: 0 };
+  const trip = await startDrivingPhone(t, { ...server, url: meter.url }, make, { timing });
+  trip.phone.setActive(isActive);
+  const fixes = northbound({ startAt: now() + 1000, count: SECONDS, everyMs: 1000, kmh: 80 });
+  const { io } = server.context.realtime;
+  const sockets = () => io.local.in(`user:${trip.driver.id}`).fetchSockets();
+  await trip.drive(fixes.slice(0, 1));
+  await waitFor(async () => (await sockets()).length > 0);
+  meter.bytes = HEARTBEAT_BYTES;
+
+  let published = 0;
+  let listed = null;
+  async function trade(time) {
+    if (published >= ((time - fixes[0].time) / 1000 / SECONDS) * offersAnHour) return;
+    if (listed)
+      await (await make.agent()).ok.patch(`/ops/offers/${listed.id}`, { status: 'withdrawn' });
+    listed = await make.offer();
+    published += 1;
+  }
+
+  let sharedAt = fixes[0].time;
+  await trip.drive(fixes, async ({ time }) => {
+    assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
+    if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
+    await trade(time);
+    // The server's timer runs on real time, so its notice is given here.
+    const [socket] = await sockets();
+    if (socket.data.expiresAt - now() > MINUTE) return;
+    socket.emit('session:expiring');
+    await waitFor(() => socket.data.expiresAt - now() > MINUTE);
+  });
+  return { bytes: meter.bytes, batches: trip.batches().length };
+}
