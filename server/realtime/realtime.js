@@ -86,7 +86,8 @@ export function createRealtime({ sessions, switches, now, log }) {
     if (occupied.length > 0) io.local.to(occupied).emit(event, payload);
   }
 
-  function send(hint) {
+  function toRooms(rooms, event, payload) {
+    const hint = { rooms, event, payload };
     deliver(hint);
     forward?.(hint);
   }
@@ -111,9 +112,10 @@ export function createRealtime({ sessions, switches, now, log }) {
 
     /** One copy to each of these users' sockets, and to the agents' too if asked. */
     toUsers(userIds, event, payload, { andAgents = false } = {}) {
-      send({ rooms: [...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])], event, payload });
+      toRooms([...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])], event, payload);
     },
-    toAgents: (event, payload) => send({ rooms: [AGENTS], event, payload }),
-    toEveryone: (event, payload) => send({ rooms: [EVERYONE], event, payload }),
+    toAgents: (event, payload) => toRooms([AGENTS], event, payload),
+    toEveryone: (event, payload) => toRooms([EVERYONE], event, payload),
+    toRooms,
   };
 }

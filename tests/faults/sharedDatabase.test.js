@@ -40,7 +40,11 @@ test(
 
     const path = `/services/${service.id}/pings`;
     const newPing = () => ({ id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() });
-    const acknowledged = [];
+    const first = newPing();
+    await driver.ok.post(path, { pings: [first] });
+    await agentSocket.waitFor('service:position', ({ serviceId }) => serviceId === service.id);
+
+    const acknowledged = [first.id];
     const unanswered = [];
     async function sendUntilKilled() {
       for (;;) {
