@@ -18,6 +18,37 @@ export const isInCircle = sql`${offers.originLat} between ${given('south')} and 
   and ${offers.originLng} between ${given('west')} and ${given('east')}
   and ${kmToPickup} <= ${given('radiusKm')}`;
 
+// Steps through the index from each pickup point to the next, over the offers that share it.
+const PICKUP_POINTS = sql`with recursive found as (
+    (select origin_lat, origin_lng from offers
+      where status = 'open' and origin_lat between ${given('south')} and ${given('north')}
+      order by 1, 2 limit 1)
+    union all
+    select following.* from found, lateral (
+      select origin_lat, origin_lng from offers
+      where status = 'open' and origin_lat <= ${given('north')}
+        and (origin_lat, origin_lng) > (found.origin_lat, found.origin_lng)
+      order by 1, 2 limit 1) following
+  ) select * from found`;
+
+/**
+ * True of the nearest `rows` offers in the circle that meet `isWanted`, after a cursor's `[km, id]`.
+ * A town's offers share one point, so distances are worked out for towns and not for each offer.
+ */
+export function isAmongNearest(isWanted, after, rows) {
+  const isAfter =
+    after && sql`point.km >= ${after[0]} and (point.km > ${after[0]} or id > ${after[1]})`;
+  return sql`${offers.id} = any(array(
+    select here.id
+    from (select *, ${kmToPickup} as km from (${PICKUP_POINTS}) offers
+      where ${isInCircle} order by km) point,
+    lateral (select id from offers
+      where origin_lat = point.origin_lat and origin_lng = point.origin_lng
+        and ${isWanted} and ${isAfter || sql`true`}
+      order by id limit ${rows}) here
+    order by point.km, here.id limit ${rows}))`;
+}
+
 /** The values for the placeholders of `isInCircle`. */
 export function circleAround({ lat, lng }, radiusKm) {
   const arc = radiusKm / EARTH_RADIUS_KM;

@@ -8,7 +8,7 @@ import { jsonObject } from '../db/json.js';
 import { keyset, readCursor, toPage } from '../db/paging.js';
 import { offers } from '../db/schema/offers.js';
 import { heaviestLoads } from './fit.js';
-import { ANYWHERE_KM, circleAround, isInCircle, kmToPickup } from './nearby.js';
+import { ANYWHERE_KM, circleAround, isAmongNearest, isInCircle, kmToPickup } from './nearby.js';
 import { presentOffer } from './present.js';
 
 const { placeholder } = sql;
@@ -42,11 +42,15 @@ const FILTERS = {
   bodyType: () => sql`${offers.requiredBodyType} = ${placeholder('bodyType')}`,
   dayStart: () => sql`${offers.pickupFrom} >= ${placeholder('dayStart')}`,
   dayEnd: () => sql`${offers.pickupFrom} < ${placeholder('dayEnd')}`,
-  radiusKm: () => isInCircle,
   bodyTypes: () => sql`${offers.requiredBodyType} = any(${placeholder('bodyTypes')}::text[])
     and ${offers.weightKg} <= (${placeholder('heaviestKg')}::int[])
       [array_position(${placeholder('bodyTypes')}::text[], ${offers.requiredBodyType})]`,
 };
+
+// A place or a date has an index of its own, which narrows a search better than distance does.
+const NARROWING = ['origin', 'originDepartment', 'destination', 'destDepartment', 'dayEnd'];
+const goesOutwards = (sort, values) =>
+  sort === 'nearest' && !NARROWING.some((name) => name in values);
 
 /** The statement for a search with these kinds of values. It holds none of the values themselves. */
 export function searchStatement(db, sort, values) {
@@ -57,10 +61,14 @@ export function searchStatement(db, sort, values) {
     .filter((name) => name in values)
     .map((name) => FILTERS[name](values));
   const isListed = sql`${offers.status} = 'open' and ${offers.pickupTo} >= ${placeholder('now')}`;
+  const isWanted = and(isListed, ...filters);
+  const isOnPage = goesOutwards(sort, values)
+    ? isAmongNearest(isWanted, after, placeholder('rows'))
+    : and(isWanted, 'radiusKm' in values ? isInCircle : undefined, where);
   return db
     .select({ id: offers.id, sortValue: key, json: OFFER_JSON })
     .from(offers)
-    .where(and(isListed, ...filters, where))
+    .where(isOnPage)
     .orderBy(...orderBy)
     .limit(placeholder('rows'));
 }
@@ -81,12 +89,15 @@ export function createOfferSearch({ db, now, region }) {
   function run(sort, values) {
     const shape = `${sort} ${Object.keys(values)}`;
     if (!statements.has(shape)) {
-      statements.set(shape, searchStatement(db, sort, values).prepare(`offers_${statements.size}`));
+      // One without a name is planned for its values. A kept plan takes every circle to be empty.
+      const needsOwnPlan = 'lat' in values && !goesOutwards(sort, values);
+      const name = needsOwnPlan ? '' : `offers_${statements.size}`;
+      statements.set(shape, searchStatement(db, sort, values).prepare(name));
     }
     return statements.get(shape).execute(values);
   }
 
-  async function runNearest(query, values) {
+  async function runOutwards(query, values) {
     const furthestKm = query.withinKm ?? ANYWHERE_KM;
     for (const stepKm of WIDENING_KM) {
       const radiusKm = Math.min((values.afterValue ?? 0) + stepKm, furthestKm);
@@ -115,7 +126,8 @@ export function createOfferSearch({ db, now, region }) {
       values.heaviestKg = Object.values(heaviest);
       if (values.bodyTypes.length === 0) return [];
     }
-    if (sort === 'nearest') return runNearest(query, values);
+    if (goesOutwards(sort, values)) return runOutwards(query, values);
+    if (sort === 'nearest') Object.assign(values, { lat: query.lat, lng: query.lng });
     return run(sort, withinKm ? { ...values, ...circleAround(query, withinKm) } : values);
   }
 

@@ -1,8 +1,8 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../db/paging.js';
 import { trips } from '../db/schema/trips.js';
 import { isTripOf, onlyTrip } from './access.js';
-import { involves, isActiveTrip } from './conditions.js';
+import { isActiveTrip } from './conditions.js';
 import { presentService, selectServices } from './present.js';
 
 const SECTIONS = { active: isActiveTrip, history: not(isActiveTrip) };
@@ -18,8 +18,17 @@ export async function listServices(db, viewer, { section, limit, cursor }) {
   const { where, orderBy } = keyset(trips[sortedBy], trips.id, readCursor(cursor), {
     descending: true,
   });
+  // A page for each role, since an index gives one role's trips in order but not both together.
+  const pageAs = (role) =>
+    db
+      .select({ id: trips.id })
+      .from(trips)
+      .where(and(eq(role, viewer.id), SECTIONS[section], where))
+      .orderBy(...orderBy)
+      .limit(limit + 1);
+  const candidates = sql`${pageAs(trips.driverId)} union all ${pageAs(trips.ownerId)}`;
   const rows = await selectServices(db)
-    .where(and(involves(viewer.id), SECTIONS[section], where))
+    .where(sql`${trips.id} = any(array(${candidates}))`)
     .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, { limit, sortedBy, present: (row) => presentService(row, viewer) });

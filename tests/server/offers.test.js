@@ -177,6 +177,36 @@ test('every sort gives each offer once and in order, whatever the page size', as
   }
 });
 
+test('nearest first, with no place named, pages through offers that share a pickup', async () => {
+  // Two points are equally far, and the last two lie beyond the first circles that are searched.
+  const offers = [];
+  for (const [originLat, originLng] of [
+    [50, 0.1],
+    [50, -0.1],
+    [50.1, 0],
+    [50.9, 0],
+    [46, 0],
+  ]) {
+    for (const requiredBodyType of ['van', 'dump', 'van', 'van']) {
+      offers.push(await make.offer({ originLat, originLng, requiredBodyType }));
+    }
+  }
+  await agent.ok.patch(`/ops/offers/${offers.shift().id}`, { status: 'withdrawn' });
+
+  const metresTo = (offer) => metresBetween({ lat: 50, lng: 0 }, originOf(offer));
+  offers.sort((a, b) => metresTo(a) - metresTo(b) || (a.id < b.id ? -1 : 1));
+  for (const [query, expected] of [
+    ['withinKm=1000', offers],
+    ['withinKm=50', offers.slice(0, 11)],
+    ['withinKm=1000&bodyType=van', offers.filter((offer) => offer.requiredBodyType === 'van')],
+  ]) {
+    for (const limit of [1, 3, 200]) {
+      const path = `/offers?sort=nearest&lat=50&lng=0&${query}&limit=${limit}`;
+      assert.deepEqual(idsOf(await allPages(driver, path)), idsOf(expected), path);
+    }
+  }
+});
+
 test('an offer that leaves the first page does not shift the second', async () => {
   const { publish } = board();
   const [first, second] = [await publish({ payAmount: 2 }), await publish({ payAmount: 1 })];

@@ -298,12 +298,15 @@ CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","
 CREATE INDEX "open_offers_by_pickup" ON "offers" USING btree ("pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_origin" ON "offers" USING btree ("origin_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_destination" ON "offers" USING btree ("dest_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "open_offers_by_origin_department" ON "offers" USING btree ("origin_department_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "open_offers_by_dest_department" ON "offers" USING btree ("dest_department_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_body_type" ON "offers" USING btree ("required_body_type","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_pay" ON "offers" USING btree ("pay_amount","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_pay_per_km" ON "offers" USING btree ("pay_per_km","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "open_offers_by_position" ON "offers" USING btree ("origin_lat","origin_lng","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "open_offers_by_position" ON "offers" USING btree ("origin_lat","origin_lng","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_insertion" ON "offers" USING btree ("inserted_in","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "offers_by_age" ON "offers" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "closed_offers_by_age" ON "offers" USING btree ("status","created_at","id") WHERE "offers"."status" <> 'open';--> statement-breakpoint
 CREATE INDEX "pings_in_order" ON "pings" USING btree ("service_id","recorded_at");--> statement-breakpoint
 CREATE INDEX "trip_changes_by_trip" ON "trip_changes" USING btree ("service_id");--> statement-breakpoint
 CREATE INDEX "trip_photos_by_trip" ON "trip_photos" USING btree ("service_id");--> statement-breakpoint
@@ -314,6 +317,8 @@ CREATE UNIQUE INDEX "one_active_trip_per_trailer" ON "trips" USING btree ("trail
 CREATE UNIQUE INDEX "one_running_trip_per_driver" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('en_route_pickup', 'loading', 'in_transit');--> statement-breakpoint
 CREATE INDEX "trips_by_driver" ON "trips" USING btree ("driver_id","status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "trips_by_owner" ON "trips" USING btree ("owner_id","status_changed_at","id");--> statement-breakpoint
+CREATE INDEX "active_trips_by_driver" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('assigned', 'en_route_pickup', 'loading', 'in_transit');--> statement-breakpoint
+CREATE INDEX "active_trips_by_owner" ON "trips" USING btree ("owner_id") WHERE "trips"."status" in ('assigned', 'en_route_pickup', 'loading', 'in_transit');--> statement-breakpoint
 CREATE INDEX "trips_by_end" ON "trips" USING btree ("ended_at","id") WHERE "trips"."ended_at" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_revocation" ON "sessions" USING btree ("revoked_at");--> statement-breakpoint

@@ -52,12 +52,17 @@ export const offers = pgTable(
       searchIndex('pickup', table.pickupFrom, table.id),
       searchIndex('origin', table.originKey, table.pickupFrom, table.id),
       searchIndex('destination', table.destKey, table.pickupFrom, table.id),
+      searchIndex('origin_department', table.originDepartmentKey, table.pickupFrom, table.id),
+      searchIndex('dest_department', table.destDepartmentKey, table.pickupFrom, table.id),
       searchIndex('body_type', table.requiredBodyType, table.pickupFrom, table.id),
       searchIndex('pay', table.payAmount, table.id),
       searchIndex('pay_per_km', table.payPerKm, table.id),
-      searchIndex('position', table.originLat, table.originLng),
+      searchIndex('position', table.originLat, table.originLng, table.id),
       searchIndex('insertion', table.insertedIn),
       index('offers_by_age').on(table.createdAt, table.id),
+      index('closed_offers_by_age')
+        .on(table.status, table.createdAt, table.id)
+        .where(sql`${table.status} <> 'open'`),
     ];
   },
 );

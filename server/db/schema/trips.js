@@ -60,6 +60,10 @@ export const trips = pgTable(
       .where(isOneOf(table.status, RUNNING_STATUSES)),
     index('trips_by_driver').on(table.driverId, table.statusChangedAt, table.id),
     index('trips_by_owner').on(table.ownerId, table.statusChangedAt, table.id),
+    index('active_trips_by_driver')
+      .on(table.driverId)
+      .where(isOneOf(table.status, ACTIVE_STATUSES)),
+    index('active_trips_by_owner').on(table.ownerId).where(isOneOf(table.status, ACTIVE_STATUSES)),
     index('trips_by_end')
       .on(table.endedAt, table.id)
       .where(sql`${table.endedAt} is not null`),
