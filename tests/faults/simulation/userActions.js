@@ -44,10 +44,10 @@ function photograph({ world, phone, commands, person }, trip, kind) {
 async function workOnTrip(turn) {
   const [trip] = ownTrips(turn);
   if (!trip) return accept(turn);
-  if (turn.pick % 2) await drive(turn);
   const status = nextStatus(trip.status);
   const [kind] = missingPhotoKinds(status, trip.photos);
-  await (kind ? photograph(turn, trip, kind) : turn.commands.trips.advance(trip.id, status));
+  const tap = kind ? photograph(turn, trip, kind) : turn.commands.trips.advance(trip.id, status);
+  await Promise.all([tap, turn.pick % 2 && drive(turn)]);
 }
 
 async function photographIncident(turn) {
