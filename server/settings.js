@@ -6,6 +6,8 @@ import { StartError } from './errors.js';
 
 export const TEST_AGENT_EMAIL = 'agent@test.invalid';
 
+// Like the sample people's numbers, it is in a range that no Colombian network has.
+const DEMO_SUPPORT_PHONE = '+573995550100';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const DEFAULT_FOLDERS = { demo: 'data/demo', serve: 'data/production' };
 
@@ -136,7 +138,7 @@ export function readSettings(command, variables) {
       timeZone: env.REGION_TIME_ZONE,
       currency: env.REGION_CURRENCY,
       trailerPlatePattern: env.TRAILER_PLATE_PATTERN,
-      supportPhone: readSupportPhone(env),
+      supportPhone: readSupportPhone(env) ?? (isDemo ? DEMO_SUPPORT_PHONE : null),
     },
   };
 }

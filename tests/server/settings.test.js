@@ -56,5 +56,5 @@ test('settings are read as people type them', () => {
 test('the demo listens on loopback, in Colombia, unless told otherwise', () => {
   const { host, region } = readSettings('demo', {});
   assert.equal(host, '127.0.0.1');
-  assert.deepEqual(region, DEFAULT_REGION);
+  assert.deepEqual(region, { ...DEFAULT_REGION, supportPhone: '+573995550100' });
 });

@@ -1,7 +1,10 @@
 // The browser's own API: expo-location's web half loses events, and claims background access.
 
+import { waitAtMost } from '../services/timing';
+
 const PLACE_MAX_AGE_MS = 15 * 60_000;
 const QUICK_ANSWER_MS = 1000;
+const PROMPT_PATIENCE_MS = 12_000;
 const FIX_TIMEOUT_MS = 20_000;
 const PARKED_POLL_MS = 10_000;
 const ACCESS = { granted: 'granted', prompt: 'notAsked', denied: 'denied' };
@@ -58,7 +61,8 @@ export const location = {
   readAccess,
 
   async requestAccess() {
-    await ask(QUICK_ANSWER_MS);
+    // A prompt that is ignored never answers, and would leave Start disabled.
+    await waitAtMost(PROMPT_PATIENCE_MS, ask(QUICK_ANSWER_MS));
     return readAccess();
   },
 

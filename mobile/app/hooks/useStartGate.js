@@ -45,11 +45,11 @@ export function useStartGate() {
       title: t('tracking.cannotStart'),
       message: `${t(`tracking.trouble.${access}`)}. ${adviceFor(access)}`,
     };
-    const offer = (key) =>
-      confirm({ ...reason, confirmLabel: t(key), cancelLabel: t('tracking.disclosure.decline') });
+    const offer = (key, message = reason.message) =>
+      confirm({ ...reason, message, confirmLabel: t(key), cancelLabel: t('tracking.disclosure.decline') });
 
     if (canSimulate) {
-      const isChosen = await offer('tracking.simulate');
+      const isChosen = await offer('tracking.simulate', t('tracking.simulateInstead'));
       if (isChosen) await tracking.simulate(trip.id);
       return isChosen;
     }

@@ -8,6 +8,7 @@ import { CommandsContext, useCore } from '../hooks/useCore';
 import { PhotoCaptureHost } from '../screens/photos/PhotoCaptureHost';
 import { TripNews } from '../screens/trips/TripNews';
 import { selectNeedsProfile } from '../services/accounts/selectors';
+import { BrowserBack } from './BrowserBack';
 import { navigationRef } from './navigationRef';
 import { Notifications } from './Notifications';
 import { screenLayout } from './screenLayout';
@@ -63,6 +64,7 @@ export function SignedIn() {
             ))}
           </Stack.Navigator>
           <TripNews />
+<BrowserBack />
           {!needsProfile && <Notifications />}
         </NavigationContainer>
       </PhotoCaptureHost>

@@ -52,10 +52,11 @@ const SCRIBBLE = [
 ];
 
 /** Taps `opener`, a control that takes a signature, and signs on the screen. */
-export async function addSignature(page, opener) {
+export async function addSignature(page, opener, whenSigned) {
   await opener.click();
   await named(page, /^(Sign on the screen|Firmar en la pantalla)$/).click();
   const pad = page.getByRole('img', { name: /^(Signing area|Espacio para firmar)$/ });
   await dragOver(page, pad, SCRIBBLE);
+  await whenSigned?.();
   await finishWith(page, named(page, /^(Use signature|Usar firma)$/));
 }

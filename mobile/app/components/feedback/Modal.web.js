@@ -1,6 +1,3 @@
-import { BackHandler } from 'react-native';
-
-// Every modal listens for Android's back button, which react-native-web reports as an error.
-BackHandler.addEventListener = () => ({ remove() {} });
+import '../../device/backButton.web';
 
 export { default } from 'react-native-modal';

@@ -11,11 +11,11 @@ import { ProgressBar } from '../feedback';
 
 export const THUMBNAIL_SIZE = 104;
 
-function Picture({ uri, missing, onError }) {
+function Picture({ label, uri, missing, onError }) {
   if (uri) {
     // The file is on the phone already; a second copy in an image cache would outlive it.
     return (
-      <Image source={{ uri }} alt="" cachePolicy="memory" style={styles.fill} onError={onError} />
+      <Image source={{ uri }} accessibilityLabel={label} cachePolicy="memory" style={styles.fill} onError={onError} />
     );
   }
   if (!missing) return <ActivityIndicator aria-hidden color={colors.secondaryText} />;
@@ -64,7 +64,7 @@ export function Thumbnail({
           style={styles.tile}
           onPress={onPress}
         >
-          <Picture {...picture} />
+          <Picture label={label} {...picture} />
         </Touchable>
         {upload && <UploadMark label={label} upload={upload} />}
         {onRemove && (

@@ -18,7 +18,6 @@ import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { useCanSimulate, useOwnTracking, worksInBackground } from '../../hooks/useTracking';
 import { selectKnownTrack } from '../../services/tracking/selectors';
-import { TroubleNotice } from './TroubleNotice';
 
 function OwnTracking({ own, trouble, now }) {
   const { tracking } = useCommands();
@@ -27,11 +26,7 @@ function OwnTracking({ own, trouble, now }) {
   const status = t(own.isSimulated ? 'tracking.simulated' : 'tracking.active');
   return (
     <>
-      {trouble ? (
-        <TroubleNotice trouble={trouble} />
-      ) : (
-        <Chip tone="success" icon={LocateFixed} label={status} />
-      )}
+      {!trouble && <Chip tone="success" icon={LocateFixed} label={status} />}
       <TrackFigures figures={ownFigures(own, now)} />
       {!worksInBackground && <Fact icon={Info}>{t('tracking.webOnly')}</Fact>}
       {canSimulate && (

@@ -5,11 +5,13 @@ import { t } from '../../content';
 import { links } from '../../device/links';
 import { useAction } from '../../hooks/useAction';
 import { useLocationRequest } from '../../hooks/useStartGate';
-import { adviceFor } from '../../hooks/useTracking';
+import { adviceFor, useOwnTracking } from '../../hooks/useTracking';
 
 /** Tells the driver why the trip is not being tracked, and offers the way to mend it. */
-export function TroubleNotice({ trouble }) {
+export function TroubleNotice({ serviceId }) {
+  const { own, trouble } = useOwnTracking();
   const [ask] = useAction(useLocationRequest());
+  if (!trouble || own.serviceId !== serviceId) return null;
   const isInSettings = links.canOpenSettings && !['notAsked', 'weak'].includes(trouble);
   return (
     <Notice

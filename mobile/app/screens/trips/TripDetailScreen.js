@@ -22,6 +22,7 @@ import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/offers/search';
 import { hasStuckPhoto } from '../../services/trips/progress';
 import { TripTracking } from '../tracking/TripTracking';
+import { TroubleNotice } from '../tracking/TroubleNotice';
 import { CancelTrip } from './CancelTrip';
 import { RoadButtons, SupportContacts } from './contacts';
 import { StuckPhotos } from './StuckPhotos';
@@ -84,6 +85,8 @@ function TripDetail({ trip, reload, navigation }) {
   const proof = <ProofNotice trip={trip} online={online} />;
   // On the road it comes and goes with every tap, so there it must not push the buttons about.
   const proofLeads = !active || hasStuckPhoto(trip);
+  // The delivery's photos are hours away for most of the drive.
+  const mapLeads = trip.status === 'in_transit';
 
   return (
     <Screen
@@ -99,12 +102,14 @@ function TripDetail({ trip, reload, navigation }) {
       <TripNotices trip={trip} isDriver={isDriver} now={now} />
       {proofLeads && proof}
       <StuckPhotos trip={trip} />
+      <TroubleNotice serviceId={trip.id} />
       <TripSummary trip={trip}>
         {active && <RoadButtons trip={trip} isDriver={isDriver} />}
       </TripSummary>
+      {mapLeads && <TripTracking trip={trip} />}
       <NeededPhotos {...photos} />
       {!proofLeads && proof}
-      <TripTracking trip={trip} />
+      {!mapLeads && <TripTracking trip={trip} />}
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>

@@ -1,0 +1,2 @@
+/** React Navigation already answers a phone's back button and gesture. */
+export const BrowserBack = () => null;
