@@ -1,7 +1,7 @@
 import { fixturesFor } from '../support/fixtures.js';
 import { signIn as signInClient } from '../support/client.js';
 import { spawnServer, temporaryFolder } from '../support/process.js';
-import { button, dialog, signIn, tab, text } from './support/app.js';
+import { button, demoAccount, dialog, signIn, tab, text } from './support/app.js';
 import { addPhoto } from './support/photos.js';
 import { expect, test } from './support/test.js';
 import {
@@ -61,7 +61,7 @@ demoTest(
   async ({ page, newPage, server }) => {
     demoTest.slow();
     await page.goto('/app/');
-    await button(page, 'Driver').click();
+    await demoAccount(page, 'Driver').click();
     await button(page, 'Fits my vehicles').click();
     await offerCard(page).filter({ hasText: 'Flatbed' }).first().click();
     await acceptShownOffer(page);

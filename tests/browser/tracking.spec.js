@@ -33,13 +33,13 @@ test.describe('with location allowed', () => {
     for (let minute = 1; minute <= 5; minute += 1) {
       const from = await pageTime();
       await page.clock.fastForward(MINUTE + 1000);
-      await expect(bar(page)).toHaveAccessibleName(new RegExp(`To send ${minute}$`));
+      await expect(bar(page)).toHaveAccessibleName(new RegExp(` ${minute} To send$`));
       windows.push([from + MINUTE, await pageTime()]);
     }
     expect(await storedPings(driver, id)).toHaveLength(1);
 
     await context.setOffline(false);
-    await expect(bar(page)).toHaveAccessibleName(/To send 0$/);
+    await expect(bar(page)).toHaveAccessibleName(/ 0 To send$/);
     const times = timesOf(await storedPings(driver, id)).slice(1);
     expect(times).toHaveLength(5);
     windows.forEach(([from, to], index) => {

@@ -11,7 +11,7 @@ import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
 import { findChromium } from '../../scripts/lib/chromium.js';
 import { root } from '../../scripts/lib/run.js';
-import { button, tab } from '../browser/support/app.js';
+import { demoAccount, tab } from '../browser/support/app.js';
 import { fixturesFor } from '../support/fixtures.js';
 
 // As in a user's shell: without what `npm test` hands down, or a database of the developer's.
@@ -68,7 +68,7 @@ async function openBothPages(url) {
     await page.goto('/app/');
     const postData = { idToken: 'test:driver' };
     await page.route('**/auth/google', (route) => route.continue({ postData }));
-    await button(page, 'New account').click();
+    await demoAccount(page, 'New account').click();
     await tab(page, 'Offers').waitFor();
 
     await page.goto('/console/');

@@ -47,7 +47,8 @@ export const tracking = {
     staleHelp: 'The phone may have no signal. What it records arrives when it reconnects.',
     openTrip: 'Open the running service',
     simulate: 'Simulate the drive',
-    simulateInstead: 'This browser has not shared its location. In the demo you can simulate the drive instead: a made-up truck follows the route.',
+    simulateInstead:
+      'This browser has not shared its location. In the demo you can simulate the drive instead: a made-up truck follows the route.',
     simulated: 'Simulated drive',
     service: { title: 'Trip in progress', body: 'Sharing your location until the service ends' },
     unsentProof: {
@@ -103,7 +104,8 @@ export const tracking = {
     staleHelp: 'Puede que el teléfono no tenga señal. Lo que registre llegará al reconectarse.',
     openTrip: 'Abrir el servicio en curso',
     simulate: 'Simular el viaje',
-    simulateInstead: 'Este navegador no compartió su ubicación. En la demostración puedes simular el viaje: un camión ficticio recorre la ruta.',
+    simulateInstead:
+      'Este navegador no compartió su ubicación. En la demostración puedes simular el viaje: un camión ficticio recorre la ruta.',
     simulated: 'Viaje simulado',
     service: {
       title: 'Viaje en curso',

@@ -79,7 +79,7 @@ export const trips = {
 
     neededFor: 'Needed for “%{step}”',
     photos: 'Photos · %{count} of %{limit}',
-    addAnother: 'Add another',
+    add: 'Add',
     photoNames: {
       loading: 'Loading',
       delivery: 'Delivery',
@@ -216,7 +216,7 @@ export const trips = {
 
     neededFor: 'Necesario para «%{step}»',
     photos: 'Fotos · %{count} de %{limit}',
-    addAnother: 'Agregar otra',
+    add: 'Agregar',
     photoNames: {
       loading: 'Cargue',
       delivery: 'Entrega',

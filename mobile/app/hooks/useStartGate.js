@@ -46,7 +46,12 @@ export function useStartGate() {
       message: `${t(`tracking.trouble.${access}`)}. ${adviceFor(access)}`,
     };
     const offer = (key, message = reason.message) =>
-      confirm({ ...reason, message, confirmLabel: t(key), cancelLabel: t('tracking.disclosure.decline') });
+      confirm({
+        ...reason,
+        message,
+        confirmLabel: t(key),
+        cancelLabel: t('tracking.disclosure.decline'),
+      });
 
     if (canSimulate) {
       const isChosen = await offer('tracking.simulate', t('tracking.simulateInstead'));

@@ -12,7 +12,7 @@ import { BrowserBack } from './BrowserBack';
 import { navigationRef } from './navigationRef';
 import { Notifications } from './Notifications';
 import { screenLayout } from './screenLayout';
-import { SCREEN_OPTIONS, STACK_SCREENS } from './screens';
+import { STACK_SCREENS } from './screens';
 import { Tabs } from './Tabs';
 import { usePreloadedScreens } from './usePreloadedScreens';
 
@@ -55,16 +55,11 @@ export function SignedIn() {
               />
             )}
             {Object.entries(STACK_SCREENS).map(([name, component]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                options={SCREEN_OPTIONS[name]}
-              />
+              <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
           <TripNews />
-<BrowserBack />
+          <BrowserBack />
           {!needsProfile && <Notifications />}
         </NavigationContainer>
       </PhotoCaptureHost>

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Touchable } from '../components/base';
 import { t } from '../content';
-import { colors, Icon, sizes, space, Text } from '../design-system';
+import { BAR_TEXT_SCALE, colors, Icon, sizes, space, Text } from '../design-system';
 
 const ICONS = {
   Offers: PackageSearch,
@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets, badges = {} }) {
               color={color}
               weight={selected ? 'semibold' : 'medium'}
               align="center"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
             >
               {title}
             </Text>

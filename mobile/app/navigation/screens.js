@@ -31,6 +31,3 @@ export const STACK_SCREENS = {
     async () => (await import('../screens/trips/TripDetailScreen')).TripDetailScreen,
   ),
 };
-
-/** Stack options by route name, for the screens that need any. */
-export const SCREEN_OPTIONS = {};

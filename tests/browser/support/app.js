@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+export const demoAccount = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
 export const dialog = (page) => page.getByRole('dialog');
 
 /** Screens that are covered or in another tab stay in the page; this finds text on the one in view. */
@@ -13,7 +15,7 @@ export async function signIn(page, name) {
   if (!page.url().includes('/app/')) await page.goto('/app/');
   const postData = { idToken: `test:${name}` };
   await page.route('**/auth/google', (route) => route.continue({ postData }), { times: 1 });
-  await page.getByRole('button', { name: /^(New account|Cuenta nueva)$/ }).click();
+  await page.getByRole('button', { name: /^(New account|Cuenta nueva)/ }).click();
   await expect(page.getByRole('button', { name: /Google$/ })).toBeHidden();
   await expect(page.locator('html')).toHaveAttribute('data-offline-ready', 'true');
 }

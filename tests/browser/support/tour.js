@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { t } from '../../../mobile/app/content/index.js';
-import { button, dialog, tab, text } from './app.js';
+import { button, demoAccount, dialog, tab, text } from './app.js';
 import { acceptPhoto, addPhoto, addSignature, chooseFromGallery } from './photos.js';
-import { offerCard } from './trips.js';
+import { offerCard, serviceCard } from './trips.js';
 
 const startingWith = (page, words) =>
   page.getByRole('button', { name: new RegExp(`^${words}`) }).first();
@@ -11,7 +11,7 @@ const startingWith = (page, words) =>
  * Walks through every screen of the app on a server with the sample data, in the language of `t`,
  * from a browser that refuses location. `look(name)` is called on each screen.
  */
-export function tourOf(page, look) {
+export async function tourApp(page, look) {
   const tap = (key, params) => button(page, t(key, params)).click();
   const answer = (key) => button(dialog(page), t(key)).click();
   const openTab = (name) => tab(page, t(`common.tabs.${name}`)).click();
@@ -30,7 +30,7 @@ export function tourOf(page, look) {
   }
 
   async function signInAs(account) {
-    await tap(`auth.demo.${account}`);
+    await demoAccount(page, t(`auth.demo.${account}`)).click();
     await expect(page.locator('html')).toHaveAttribute('data-offline-ready', 'true');
   }
 
@@ -71,7 +71,7 @@ export function tourOf(page, look) {
     await see('crop', 'photos.crop.use');
     await acceptPhoto(page);
     await see('loading', 'trips.added');
-    await button(page, t('photos.view', { label: t('labels.photoKind.loading') })).click({position:{x:20,y:60}});
+    await tap('photos.view', { label: t('labels.photoKind.loading') });
     await see('photo viewer', button(page, t('photos.zoomIn')));
     await tap('common.close');
     await takeStep('in_transit');
@@ -95,6 +95,8 @@ export function tourOf(page, look) {
     await see('chat', page.getByTestId('message'));
     await back();
     await back();
+    await tab(page, t('trips.history')).click();
+    await see('history', serviceCard(page));
   }
 
   async function fleet() {
@@ -121,19 +123,17 @@ export function tourOf(page, look) {
     await back();
   }
 
-  return {
-    async signIn(account) {
-      await page.goto('/app/');
-      await see('sign-in', 'auth.demo.title');
-      await signInAs(account);
-    },
-    offers,
-    async service() {
-      await setOff();
-      await loadAndDeliver();
-    },
-    chat,
-    fleet,
-    benefitsAndAccount,
-  };
+  await page.goto('/app/');
+  await see('sign-in', 'auth.demo.title');
+  await signInAs('driver');
+  await offers();
+  await setOff();
+  await loadAndDeliver();
+  await chat();
+  await fleet();
+  await benefitsAndAccount();
+  await tap('account.signOut');
+  await answer('account.signOut');
+  await signInAs('fresh');
+  await see('profile setup', 'account.fullName');
 }

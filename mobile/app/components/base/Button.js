@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     ...centred,
     flexDirection: 'row',
     gap: space.xs,
+    maxWidth: '100%',
     minHeight: sizes.button,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { Icon, radius, space, STATUS_ICONS, Text, tones } from '../../design-system';
 
-export function Chip({ label, icon, tone = 'neutral', style }) {
+export function Chip({ label, icon, tone = 'neutral', numberOfLines, style }) {
   const { text, tint } = tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: tint, borderColor: `${text}26` }, style]}>
       {icon && <Icon icon={icon} size={14} color={text} />}
-      <Text variant="label" color={text} style={styles.label}>
+      <Text variant="label" color={text} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: space.xxs,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

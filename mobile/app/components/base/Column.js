@@ -5,7 +5,9 @@ import { colors, sizes } from '../../design-system';
 export function Column({ children }) {
   return (
     <View style={styles.window}>
-      <View style={styles.column}>{children}</View>
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../content';
-import { colors, sizes, space, Text } from '../../design-system';
+import { BAR_TEXT_SCALE, colors, sizes, space, Text } from '../../design-system';
 import { IconButton } from './Button';
 
 export function Header({ title, subtitle, onBack, action }) {
@@ -19,7 +19,13 @@ export function Header({ title, subtitle, onBack, action }) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="secondaryText" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

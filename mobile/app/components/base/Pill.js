@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 40,
     paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.cardBorder,

@@ -1,13 +1,23 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { colors, Icon, radius, sizes, space, Text } from '../../design-system';
+import {
+  colors,
+  Icon,
+  radius,
+  sizes,
+  space,
+  Text,
+  textScale,
+  typography,
+} from '../../design-system';
 import { Touchable } from './Touchable';
 
 /** An icon and a short text, for the facts of a list card. Several go in `Facts`. */
 export function Fact({ icon, children, color = 'secondaryText' }) {
+  const firstLine = { height: typography.caption.lineHeight * textScale() };
   return (
     <View style={styles.fact}>
-      <Icon icon={icon} size="fact" color={color} style={styles.factIcon} />
+      <Icon icon={icon} size="fact" color={color} style={[styles.factIcon, firstLine]} />
       <Text variant="caption" color={color} style={styles.shrink}>
         {children}
       </Text>
@@ -71,7 +81,7 @@ export function MenuRow({ icon, title, subtitle, badge, trailing, color = 'text'
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: space.xs, flexShrink: 1 },
-  factIcon: { paddingTop: 1 },
+  factIcon: { justifyContent: 'center' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },

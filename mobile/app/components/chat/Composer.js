@@ -5,7 +5,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { t } from '../../content';
-import { colors, radius, sizes, space, Text, typography } from '../../design-system';
+import { colors, isTextLarge, radius, sizes, space, Text, typography } from '../../design-system';
 import { IconButton, Pill } from '../base';
 import { ServiceChip } from './ServiceChip';
 
@@ -45,7 +45,7 @@ function GrowingField({ text, onChangeText }) {
       <TextInput
         multiline
         aria-label={t('chat.field')}
-        placeholder={t('chat.placeholder')}
+        placeholder={t(isTextLarge() ? 'chat.field' : 'chat.placeholder')}
         placeholderTextColor={colors.secondaryText}
         maxFontSizeMultiplier={2}
         value={text}
@@ -76,7 +76,7 @@ export function Composer({
       {photos.length > 0 && <Strip style={styles.tray}>{photos}</Strip>}
       {service && (
         <View testID="attached-service" style={styles.service}>
-          <ServiceChip route={service.route} style={styles.chip} />
+          <ServiceChip route={service.route} numberOfLines={1} style={styles.chip} />
           <IconButton icon={X} color="secondaryText" label={t('chat.detach')} onPress={onDetach} />
         </View>
       )}

@@ -4,7 +4,7 @@ import { routeName } from '../../content/terms';
 import { Chip } from '../base';
 
 /** `route` is `{originCity, destCity}`, when the phone knows it. */
-export function ServiceChip({ route, style }) {
+export function ServiceChip({ route, ...chip }) {
   const label = route ? t('chat.about', { route: routeName(route) }) : t('chat.service');
-  return <Chip tone="brand" icon={Route} label={label} style={style} />;
+  return <Chip tone="brand" icon={Route} label={label} {...chip} />;
 }

@@ -30,8 +30,8 @@ export function Dialog({
             {title}
           </Text>
           {Boolean(message) && <Text color="secondaryText">{message}</Text>}
-          <View style={styles.buttons}>{children}</View>
         </ScrollView>
+        <View style={styles.buttons}>{children}</View>
       </View>
     </Overlay>
   );
@@ -42,10 +42,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '90%',
     maxWidth: 400,
-    marginVertical: space.xxl,
+    marginVertical: space.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: space.sm, padding: space.lg },
-  buttons: { gap: space.xs, marginTop: space.xs },
+  content: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
+  buttons: { gap: space.xs, padding: space.lg, paddingTop: space.sm },
 });

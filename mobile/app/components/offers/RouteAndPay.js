@@ -1,7 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatMoney } from '../../content/format';
-import { space, Text } from '../../design-system';
+import { space, Text, textScale } from '../../design-system';
 import { payPerKm } from '../../services/offers/figures';
 import { Stops } from './Stops';
 
@@ -12,10 +12,9 @@ export const formatPayPerKm = (offer) =>
 
 /** The head of a list card. With large text, the pay drops under the route. */
 export function RouteAndPay({ offer }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Stops offer={offer} style={[styles.stops, { flexBasis: ROUTE_MIN_WIDTH * fontScale }]} />
+      <Stops offer={offer} style={[styles.stops, { flexBasis: ROUTE_MIN_WIDTH * textScale() }]} />
       <View style={styles.pay}>
         <Text variant="cardTitle">{formatMoney(offer.payAmount, offer.currency)}</Text>
         <Text variant="label" color="link">

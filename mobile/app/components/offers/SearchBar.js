@@ -27,10 +27,10 @@ function TownButton({ label, town, onPress, onClear }) {
   return (
     <View style={styles.end}>
       <Touchable label={`${label}: ${text}`} style={styles.town} onPress={onPress}>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
-        <Text weight={town ? 'semibold' : 'regular'} numberOfLines={1}>
+        <Text weight={town ? 'semibold' : 'regular'} numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {text}
         </Text>
       </Touchable>

@@ -10,7 +10,7 @@ export function AddPhotoTile({ title = t('photos.add'), invalid, style, ...props
   return (
     <Touchable style={[styles.tile, invalid && styles.invalid, style]} {...props}>
       <Icon icon={Camera} size="tab" color="link" />
-      <Text variant="label" weight="semibold" color="link" align="center">
+      <Text variant="label" weight="semibold" color="link" align="center" style={styles.title}>
         {title}
       </Text>
     </Touchable>
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
+  title: { flexShrink: 1 },
   invalid: { borderWidth: 2, borderColor: colors.destructive },
 });

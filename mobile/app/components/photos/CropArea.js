@@ -51,7 +51,7 @@ export function CropArea({ photo, turns, frame, onChange }) {
         <View style={[styles.photo, shown]}>
           <Image
             source={{ uri: photo.uri }}
-            alt=""
+            accessibilityLabel={t('photos.photo')}
             cachePolicy="none"
             contentFit="fill"
             style={[

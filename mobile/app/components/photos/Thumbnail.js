@@ -5,24 +5,47 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { colors, Icon, radius, sizes, space, Text, tones } from '../../design-system';
+import {
+  BAR_TEXT_SCALE,
+  colors,
+  Icon,
+  radius,
+  sizes,
+  space,
+  Text,
+  tones,
+} from '../../design-system';
 import { Touchable } from '../base';
 import { ProgressBar } from '../feedback';
 
 export const THUMBNAIL_SIZE = 104;
+// Any larger and it would cover the middle of a small thumbnail, where a tap means "view".
+const REMOVE_TARGET = 44;
 
 function Picture({ label, uri, missing, onError }) {
   if (uri) {
     // The file is on the phone already; a second copy in an image cache would outlive it.
     return (
-      <Image source={{ uri }} accessibilityLabel={label} cachePolicy="memory" style={styles.fill} onError={onError} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel={label}
+        cachePolicy="memory"
+        style={styles.fill}
+        onError={onError}
+      />
     );
   }
   if (!missing) return <ActivityIndicator aria-hidden color={colors.secondaryText} />;
   return (
     <>
       <Icon icon={ImageOff} color="secondaryText" />
-      <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
         {t('photos.tapToLoad')}
       </Text>
     </>
@@ -116,8 +139,8 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     alignItems: 'flex-end',
-    width: sizes.target,
-    height: sizes.target,
+    width: REMOVE_TARGET,
+    height: REMOVE_TARGET,
     padding: space.xxs,
   },
   removeDisc: { padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.ownBubble },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatAge, formatDistance, formatNumber } from '../../content/format';
-import { colors, space, Text } from '../../design-system';
+import { BAR_TEXT_SCALE, colors, isTextLarge, space, Text } from '../../design-system';
 
 /** The three figures of a driver's own tracking. */
 export const ownFigures = ({ distanceKm, lastFixAt, waiting }, now) => ({
@@ -10,19 +10,27 @@ export const ownFigures = ({ distanceKm, lastFixAt, waiting }, now) => ({
   [t('tracking.waiting')]: formatNumber(waiting),
 });
 
-/** Values over their labels, side by side. `figures` maps each label to its value. */
-export function TrackFigures({ figures, style }) {
+/**
+ * Values over their labels, side by side, or stacked when the text is large. `figures` maps each
+ * label to its value. `inBar` keeps them small and on one row.
+ */
+export function TrackFigures({ figures, inBar, style }) {
+  const isRow = inBar || !isTextLarge();
+  const text = {
+    align: isRow ? 'center' : 'left',
+    ...(inBar && { maxFontSizeMultiplier: BAR_TEXT_SCALE }),
+  };
   return (
-    <View style={[styles.row, style]}>
+    <View style={[isRow ? styles.row : styles.stack, style]}>
       {Object.entries(figures).map(([label, value], index) => (
         <View
           key={label}
-          style={[styles.figure, index > 0 && styles.ruled, index === 1 && styles.long]}
+          style={isRow && [styles.figure, index > 0 && styles.ruled, index === 1 && styles.long]}
         >
-          <Text variant="strong" align="center" color={index === 0 ? 'link' : 'text'}>
+          <Text {...text} variant="strong" color={index === 0 ? 'link' : 'text'}>
             {value}
           </Text>
-          <Text variant="caption" align="center" color="secondaryText">
+          <Text {...text} variant="caption" color="secondaryText">
             {label}
           </Text>
         </View>
@@ -33,6 +41,7 @@ export function TrackFigures({ figures, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  stack: { gap: space.sm },
   figure: { flexGrow: 1, maxWidth: '36%', justifyContent: 'center', paddingHorizontal: space.xxs },
   long: { flexShrink: 1, maxWidth: '100%' },
   ruled: { borderLeftWidth: 1, borderLeftColor: colors.cardBorder },

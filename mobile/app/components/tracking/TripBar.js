@@ -7,7 +7,7 @@ import { TrackFigures } from './TrackFigures';
 
 /** The running trip, above the tabs. `warning` says why it is not being tracked. */
 export function TripBar({ figures, warning, onPress }) {
-  const spoken = Object.entries(figures).map((figure) => figure.join(' '));
+  const spoken = Object.entries(figures).map(([name, value]) => `${value} ${name}`);
   const label = [t('tracking.openTrip'), warning, ...spoken].filter(Boolean).join('. ');
   const dot = { backgroundColor: tones[warning ? 'error' : 'success'].text };
   return (
@@ -19,7 +19,7 @@ export function TripBar({ figures, warning, onPress }) {
       )}
       <View style={styles.row}>
         <View style={[styles.dot, dot]} />
-        <TrackFigures figures={figures} style={styles.figures} />
+        <TrackFigures inBar figures={figures} style={styles.figures} />
       </View>
     </Card>
   );

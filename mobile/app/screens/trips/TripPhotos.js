@@ -13,7 +13,7 @@ import { Card, Chip, Divider, Section } from '../../components/base';
 import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
-import { colors, sizes, space, Text } from '../../design-system';
+import { colors, sizes, space, Text, textScale } from '../../design-system';
 import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
 import { useCommands } from '../../hooks/useCore';
@@ -87,7 +87,7 @@ function NeededPhoto({ trip, kind, onAdd }) {
           ))}
           <AddPhotoTile
             label={t(`trips.addPhoto.${kind}`)}
-            title={t('trips.addAnother')}
+            title={t('trips.add')}
             style={styles.squareTile}
             onPress={() => onAdd(kind)}
           />
@@ -122,7 +122,7 @@ export function OtherPhotos({ trip, isDriver, onAdd }) {
         {photos.length > 0 && (
           <View style={styles.tiles}>
             {photos.map((photo) => (
-              <View key={photo.id} style={styles.captioned}>
+              <View key={photo.id} style={[styles.captioned, { width: TILE * textScale() }]}>
                 <TripPhoto trip={trip} photo={photo} isDriver={isDriver} />
                 <Text variant="label">{t(`trips.photoNames.${photo.kind}`)}</Text>
                 <Text variant="caption" color="secondaryText">
@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   card: { gap: space.xs },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.xs,
@@ -151,7 +152,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.xs },
   // A signature is white on white without it.
   photo: { borderWidth: 1, borderColor: colors.cardBorder },
-  captioned: { width: TILE, gap: 2 },
+  captioned: { gap: 2 },
   wideTile: { flexDirection: 'row', gap: space.xs, minHeight: sizes.button },
-  squareTile: { width: TILE, minWidth: TILE, minHeight: TILE },
+  squareTile: { minWidth: TILE, minHeight: TILE },
 });

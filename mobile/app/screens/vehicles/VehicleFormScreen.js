@@ -4,7 +4,7 @@ import { Section } from '../../components/base';
 import { FormDate, FormPicker, FormPills, FormText } from '../../components/forms/FormFields';
 import { phoneMask, plateMask } from '../../components/forms/masks';
 import { t } from '../../content';
-import { space } from '../../design-system';
+import { isTextLarge, space } from '../../design-system';
 import { useVehicleForm } from '../../hooks/accounts/useVehicleForm';
 import { FormPhoto } from '../../hooks/forms/FormPhoto';
 import { useToday } from '../../hooks/useToday';
@@ -25,19 +25,19 @@ export function VehicleFormScreen({ route }) {
       <FormText name="plate" label={t('fleet.vehicle.plate')} mask={plateMask} upperCase />
       <FormPicker name="bodyType" label={t('fleet.bodyType')} options={bodyTypes} />
       <FormText name="brand" label={t('fleet.brand')} />
-      <View style={styles.pair}>
+      <View style={isTextLarge() ? styles.stack : styles.pair}>
         <FormText
           name="modelYear"
           label={t('fleet.modelYear')}
           inputMode="numeric"
-          style={styles.half}
+          style={!isTextLarge() && styles.half}
         />
         <FormText
           name="capacityKg"
           label={t('fleet.capacity')}
           unit="kg"
           inputMode="numeric"
-          style={styles.half}
+          style={!isTextLarge() && styles.half}
         />
       </View>
       <FormPills
@@ -66,6 +66,7 @@ export function VehicleFormScreen({ route }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },
+  stack: { gap: space.md },
   half: { flex: 1 },
   section: { gap: space.md },
 });
