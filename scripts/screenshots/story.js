@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { button, demoAccount, dialog, tab, text } from '../../tests/browser/support/app.js';
+import { button, demoAccount, tab, text } from '../../tests/browser/support/app.js';
 import { goTo, openConsole, tableRows } from '../../tests/browser/support/console.js';
 import { addPhoto } from '../../tests/browser/support/photos.js';
 import * as trips from '../../tests/browser/support/trips.js';
@@ -48,6 +48,7 @@ export async function playStory({ server, phone, openDesk, photos }) {
   }
 
   async function drive(road) {
+    await pause(SETTLE_MS);
     for (const [lat, lng, minutes] of road) {
       for (let left = FIXES_A_LEG; left > 0; left -= 1) {
         place = [place[0] + (lat - place[0]) / left, place[1] + (lng - place[1]) / left];
@@ -81,12 +82,16 @@ export async function playStory({ server, phone, openDesk, photos }) {
   await phone.locator('html[data-offline-ready=true]').waitFor();
   await keep('offers');
   await button(phone, 'Fits my vehicles').click();
-  await trips.offerCard(phone).filter({ hasText: /Bogotá.*Medellín.*Acero/ }).click();
+  await trips
+    .offerCard(phone)
+    .filter({ hasText: /Bogotá.*Medellín.*Acero/ })
+    .click();
   await keep('offers');
   await trips.acceptShownOffer(phone);
 
   // The sample load is picked up some days after it is offered.
-  const [service] = (await (await server.signIn('driver')).ok.get('/services?section=active')).items;
+  const [service] = (await (await server.signIn('driver')).ok.get('/services?section=active'))
+    .items;
   await pass((Date.parse(service.offer.pickupFrom) - server.clock.now()) / MINUTE - 30);
   await trips.takeStep(phone, 'en_route_pickup');
   await drive([[...YARD, 25]]);
@@ -131,8 +136,9 @@ export async function playStory({ server, phone, openDesk, photos }) {
   await trips.signForDelivery(phone);
   await trips.takeStep(phone, 'delivered');
   await trips.expectProofReceived(phone);
-  await dialog(phone).waitFor({ state: 'hidden' });
-  await text(phone, 'Timeline').evaluate((heading) => heading.parentElement.previousElementSibling.scrollIntoView());
+  await text(phone, 'Timeline').evaluate((heading) =>
+    heading.parentElement.previousElementSibling.scrollIntoView(),
+  );
   await keep('offers');
   return pictures;
 }

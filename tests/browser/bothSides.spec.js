@@ -1,5 +1,5 @@
 import { fixturesFor } from '../support/fixtures.js';
-import { button, dialog, text } from './support/app.js';
+import { button, demoAccount, dialog, text } from './support/app.js';
 import * as desk from './support/console.js';
 import { addPhotoTo, fillIn, fillVehicle, openNewForm } from './support/forms.js';
 import { expect, test } from './support/test.js';
@@ -29,7 +29,7 @@ test('a new driver and an agent take a load from sign-up to proof, through their
   await test.step('the driver registers a truck', async () => {
     await phone.clock.install();
     await phone.goto('/app/');
-    await button(phone, 'New account').click();
+    await demoAccount(phone, 'New account').click();
     await fillIn(phone, {
       'Full name': 'Nora Díaz',
       'National ID number': '1.020.304.050',

@@ -4,7 +4,7 @@ import { button } from './app.js';
 import { test as base, expect } from './test.js';
 
 /** An agent's browser. Its zone is far from the region's, whose times the console must show. */
-const DESK = {
+export const DESK = {
   viewport: { width: 1440, height: 900 },
   hasTouch: false,
   timezoneId: 'Asia/Tokyo',
