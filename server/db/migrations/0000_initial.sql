@@ -295,6 +295,7 @@ CREATE INDEX "vehicles_by_driver" ON "vehicles" USING btree ("driver_id");--> st
 CREATE INDEX "vehicles_by_insurance_photo" ON "vehicles" USING btree ("insurance_photo_id");--> statement-breakpoint
 CREATE INDEX "media_by_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_by_insertion" ON "notifications" USING btree ("user_id","inserted_in");--> statement-breakpoint
 CREATE INDEX "open_offers_by_pickup" ON "offers" USING btree ("pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_origin" ON "offers" USING btree ("origin_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "open_offers_by_destination" ON "offers" USING btree ("dest_key","pickup_from","id","pickup_to") WHERE "offers"."status" = 'open';--> statement-breakpoint

@@ -12,5 +12,8 @@ export const notifications = pgTable(
     createdAt: instant().notNull(),
     insertedIn: insertedIn(),
   },
-  (table) => [index('notifications_by_user').on(table.userId, table.createdAt, table.id)],
+  (table) => [
+    index('notifications_by_user').on(table.userId, table.createdAt, table.id),
+    index('notifications_by_insertion').on(table.userId, table.insertedIn),
+  ],
 );
