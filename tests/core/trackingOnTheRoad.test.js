@@ -28,7 +28,8 @@ for (const isActive of [false, true]) {
   const where = isActive ? 'on screen' : 'in the background';
   test(`an hour at 80 km/h ${where} takes under 150 KB, with the position under 90 s old`, async (t) => {
     for (let count = 0; count < 25; count += 1) await make.offer();
-    const { bytes, batches } = await driveMeteredHour(t, server, make, { isActive });
+    const busyMarket = { isActive, offersAnHour: 60 };
+    const { bytes, batches } = await driveMeteredHour(t, server, make, busyMarket);
     t.diagnostic(`${bytes} bytes, ${batches} batches`);
     assert.ok(bytes <= 150_000, `${bytes} bytes`);
   });

@@ -1,3 +1,5 @@
+import { selectTrackedTrip } from '../tracking/selectors.js';
+
 const FEED = ['notifier', 'feed'];
 
 /**
@@ -5,7 +7,7 @@ const FEED = ['notifier', 'feed'];
  * to `onNews(items)`. Socket events and a timer only decide when to read.
  */
 export function followFeed(session, onNews) {
-  const { device, config, scope, api, socket, records, refreshers } = session;
+  const { device, config, scope, store, api, socket, records, refreshers } = session;
   const { timing } = config;
   let place = records.get(...FEED) ?? { checkpoint: null, bodyTypes: [] };
   let askedAt = -Infinity;
@@ -50,6 +52,8 @@ export function followFeed(session, onNews) {
   // The wait gathers a burst, and its spread keeps every phone from asking in the same instant.
   socket.on('offer:published', ({ requiredBodyType }) => {
     if (burstTimer || !place.bodyTypes.includes(requiredBodyType)) return;
+    // On the road a read for each offer would double the data used. The task's own reads bring them.
+    if (selectTrackedTrip(store.getState())) return;
     const waitMs = timing.offerBurst * (1 + Math.random());
     burstTimer = setTimeout(() => {
       burstTimer = null;
