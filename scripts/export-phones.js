@@ -10,6 +10,8 @@ await main(() =>
     'export',
     ...['--platform', 'android', '--platform', 'ios'],
     ...['--output-dir', '.expo/phone-bundles'],
+    // As in a release build, this moves the debugging tables out of the bytecode.
+    '--source-maps',
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
   ]),
 );
