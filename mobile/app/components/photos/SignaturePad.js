@@ -1,11 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import SignatureCanvas from 'react-native-signature-canvas';
 import { INK } from './ink';
-
-// The buttons are ours, so the library's own are hidden.
-const PAGE_STYLE = `
-  .m-signature-pad, .m-signature-pad--body { border: 0; box-shadow: none; }
-  .m-signature-pad--footer { display: none; }`;
+import { PAGE_SCRIPT, PAGE_STYLE } from './signaturePage';
 
 /** `ref.current.submit()` calls `onSigned` with a picture's address, or `onEmpty`. */
 export function SignaturePad({ ref, onBegin, onSigned, onEmpty }) {
@@ -19,6 +15,7 @@ export function SignaturePad({ ref, onBegin, onSigned, onEmpty }) {
       ref={pad}
       {...INK}
       webStyle={PAGE_STYLE}
+      webviewProps={{ injectedJavaScript: PAGE_SCRIPT }}
       onBegin={onBegin}
       onOK={onSigned}
       onEmpty={onEmpty}
