@@ -27,7 +27,8 @@ async function beginCapture(name) {
     expect(hardware.bitmapsHeld).toBe(0);
     return describePicture([...hardware.files.values()][0]);
   }
-  return { app, onlyPhoto };
+  const photos = async () => (await driver.ok.get(`/services/${id}`)).photos;
+  return { app, onlyPhoto, photos };
 }
 
 test('a denied camera offers the settings and the gallery, whose photo can be turned', async () => {
@@ -59,8 +60,9 @@ test('a photo chosen while the app was killed comes back to its service', async 
   expect((await onlyPhoto()).corners).toEqual(UPRIGHT);
 });
 
-test('on a full disk nothing is saved, and the photo waits for another try', async () => {
-  const { onlyPhoto } = await beginCapture('full');
+test('on a full disk nothing is saved, and the photo waits with its place for another try', async () => {
+  hardware.gps.place = { lat: 4.61, lng: -74.08 };
+  const { onlyPhoto, photos } = await beginCapture('full');
   await tap('Take a photo');
   await tap('Take the photo');
   await see('Check the photo');
@@ -70,6 +72,8 @@ test('on a full disk nothing is saved, and the photo waits for another try', asy
   await see(/storage is full. The photo was not saved/);
 
   hardware.isDiskFull = false;
+  hardware.gps.place = { lat: 4.7, lng: -74.2 };
   await acceptPhoto();
   expect((await onlyPhoto()).corners).toEqual(UPRIGHT);
+  expect(await photos()).toMatchObject([{ lat: 4.61, lng: -74.08 }]);
 });

@@ -3,10 +3,12 @@ import { AppState, Platform } from 'react-native';
 import { startLink } from '../../tests/support/link';
 import { MINUTE, northbound, storedPings, timesOf } from '../../tests/support/tracks';
 import { waitFor } from '../../tests/support/waitFor';
+import { config as appConfig } from '../app/config';
 import { device } from '../app/device';
-import { createCore } from '../app/services/core';
+import * as cores from '../app/services/core';
 import { defineLocationTask } from '../app/services/tracking/task';
 import { sense } from './support/fakes/location';
+import { definedTasks } from './support/fakes/taskManager';
 import { hardware, resetHardware } from './support/hardware';
 import { serverForThisFile } from './support/server';
 
@@ -17,7 +19,7 @@ async function boot(appState) {
   await core?.stop();
   AppState.currentState = appState;
   const config = { apiUrl: link.url, timing: { firstRetry: 20, longestRetry: 200 } };
-  core = createCore({ device: { ...device, now: () => clock ?? Date.now() }, config });
+  core = cores.createCore({ device: { ...device, now: () => clock ?? Date.now() }, config });
   defineLocationTask({ core, device });
 }
 
@@ -81,4 +83,27 @@ test('sign-out unregisters the task, and a second stop does not throw', async ()
   await core.signOut();
   expect(hardware.gps.task).toBeNull();
   await expect(device.location.stop()).resolves.toBeUndefined();
+});
+
+test("the app's entry file, loaded with no screen, sends a ping and a queued message", async () => {
+  const stored = await startTracking('headless');
+  link.setOffline(true);
+  await core.commands().chat.send({ text: 'Flat tyre at km 4' });
+  await core.stop();
+  definedTasks.clear();
+  link.setOffline(false);
+
+  AppState.currentState = 'background';
+  jest.replaceProperty(appConfig, 'apiUrl', link.url);
+  const created = jest.spyOn(cores, 'createCore');
+  require('../index');
+  core = created.mock.results[0].value;
+  const [fix] = northbound({ startAt: Date.now(), count: 1, everyMs: MINUTE });
+  await sense(fix);
+  // The system destroys the runtime when the task ends, so nothing may be left for later.
+  await core.stop();
+
+  expect(timesOf(await stored())).toEqual([fix.time]);
+  const { items } = await (await server.signIn('headless')).ok.get('/chat/messages');
+  expect(items.map(({ text }) => text)).toEqual(['Flat tyre at km 4']);
 });

@@ -60,10 +60,7 @@ jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
 jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
 jest.mock('react-native-webview', () => require('./fakes/webView'));
-jest.mock('react-native-maps', () => {
-  const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View, Polyline: View, Circle: View };
-});
+jest.mock('react-native-maps', () => require('./fakes/maps'));
 
 Object.assign(globalThis, networking);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });

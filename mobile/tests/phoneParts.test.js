@@ -1,0 +1,103 @@
+// Parts that only a phone runs, and that need no server.
+import { LIMITS } from '@freight/domain/limits';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image, Modal } from 'react-native';
+import MapView from 'react-native-maps';
+import { WebView } from 'react-native-webview';
+import { describePicture, testCard } from '../../tests/support/pictures';
+import { RouteMap } from '../app/components/maps/RouteMap';
+import { PhotoViewer } from '../app/components/photos/PhotoViewer';
+import { SignaturePad } from '../app/components/photos/SignaturePad';
+import { PAGE_SCRIPT } from '../app/components/photos/signaturePage';
+import { config } from '../app/config';
+import { pickFromGallery } from '../app/device/photos/gallery';
+import { finishPhoto } from '../app/device/photos/processing';
+import { hardware, resetHardware } from './support/hardware';
+
+const BOGOTA = { name: 'Bogotá', lat: 4.61, lng: -74.08 };
+const CALI = { name: 'Cali', lat: 3.44, lng: -76.52 };
+const IBAGUE = { lat: 4.44, lng: -75.23 };
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  resetHardware();
+});
+
+async function showRoute({ hasMapsKey }) {
+  jest.replaceProperty(config, 'hasMapsKey', hasMapsKey);
+  render(<RouteMap origin={BOGOTA} destination={CALI} position={IBAGUE} label="Route" />);
+  await act(async () => {});
+  fireEvent(screen.getByLabelText('Route'), 'layout', { nativeEvent: { layout: { width: 358 } } });
+}
+
+test("with a key, Google's map marks the ends and the truck, and fits them once it is ready", async () => {
+  const fit = jest.spyOn(MapView.prototype, 'fitToCoordinates');
+  await showRoute({ hasMapsKey: true });
+  const map = await screen.findByTestId('google-map');
+  expect(map.props.provider).toBe('google');
+  expect(screen.getAllByTestId('marker').map(({ props }) => props.coordinate)).toEqual(
+    [BOGOTA, CALI, IBAGUE].map(coordinateOf),
+  );
+  expect(fit).not.toHaveBeenCalled();
+
+  fireEvent(map, 'mapReady');
+  expect(fit.mock.calls.map(([corners]) => corners)).toEqual([[CALI, BOGOTA].map(coordinateOf)]);
+});
+
+test("without a key the outline map is drawn, and Google's view is never mounted", async () => {
+  await showRoute({ hasMapsKey: false });
+  const pin = (name) => screen.findByTestId(`map-${name}`, { includeHiddenElements: true });
+  const lefts = [];
+  for (const name of ['destination', 'truck', 'origin']) {
+    lefts.push((await pin(name)).props.style[1].left);
+  }
+  expect(lefts).toEqual([...new Set(lefts)].sort((a, b) => a - b));
+  expect(screen.queryAllByTestId('google-map').length).toBe(0);
+});
+
+test("the viewer names its photo, and closes by its button and by Android's Back", async () => {
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation((_uri, _, done) => done(120, 160));
+  const onClose = jest.fn();
+  render(<PhotoViewer uri="file:///a.jpg" title="Delivery" caption="Today" onClose={onClose} />);
+  await screen.findByText('Today');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(onClose).toHaveBeenCalledTimes(2);
+});
+
+test('the signature pad reports an empty page, and its page is told to lay the paper', () => {
+  const [pad, onEmpty] = [{ current: null }, jest.fn()];
+  render(<SignaturePad ref={pad} onEmpty={onEmpty} />);
+  pad.current.submit();
+  expect(onEmpty).toHaveBeenCalledTimes(1);
+  expect(screen.UNSAFE_getByType(WebView).props.injectedJavaScript).toBe(PAGE_SCRIPT);
+});
+
+test.each([
+  ['User rejected permissions', 'galleryDenied'],
+  ['No Activity found to handle Intent', 'galleryDenied'],
+  ['write failed: ENOSPC (No space left on device)', 'storageFull'],
+  ['Failed to read picked image', 'notAPicture'],
+])('a gallery that fails with "%s" is explained as %s', async (message, code) => {
+  hardware.pickFromGallery = () => Promise.reject(new Error(message));
+  await expect(pickFromGallery()).rejects.toMatchObject({ code });
+});
+
+test('a photo too heavy at every quality shrinks until it fits, and leaves nothing behind', async () => {
+  const source = 'file:///cache/Camera/heavy.jpg';
+  hardware.files.set(source, testCard({ width: 240, height: 320 }));
+  // A lower limit runs the same loop on a picture that is quick to encode.
+  jest.replaceProperty(LIMITS, 'photoBytes', 2000);
+
+  const uri = await finishPhoto(source);
+  const { width, height, corners } = describePicture(hardware.files.get(uri));
+  expect(hardware.files.get(uri).length).toBeLessThanOrEqual(2000);
+  expect(height).toBeLessThan(320);
+  expect(width / height).toBeCloseTo(0.75, 1);
+  expect(corners).toEqual(['red', 'green', 'blue', 'yellow']);
+  expect([...hardware.files.keys()]).toEqual([source, uri]);
+  expect(hardware.bitmapsHeld).toBe(0);
+});
