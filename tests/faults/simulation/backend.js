@@ -4,23 +4,59 @@ import path from 'node:path';
 import { createDatabase, POSTGRES_URL } from '../../support/database.js';
 import { startServer } from '../../support/server.js';
 
+const NO_RATE_LIMIT = { RATE_LIMIT_PER_MINUTE: '1000000' };
+
+// A storage gives the options for a first start, and from a running server those for its next.
+async function onPostgres() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'freight-simulation-'));
+  const database = await createDatabase();
+  const options = { env: { ...NO_RATE_LIMIT, DATA_DIR: folder, DATABASE_URL: database.url } };
+  return {
+    options,
+    carryOver: () => options,
+    remove: () => Promise.all([database.drop(), rm(folder, { recursive: true })]),
+  };
+}
+
+// On disk, the embedded database holds up the whole process at every commit.
+function inMemory() {
+  const options = { env: NO_RATE_LIMIT };
+  return {
+    options,
+    carryOver({ context }) {
+      const client = context.db.$client;
+      // The copy is taken as the database closes, when the last request has ended.
+      const close = client.close.bind(client);
+      const next = {
+        ...options,
+        prepare: ({ photoStore }) => Object.assign(photoStore, context.photoStore),
+      };
+      client.close = async () => {
+        next.settings = { memorySnapshot: await client.dumpDataDir('none') };
+        await close();
+      };
+      return next;
+    },
+    remove: () => {},
+  };
+}
+
 /** A server for many seeds. Its database, photos and clock outlive a restart. */
 export async function startBackend() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'freight-simulation-'));
-  const database = POSTGRES_URL ? await createDatabase() : undefined;
-  const env = { DATA_DIR: folder, DATABASE_URL: database?.url, RATE_LIMIT_PER_MINUTE: '1000000' };
+  const storage = POSTGRES_URL ? await onPostgres() : inMemory();
 
   const backend = {
-    server: await startServer({ env }),
+    server: await startServer(storage.options),
     now: () => backend.server.clock.now(),
     passTime: (ms) => backend.server.clock.advance(ms),
     async restart() {
+      const options = storage.carryOver(backend.server);
       await backend.server.stop();
-      backend.server = await startServer({ env, now: backend.now() });
+      backend.server = await startServer({ ...options, now: backend.now() });
     },
     async stop() {
       await backend.server.stop();
-      await Promise.all([database?.drop(), rm(folder, { recursive: true })]);
+      await storage.remove();
     },
   };
   return backend;
