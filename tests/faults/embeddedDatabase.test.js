@@ -7,18 +7,19 @@ import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { openDatabase } from '../../server/db/open.js';
 import { readSettings } from '../../server/settings.js';
-import { createClient, eventually, makeJpeg, signIn } from '../support/client.js';
+import { createClient, makeJpeg, signIn } from '../support/client.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { PRODUCTION_ENV } from '../support/google.js';
 import { runCommand, spawnServer, temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 // The tests share a folder, since making the database takes seconds.
 const env = { DATA_DIR: path.join(temporaryFolder(), 'datos de prueba') };
 
 test('a crash while the database is being made leaves a folder that still starts', async (t) => {
   const first = runCommand(t, ['demo'], env);
-  await eventually(() => fs.existsSync(path.join(env.DATA_DIR, 'database.partial')));
+  await waitFor(() => fs.existsSync(path.join(env.DATA_DIR, 'database.partial')));
   await first.kill();
 
   const { url } = await spawnServer(t, 'demo', env);
@@ -87,7 +88,7 @@ test('the database is vacuumed and checkpointed while it runs', async (t) => {
   t.mock.timers.tick(10 * 60_000);
   t.mock.timers.reset();
 
-  await eventually(async () => (await readProgress()).checkpoint !== before.checkpoint);
+  await waitFor(async () => (await readProgress()).checkpoint !== before.checkpoint);
   assert.equal((await readProgress()).vacuums, before.vacuums + 1);
 });
 

@@ -6,11 +6,12 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { version } from '../../server/about.js';
 import { offers, users } from '../../server/db/schema/index.js';
-import { createClient, eventually, signIn } from '../support/client.js';
+import { createClient, signIn } from '../support/client.js';
 import { createDatabase, POSTGRES_URL } from '../support/database.js';
 import { AGENT_EMAIL, PRODUCTION_ENV, startGoogle } from '../support/google.js';
 import { runCommand, spawnServer, temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 const database = POSTGRES_URL ? await createDatabase() : undefined;
 test.after(() => database?.drop());
@@ -43,7 +44,7 @@ test('serve has no test sign-in, switches or sample data, and stops cleanly', as
   const underWay = request(`${server.url}/auth/sign-out`, { method: 'POST', headers });
   await once(underWay, 'continue');
   const exited = server.kill('SIGTERM');
-  await eventually(() =>
+  await waitFor(() =>
     client.get('/health').then(
       () => false,
       () => true,

@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { createClient, eventually, signIn } from '../support/client.js';
+import { createClient, signIn } from '../support/client.js';
 import { createDatabase, needsPostgres, POSTGRES_URL, query, S3_ENV } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { spawnServer, temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 const LISTENERS = `select from pg_stat_activity where datname = $1 and query like 'LISTEN%'`;
 const untilListening = ({ name }, servers) =>
-  eventually(async () => (await query(POSTGRES_URL, LISTENERS, [name])).length === servers);
+  waitFor(async () => (await query(POSTGRES_URL, LISTENERS, [name])).length === servers);
 
 test(
   'two servers: the driver’s is killed in mid-trip, and the trip ends on the other',
@@ -78,7 +79,7 @@ test('signing out on one server closes the session on another', needsPostgres, a
   const socket = await ana.connect();
 
   await first.anonymous.ok.post('/auth/sign-out', { refreshToken: ana.refreshToken });
-  await eventually(() => socket.disconnected);
+  await waitFor(() => socket.disconnected);
   assert.equal((await ana.get('/me')).status, 401);
 });
 

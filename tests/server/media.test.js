@@ -8,10 +8,11 @@ import { json } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
 import { isWholeJpeg } from '../../server/media/jpeg.js';
 import { openPhotoStore } from '../../server/media/photoStores.js';
-import { eventually, makeJpeg } from '../support/client.js';
+import { makeJpeg } from '../support/client.js';
 import { needsS3, S3_ENV } from '../support/database.js';
 import { temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 const MB = 1024 * 1024;
 const padded = (length) => Buffer.concat([makeJpeg()], length);
@@ -188,7 +189,7 @@ describe('uploads', () => {
     const [incoming] = await arrived;
     upload.destroy();
     await assert.rejects(reply);
-    await eventually(() => incoming.destroyed);
+    await waitFor(() => incoming.destroyed);
 
     assert.equal((await ana.get(`/media/${id}`)).status, 404);
     assert.equal((await ana.postMedia(id, jpeg)).status, 200);

@@ -4,8 +4,9 @@ import { after, before, describe, test } from 'node:test';
 import { MESSAGES } from '@freight/domain/messages/index';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { connectSocket, eventually } from '../support/client.js';
+import { connectSocket } from '../support/client.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 const AS_JSON = { 'content-type': 'application/json' };
 const outcome = ({ status, body }) => [status, body.code];
@@ -108,7 +109,7 @@ describe('every request', () => {
       ana.get('/chat/messages', undefined, { 'accept-encoding': encoding });
 
     // A busy server sends it plain, and one that has just started is busy.
-    const compressed = await eventually(async () => {
+    const compressed = await waitFor(async () => {
       const reply = await read('gzip');
       return reply.headers.get('content-encoding') === 'gzip' && reply;
     });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { sessions } from '../../server/db/schema/users.js';
-import { connectSocket, createClient, eventually } from '../support/client.js';
+import { connectSocket, createClient } from '../support/client.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -72,7 +73,7 @@ describe('sessions', () => {
     await signOut(phone);
     await signOut(phone);
 
-    await eventually(() => phoneSocket.disconnected);
+    await waitFor(() => phoneSocket.disconnected);
     assert.equal((await refresh(phone)).body.code, 'refresh_refused');
     assert.deepEqual([await statusWith(phone), await statusWith(tablet)], [401, 200]);
     await assert.rejects(connectSocket(server.url, phone.accessToken), /sign_in_required/);

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before, describe, test } from 'node:test';
-import { eventually, makeJpeg } from '../support/client.js';
+import { makeJpeg } from '../support/client.js';
 import { startServer } from '../support/server.js';
+import { waitFor } from '../support/waitFor.js';
 
 describe('the stand-in’s switches', () => {
   let server;
@@ -41,7 +42,7 @@ describe('the stand-in’s switches', () => {
     assert.equal((await server.anonymous.get('/delete-account')).status, 200);
 
     await server.setSwitches({ offline: false });
-    await eventually(() => socket.connected);
+    await waitFor(() => socket.connected);
   });
 
   test('refuse answers 409 to every write but sign-in and refresh', async () => {

@@ -1,23 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 import jpeg from 'jpeg-js';
 import { io } from 'socket.io-client';
+import { waitFor } from './waitFor.js';
 
 /** A real JPEG of noise, different each time. */
 export const makeJpeg = (width = 16, height = 12) =>
   jpeg.encode({ width, height, data: randomBytes(width * height * 4) }, 80).data;
-
-/** Resolves with the first truthy result of `check`. */
-export async function eventually(check, timeoutMs = 30_000) {
-  const deadline = Date.now() + timeoutMs;
-  for (;;) {
-    const result = await check();
-    if (result) return result;
-    if (Date.now() > deadline) throw new Error(`Never became true: ${check}`);
-    await delay(20);
-  }
-}
 
 /** A connected socket. `received(event)` lists payloads; `waitFor(event, test?)` finds one. */
 export function connectSocket(url, token, options) {
@@ -32,7 +21,7 @@ export function connectSocket(url, token, options) {
   socket.onAny((event, payload) => log.push({ event, payload }));
   socket.received = (name) =>
     log.filter(({ event }) => event === name).map(({ payload }) => payload);
-  socket.waitFor = (name, test = () => true) => eventually(() => socket.received(name).find(test));
+  socket.waitFor = (name, test = () => true) => waitFor(() => socket.received(name).find(test));
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket));
     socket.once('connect_error', reject);

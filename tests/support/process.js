@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { eventually } from './client.js';
+import { waitFor } from './waitFor.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
@@ -39,9 +39,12 @@ export function runCommand(t, args, env) {
 /** A server in a process of its own: `{url, kill(signal), output()}`. */
 export async function spawnServer(t, command, env) {
   const running = runCommand(t, [command], env);
-  const [url] = await eventually(() => {
-    if (running.child.exitCode !== null) throw new Error(`It stopped: ${running.output()}`);
-    return /http:\/\/127\.0\.0\.1:\d+/.exec(running.output());
-  }, 120_000);
+  const [url] = await waitFor(
+    () => {
+      if (running.child.exitCode !== null) throw new Error(`It stopped: ${running.output()}`);
+      return /http:\/\/127\.0\.0\.1:\d+/.exec(running.output());
+    },
+    { timeoutMs: 120_000 },
+  );
   return { ...running, url };
 }

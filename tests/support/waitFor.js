@@ -7,6 +7,6 @@ export async function waitFor(check, { timeoutMs = 30_000 } = {}) {
     const found = await check();
     if (found) return found;
     if (Date.now() > deadline) throw new Error(`Never became true: ${check}`);
-    await sleep(5);
+    await sleep(10);
   }
 }
