@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { seedDemo } from '../../server/demo/index.js';
 import { button, demoAccount, dialog, signIn, tab, text } from './support/app.js';
-import { DESK, goTo, link, openConsole, tableRows } from './support/console.js';
+import { DESK, goTo, link, openConsole, search, tableRows } from './support/console.js';
 import { expect, test } from './support/test.js';
 import { tourApp } from './support/tour.js';
 import { offerCard } from './support/trips.js';
@@ -40,7 +40,9 @@ async function tourConsole(page, look) {
   await link(page, 'New offer').click();
   await see('new offer', page.getByLabel('Cargo type'));
   await open('Review', page.getByText('GDQ264'));
-  await open('People', tableRows(page));
+  await open('People', page.getByRole('searchbox'));
+  await search(page, 'Carlos');
+  await see('people found', tableRows(page));
   await open('Benefits', tableRows(page));
   await open('Inbox', page.getByRole('list', { name: 'Threads' }).getByRole('link'));
   await page.getByRole('list', { name: 'Threads' }).getByRole('link').click();
@@ -55,14 +57,12 @@ test('axe finds no serious fault on any screen of the app or page of the console
   newPage,
 }) => {
   test.slow();
-  const faults = [];
   const lookAt = (shown) => async (name) =>
-    faults.push(...(await seriousFaultsOn(shown)).map((fault) => `${name}: ${fault}`));
+    expect.soft(await seriousFaultsOn(shown), name).toEqual([]);
 
   await tourApp(page, lookAt(page));
   const desk = await newPage(DESK);
   await tourConsole(desk, lookAt(desk));
-  expect(faults).toEqual([]);
 });
 
 test('the browser’s Back closes a sheet, a screen and a tab, then leaves', async ({ page }) => {
