@@ -42,14 +42,14 @@ async function tourConsole(page, look) {
   await open('Review', page.getByText('GDQ264'));
   await open('People', page.getByRole('searchbox'));
   await search(page, 'Carlos');
-  await see('people found', tableRows(page));
+  await see('people found', page.getByText('Carlos Andrés Rojas'));
   await open('Benefits', tableRows(page));
   await open('Inbox', page.getByRole('list', { name: 'Threads' }).getByRole('link'));
   await page.getByRole('list', { name: 'Threads' }).getByRole('link').click();
   await see('conversation', page.getByRole('log').getByText('I am running late.'));
   await page.locator('a[href*="/trips/"]').first().click();
   await see('trip', heading('Timeline'));
-  await open('Trips', page.locator('.leaflet-container'));
+  await open('Trips', page.getByRole('main'));
 }
 
 test('axe finds no serious fault on any screen of the app or page of the console', async ({
