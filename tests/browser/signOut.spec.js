@@ -13,7 +13,7 @@ async function useAsRosa(page, server) {
   const service = await make.service(rosa, 'in_transit', { destCity: 'Sogamoso' });
   const reply = { id: randomUUID(), text: 'Your advance is paid' };
   await (await make.agent()).ok.post(`/ops/threads/${rosa.id}/messages`, reply);
-  await make.offer({ destCity: 'Popayan' });
+  await make.offer({ destCity: 'Tumaco' });
 
   await signIn(page, 'rosa');
   await tab(page, 'Account').click();
@@ -33,7 +33,7 @@ async function useAsRosa(page, server) {
     'ROS777',
     service.id,
     'Sogamoso',
-    'Popayan',
+    'Tumaco',
     reply.text,
     refreshToken,
   ];
@@ -88,7 +88,7 @@ test('check 12: after a sign-out in the middle of an upload, nothing reaches the
   await Promise.allSettled(heldUploads.map((route) => route.continue()));
   await expectNothingOfRosa(page);
   // Open offers are the same for everyone.
-  await expectWiped(page, [...traces.filter((trace) => trace !== 'Popayan'), 'UPL555']);
+  await expectWiped(page, [...traces.filter((trace) => trace !== 'Tumaco'), 'UPL555']);
   expect((await ben.ok.get('/vehicles')).items).toEqual([]);
 });
 
