@@ -3,8 +3,8 @@ import { findChromium } from './scripts/lib/chromium.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
-  // Each test runs its own server and database, which is all that two slow cores can carry.
-  workers: 1,
+  // Each test runs its own server, database and browser, so more would crowd two cores.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
