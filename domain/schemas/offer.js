@@ -118,3 +118,5 @@ export const offerSearchSchema = record({
   withinKm: optional(kilometres),
   fitsMyVehicles: z.union([z.boolean(), z.stringbool()], 'choice_invalid').default(false),
 }).check(needsPosition('lat'), needsPosition('lng'));
+
+export const offerHintsSchema = record({ enabled: z.boolean('choice_invalid') });

@@ -38,7 +38,7 @@ function committedBetween({ insertedIn }, since, until) {
 /** Counted for each reader, so that publishing an offer writes nothing for each user. */
 async function summariseNewOffers({ db, now }, { bodyTypes, since, until }) {
   if (!since || bodyTypes.length === 0) return null;
-  const { id: offerId, originCity, destCity, payAmount, currency } = offers;
+  const { id: offerId, originCity, destCity, payAmount, currency, requiredBodyType } = offers;
   const [latest = null] = await db
     .select({
       count: sql`(count(*) over ())::int`,
@@ -47,6 +47,7 @@ async function summariseNewOffers({ db, now }, { bodyTypes, since, until }) {
       destCity,
       payAmount,
       currency,
+      requiredBodyType,
     })
     .from(offers)
     .where(

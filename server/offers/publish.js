@@ -5,8 +5,9 @@ import { offers } from '../db/schema/offers.js';
 import { differences, isEmpty, revise, transact } from '../db/transact.js';
 import { parseInput, Refusal } from '../errors.js';
 import { changeTerms } from '../trips/changeTerms.js';
+import { announceOffer } from './hints.js';
 import { termsOf } from './present.js';
-import { announceOffer, loadOffer, lockOffer, termColumns } from './records.js';
+import { loadOffer, lockOffer, termColumns } from './records.js';
 import { withTownsSpelt } from './spelling.js';
 
 export async function publishOffer(context, { id = randomUUID(), ...typed }) {

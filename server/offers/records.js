@@ -1,4 +1,3 @@
-import { offerRefusal } from '@freight/domain/eligibility';
 import { placeKey } from '@freight/domain/typed';
 import { eq } from 'drizzle-orm';
 import { offers } from '../db/schema/offers.js';
@@ -27,13 +26,4 @@ export function termColumns(terms) {
     destKey: placeKey(terms.destCity),
     destDepartmentKey: terms.destDepartment && placeKey(terms.destDepartment),
   };
-}
-
-/** Tells every phone that an offer joined or left the list. `before` is null for a new one. */
-export function announceOffer({ realtime, now }, before, after) {
-  const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
-  if (isListed(before) === isListed(after)) return;
-  const { id, requiredBodyType } = after;
-  if (isListed(after)) realtime.toEveryone('offer:published', { id, requiredBodyType });
-  else realtime.toEveryone('offer:closed', { id });
 }

@@ -1,5 +1,6 @@
 import { idParams } from '@freight/domain/schemas/fields';
 import { offerPatchSchema, offerSchema, offerSearchSchema } from '@freight/domain/schemas/offer';
+import { startOfferHints } from './hints.js';
 import { presentOffer, presentOfferToAgent } from './present.js';
 import { editOffer, publishOffer } from './publish.js';
 import { loadOffer } from './records.js';
@@ -7,6 +8,7 @@ import { createOfferSearch } from './search.js';
 
 export async function offerRoutes(app, { context }) {
   const search = createOfferSearch(context);
+  startOfferHints(context);
 
   app.get(
     '/offers',

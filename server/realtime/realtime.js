@@ -4,7 +4,6 @@ import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 import { endWithToken } from './expiry.js';
 
-const EVERYONE = 'everyone';
 const AGENTS = 'agents';
 export const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
@@ -55,7 +54,6 @@ export function createRealtime({ sessions, switches, now, log }) {
   io.on('connection', (socket) => {
     const { user } = socket.data;
     socket.join([
-      EVERYONE,
       userRoom(user.id),
       sessionRoom(user.sessionId),
       ...(user.isAgent ? [AGENTS] : []),
@@ -115,7 +113,6 @@ export function createRealtime({ sessions, switches, now, log }) {
       toRooms([...userIds.map(userRoom), ...(andAgents ? [AGENTS] : [])], event, payload);
     },
     toAgents: (event, payload) => toRooms([AGENTS], event, payload),
-    toEveryone: (event, payload) => toRooms([EVERYONE], event, payload),
     toRooms,
   };
 }

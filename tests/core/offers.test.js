@@ -143,6 +143,32 @@ test('a new offer is announced without moving the list, unless its body type is 
   assert.equal(selectHasNewOffers(phone.state), false);
 });
 
+test('offer hints stop for a trip, also after a reconnection, and the list catches up at its end', async () => {
+  const trip = await make.service(ana, 'en_route_pickup');
+  const taken = await make.offer();
+  await signIn();
+  const { io } = server.context.realtime;
+  const isHinted = async () => {
+    const [socket] = await io.local.in(`user:${ana.id}`).fetchSockets();
+    return socket?.rooms.has('market');
+  };
+  await waitFor(async () => (await isHinted()) === false);
+  server.context.realtime.dropConnections();
+  await waitFor(async () => (await isHinted()) === false);
+  await phone.until(({ loads }) => Object.values(loads).every((load) => !load.loading));
+
+  await make.tryAccept(await make.driverWithTruck(), taken);
+  const fresh = await make.offer();
+  await phone.commands.refresh('notifications');
+  assert.deepEqual([listed(), selectHasNewOffers(phone.state)], [[taken.id], true]);
+
+  await phone.commands.trips.cancel(trip.id, { reason: 'personal' });
+  await waitFor(() => listed().includes(fresh.id));
+  assert.equal(listed().includes(taken.id), false);
+  await make.tryAccept(await make.driverWithTruck(), fresh);
+  await waitFor(() => !listed().includes(fresh.id));
+});
+
 test('a cold start offline has the last search and its list, and no list for another', async () => {
   await make.offer();
   const cali = await make.offer(FROM_CALI);

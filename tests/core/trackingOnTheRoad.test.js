@@ -24,14 +24,17 @@ after(() => server.stop());
 
 const now = () => server.clock.now();
 
-for (const isActive of [false, true]) {
-  const where = isActive ? 'on screen' : 'in the background';
+for (const [where, market] of [
+  ['in the background', { isActive: false, offersAnHour: 60 }],
+  ['on screen, in a busy market,', { isActive: true, offersAnHour: 400 }],
+]) {
   test(`an hour at 80 km/h ${where} takes under 150 KB, with the position under 90 s old`, async (t) => {
     for (let count = 0; count < 25; count += 1) await make.offer();
-    const busyMarket = { isActive, offersAnHour: 60 };
-    const { bytes, batches } = await driveMeteredHour(t, server, make, busyMarket);
+    const { bytes, batches, offerNotices } = await driveMeteredHour(t, server, make, market);
     t.diagnostic(`${bytes} bytes, ${batches} batches`);
     assert.ok(bytes <= 150_000, `${bytes} bytes`);
+    // One every five minutes.
+    assertBetween(offerNotices, 11, 13);
   });
 }
 

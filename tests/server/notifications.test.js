@@ -56,7 +56,7 @@ test('new offers are counted for the user’s approved body types, while they ar
 
   assert.deepEqual((await news()).newOffers, {
     ...{ count: 2, offerId: latest.id, originCity: 'Bogotá', destCity: 'Cali' },
-    ...{ payAmount: '2500000', currency: 'COP' },
+    ...{ payAmount: '2500000', currency: 'COP', requiredBodyType: 'flatbed' },
   });
   assert.equal((await news()).newOffers, null);
 });

@@ -26,13 +26,14 @@ async function startMeter(t, server) {
 }
 
 /**
- * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took and its `batches`.
+ * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took, its `batches`, and how
+ * many `offerNotices` the phone showed.
  * Meanwhile `offersAnHour` offers that fit the truck are published, and leave the list again.
  */
 export async function driveMeteredHour(t, server, make, { isActive, offersAnHour = 0 }) {
   const { now } = server.clock;
   const meter = await startMeter(t, server);
-  // The wait that gathers a burst of offers runs on real time, and is shorter than their spacing.
+  // The wait that gathers a burst of offers runs on real time, which would hide most of their cost.
   const timing = { offerBurst: 0 };
   const trip = await startDrivingPhone(t, { ...server, url: meter.url }, make, { timing });
   trip.phone.setActive(isActive);
@@ -64,5 +65,6 @@ export async function driveMeteredHour(t, server, make, { isActive, offersAnHour
     socket.emit('session:expiring');
     await waitFor(() => socket.data.expiresAt - now() > MINUTE);
   });
-  return { bytes: meter.bytes, batches: trip.batches().length };
+  const notices = trip.phone.hardware.notifications.filter(({ key }) => key === 'offers');
+  return { bytes: meter.bytes, batches: trip.batches().length, offerNotices: notices.length };
 }

@@ -1,3 +1,4 @@
+import { offerActions } from '../offers/slice.js';
 import { selectTrackedTrip } from '../tracking/selectors.js';
 
 const FEED = ['notifier', 'feed'];
@@ -30,10 +31,16 @@ export function followFeed(session, onNews) {
 
   refreshers.define('notifications', async () => {
     askedAt = device.now();
-    const { items, checkpoint, bodyTypes } = await readSince(place.checkpoint).catch((error) => {
-      if (error.code === 'invalid_input') place = { ...place, checkpoint: null };
-      throw error;
-    });
+    const { items, newOffers, checkpoint, bodyTypes } = await readSince(place.checkpoint).catch(
+      (error) => {
+        if (error.code === 'invalid_input') place = { ...place, checkpoint: null };
+        throw error;
+      },
+    );
+    // On the road there are no hints, so this is how the Offers list learns that it has grown.
+    if (newOffers && selectTrackedTrip(store.getState())) {
+      store.dispatch(offerActions.offerPublished(newOffers));
+    }
     // The first answer on a phone only marks the place: what it lists is old news.
     if (place.checkpoint) await onNews(items);
     // Kept in memory first, so that a full disk does not repeat the news at every poll.
@@ -52,8 +59,6 @@ export function followFeed(session, onNews) {
   // The wait gathers a burst, and its spread keeps every phone from asking in the same instant.
   socket.on('offer:published', ({ requiredBodyType }) => {
     if (burstTimer || !place.bodyTypes.includes(requiredBodyType)) return;
-    // On the road a read for each offer would double the data used. The task's own reads bring them.
-    if (selectTrackedTrip(store.getState())) return;
     const waitMs = timing.offerBurst * (1 + Math.random());
     burstTimer = setTimeout(() => {
       burstTimer = null;

@@ -1,5 +1,6 @@
 import { selectTrip } from '../trips/selectors.js';
 import { keepOffersCached } from './cache.js';
+import { spareHintsOnTheRoad } from './hints.js';
 import { startListing } from './listing.js';
 import { offerActions, offersSlice } from './slice.js';
 import { startWatching } from './watching.js';
@@ -32,6 +33,7 @@ async function start(session) {
     reloadIfWatched(id);
   }
 
+  spareHintsOnTheRoad(session);
   socket.on('offer:closed', ({ id }) => close(id));
   socket.on('offer:published', (hint) => {
     store.dispatch(offerActions.offerPublished(hint));
