@@ -10,6 +10,17 @@ const barrels = [
   '@expo-google-fonts/poppins',
 ];
 
+// Node and browsers have these, so only a phone would fail. Hermes' localeCompare works, but it
+// builds a collator through the system at every call.
+const notOnHermes = [
+  ...['toSorted', 'groupBy', 'fromAsync', 'throwIfAborted', 'localeCompare'].map((property) => ({
+    property,
+  })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((use) => ({ ...use, message: 'It is missing or slow in Hermes, the engine on phones.' }));
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/'] },
   js.configs.recommended,
@@ -41,6 +52,14 @@ export default [
   {
     files: ['{mobile,domain}/**/*.js'],
     rules: { 'no-restricted-imports': ['error', ...barrels] },
+  },
+  {
+    files: ['{mobile/app,domain}/**/*.js'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-properties': ['error', ...notOnHermes],
+      'no-restricted-globals': ['error', 'crypto', 'FinalizationRegistry', 'Iterator'],
+    },
   },
   {
     files: ['mobile/**/*.js'],

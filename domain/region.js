@@ -24,7 +24,8 @@ export function regionDateTime(instant, region) {
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // On Android, Hermes counts hours from 1 to 24 whatever `hourCycle` asks for.
+  return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 /** The region's calendar date at an instant, as `YYYY-MM-DD`, which compares as text. */

@@ -7,6 +7,8 @@ import { selectUserId } from '../session/slice.js';
 import { selectActiveTrips } from '../trips/selectors.js';
 import { isProfileSave, SAVE } from './entryTypes.js';
 
+const compare = (a, b) => (a > b) - (a < b);
+
 function asQueued(kind, record, values, userId) {
   if (kind === 'profile') return { ...record, ...values };
   const queued = {
@@ -56,7 +58,7 @@ function fleetSelectorOf(kind) {
       .map((record) =>
         trips.some((trip) => trip[`${kind}Id`] === record.id) ? { ...record, busy: true } : record,
       )
-      .sort((a, b) => a.plate.localeCompare(b.plate)),
+      .sort((a, b) => compare(a.plate, b.plate)),
   );
 }
 
@@ -80,5 +82,5 @@ export const selectBenefits = createSelector(
   (benefits, today) =>
     Object.values(benefits)
       .filter((benefit) => benefit.validUntil >= today)
-      .sort((a, b) => a.validUntil.localeCompare(b.validUntil) || a.id.localeCompare(b.id)),
+      .sort((a, b) => compare(a.validUntil, b.validUntil) || compare(a.id, b.id)),
 );
