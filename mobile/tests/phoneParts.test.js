@@ -1,6 +1,7 @@
 // Parts that only a phone runs, and that need no server.
 import { LIMITS } from '@freight/domain/limits';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DEFAULT_REGION, regionDateTime } from '@freight/domain/region';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image, Modal } from 'react-native';
 import MapView from 'react-native-maps';
 import { WebView } from 'react-native-webview';
@@ -25,9 +26,11 @@ afterEach(() => {
   resetHardware();
 });
 
-async function showRoute({ hasMapsKey }) {
+const route = (props) => <RouteMap origin={BOGOTA} destination={CALI} label="Route" {...props} />;
+
+async function showRoute({ hasMapsKey, position = IBAGUE }) {
   jest.replaceProperty(config, 'hasMapsKey', hasMapsKey);
-  render(<RouteMap origin={BOGOTA} destination={CALI} position={IBAGUE} label="Route" />);
+  render(route({ position }));
   await act(async () => {});
   fireEvent(screen.getByLabelText('Route'), 'layout', { nativeEvent: { layout: { width: 358 } } });
 }
@@ -44,6 +47,25 @@ test("with a key, Google's map marks the ends and the truck, and fits them once 
 
   fireEvent(map, 'mapReady');
   expect(fit.mock.calls.map(([corners]) => corners)).toEqual([[CALI, BOGOTA].map(coordinateOf)]);
+});
+
+test("as a trip goes on, Google's map gains children only at the end of its list", async () => {
+  await showRoute({ hasMapsKey: true, position: null });
+  const layerOf = ({ props }) => props.zIndex ?? 0;
+  const children = () =>
+    screen.getAllByTestId(/^(marker|line|circle)$/).sort((a, b) => layerOf(a) - layerOf(b));
+  const truck = () => screen.getAllByTestId('marker')[2].props;
+  const atFirst = children();
+  expect(truck().opacity).toBe(0);
+
+  screen.rerender(route({ position: IBAGUE, path: [BOGOTA, IBAGUE], stops: [IBAGUE] }));
+  expect(children().map((child) => atFirst.indexOf(child))).toEqual([...atFirst.keys(), -1]);
+  expect(truck()).toMatchObject({ opacity: 1, coordinate: coordinateOf(IBAGUE) });
+  await waitFor(() => expect(truck().tracksViewChanges).toBe(false));
+});
+
+test('the hour after midnight is 00, also where the engine calls it 24', () => {
+  expect(regionDateTime('2030-03-16T05:15:00Z', DEFAULT_REGION)).toBe('2030-03-16T00:15');
 });
 
 test("without a key the outline map is drawn, and Google's view is never mounted", async () => {

@@ -1,11 +1,14 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
+import { palette } from '@freight/domain/palette';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import MapView, { Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
-import { DestinationMark, OriginMark, StopMark, TruckMark } from './marks';
+import MapView, { Circle, Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
+import { DestinationMark, OriginMark, TruckMark } from './marks';
 import { MAP_PADDING, visiblePoints } from './mapView';
 
 const DASHES = 16;
 const CENTRE = { x: 0.5, y: 0.5 };
+const STOP_RADIUS = 5;
+const MARK_DRAWN_MS = 1000;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -21,6 +24,22 @@ function dashesBetween(from, to) {
   ]);
 }
 
+// For as long as it tracks a marker's view, iOS draws it again in every frame.
+function Pinned({ at, ...props }) {
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), MARK_DRAWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker coordinate={toCoordinate(at)} anchor={CENTRE} tracksViewChanges={!isDrawn} {...props} />
+  );
+}
+
+/**
+ * Children come and go only at the end of the list, which `zIndex` also orders. On Android one that
+ * is inserted takes the place of the next, which is then missing after a visit to another screen.
+ */
 export function GoogleMap({ view, origin, destination, path, position, stops }) {
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
@@ -60,25 +79,31 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
       {dashesBetween(origin, destination).map((dash, index) => (
         <Polyline key={index} coordinates={dash} strokeColor={mapColours.route} strokeWidth={2} />
       ))}
-      {driven.length > 1 && (
-        <Polyline coordinates={driven} strokeColor={mapColours.driven} strokeWidth={4} zIndex={1} />
-      )}
-      <Marker coordinate={toCoordinate(origin)} title={origin.name} anchor={CENTRE}>
+      <Polyline
+        coordinates={driven.length > 1 ? driven : [origin, origin].map(toCoordinate)}
+        strokeColor={mapColours.driven}
+        strokeWidth={4}
+        zIndex={1}
+      />
+      <Pinned at={origin} title={origin.name} zIndex={1}>
         <OriginMark />
-      </Marker>
-      <Marker coordinate={toCoordinate(destination)} title={destination.name} anchor={CENTRE}>
+      </Pinned>
+      <Pinned at={destination} title={destination.name} zIndex={1}>
         <DestinationMark />
-      </Marker>
+      </Pinned>
+      <Pinned at={position ?? origin} opacity={position ? 1 : 0} zIndex={2}>
+        <TruckMark />
+      </Pinned>
       {stops.map((stop, index) => (
-        <Marker key={index} coordinate={toCoordinate(stop)} anchor={CENTRE}>
-          <StopMark />
-        </Marker>
+        <Circle
+          key={index}
+          center={toCoordinate(stop)}
+          radius={(STOP_RADIUS / view.pixelsPerKm) * 1000}
+          fillColor={mapColours.stop}
+          strokeColor={palette.card}
+          zIndex={2}
+        />
       ))}
-      {position && (
-        <Marker coordinate={toCoordinate(position)} anchor={CENTRE} zIndex={1}>
-          <TruckMark />
-        </Marker>
-      )}
     </MapView>
   );
 }

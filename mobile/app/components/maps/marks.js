@@ -5,9 +5,13 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, View } from 'react-native';
 
+// Not collapsable: Google's marker takes its size from one child, which must hold the icon.
 function Disc({ size, colour, icon: Icon }) {
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: colour }]}>
+    <View
+      collapsable={false}
+      style={[styles.disc, { width: size, height: size, backgroundColor: colour }]}
+    >
       {Icon && <Icon size={size / 2} color={palette.card} strokeWidth={2.25} />}
     </View>
   );

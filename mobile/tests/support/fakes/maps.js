@@ -4,6 +4,7 @@ import { View } from 'react-native';
 export const PROVIDER_GOOGLE = 'google';
 
 export const Marker = (props) => <View testID="marker" {...props} />;
+export const Circle = (props) => <View testID="circle" {...props} />;
 export const Polyline = (props) => <View testID="line" {...props} />;
 
 export default class MapView extends Component {
