@@ -48,6 +48,17 @@ test('a denied camera offers the settings and the gallery, whose photo can be tu
   expect(await onlyPhoto()).toEqual({ width: 160, height: 120, corners, hasExif: false });
 });
 
+test('the picker and the sheets wait for each other to leave the screen', async () => {
+  const answers = [null, testCard()];
+  hardware.pickFromGallery = async () => answers.shift();
+  await beginCapture('undecided');
+  await tap('Choose from gallery');
+  await waitFor(() => expect(answers).toHaveLength(1));
+  await tap('Choose from gallery');
+  await acceptPhoto();
+  expect(hardware.neverPresented).toEqual([]);
+});
+
 test('a photo chosen while the app was killed comes back to its service', async () => {
   hardware.pickFromGallery = jest.fn(() => new Promise(() => {}));
   const { app, onlyPhoto } = await beginCapture('killed');

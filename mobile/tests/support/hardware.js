@@ -6,6 +6,7 @@ export const hardware = { events: new EventEmitter() };
 export function resetHardware() {
   hardware.database?.close();
   hardware.events.removeAllListeners();
+  hardware.leaving?.forEach(clearTimeout);
   Object.assign(hardware, {
     database: null,
     keychain: new Map(),
@@ -19,6 +20,9 @@ export function resetHardware() {
     /** What the user does in the system's picker: gives a file's bytes, or null to cancel. */
     pickFromGallery: async () => null,
     pickedWhileKilled: null,
+    /** What an iPhone is still dismissing, and what it was asked to present meanwhile. */
+    leaving: new Set(),
+    neverPresented: [],
     /** A JPEG of what is drawn on the signature pad. */
     signature: null,
     bitmapsHeld: 0,

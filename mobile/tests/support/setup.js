@@ -1,7 +1,8 @@
 // Fakes the phone's native side. Everything above it, the app's device layer included, is real.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { imitateHermes } from './fakes/engine';
 import * as networking from './fakes/networking';
 import { hardware } from './hardware';
 
@@ -60,8 +61,10 @@ jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-image-picker', () => require('./fakes/imagePicker'));
 jest.mock('expo-image-manipulator', () => require('./fakes/imageManipulator'));
 jest.mock('react-native-webview', () => require('./fakes/webView'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakes/modal'));
 jest.mock('react-native-maps', () => require('./fakes/maps'));
 
+imitateHermes(Platform.OS);
 Object.assign(globalThis, networking);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
 

@@ -1,5 +1,13 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { failAs, PhotoProblem } from './problems';
+
+const PICKER_SLIDES_AWAY_MS = 600;
+
+// iOS answers as the picker begins to leave, and gives no sign when it has. Until then it would
+// ignore a request to show or close a modal.
+const pickerHasLeft = () =>
+  Platform.OS === 'ios' && new Promise((resolve) => setTimeout(resolve, PICKER_SLIDES_AWAY_MS));
 
 const uriIn = (result) => result?.assets?.[0]?.uri ?? null;
 
@@ -9,6 +17,7 @@ const uriIn = (result) => result?.assets?.[0]?.uri ?? null;
  */
 export const pickFromGallery = () =>
   launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 })
+    .finally(pickerHasLeft)
     .then(uriIn, (error) => {
       const isRefused = /permission|no activity found|resolve activity/i.test(error.message);
       throw isRefused ? new PhotoProblem('galleryDenied', error) : error;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hardware } from '../hardware';
+import { present, slideAway } from './modal';
 
 function resultWith(bytes) {
   if (!bytes) return { canceled: true, assets: null };
@@ -8,7 +9,12 @@ function resultWith(bytes) {
   return { canceled: false, assets: [{ uri }] };
 }
 
-export const launchImageLibraryAsync = async () => resultWith(await hardware.pickFromGallery());
+export async function launchImageLibraryAsync() {
+  present('picker');
+  const bytes = await hardware.pickFromGallery();
+  slideAway(500);
+  return resultWith(bytes);
+}
 
 export async function getPendingResultAsync() {
   const bytes = hardware.pickedWhileKilled;
