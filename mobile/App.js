@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Column } from './app/components/base/Column';
@@ -16,19 +15,17 @@ export default function App({ core }) {
   // Without its fonts the app is still usable, so an error ends the wait too.
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <CoreContext value={core}>
-          <Provider store={core.store}>
-            <StatusBar style="dark" />
-            <Column>
-              <ErrorBoundary>
-                <Root fontsReady={fontsLoaded || Boolean(fontError)} />
-              </ErrorBoundary>
-            </Column>
-          </Provider>
-        </CoreContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <CoreContext value={core}>
+        <Provider store={core.store}>
+          <StatusBar style="dark" />
+          <Column>
+            <ErrorBoundary>
+              <Root fontsReady={fontsLoaded || Boolean(fontError)} />
+            </ErrorBoundary>
+          </Column>
+        </Provider>
+      </CoreContext>
+    </SafeAreaProvider>
   );
 }

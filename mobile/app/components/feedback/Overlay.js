@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, motion, useReducedMotion } from '../../design-system';
 import { KeyboardFrame } from '../base/KeyboardFrame';
@@ -28,8 +28,7 @@ function useTurn(id, wanted) {
   return wanted && waiting.at(-1) === id && (presented ?? id) === id;
 }
 
-/** The app's only use of react-native-modal. `onHidden` runs once it has left the screen. */
-export function Overlay({ visible, label, placement, onClose, onHidden, children }) {
+function StagedModal({ visible, label, placement, onClose, onHidden, children }) {
   const id = useId();
   const nested = useContext(InsideOverlay);
   const hasTurn = useTurn(id, visible && !nested);
@@ -70,6 +69,14 @@ export function Overlay({ visible, label, placement, onClose, onHidden, children
       </InsideOverlay>
     </Modal>
   );
+}
+
+/** The app's only use of react-native-modal. `onHidden` runs once it has left the screen. */
+export function Overlay(props) {
+  // A screen holds many sheets and dialogs, and should not pay for those that never open.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.visible && !wasOpened) setWasOpened(true);
+  return wasOpened && <StagedModal {...props} />;
 }
 
 const styles = StyleSheet.create({

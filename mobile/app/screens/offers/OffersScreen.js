@@ -136,7 +136,7 @@ export function OffersScreen({ navigation }) {
         renderItem={({ item }) => (
           <OfferCard offer={item} away={away(item)} today={today} onOpen={open} />
         )}
-        initialNumToRender={5}
+        initialNumToRender={4}
         windowSize={9}
         contentContainerStyle={contentStyle}
         refreshControl={pullToRefresh(load.refreshing, load.refresh)}
