@@ -13,7 +13,7 @@ const ICONS = { fuel: Fuel, tyres: Disc, lubricants: Droplets, parts: Wrench };
 export function BenefitCard({ benefit, onPress }) {
   const { category, discountText, partnerName, validUntil } = benefit;
   return (
-    <Card onPress={onPress}>
+    <Card testID="benefit" onPress={onPress}>
       <CardHeading
         icon={ICONS[category] ?? Tag}
         title={discountText}

@@ -37,7 +37,7 @@ export function FleetCard({ kind, record, userId, today, onPress, children }) {
     ? `${t(`labels.bodyType.${record.bodyType}`)} · ${record.brand} ${record.modelYear}`
     : record.trailerType;
   return (
-    <Card onPress={onPress}>
+    <Card testID={kind} onPress={onPress}>
       <View style={styles.chips}>
         {record.status && <StatusChip status={record.status} />}
         {record.pending && <WaitingChip />}
