@@ -1,22 +1,17 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { selectAcceptOutcomes } from '../../mobile/app/services/trips/selectors.js';
-import { fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
-import { signedInPhone } from '../support/signedInPhone.js';
+import { startMarketplace } from '../support/marketplace.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
-const server = await startServer();
-const make = fixturesFor(server);
-after(() => server.stop());
+const { make } = await startMarketplace();
 
 async function driverBeforeOffer(t) {
-  const name = randomUUID();
-  const driver = await make.driverWithTruck(name);
+  const driver = await make.driverWithTruck();
   const offer = await make.offer();
-  const phone = await signedInPhone(t, server, name);
+  const phone = await phoneOf(t, driver);
   const choice = { offerId: offer.id, offerVersion: offer.version, vehicleId: driver.vehicle.id };
   return {
     phone,

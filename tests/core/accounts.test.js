@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import {
   selectBenefits,
@@ -9,21 +8,10 @@ import {
   selectVehicles,
 } from '../../mobile/app/services/accounts/selectors.js';
 import { makeJpeg } from '../support/client.js';
-import { fixturesFor } from '../support/fixtures.js';
-import { startPhone } from '../support/phone.js';
-import { startServer } from '../support/server.js';
+import { startMarketplace } from '../support/marketplace.js';
+import { phoneOf } from '../support/signedInPhone.js';
 
-const server = await startServer();
-const make = fixturesFor(server);
-after(() => server.stop());
-
-async function phoneOf(t, name) {
-  const phone = await startPhone(server.url);
-  t.after(phone.stop);
-  await phone.signIn(name);
-  await phone.commands.refresh('fleet');
-  return phone;
-}
+const { server, make } = await startMarketplace();
 
 async function goOffline(phone) {
   phone.setOffline(true);
@@ -56,13 +44,12 @@ const platesOn = async (client) =>
   (await client.ok.get('/vehicles')).items.map(({ plate }) => plate);
 
 async function someone(t) {
-  const name = randomUUID();
-  const client = await make.driverWithTruck(name);
-  return { client, phone: await phoneOf(t, name) };
+  const client = await make.driverWithTruck();
+  return { client, phone: await phoneOf(t, client) };
 }
 
 test('a profile and a vehicle saved offline survive a restart, and leave no document on the phone', async (t) => {
-  const phone = await phoneOf(t, 'newcomer');
+  const phone = await phoneOf(t, await server.signIn('newcomer'));
   await goOffline(phone);
   await saveProfile(phone);
   await saveVehicle(phone, { plate: 'OFF123' });
@@ -80,7 +67,7 @@ test('a profile and a vehicle saved offline survive a restart, and leave no docu
 
 test('a refused first profile returns to setup with its input, and vehicles wait for the correction', async (t) => {
   const { phone: takenNumber } = (await make.person()).user;
-  const phone = await phoneOf(t, 'second-claim');
+  const phone = await phoneOf(t, await server.signIn('second-claim'));
   await goOffline(phone);
   await saveProfile(phone, { phone: takenNumber, fullName: 'Iván Soto' });
   await saveVehicle(phone, { plate: 'WAI123' });

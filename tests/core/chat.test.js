@@ -7,11 +7,12 @@ import {
   selectThread,
   selectUnreadCount,
 } from '../../mobile/app/services/chat/selectors.js';
-import { fillThread, linesOn, phoneOf, replyTo, threadOf } from '../support/chat.js';
+import { fillThread, linesOn, replyTo, threadOf } from '../support/chat.js';
 import { makeJpeg } from '../support/client.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { startServer } from '../support/server.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
 const { server, make, agent } = await startMarketplace();

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { phoneOf, replyTo } from '../support/chat.js';
+import { replyTo } from '../support/chat.js';
 import { startMarketplace } from '../support/marketplace.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
 const { make, agent } = await startMarketplace();

@@ -1,22 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { loadingMinutes } from '@freight/domain/tripFlow';
 
 import { selectUpload } from '../../mobile/app/services/media/slice.js';
 import { selectTripRefusals } from '../../mobile/app/services/trips/selectors.js';
 import { makeJpeg } from '../support/client.js';
-import { fixturesFor, HOUR } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { driverOnTrip } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
-const server = await startServer();
-const make = fixturesFor(server);
-after(() => server.stop());
+const { server, make } = await startMarketplace();
 
-const onTrip = (t, status) => driverOnTrip(t, server, make, status);
+const onTrip = (t, status) => driverOnTrip(t, make, status);
 const kindsOf = (service) => service.photos.map((photo) => photo.kind).sort();
 const statusesOf = (service) => service.events.map((event) => event.status);
 
@@ -182,8 +180,9 @@ test('a stuck incident photo holds back no step', async (t) => {
   phone.link.intercept = ({ path }) => (path === '/media' ? { status: 502 } : undefined);
   await phone.photograph(service, 'incident');
   await phone.tap(service, 'loading');
-  await waitFor(async () => (await onServer()).status === 'loading');
-  assert.equal(phone.state.outbox.length, 1);
+  await phone.until((state) => state.outbox.length === 1);
+  assert.equal(phone.state.outbox[0].payload.kind, 'incident');
+  assert.equal((await onServer()).status, 'loading');
 });
 
 test('a photo removed while its reply is on the way does not stay on the server', async (t) => {

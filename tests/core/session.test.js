@@ -1,17 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
-import { fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { driverOnTrip } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
-const server = await startServer();
-const make = fixturesFor(server);
-after(() => server.stop());
+const { server, make } = await startMarketplace();
 
-const onTrip = (t, status) => driverOnTrip(t, server, make, status);
+const onTrip = (t, status) => driverOnTrip(t, make, status);
 const isRefresh = ({ path }) => path === '/auth/refresh';
 const signedOutBecause = (phone, notice) => phone.until(({ session }) => session.notice === notice);
 
@@ -65,6 +63,22 @@ test('S3: five 401s share one refresh, and a lost refresh reply ends nothing', a
   phone.link.requests.length = 0;
   for (const { value } of await fiveCalls()) assert.equal(value, true);
   assert.equal(phone.link.requests.filter(isRefresh).length, 1);
+});
+
+test('after hours without signal, a photo is not first sent with the expired token', async (t) => {
+  const { phone, service } = await onTrip(t, 'loading');
+  phone.setOffline(true);
+  const mediaId = await phone.photograph(service, 'loading');
+  phone.kill();
+  server.clock.advance(3 * HOUR);
+  t.after(() => server.clock.advance(-3 * HOUR));
+  Object.assign(phone.hardware, { now: server.clock.now, isActive: false });
+
+  phone.setOffline(false);
+  await phone.launch();
+  await phone.untilSent();
+  assert.equal(phone.requestsTo('/media').length, 1);
+  assert.equal(phone.trip(service).photos[0].mediaId, mediaId);
 });
 
 test('a locked keychain delays sending and wipes nothing', async (t) => {

@@ -4,13 +4,21 @@ import net from 'node:net';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { DEFAULT_TIMING } from '../../mobile/app/services/timing.js';
 import { makeJpeg } from '../support/client.js';
-import { fixturesFor } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
+import { startMarketplace } from '../support/marketplace.js';
 import { driverOnTrip } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
-const BYTES_PER_TENTH_OF_A_SECOND = 50_000 / 8 / 10;
+// The link and the app's timeouts run this much faster than in life, so their ratio is the real one.
+const SPEED_UP = 5;
+const timing = {
+  request: DEFAULT_TIMING.request / SPEED_UP,
+  slowestKilobyte: DEFAULT_TIMING.slowestKilobyte / SPEED_UP,
+};
+const BYTES_PER_TENTH_OF_A_SECOND = (50_000 / 8 / 10) * SPEED_UP;
+
+const { server, make } = await startMarketplace();
 
 async function* at50Kbit(chunks) {
   for await (const chunk of chunks) {
@@ -39,25 +47,20 @@ async function startSlowUplink(t, serverUrl) {
 }
 
 test('a 500 KB photo gets through a 50 kbit/s link at the first try', async (t) => {
-  const server = await startServer();
-  const { phone, service, driver } = await driverOnTrip(t, server, fixturesFor(server), 'loading');
-  t.after(() => server.stop());
+  const { phone, service, driver } = await driverOnTrip(t, make, 'loading', { timing });
   phone.link.serverUrl = await startSlowUplink(t, server.url);
   const jpeg = makeJpeg(720, 540);
   assert.ok(jpeg.length >= 500_000, `the photo has only ${jpeg.length} bytes`);
 
   const mediaId = await phone.photograph(service, 'loading', jpeg);
-  await waitFor(() => phone.state.outbox.length === 0, { timeoutMs: 240_000 });
+  await waitFor(() => phone.state.outbox.length === 0, { timeoutMs: 60_000 });
 
   assert.equal(phone.requestsTo('/media').length, 1);
   assert.deepEqual(await driver.ok.get(`/media/${mediaId}`), jpeg);
 });
 
 test('an upload that stays silent is given up, and tried again', async (t) => {
-  const server = await startServer();
-  const options = { timing: { request: 3_000 } };
-  const trip = await driverOnTrip(t, server, fixturesFor(server), 'loading', options);
-  t.after(() => server.stop());
+  const trip = await driverOnTrip(t, make, 'loading', { timing });
   const fates = [new Promise(() => {})];
   trip.phone.link.intercept = ({ path }) => (path === '/media' ? fates.shift() : undefined);
 

@@ -1,46 +1,28 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import {
-  selectKnownTrack,
-  selectOwnTracking,
-  troubleOf,
-} from '../../mobile/app/services/tracking/selectors.js';
-import { makeJpeg } from '../support/client.js';
-import { startDrivingPhone } from '../support/drivingPhone.js';
-import { fixturesFor, HOUR } from '../support/fixtures.js';
-import { startPhone } from '../support/phone.js';
-import { startServer } from '../support/server.js';
+import { test } from 'node:test';
+import { selectOwnTracking, troubleOf } from '../../mobile/app/services/tracking/selectors.js';
+import { isPings, startDrivingPhone } from '../support/drivingPhone.js';
+import { HOUR } from '../support/fixtures.js';
+import { startMarketplace } from '../support/marketplace.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { BOGOTA, MINUTE, north, northbound, pingOf, timesOf } from '../support/tracks.js';
 import { waitFor } from '../support/waitFor.js';
 
-let server, make;
-before(async () => {
-  server = await startServer();
-  make = fixturesFor(server);
-});
-after(() => server.stop());
+const { server, make } = await startMarketplace();
 
 const now = () => server.clock.now();
 const startTrip = (t, options) => startDrivingPhone(t, server, make, options);
-const road = (count, everyMs = 10_000, kmh = 75) =>
-  northbound({ startAt: now() + 1000, count, everyMs, kmh });
-const isPings = ({ path }) => path.endsWith('/pings');
-
-async function reconnect({ phone, waiting }) {
-  phone.setOffline(false);
-  await waitFor(() => waiting() === 0);
-}
 
 test('T1: a drive with no signal survives a restart, and arrives with its own times', async (t) => {
   const trip = await startTrip(t);
   trip.phone.setOffline(true);
-  const fixes = road(701, 1000);
+  const fixes = trip.road(701, 1000);
   await trip.drive(fixes);
   await trip.phone.restart();
   const { distanceKm, waiting } = selectOwnTracking(trip.phone.state);
   assert.deepEqual([distanceKm, waiting], [14.58, 71]);
 
-  await reconnect(trip);
+  await trip.reconnect();
   const everyTenth = fixes.filter((_, index) => index % 10 === 0).map((fix) => fix.time);
   assert.deepEqual(timesOf(await trip.stored()), everyTenth);
   assert.equal(Math.max(...trip.batches().map((batch) => batch.length)), 50);
@@ -49,10 +31,10 @@ test('T1: a drive with no signal survives a restart, and arrives with its own ti
 
 test('T2: a ping that the server rejects does not block the queue', async (t) => {
   const trip = await startTrip(t);
-  const fixes = road(60);
+  const fixes = trip.road(60);
   fixes[56].lat = 999;
   await trip.gps.deliver(fixes);
-  await reconnect(trip);
+  await trip.reconnect();
   assert.equal((await trip.stored()).length, 59);
 });
 
@@ -60,7 +42,7 @@ test('T3: server errors lose nothing, and Retry-After is honoured', async (t) =>
   const trip = await startTrip(t);
   const answers = [{ status: 500 }, { status: 429, headers: { 'retry-after': '120' } }];
   trip.phone.link.intercept = (request) => (isPings(request) ? answers.shift() : undefined);
-  const fixes = road(20);
+  const fixes = trip.road(20);
   await trip.drive(fixes.slice(0, 1));
   await waitFor(() => answers.length === 0);
   await trip.drive(fixes.slice(0, 11));
@@ -68,7 +50,7 @@ test('T3: server errors lose nothing, and Retry-After is honoured', async (t) =>
 
   await trip.drive(fixes.slice(11));
   assert.ok(trip.batches().length > 2);
-  await reconnect(trip);
+  await trip.reconnect();
   assert.equal((await trip.stored()).length, 20);
 });
 
@@ -76,7 +58,7 @@ test('T4: a batch whose reply is lost is stored once', async (t) => {
   const trip = await startTrip(t);
   const fates = ['dropReply'];
   trip.phone.link.intercept = (request) => (isPings(request) ? fates.shift() : undefined);
-  await trip.gps.deliver(road(50));
+  await trip.gps.deliver(trip.road(50));
   await waitFor(() => trip.waiting() === 0);
   assert.deepEqual([trip.batches().length, (await trip.stored()).length], [2, 50]);
 });
@@ -84,16 +66,16 @@ test('T4: a batch whose reply is lost is stored once', async (t) => {
 test('pings that the server refuses are kept until it takes them', async (t) => {
   const trip = await startTrip(t);
   await server.setSwitches({ refuse: true });
-  await trip.drive(road(3));
+  await trip.drive(trip.road(3));
   await server.setSwitches({ refuse: false });
-  await reconnect(trip);
+  await trip.reconnect();
   assert.equal((await trip.stored()).length, 3);
 });
 
 test('T5, T12: 20,000 queued pings survive a restart, and the newest goes first', async (t) => {
   const trip = await startTrip(t);
   const { phone } = trip;
-  const fixes = road(20_000);
+  const fixes = trip.road(20_000);
   server.clock.set(fixes.at(-1).time);
   phone.setOffline(true);
   let rows = 0;
@@ -120,8 +102,8 @@ test('T5, T12: 20,000 queued pings survive a restart, and the newest goes first'
 test('T6: a fix dated six years ahead does not stop the pings after it', async (t) => {
   const trip = await startTrip(t);
   await trip.gps.deliver([{ ...BOGOTA, time: now() + 6 * 365 * 24 * HOUR }]);
-  await trip.drive(road(4));
-  await reconnect(trip);
+  await trip.drive(trip.road(4));
+  await trip.reconnect();
   assert.equal((await trip.stored()).length, 5);
   assert.equal((await trip.track()).latest.lat, north(625).lat);
   assert.equal(selectOwnTracking(trip.phone.state).position.lat, north(625).lat);
@@ -129,12 +111,12 @@ test('T6: a fix dated six years ahead does not stop the pings after it', async (
 
 test('T9: parked, a fix a second for 300 s makes six pings, however they are delivered', async (t) => {
   const trip = await startTrip(t);
-  const fixes = road(301, 1000, 0);
+  const fixes = trip.road(301, 1000, 0);
   const cached = { ...north(5000), time: now() - HOUR };
   server.clock.set(fixes.at(-1).time);
   await trip.gps.deliver([cached]);
   await Promise.all([trip.gps.deliver([cached, ...fixes].toReversed()), trip.gps.deliver(fixes)]);
-  await reconnect(trip);
+  await trip.reconnect();
   assert.deepEqual(
     timesOf(await trip.stored()),
     [0, 60, 120, 180, 240, 300].map((second) => fixes[second].time),
@@ -144,7 +126,7 @@ test('T9: parked, a fix a second for 300 s makes six pings, however they are del
 test('T10: when fixes stop, the age shows it, and opening the app restarts them', async (t) => {
   const trip = await startTrip(t);
   const trouble = () => troubleOf(selectOwnTracking(trip.phone.state), now());
-  await trip.drive(road(1));
+  await trip.drive(trip.road(1));
   assert.equal(trouble(), null);
   trip.phone.setActive(false);
   server.clock.advance(15 * MINUTE);
@@ -160,82 +142,31 @@ test('T10: when fixes stop, the age shows it, and opening the app restarts them'
   await waitFor(() => trouble() === 'denied');
 });
 
-test('T11: after an offline Delivered nothing is recorded, and the driver is told of unsent proof', async (t) => {
-  const trip = await startTrip(t);
-  const { phone, id } = trip;
-  phone.setOffline(true);
-  const [earlier, , later] = road(3, MINUTE);
-  await trip.drive([earlier]);
-  server.clock.advance(MINUTE);
-  for (const kind of ['delivery', 'delivery_document']) {
-    await phone.commands.trips.addPhoto(id, kind, phone.snap(makeJpeg()));
-  }
-  await phone.commands.trips.advance(id, 'delivered');
-  await trip.drive([later]);
-  assert.equal(trip.gps.isStarted, false);
-  assert.equal(phone.hardware.tray.get('unsent-proof').title, 'Your proof has not been sent yet');
-
-  assert.equal(selectKnownTrack(phone.state, id).latest.lat, earlier.lat);
-
-  server.clock.advance(HOUR);
-  await reconnect(trip);
-  await phone.untilSent();
-  assert.deepEqual(timesOf(await trip.stored()), [earlier.time]);
-  await waitFor(() => !phone.hardware.tray.has('unsent-proof'));
-});
-
-test("a ping's reply stops tracking when the trip was cancelled, even if nothing else loads", async (t) => {
-  const trip = await startTrip(t);
-  trip.phone.setActive(false);
-  await trip.phone.restart();
-  trip.phone.link.intercept = (request) => (isPings(request) ? undefined : 'dropRequest');
-  const cancellation = { id: crypto.randomUUID(), note: 'Road closed', reopen: false };
-  await (await make.agent()).ok.post(`/ops/services/${trip.id}/cancel`, cancellation);
-  await trip.drive(road(1));
-  assert.equal(trip.gps.isStarted, false);
-});
-
 test('S4: with the keychain locked, the task saves the ping and wipes nothing', async (t) => {
   const trip = await startTrip(t);
   const { phone } = trip;
   phone.setActive(false);
   phone.hardware.isKeychainLocked = true;
   phone.restart();
-  await trip.drive(road(2));
+  await trip.drive(trip.road(2));
   assert.deepEqual([phone.state.session.status, trip.waiting()], ['signedIn', 2]);
 
   phone.hardware.isKeychainLocked = false;
-  await reconnect(trip);
+  await trip.reconnect();
   assert.equal((await trip.stored()).length, 2);
 });
 
 test('a cold start for each fix neither stops tracking nor sends each ping alone', async (t) => {
   const trip = await startTrip(t);
   trip.phone.setActive(false);
-  await trip.drive(road(7), () => trip.phone.restart());
+  await trip.drive(trip.road(7), () => trip.phone.restart());
   assert.deepEqual([trip.gps.isStarted, trip.batches().length, trip.waiting()], [true, 1, 6]);
 });
 
-test('sign-out sends the pings that were being held, and stops the task', async (t) => {
-  const trip = await startTrip(t);
-  await trip.drive(road(3));
-  assert.equal(await trip.phone.commands.sendBeforeSignOut(), 0);
-  assert.equal((await trip.stored()).length, 3);
-  await trip.phone.core.signOut();
-  assert.equal(trip.gps.isStarted, false);
-  await trip.drive(road(1));
-  assert.equal(trip.waiting(), 0);
-});
-
 test("the owner's map moves over the socket, and by polling without it", async (t) => {
-  const owner = await make.person('watcher', { roles: ['owner'] });
-  const driver = await make.person(undefined, { roles: ['driver'] });
-  driver.vehicle = await make.approvedVehicle(owner, { driverPhone: driver.user.phone });
+  const { owner, driver } = await make.ownerAndDriver();
   const { id } = await make.service(driver, 'in_transit');
-  const phone = await startPhone(server.url, { timing: { positionPoll: 50 } });
-  t.after(() => phone.stop());
-  phone.hardware.now = server.clock.now;
-  await phone.signIn('watcher');
+  const phone = await phoneOf(t, owner, { now, timing: { positionPoll: 50 } });
   phone.commands.tracking.watch(id);
   await phone.until((state) => state.tracking.served[id]);
 

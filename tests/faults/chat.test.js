@@ -5,10 +5,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { selectMessages, selectThread } from '../../mobile/app/services/chat/selectors.js';
-import { phoneOf, replyTo, threadOf } from '../support/chat.js';
+import { replyTo, threadOf } from '../support/chat.js';
 import { createDatabase, POSTGRES_URL } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
 const EACH_WAY = 500;

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { selectTrip } from '../../mobile/app/services/trips/selectors.js';
-import { linesOn, phoneOf, replyTo } from '../support/chat.js';
+import { linesOn, replyTo } from '../support/chat.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
+import { phoneOf } from '../support/signedInPhone.js';
 import { BOGOTA, pingOf, timesOf } from '../support/tracks.js';
 import { waitFor } from '../support/waitFor.js';
 

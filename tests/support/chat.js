@@ -1,16 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { selectMessages } from '../../mobile/app/services/chat/selectors.js';
-import { startPhone } from './phone.js';
-
-/** A phone on which that person is signed in and has fetched everything once. It stops with the test. */
-export async function phoneOf(t, person, options) {
-  const phone = await startPhone(person.url, options);
-  t.after(phone.stop);
-  await phone.core.signIn(person.user.authSubject);
-  await phone.until(({ loads }) => loads.chat?.loaded && loads.notifications?.loaded);
-  return phone;
-}
 
 export const replyTo = (agent, person, text, fields) =>
   agent.ok.post(`/ops/threads/${person.id}/messages`, { id: randomUUID(), text, ...fields });

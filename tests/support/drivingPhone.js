@@ -1,22 +1,20 @@
-import { startPhone } from './phone.js';
-import { storedPings } from './tracks.js';
+import { driverOnTrip } from './signedInPhone.js';
+import { northbound, storedPings } from './tracks.js';
 import { waitFor } from './waitFor.js';
+
+export const isPings = ({ path }) => path.endsWith('/pings');
 
 /**
  * A phone signed in as a new driver, tracking a trip. `drive(fixes)` hands each to the task at its
  * own time, moving the phone's clock and the server's together.
  */
 export async function startDrivingPhone(t, server, make, { status = 'in_transit', timing } = {}) {
-  const name = `driver-${crypto.randomUUID()}`;
-  const driver = await make.driverWithTruck(name);
-  const { id } = await make.service(driver, status);
-  const phone = await startPhone(server.url, { timing });
-  t.after(() => phone.stop());
+  const options = { url: server.url, now: server.clock.now, timing };
+  const { driver, service, phone } = await driverOnTrip(t, make, status, options);
+  const { id } = service;
   const { gps } = phone.hardware;
-  phone.hardware.now = server.clock.now;
-  await phone.signIn(name);
   await waitFor(() => gps.isStarted);
-  await phone.until(({ loads }) => Object.values(loads).every((load) => !load.loading));
+  const waiting = () => phone.hardware.database.get('SELECT count(*) AS count FROM pings').count;
 
   return {
     id,
@@ -30,12 +28,17 @@ export async function startDrivingPhone(t, server, make, { status = 'in_transit'
         await afterEach?.(fix);
       }
     },
-    waiting: () => phone.hardware.database.get('SELECT count(*) AS count FROM pings').count,
+    /** Fixes that begin now. */
+    road: (count, everyMs = 10_000, kmh = 75) =>
+      northbound({ startAt: server.clock.now() + 1000, count, everyMs, kmh }),
+    waiting,
+    /** Resolves when every ping has gone. */
+    async reconnect() {
+      phone.setOffline(false);
+      await waitFor(() => waiting() === 0);
+    },
     stored: () => storedPings(driver, id),
     track: () => driver.ok.get(`/services/${id}/track`),
-    batches: () =>
-      phone.link.requests
-        .filter(({ path }) => path.endsWith('/pings'))
-        .map(({ body }) => JSON.parse(body).pings),
+    batches: () => phone.requestsTo('/pings').map(({ body }) => JSON.parse(body).pings),
   };
 }

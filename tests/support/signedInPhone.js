@@ -2,27 +2,35 @@ import { selectTrip } from '../../mobile/app/services/trips/selectors.js';
 import { makeJpeg } from './client.js';
 import { startPhone } from './phone.js';
 
-/** A phone signed in as `test:<name>` that has fetched its trips. It stops with the test `t`. */
-export async function signedInPhone(t, server, name, options) {
-  const phone = await startPhone(server.url, options);
-  t.after(phone.stop);
-  await phone.signIn(name);
-  await phone.commands.refresh('trips');
+const hasFetchedAll = ({ loads }) =>
+  loads.trips?.loaded && Object.values(loads).every(({ loaded, loading }) => loaded && !loading);
 
-  phone.trip = ({ id }) => selectTrip(phone.state, id);
-  phone.tap = ({ id }, status) => phone.commands.trips.advance(id, status);
-  phone.photograph = ({ id }, kind, jpeg = makeJpeg()) =>
-    phone.commands.trips.addPhoto(id, kind, phone.snap(jpeg));
-  phone.requestsTo = (ending) => phone.link.requests.filter(({ path }) => path.endsWith(ending));
-  return phone;
+/**
+ * A phone on which that person is signed in and has fetched everything once. It stops with the
+ * test `t`. `url` is another way to the server, and `now` another clock.
+ */
+export async function phoneOf(t, person, { url = person.url, now = Date.now, timing } = {}) {
+  const phone = await startPhone(url, { timing });
+  t.after(phone.stop);
+  phone.hardware.now = now;
+  await phone.core.signIn(person.user.authSubject);
+  await phone.until(hasFetchedAll);
+
+  return Object.assign(phone, {
+    trip: ({ id }) => selectTrip(phone.state, id),
+    tap: ({ id }, status) => phone.commands.trips.advance(id, status),
+    photograph: ({ id }, kind, jpeg = makeJpeg()) =>
+      phone.commands.trips.addPhoto(id, kind, phone.snap(jpeg)),
+    requestsTo: (ending) => phone.link.requests.filter(({ path }) => path.endsWith(ending)),
+  });
 }
 
 /** A new driver with one service in `status`, and their phone. */
-export async function driverOnTrip(t, server, make, status, options) {
+export async function driverOnTrip(t, make, status, options) {
   const name = crypto.randomUUID();
   const driver = await make.driverWithTruck(name);
   const service = await make.service(driver, status);
-  const phone = await signedInPhone(t, server, name, options);
+  const phone = await phoneOf(t, driver, options);
   const onServer = () => driver.ok.get(`/services/${service.id}`);
   return { name, driver, service, phone, onServer };
 }

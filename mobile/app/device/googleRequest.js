@@ -1,15 +1,11 @@
 import { AuthRequest, Prompt } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
+import { claimsOf } from '../services/api/claimsOf';
 
 export const GOOGLE = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
-
-function nonceOf(idToken) {
-  const claims = idToken.split('.')[1].replaceAll('-', '+').replaceAll('_', '/');
-  return JSON.parse(atob(claims.padEnd(Math.ceil(claims.length / 4) * 4, '='))).nonce;
-}
 
 /**
  * Shows Google's account chooser and resolves to an ID token, or to null if the user backs out.
@@ -30,6 +26,6 @@ export async function askGoogle(options, readIdToken) {
 
   const idToken = await readIdToken(result.params, request);
   // The library sends a nonce but never checks it.
-  if (nonceOf(idToken) !== nonce) throw new Error('Google answered another sign-in request');
+  if (claimsOf(idToken).nonce !== nonce) throw new Error('Google answered another sign-in request');
   return idToken;
 }

@@ -1,6 +1,8 @@
 /** Waits and timeouts, in milliseconds. `config.timing` overrides them. */
 export const DEFAULT_TIMING = {
   request: 15_000,
+  // 32 kbit/s.
+  slowestKilobyte: 250,
   acknowledgement: 10_000,
   firstRetry: 1_000,
   longestRetry: 60_000,

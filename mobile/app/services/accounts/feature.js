@@ -20,9 +20,12 @@ const photoIdsIn = (values) =>
     .map(([, mediaId]) => mediaId);
 
 function startFetching({ api, socket, records, refreshers }) {
-  const fetchList = (kind) => records.replaceAll(kind, () => api.getAll(`/${kind}s`));
+  const fetchList = (kind) =>
+    records.refetch(kind, () => api.getAll(`/${kind}s`), { isWholeList: true });
 
-  refreshers.define('profile', async () => records.save('profile', await api.get('/me')));
+  refreshers.define('profile', () =>
+    records.refetch('profile', async () => [await api.get('/me')]),
+  );
   refreshers.define('fleet', () => Promise.all([fetchList('vehicle'), fetchList('trailer')]));
   refreshers.define('benefits', () => fetchList('benefit'));
 
@@ -72,7 +75,7 @@ function start(session) {
       store.dispatch(saveAwaited(null));
     }
     session.scope.assertOpen();
-    return { id, refusal: outbox.entries().find((entry) => entry.id === entryId)?.refusal ?? null };
+    return { id, refusal: outbox.find(entryId)?.refusal ?? null };
   }
 
   async function drop(type, { kind, id, draftKey }) {

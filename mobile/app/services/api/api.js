@@ -1,7 +1,10 @@
 import { NoAnswer } from '../errors.js';
+import { claimsOf } from './claimsOf.js';
+
+const EXPIRY_MARGIN_MS = 60_000;
 
 /** The server's routes as the signed-in user: the bearer token, and one refresh on a 401. */
-export function createApi({ send, tokens }) {
+export function createApi({ send, tokens, now }) {
   const sendWith = (token, request) =>
     send({ ...request, headers: { Authorization: `Bearer ${token}` } });
 
@@ -26,6 +29,11 @@ export function createApi({ send, tokens }) {
     post: (url, data = {}) => request({ method: 'post', url, data }),
     put: (url, data) => request({ method: 'put', url, data }),
     delete: (url) => request({ method: 'delete', url }),
+    /** For before an upload, which a phone sends whole before it reads a 401. */
+    async renewExpiredToken() {
+      const token = await tokens.accessToken();
+      if (claimsOf(token).exp * 1000 < now() + EXPIRY_MARGIN_MS) await tokens.replace(token);
+    },
     async getAll(url, params) {
       const items = [];
       let cursor;

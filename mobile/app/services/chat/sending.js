@@ -56,7 +56,7 @@ export function startSending(session, receive) {
     /** Deletes a message that the server cannot have: it was refused, or its photo is not there yet. */
     discard: (id) =>
       db.transaction(async (tx) => {
-        const entry = outbox.entries().find((queued) => queued.id === id);
+        const entry = outbox.find(id);
         const upload = entry && selectUpload(store.getState(), entry.payload.mediaId);
         if (entry?.refusal || (upload && upload.uploadState !== 'done')) {
           await outbox.remove(tx, entry);

@@ -1,5 +1,6 @@
 import { t } from '../../content/index.js';
 import { NotSaved, Refusal } from '../errors.js';
+import { createSharedWork } from '../sync/sharedWork.js';
 import { postPhoto } from './postPhoto.js';
 import { selectUpload, uploadChanged, uploadForgotten } from './slice.js';
 
@@ -12,7 +13,7 @@ export async function openMedia({ device, config, db, store, api, files }) {
   for (const row of rows) store.dispatch(uploadChanged(row));
 
   const keptThisRun = new Set();
-  const downloads = new Map();
+  const shareDownload = createSharedWork();
   const stateOf = (id) => selectUpload(store.getState(), id)?.uploadState;
   const show = (id, uploadState, progress) =>
     stateOf(id) && store.dispatch(uploadChanged({ id, uploadState, progress }));
@@ -92,17 +93,7 @@ export async function openMedia({ device, config, db, store, api, files }) {
     return files.uriOf(id);
   }
 
-  async function uriOf(id) {
-    const local = await files.uriOf(id);
-    if (local) return local;
-    if (!downloads.has(id)) {
-      downloads.set(
-        id,
-        download(id).finally(() => downloads.delete(id)),
-      );
-    }
-    return downloads.get(id);
-  }
+  const uriOf = async (id) => (await files.uriOf(id)) ?? shareDownload(id, () => download(id));
 
   const uploadAgain = (ids) => Promise.all(ids.filter(stateOf).map((id) => mark(id, 'queued')));
 

@@ -1,24 +1,28 @@
-const SLOWEST_BYTES_PER_MS = 4;
 const LONGEST_UPLOAD_MS = 10 * 60_000;
 
 /**
  * Uploads a file, giving up after the request timeout passes with no progress.
  *
  * Progress counts bytes handed to the system, whose buffer can swallow a whole photo at once and
- * then send in silence. So the timeout starts when those bytes would have left on a 32 kbit/s link.
+ * then send in silence. So the timeout starts when those bytes would have left on the slowest link.
  */
 export async function postPhoto({ api, timing, id, part, onProgress }) {
+  await api.renewExpiredToken();
   const form = new FormData();
   form.append('id', id);
   form.append('file', part);
 
   const stall = new AbortController();
-  const startedAt = Date.now();
+  let startedAt;
+  let handedBytes = 0;
   let timer;
   let isOver = false;
 
-  function expectProgress(handedBytes) {
-    const stillLeavingMs = startedAt + handedBytes / SLOWEST_BYTES_PER_MS - Date.now();
+  function expectProgress(bytes) {
+    // The count starts again when the upload is repeated with a new token.
+    if (bytes <= handedBytes) startedAt = Date.now();
+    handedBytes = bytes;
+    const stillLeavingMs = startedAt + (bytes / 1000) * timing.slowestKilobyte - Date.now();
     clearTimeout(timer);
     timer = setTimeout(() => stall.abort(), Math.max(0, stillLeavingMs) + timing.request);
   }

@@ -113,6 +113,7 @@ export async function openOutbox({ device, db, store, media, lanes }) {
   return {
     define: (type, handler) => handlers.set(type, handler),
     entries,
+    find,
     add,
     remove,
     setRefusal,

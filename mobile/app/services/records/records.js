@@ -5,7 +5,7 @@ export async function openRecords({ db, store }) {
   const rows = await db.all('SELECT kind, body FROM records');
   store.dispatch(recordsSaved(rows.map(({ kind, body }) => ({ kind, body: JSON.parse(body) }))));
 
-  // A list that was asked for before a record's last write knows nothing about that write.
+  // An answer that was asked for before a record's last write knows nothing about that write.
   let writes = 0;
   const lastWrites = new Map();
   const noteWrite = (kind, id) => lastWrites.set(`${kind}/${id}`, (writes += 1));
@@ -13,18 +13,23 @@ export async function openRecords({ db, store }) {
   const get = (kind, id) => selectRecords(store.getState(), kind)[id];
   const list = (kind) => Object.values(selectRecords(store.getState(), kind));
 
-  /** Versions only rise: a late reply never overwrites a newer one. */
-  async function put(tx, kind, ...bodies) {
+  async function write(tx, kind, bodies) {
     const saved = [];
     for (const body of bodies) {
-      const known = get(kind, body.id);
       const text = JSON.stringify(body);
-      if (known?.version > body.version || JSON.stringify(known) === text) continue;
+      if (JSON.stringify(get(kind, body.id)) === text) continue;
       await putRecordRow(tx, kind, body.id, text);
       noteWrite(kind, body.id);
       saved.push({ kind, body });
     }
     if (saved.length > 0) tx.afterCommit(() => store.dispatch(recordsSaved(saved)));
+  }
+
+  /** A late reply or event never overwrites a higher version. */
+  function put(tx, kind, ...bodies) {
+    const isOutdated = ({ id, version }) => get(kind, id)?.version > version;
+    const current = bodies.filter((body) => !isOutdated(body));
+    return write(tx, kind, current);
   }
 
   async function remove(tx, kind, id) {
@@ -33,25 +38,30 @@ export async function openRecords({ db, store }) {
     tx.afterCommit(() => store.dispatch(recordRemoved({ kind, id })));
   }
 
-  /** Makes a kind match the server's whole list, except for what was written while it was fetched. */
-  async function replaceAll(kind, fetchAll) {
+  /**
+   * Saves and returns what `fetchBodies` gives. It overrules whatever was held when it was asked
+   * for, even a higher version, which means that the server was restored from a backup.
+   * With `isWholeList`, records that it leaves out are removed.
+   */
+  async function refetch(kind, fetchBodies, { isWholeList = false } = {}) {
     const askedAt = writes;
-    const bodies = await fetchAll();
+    const bodies = await fetchBodies();
     const isFresher = (id) => lastWrites.get(`${kind}/${id}`) > askedAt;
     await db.transaction(async (tx) => {
       const listed = new Set(bodies.map((body) => body.id));
-      const gone = list(kind).filter(({ id }) => !listed.has(id) && !isFresher(id));
+      const gone = list(kind).filter(({ id }) => isWholeList && !listed.has(id) && !isFresher(id));
       const current = bodies.filter(
         ({ id, version }) => !isFresher(id) || version > get(kind, id)?.version,
       );
       for (const { id } of gone) await remove(tx, kind, id);
-      await put(tx, kind, ...current);
+      await write(tx, kind, current);
     });
+    return bodies;
   }
 
   const save = (kind, ...bodies) => db.transaction((tx) => put(tx, kind, ...bodies));
 
-  return { get, list, put, remove, save, replaceAll };
+  return { get, list, put, remove, save, refetch };
 }
 
 export const putRecordRow = (tx, kind, id, text) =>

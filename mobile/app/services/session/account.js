@@ -12,8 +12,8 @@ export function saveAccount(database, user) {
   return database.transaction(async (tx) => {
     await tx.run('DELETE FROM account');
     await tx.run('INSERT INTO account VALUES (?, ?, 0)', [user.id, user.authSubject]);
-    // Records that outlived a lock may be ahead of a restored server, whose word must win.
-    await tx.run("UPDATE records SET body = json_replace(body, '$.version', 0)");
+    // A server that has lost the account gives the same person a new id.
+    await tx.run("DELETE FROM records WHERE kind = 'profile'");
     await putRecordRow(tx, 'profile', user.id, JSON.stringify(user));
   });
 }

@@ -50,7 +50,7 @@ export async function openSession({ userId, scope, device, config, onEnded, ...s
   const onReach = (online) => store.dispatch(reachChanged(online));
   const send = scopedSend(createHttp({ config, language, onReach }), scope);
   const tokens = createTokens({ secrets: scope.guard(device.secrets), send, onEnded });
-  const api = createApi({ send, tokens });
+  const api = createApi({ send, tokens, now: device.now });
   const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   const onMissed = refreshers.requestAll;
   const socket = createSocket({ config, language, tokens, lanes, scope, onMissed });

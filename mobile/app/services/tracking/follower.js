@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import { t } from '../../content/index.js';
 import { waitAtMost } from '../timing.js';
+import { isOfTrip } from '../trips/entryTypes.js';
 import { selectTrackedTrip } from './selectors.js';
 import { accessRead } from './slice.js';
 
@@ -15,11 +16,11 @@ export function followTrips(session, logbook) {
   const { readAccess, start, stop, isStarted } = device.location;
   const location = scope.guard({ readAccess, start, stop, isStarted });
   const turns = new Mutex();
-  let hasWarned = false;
 
   const trackedId = () => selectTrackedTrip(store.getState())?.id;
-  const unsentProof = () =>
-    outbox.entries().find((entry) => entry.type.startsWith('trip.') && !entry.refusal);
+  const unsentProof = () => outbox.entries().find((entry) => isOfTrip(entry) && !entry.refusal);
+  // The warning of an earlier run may still be in the tray.
+  let hasWarned = Boolean(unsentProof());
 
   async function checkAccess() {
     const access = await location.readAccess();
@@ -30,8 +31,9 @@ export function followTrips(session, logbook) {
   // Once updates stop, nothing wakes a closed app to send what is left.
   async function windDown() {
     await waitAtMost(config.timing.lastSendBeforeStop, lanes.wake());
-    const entry = unsentProof();
-    if (entry) {
+    // Stopped now, the next trip's updates could not start again from the background.
+    if (trackedId()) return;
+    if (unsentProof()) {
       hasWarned = true;
       await commands.notifier.show({
         key: UNSENT_PROOF,

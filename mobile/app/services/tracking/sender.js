@@ -86,7 +86,6 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
   scope.onClose(() => clearTimeout(timer));
 
   return {
-    wake: lane.wake,
     /** Learns how often fixes come, to judge whether another will before the deadline. */
     noteDelivery(delivered) {
       if (delivered.length === 0) return;

@@ -1,6 +1,7 @@
 import { isActive } from '@freight/domain/tripFlow';
 
 import { NoAnswer, Refusal } from '../errors.js';
+import { createSharedWork } from '../sync/sharedWork.js';
 
 const ATTEMPT = 'acceptAttempt';
 
@@ -9,7 +10,7 @@ const ATTEMPT = 'acceptAttempt';
  * offer id, so that after a lost reply or a crash the app can ask the server what happened.
  */
 export async function startAccepting({ device, db, api, records, refreshers }, { reloadTrip }) {
-  const inFlight = new Map();
+  const shareAttempt = createSharedWork();
   const attempts = (outcome) => records.list(ATTEMPT).filter((each) => each.outcome === outcome);
   const forget = (tx, offerId) => records.remove(tx, ATTEMPT, offerId);
 
@@ -58,18 +59,8 @@ export async function startAccepting({ device, db, api, records, refreshers }, {
   return {
     /** Returns the trip. After a NoAnswer, `selectAcceptOutcomes` says what came of it. */
     accept({ offerId, offerVersion, vehicleId, trailerId }) {
-      if (!inFlight.has(offerId)) {
-        const sending = send(offerId, {
-          offerVersion,
-          vehicleId,
-          trailerId: trailerId ?? undefined,
-        });
-        inFlight.set(
-          offerId,
-          sending.finally(() => inFlight.delete(offerId)),
-        );
-      }
-      return inFlight.get(offerId);
+      const choice = { offerVersion, vehicleId, trailerId: trailerId ?? undefined };
+      return shareAttempt(offerId, () => send(offerId, choice));
     },
 
     /** An attempt that came to nothing is kept, since its request may yet arrive. */

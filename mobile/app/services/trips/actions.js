@@ -12,7 +12,6 @@ import { selectDrivenTrip, selectTrip } from './selectors.js';
 /** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
 export function createTripActions({ userId, device, store, db, outbox, media, commands }) {
   const nowText = () => new Date(device.now()).toISOString();
-  const entryOf = (id) => outbox.entries().find((entry) => entry.id === id);
 
   function knownTrip(serviceId) {
     const trip = selectTrip(store.getState(), serviceId);
@@ -77,7 +76,7 @@ export function createTripActions({ userId, device, store, db, outbox, media, co
     /** Replaces a photo that was lost or refused. The steps that waited for it then go on. */
     retakePhoto: (photoId, picture) =>
       media.keep(picture, async (tx, mediaId) => {
-        const entry = entryOf(photoId);
+        const entry = outbox.find(photoId);
         refuseWith(!entry?.refusal && 'not_found');
         await queuePhoto(tx, entry.subject, entry.payload.kind, mediaId, picture);
         await outbox.remove(tx, entry);
@@ -91,13 +90,13 @@ export function createTripActions({ userId, device, store, db, outbox, media, co
         refuseWith(removePhotoRefusal(trip, photo));
         // The server is told even of a photo that is still queued: it may have it, unconfirmed.
         await outbox.add(tx, { type: REMOVE_PHOTO, subject: serviceId, payload: { photoId } });
-        if (entryOf(photoId)) await outbox.remove(tx, entryOf(photoId));
+        if (outbox.find(photoId)) await outbox.remove(tx, outbox.find(photoId));
       }),
 
     /** The user has read a refusal. For a step, the taps that were set aside go with it. */
     dismissRefusal: (entryId) =>
       db.transaction(async (tx) => {
-        const entry = entryOf(entryId);
+        const entry = outbox.find(entryId);
         if (!entry?.refusal) return;
         await (movesTrip(entry) ? dropRefusedMoves(tx, entry.subject) : outbox.remove(tx, entry));
       }),

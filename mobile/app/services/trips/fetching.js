@@ -19,7 +19,7 @@ export function startFetchingTrips({ db, store, api, socket, records, outbox, re
   /** Returns whether the server has such a trip for this user. */
   async function reloadTrip(serviceId) {
     try {
-      await records.save('trip', await api.get(`/services/${serviceId}`));
+      await records.refetch('trip', async () => [await api.get(`/services/${serviceId}`)]);
       return true;
     } catch (error) {
       if (error.status === 404) return false;
@@ -28,8 +28,9 @@ export function startFetchingTrips({ db, store, api, socket, records, outbox, re
   }
 
   refreshers.define('trips', async () => {
-    const active = await api.getAll('/services', { section: 'active' });
-    await records.save('trip', ...active);
+    const active = await records.refetch('trip', () =>
+      api.getAll('/services', { section: 'active' }),
+    );
     const listed = new Set(active.map((trip) => trip.id));
     const ended = records
       .list('trip')

@@ -4,7 +4,15 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectOutbox } from '../outbox/slice.js';
 import { selectRecords } from '../records/slice.js';
 import { selectUserId } from '../session/slice.js';
-import { ADD_PHOTO, CANCEL, REMOVE_PHOTO, SET_ASIDE, STEP } from './entryTypes.js';
+import {
+  ADD_PHOTO,
+  CANCEL,
+  isOfTrip,
+  movesTrip,
+  REMOVE_PHOTO,
+  SET_ASIDE,
+  STEP,
+} from './entryTypes.js';
 
 function moved(trip, { id, payload: { occurredAt } }, status) {
   const event = { id, status, occurredAt, receivedAt: null, pending: true };
@@ -43,7 +51,7 @@ export const selectTripsById = createSelector(
     const trips = { ...confirmed };
     for (const entry of outbox) {
       const trip = trips[entry.subject];
-      if (!trip || !entry.type.startsWith('trip.')) continue;
+      if (!trip || !isOfTrip(entry)) continue;
       const unsent = (trip.unsent ?? 0) + (entry.refusal ? 0 : 1);
       trips[trip.id] = { ...withEntry(trip, entry), unsent };
     }
@@ -77,13 +85,13 @@ export const selectDrivenTrip = createSelector([selectActiveTrips, selectUserId]
 
 /** Refused outbox entries of trips, for the user to see; `setAside` holds the taps lost with each. */
 export const selectTripRefusals = createSelector([selectOutbox], (outbox) => {
-  const refused = outbox.filter((entry) => entry.refusal && entry.type.startsWith('trip.'));
+  const refused = outbox.filter((entry) => entry.refusal && isOfTrip(entry));
   const isSetAside = (entry) => entry.refusal.code === SET_ASIDE;
   return refused
     .filter((entry) => !isSetAside(entry))
     .map((entry) => ({
       ...entry,
-      setAside: [STEP, CANCEL].includes(entry.type)
+      setAside: movesTrip(entry)
         ? refused.filter((other) => isSetAside(other) && other.subject === entry.subject)
         : [],
     }));
