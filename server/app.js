@@ -6,7 +6,12 @@ import { benefitRoutes } from './benefits/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { fleetRoutes } from './fleet/routes.js';
 import { compressJson } from './http/compression.js';
-import { answerUnreadable, applyConventions, sendError } from './http/conventions.js';
+import {
+  answerUnreadable,
+  applyConventions,
+  schemaController,
+  sendError,
+} from './http/conventions.js';
 import { pages } from './http/pages.js';
 import { addApiHeaders, limitRates } from './http/protection.js';
 import { statusRoutes } from './http/status.js';
@@ -59,6 +64,7 @@ export async function buildApp(context) {
     connectionTimeout: 2 * 60_000,
     // While stopping, requests on open connections are served rather than refused.
     return503OnClosing: false,
+    schemaController,
     frameworkErrors: sendError,
     clientErrorHandler: answerUnreadable,
   });

@@ -39,12 +39,18 @@ function compileValidator({ schema, httpPart, method }) {
   };
 }
 
-/** What holds for every request: zod schemas, the language, the error shape and the log line. */
+/** Routes' schemas are zod's. Given this at its creation, Fastify does not load Ajv. */
+export const schemaController = {
+  compilersFactory: {
+    buildValidator: () => compileValidator,
+    // Response schemas only document. Replies are built field by field, so a second check would cost
+    // every request and hide nothing.
+    buildSerializer: () => () => (payload) => JSON.stringify(payload),
+  },
+};
+
+/** What holds for every request: the language, the error shape and the log line. */
 export function applyConventions(app) {
-  app.setValidatorCompiler(compileValidator);
-  // Response schemas only document. Replies are built field by field, so a second check would cost
-  // every request and hide nothing.
-  app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => {
