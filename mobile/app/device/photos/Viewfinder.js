@@ -1,9 +1,13 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { failAs, PhotoProblem } from './problems';
 
 export const hasTorch = true;
+
+// Android would shoot at the sensor's full size, and each step decodes that into memory. It takes
+// the nearest size below this one.
+const PICTURE_SIZE = Platform.select({ android: '3264x2448' });
 
 /** The back camera, after asking for it. `ref.current.shoot()` resolves to a picture's address. */
 export function Viewfinder({ ref, torch, onReady, onProblem }) {
@@ -38,6 +42,7 @@ export function Viewfinder({ ref, torch, onReady, onProblem }) {
       style={StyleSheet.absoluteFill}
       facing="back"
       ratio="4:3"
+      pictureSize={PICTURE_SIZE}
       enableTorch={torch}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
