@@ -1,5 +1,6 @@
 import { LIMITS } from '@freight/domain/limits';
 
+import { createSharedWork } from '../sync/sharedWork.js';
 import { DEFAULT_SEARCH, searchKey, searchParams } from './search.js';
 import { offerActions, selectOfferList, selectSearch } from './slice.js';
 
@@ -11,7 +12,7 @@ const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(ln
 /** The Offers list: its search, its refresh and its later pages. */
 export function startListing({ device, store, refreshers }, { fetchOpenOffers }) {
   const latestAsks = new Map();
-  const pagesInFlight = new Map();
+  const sharePage = createSharedWork();
   let stopWaiting = () => {};
 
   async function locate() {
@@ -67,14 +68,7 @@ export function startListing({ device, store, refreshers }, { fetchOpenOffers })
   async function loadMore() {
     const list = selectOfferList(store.getState());
     if (!list?.nextCursor) return;
-    const page = list.key + list.nextCursor;
-    if (!pagesInFlight.has(page)) {
-      pagesInFlight.set(
-        page,
-        loadPage(list).finally(() => pagesInFlight.delete(page)),
-      );
-    }
-    await pagesInFlight.get(page);
+    await sharePage(list.key + list.nextCursor, () => loadPage(list));
   }
 
   /** Returns false when the phone will not say where it is. Only this sort asks for permission. */
