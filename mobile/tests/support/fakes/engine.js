@@ -1,10 +1,14 @@
 // Makes Node's engine as poor as React Native's Hermes, for the app and its libraries alike.
 
+const iterators = Object.getPrototypeOf(Object.getPrototypeOf([].values()));
+
 const LACKING = [
   [Array, 'fromAsync'],
   [Array.prototype, 'toSorted'],
   [Object, 'groupBy'],
   [Map, 'groupBy'],
+  [iterators, 'drop', 'every', 'filter', 'find', 'flatMap', 'forEach'],
+  [iterators, 'map', 'reduce', 'some', 'take', 'toArray'],
   [Intl, 'DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
   // Android has it, iOS does not.
   [Intl.NumberFormat.prototype, 'formatToParts'],
