@@ -23,6 +23,8 @@ async function switchAccount({ world, seat }) {
   if (!seat.isSignedIn()) return;
   const { phone, person } = seat;
   const { core, commands } = phone;
+  // The question about what is unsent covers the screen, so no tap comes after it.
+  seat.isLeaving = true;
   await seat.attempt(async () => {
     const unsent = await commands.sendBeforeSignOut();
     if (seat.isDead) return;
@@ -30,8 +32,19 @@ async function switchAccount({ world, seat }) {
     await core.signOut();
     seat.person = world.people.find((other) => world.seats.every((each) => each.person !== other));
   });
+  seat.isLeaving = false;
   await seat.openApp();
 }
+
+const fillDisk = ({ seat, pick }) => (seat.writesToFail = 1 + (pick % 12));
+
+/** Faults aimed at the very writes that a user's step is about to make. */
+export const MISHAPS = {
+  none() {},
+  killAtCommit: ({ seat }) => (seat.diesAtCommit = true),
+  killSoon: ({ seat, pick }) => (seat.writesToLive = pick % 4),
+  fillDisk,
+};
 
 /** The faults that are steps. Those of single requests are in network.js. */
 export const FAULTS = {
@@ -43,7 +56,7 @@ export const FAULTS = {
     )?.phone.setOffline(false),
   leaveOrReturn: ({ seat: { phone } }) => phone.setActive(!phone.hardware.isActive),
   killAtWrite: ({ seat, pick }) => (seat.writesToLive = pick % 10),
-  fillDisk: ({ seat, pick }) => (seat.writesToFail = 1 + (pick % 12)),
+  fillDisk,
   skewClock: ({ seat, pick }) => (seat.skewMs = choose(SKEWS_MS, pick)),
   expireTokens: ({ world }) => world.backend.passTime(ACCESS_TOKEN_MS + 1000),
   restartServer,

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { waitAtMost } from '../../../mobile/app/services/timing.js';
 import { AGENT_ACTIONS } from './agentActions.js';
-import { FAULTS } from './faults.js';
+import { FAULTS, MISHAPS } from './faults.js';
 import { bookedOnce } from './invariants/bookedOnce.js';
 import { agrees, queuesEmpty } from './invariants/inStep.js';
 import { keptPrivate } from './invariants/keptPrivate.js';
@@ -19,20 +19,25 @@ function report(world, person, violations) {
   for (const violation of violations) world.violations.add(`${violation} (${person.name})`);
 }
 
-async function act(world, seat, name, pick) {
+async function act(world, seat, { name, mishap = 'none', pick }) {
   await seat.openApp();
   if (!seat.isSignedIn()) return;
   const { phone, person } = seat;
-  const turn = { world, phone, person, pick, commands: phone.commands };
+  const { commands } = phone;
+  const canTap = () => phone.commands === commands && !seat.isLeaving;
+  const turn = { world, phone, person, pick, commands, canTap };
+  MISHAPS[mishap]({ seat, pick });
   const action = seat.attempt(() => USER_ACTIONS[name](turn));
+  world.actions.push(action);
   await waitAtMost(PATIENCE_MS, action);
 }
 
-async function takeStep(world, { name, phone, pick }) {
+async function takeStep(world, step) {
+  const { name, phone, pick } = step;
   const seat = world.seats[phone];
   if (name === 'raceForOffer') {
-    await Promise.all(world.seats.map((each) => act(world, each, 'accept', pick)));
-  } else if (name in USER_ACTIONS) await act(world, seat, name, pick);
+    await Promise.all(world.seats.map((each) => act(world, each, { name, pick })));
+  } else if (name in USER_ACTIONS) await act(world, seat, step);
   else await (AGENT_ACTIONS[name] ?? FAULTS[name])({ world, seat, person: seat.person, pick });
   await sleep(pick % 3);
   await world.network.afterStep();
@@ -40,13 +45,14 @@ async function takeStep(world, { name, phone, pick }) {
 }
 
 async function heal(world) {
-  for (const seat of world.seats) Object.assign(seat, { writesToLive: Infinity, writesToFail: 0 });
+  for (const seat of world.seats) seat.spare();
   await world.network.heal();
   for (const seat of world.seats) {
     if (!seat.phone.hardware.isActive) seat.phone.setActive(true);
     seat.phone.setOffline(false);
     await seat.openApp();
   }
+  await Promise.all(world.actions);
 }
 
 /** Gives what the server holds once the phones have caught up, or have had long enough. */
@@ -56,7 +62,7 @@ async function settle(world) {
     !queuesEmpty(phone).next().done || Object.values(phone.state.loads).some((one) => one.loading);
   for (; ; await sleep(10)) {
     const isLate = Date.now() > deadline;
-    for (const seat of world.seats) await act(world, seat, 'dismissRefusals');
+    for (const seat of world.seats) await act(world, seat, { name: 'dismissRefusals' });
     if (world.seats.some(isBusy) && !isLate) continue;
     // Trips and chat must arrive unasked. The fleet is fetched when its screen opens.
     await Promise.all(world.seats.map(({ phone }) => phone.commands?.refresh('fleet')));

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 
-export const PHONES = 3;
-const STEPS = 50;
+const PHONES = 3;
+const STEPS = 42;
 
 // How often each kind of step comes. The names are those of userActions, agentActions and faults.
 const WEIGHTS = {
-  accept: 9,
-  raceForOffer: 3,
-  workOnTrip: 38,
+  accept: 3,
+  raceForOffer: 2,
+  workOnTrip: 42,
   photographIncident: 3,
-  removePhoto: 4,
-  cancelTrip: 2,
-  drive: 12,
-  sendMessage: 7,
+  removePhoto: 3,
+  cancelTrip: 1.5,
+  drive: 6,
+  sendMessage: 8,
   sendPhotoMessage: 2,
   addVehicle: 2,
   editVehicle: 3,
@@ -23,18 +23,21 @@ const WEIGHTS = {
   reply: 2,
   publishOffer: 1,
   changePay: 1,
-  cancelFromOperations: 2,
+  cancelFromOperations: 1.5,
   approveVehicles: 2,
 
   loseSignal: 4,
   regainSignal: 5,
   leaveOrReturn: 2,
-  killAtWrite: 5,
-  fillDisk: 2,
+  killAtWrite: 2.5,
+  fillDisk: 1,
   skewClock: 2,
   expireTokens: 1,
   restartServer: 0.3,
 };
+
+// What befalls the phone in the middle of a user's step. The names are those of MISHAPS in faults.
+const MISHAP_WEIGHTS = { none: 87, killAtCommit: 7, killSoon: 3, fillDisk: 3 };
 
 const FATES = { pass: 78, dropRequest: 4, dropReply: 5, duplicate: 4, slowRequest: 2 };
 const LATE_FATES = { slowReply: 3, arriveLate: 2, repeatLate: 2 };
@@ -50,7 +53,12 @@ const exactly = (length, item) => fc.array(item, { minLength: length, maxLength:
 
 // `pick` chooses among whatever the step finds on the screen when its turn comes.
 const pick = fc.nat(9999);
-const step = fc.record({ name: weighted(WEIGHTS), phone: fc.nat(PHONES - 1), pick });
+const step = fc.record({
+  name: weighted(WEIGHTS),
+  phone: fc.nat(PHONES - 1),
+  mishap: weighted(MISHAP_WEIGHTS),
+  pick,
+});
 const fate = fc.record({ name: weighted({ ...FATES, ...LATE_FATES }), pick });
 const scenario = fc.record({
   steps: exactly(STEPS, step),

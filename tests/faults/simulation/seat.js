@@ -2,6 +2,7 @@ import { startPhone } from '../../support/phone.js';
 import { watchScreen } from './screen.js';
 
 const TIMING = { firstRetry: 5, longestRetry: 60, lastSendBeforeSignOut: 40, socketHeadStart: 100 };
+const UNHARMED = { writesToLive: Infinity, diesAtCommit: false, writesToFail: 0 };
 
 /** A phone and whoever holds it. Its app can die at any write, and is opened when next needed. */
 export async function startSeat(world, person) {
@@ -20,9 +21,10 @@ export async function startSeat(world, person) {
     phone,
     person,
     isDead: false,
+    isLeaving: false,
     skewMs: 0,
-    writesToLive: Infinity,
-    writesToFail: 0,
+    ...UNHARMED,
+    spare: () => Object.assign(seat, UNHARMED),
     isSignedIn: () => !seat.isDead && phone.state.session.status === 'signedIn',
 
     /** Waits for something that the app does, unless it dies first. Only coded errors are its own. */
@@ -45,11 +47,11 @@ export async function startSeat(world, person) {
   };
 
   hardware.now = () => world.backend.now() + seat.skewMs;
-  hardware.beforeWrite = () => {
+  hardware.beforeWrite = (write) => {
     hardware.isDiskFull = (seat.writesToFail -= 1) >= 0;
-    if ((seat.writesToLive -= 1) >= 0) return;
-    seat.writesToLive = Infinity;
-    seat.isDead = true;
+    const isFatal = (seat.writesToLive -= 1) < 0 || (seat.diesAtCommit && write === 'commit');
+    if (!isFatal) return;
+    Object.assign(seat, { writesToLive: Infinity, diesAtCommit: false, isDead: true });
     phone.kill();
     die();
   };

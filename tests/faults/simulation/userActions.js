@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { missingPhotoKinds, nextStatus } from '@freight/domain/tripFlow';
 import { selectTrailers, selectVehicles } from '../../../mobile/app/services/accounts/selectors.js';
 import { selectMessages } from '../../../mobile/app/services/chat/selectors.js';
+import { selectOfferList } from '../../../mobile/app/services/offers/slice.js';
 import {
   selectActiveTrips,
   selectTripRefusals,
@@ -10,9 +11,10 @@ import { pictureNumber } from './pictures.js';
 import { choose } from './scenario.js';
 
 const FIX_EVERY_MS = 61_000;
+const MOST_TAPS = 4;
 const UNKNOWN_PHONE = '+573209999999';
 
-// Each action gets `{world, phone, commands, person, pick}`, and does what the screen lets it.
+// Each action gets `{world, phone, commands, person, pick, canTap}`, and does what the screen lets it.
 
 async function doing(deed, command) {
   await command;
@@ -26,13 +28,22 @@ const ownTrips = ({ phone, person }) =>
 const ownVehicles = ({ phone, person }) =>
   selectVehicles(phone.state).filter(({ ownerId }) => ownerId === person.id);
 
-async function accept({ world, phone, commands, pick }) {
+async function acceptOneOf(offers, { phone, commands, pick }) {
   const vehicles = selectVehicles(phone.state).filter(({ status }) => status === 'approved');
   const vehicle = choose(vehicles, Math.floor(pick / 100));
   if (!vehicle) return;
-  const offers = world.offers.filter((offer) => offer.requiredBodyType === vehicle.bodyType);
-  const choice = { vehicleId: vehicle.id, trailerId: selectTrailers(phone.state)[0]?.id };
-  await commands.offers.accept(choose(offers, pick), choice);
+  const fitting = offers.filter((offer) => offer.requiredBodyType === vehicle.bodyType);
+  const trailer = choose(selectTrailers(phone.state), Math.floor(pick / 10));
+  const choice = { vehicleId: vehicle.id, trailerId: trailer?.id };
+  if (fitting.length > 0) await commands.offers.accept(choose(fitting, pick), choice);
+}
+
+const raceForOffer = (turn) => acceptOneOf(turn.world.offers, turn);
+
+/** Mostly takes an offer that the phone lists, and now and then one that may be long gone. */
+function accept(turn) {
+  const listed = selectOfferList(turn.phone.state)?.offers ?? [];
+  return acceptOneOf([...listed, ...(turn.pick % 4 === 0 ? turn.world.offers : [])], turn);
 }
 
 function photograph({ world, phone, commands, person }, trip, kind) {
@@ -41,13 +52,20 @@ function photograph({ world, phone, commands, person }, trip, kind) {
   return doing(deed, commands.trips.addPhoto(trip.id, kind, phone.snap(jpeg, place)));
 }
 
-async function workOnTrip(turn) {
+async function doWhatIsNext(turn) {
   const [trip] = ownTrips(turn);
   if (!trip) return accept(turn);
   const status = nextStatus(trip.status);
   const [kind] = missingPhotoKinds(status, trip.photos);
   const tap = kind ? photograph(turn, trip, kind) : turn.commands.trips.advance(trip.id, status);
   await Promise.all([tap, turn.pick % 2 && drive(turn)]);
+}
+
+/** A few taps in a row, so that trips reach their delivery within a seed. */
+async function workOnTrip(turn) {
+  for (let taps = 1 + (turn.pick % MOST_TAPS); taps > 0 && turn.canTap(); taps -= 1) {
+    await doWhatIsNext(turn);
+  }
 }
 
 async function photographIncident(turn) {
@@ -132,6 +150,7 @@ async function dismissRefusals({ phone, commands }) {
 
 export const USER_ACTIONS = {
   accept,
+  raceForOffer,
   workOnTrip,
   photographIncident,
   removePhoto,

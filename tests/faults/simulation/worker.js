@@ -8,8 +8,8 @@ if (mutant) register('./mutants.js', import.meta.url, { data: mutant });
 const { startBackend } = await import('./backend.js');
 const { runSeed } = await import('./runSeed.js');
 
-const trace = ({ name, phone, holder, pick }) =>
-  console.log(`phone ${phone} (${holder}): ${name} ${pick}`);
+const trace = ({ name, phone, holder, mishap, pick }) =>
+  console.log(`phone ${phone} (${holder}): ${name} ${pick}, mishap ${mishap}`);
 
 const backend = await startBackend();
 try {

@@ -7,6 +7,7 @@ import { pictureNumber } from './pictures.js';
 import { startSeat } from './seat.js';
 
 const OFFER_HOURS = 12;
+const BODY_TYPES_ON_OFFER = ['flatbed', 'tractor', 'flatbed', 'tractor', 'tractor'];
 
 async function makePerson(url, make, overrides) {
   const person = await signIn(url, `test:${randomUUID()}`);
@@ -17,17 +18,18 @@ async function makePerson(url, make, overrides) {
   return person;
 }
 
-// Two flatbeds compete for loads. Two tractors do too, and for their owner's only trailer.
+// Two flatbeds compete for loads. Two tractors do too, and for their owner's two trailers.
 async function makePeople(url, make) {
   const [ana, marta, luis, bruno] = await Promise.all(
     [{}, {}, { roles: ['driver'] }, {}].map((overrides) => makePerson(url, make, overrides)),
   );
   const tractor = { bodyType: 'tractor' };
-  [ana.vehicle, bruno.vehicle, luis.vehicle, marta.vehicle] = await Promise.all([
+  [ana.vehicle, bruno.vehicle, luis.vehicle, marta.vehicle, luis.trailer] = await Promise.all([
     make.approvedVehicle(ana),
     make.approvedVehicle(bruno),
     make.approvedVehicle(marta, { ...tractor, driverPhone: luis.user.phone }),
     make.approvedVehicle(marta, tractor),
+    make.approvedTrailer(marta),
     make.approvedTrailer(marta),
   ]);
   luis.employer = marta;
@@ -50,6 +52,8 @@ export async function createWorld(backend, { fates }) {
     people: await makePeople(backend.server.url, make),
     network: createNetwork(),
     offers: [],
+    /** What the users have begun. A step does not wait for its end. */
+    actions: [],
     /** What went wrong while the steps ran, as opposed to what is found after them. */
     violations: new Set(),
     /** Marks what a user makes, so that it can be told apart without trusting the app's ids. */
@@ -60,9 +64,11 @@ export async function createWorld(backend, { fates }) {
     },
     stop: () => world.seats.forEach((seat) => seat.phone.stop()),
   };
-  for (const bodyType of ['flatbed', 'flatbed', 'tractor', 'tractor']) {
-    await world.publishOffer(bodyType);
-  }
+  for (const bodyType of BODY_TYPES_ON_OFFER) await world.publishOffer(bodyType);
+  // Accepting needs a connection, so two begin with a trip that they can run without one.
+  const [ana, , luis] = world.people;
+  await make.tryAccept(ana, world.offers[0]);
+  await make.tryAccept(luis, world.offers[1], { trailerId: luis.trailer.id });
   world.seats = await Promise.all(fates.map((_, index) => startSeat(world, world.people[index])));
   world.seats.forEach((seat, index) => world.network.disturb(seat.phone.link, fates[index]));
   return world;
