@@ -1,6 +1,5 @@
 export const ROLES = ['driver', 'owner'];
 export const BODY_TYPES = ['box', 'flatbed', 'tanker', 'refrigerated', 'tractor', 'van', 'dump'];
-export const REVIEW_STATUSES = ['pending_review', 'approved', 'rejected'];
 export const SHIPPER_TYPES = ['person', 'company'];
 export const OFFER_STATUSES = ['open', 'taken', 'withdrawn'];
 export const OFFER_SORTS = ['pickup', 'pay', 'payPerKm', 'nearest'];

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 const fromMs = (column) => `to_timestamp(${column} / 1000)`;
 const toMs = (column) => `(extract(epoch from ${column}) * 1000)::float8`;
 
-export const READ_TRIPS = `
+const READ_TRIPS = `
   select t.id, t.driver_id as "driverId", t.owner_id as "ownerId", t.status,
     t.cancelled_by as "cancelledBy", ${toMs('t.accepted_at')} as "acceptedAt",
     ${toMs('t.status_changed_at')} as "statusChangedAt", ${toMs('t.ended_at')} as "endedAt",
@@ -69,7 +69,7 @@ function element(value) {
 const column = (rows, name) => `{${rows.map((row) => element(row[name])).join()}}`;
 
 /** The parameters of STORE_PINGS. */
-export const storeParameters = (pings, positions) => [
+const storeParameters = (pings, positions) => [
   ...PING_COLUMNS.map((name) => column(pings, name)),
   ...POSITION_COLUMNS.map((name) => column(positions, name)),
 ];

@@ -71,7 +71,7 @@ test('every value of the vocabulary has a label', () => {
   const groups = {
     bodyType: vocabulary.BODY_TYPES,
     status: [
-      ...vocabulary.REVIEW_STATUSES,
+      ...['pending_review', 'approved', 'rejected'],
       ...vocabulary.OFFER_STATUSES,
       ...vocabulary.TRIP_STATUSES,
     ],
