@@ -6,13 +6,16 @@ import { ensureInstalled } from './lib/install.js';
 import { buildPages } from './lib/pages.js';
 import { main, root, run, runTool } from './lib/run.js';
 
+// Each test file starts PGlite anew, and ends before optimising its WebAssembly would pay.
+const UNOPTIMISED_WASM = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
+
 function runNodeTests(folder) {
   const files = readdirSync(path.join(root, 'tests', folder), { recursive: true })
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join('tests', folder, name));
   // Two at once on any machine, since many tests mostly wait.
   const options = ['--test', '--test-concurrency=2', '--test-reporter=spec'];
-  return run(process.execPath, [...options, ...files]);
+  return run(process.execPath, [...UNOPTIMISED_WASM, ...options, ...files]);
 }
 
 async function withPages(runSuite) {
