@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { messageFor } from '@freight/domain/messages/index';
+
 import {
   selectBenefits,
   selectNeedsProfile,
@@ -8,6 +10,7 @@ import {
   selectVehicles,
 } from '../../mobile/app/services/accounts/selectors.js';
 import { makeJpeg } from '../support/client.js';
+import { DAY } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { phoneOf } from '../support/signedInPhone.js';
 
@@ -63,6 +66,23 @@ test('a profile and a vehicle saved offline survive a restart, and leave no docu
   assert.deepEqual(await platesOn(await server.signIn('newcomer')), ['OFF123']);
   await phone.until(() => phone.hardware.keptFiles.size === 0);
   assert.equal(phone.hardware.cachedFiles.size, 0);
+});
+
+test('a vehicle whose insurance ends while its save waits keeps its input and photos, and says why', async (t) => {
+  const phone = await phoneOf(t, await make.person('late'));
+  await goOffline(phone);
+  const { id } = await saveVehicle(phone, { plate: 'OLD123', insuranceExpiry: make.dateIn(1) });
+  server.clock.advance(2 * DAY);
+  t.after(() => server.clock.advance(-2 * DAY));
+  await goOnline(phone);
+  await phone.restart();
+
+  const { refusal } = selectVehicles(phone.state).find((vehicle) => vehicle.id === id);
+  assert.deepEqual(refusal.fields, { insuranceExpiry: messageFor('expiry_not_future', 'en') });
+  const values = { ...refusal.values, insuranceExpiry: make.dateIn(365) };
+  await phone.commands.accounts.save({ kind: 'vehicle', id, values });
+  await phone.until((state) => state.outbox.length === 0);
+  assert.deepEqual(await platesOn(await server.signIn('late')), ['OLD123']);
 });
 
 test('a refused first profile returns to setup with its input, and vehicles wait for the correction', async (t) => {
