@@ -1,3 +1,4 @@
+export { CardList } from './CardList';
 export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
@@ -8,4 +9,3 @@ export { ProgressBar } from './ProgressBar';
 export { Sheet } from './Sheet';
 export { Bone, Skeleton, SkeletonCards } from './Skeleton';
 export { toast } from './Toast';
-export { ListState } from './ListState';

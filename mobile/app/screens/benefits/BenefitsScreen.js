@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Screen } from '../../components/base';
 import { BenefitCard } from '../../components/benefits/BenefitCard';
 import { RedeemSheet } from '../../components/benefits/RedeemSheet';
-import { ListState, toast } from '../../components/feedback';
+import { CardList, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
@@ -23,22 +23,15 @@ export function BenefitsScreen() {
   const load = useRefresher('benefits');
   const [sheet, setSheet] = useState(null);
   return (
-    <Screen title={t('common.tabs.Benefits')} refreshing={load.refreshing} onRefresh={load.refresh}>
-      {benefits.length === 0 && (
-        <ListState
-          load={load}
-          icon={BadgePercent}
-          title={t('benefits.empty')}
-          message={t('benefits.emptyHelp')}
-        />
-      )}
-      {benefits.map((benefit) => (
-        <BenefitCard
-          key={benefit.id}
-          benefit={benefit}
-          onPress={() => setSheet({ benefit, visible: true })}
-        />
-      ))}
+    <Screen title={t('common.tabs.Benefits')} scroll={false}>
+      <CardList
+        load={load}
+        empty={{ icon: BadgePercent, title: t('benefits.empty'), message: t('benefits.emptyHelp') }}
+        data={benefits}
+        renderItem={({ item: benefit }) => (
+          <BenefitCard benefit={benefit} onPress={() => setSheet({ benefit, visible: true })} />
+        )}
+      />
       {sheet && (
         <RedeemSheet
           {...sheet}

@@ -1,11 +1,10 @@
-import { useScrollToTop } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Route from 'lucide-react-native/icons/route';
-import { useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { contentStyle, pullToRefresh, Screen, SegmentedControl } from '../../components/base';
-import { ListState } from '../../components/feedback';
+import { Screen, SegmentedControl } from '../../components/base';
+import { CardList } from '../../components/feedback';
 import { MoreRows } from '../../components/offers/MoreRows';
 import { TripCard } from '../../components/trips/TripCard';
 import { t } from '../../content';
@@ -19,17 +18,15 @@ import {
   selectHasOlderTrips,
 } from '../../services/trips/selectors';
 
-function TripList({ navigation, refresher, trips, empty, ...list }) {
+function TripList({ navigation, refresher, trips, ...list }) {
   const userId = useUserId();
   const online = useOnline();
   const load = useRefresher(refresher);
-  const rows = useRef(null);
-  useScrollToTop(rows);
   return (
-    <FlatList
-      ref={rows}
+    <CardList
+      // Offline, the banner already says that this is what the phone has.
+      load={{ ...load, loaded: load.loaded || !online }}
       data={trips}
-      keyExtractor={(trip) => trip.id}
       renderItem={({ item }) => (
         <TripCard
           trip={item}
@@ -37,12 +34,7 @@ function TripList({ navigation, refresher, trips, empty, ...list }) {
           onPress={() => navigation.navigate('TripDetail', { serviceId: item.id })}
         />
       )}
-      contentContainerStyle={[contentStyle, styles.list]}
-      refreshControl={pullToRefresh(load.refreshing, load.refresh)}
-      // Offline, the banner already says that this is what the phone has.
-      ListEmptyComponent={
-        <ListState load={{ ...load, loaded: load.loaded || !online }} {...empty} />
-      }
+      contentContainerStyle={styles.list}
       {...list}
     />
   );

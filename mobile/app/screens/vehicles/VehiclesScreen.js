@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, MenuRow, RowsCard, Screen, Section } from '../../components/base';
-import { ListState, Notice, Sheet } from '../../components/feedback';
+import { CardList, Notice, Sheet } from '../../components/feedback';
 import { FLEET_ICONS, FleetCard } from '../../components/vehicles/FleetCard';
 import { t } from '../../content';
 import { space, Text } from '../../design-system';
@@ -32,35 +32,42 @@ function RefusedRemoval({ record: { plate, refusal } }) {
   );
 }
 
-function FleetCards({ kind, records, onEdit }) {
+function FleetRow({ kind, record, heading, onEdit }) {
   const userId = useUserId();
   const today = useToday();
   const leave = useLeaveVehicle();
-  return records.map((record) => {
-    const isOwn = record.ownerId === userId;
-    return (
-      <Fragment key={record.id}>
-        {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
-        <FleetCard
-          kind={kind}
-          record={record}
-          userId={userId}
-          today={today}
-          onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
-        >
-          {!isOwn && kind === 'vehicle' && (
-            <Button
-              compact
-              variant="secondary"
-              title={t('fleet.leave')}
-              onPress={() => leave(record)}
-            />
-          )}
-        </FleetCard>
-      </Fragment>
-    );
-  });
+  const isOwn = record.ownerId === userId;
+  return (
+    <View style={styles.row}>
+      {heading && <Section title={heading} />}
+      {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
+      <FleetCard
+        kind={kind}
+        record={record}
+        userId={userId}
+        today={today}
+        onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
+      >
+        {!isOwn && kind === 'vehicle' && (
+          <Button
+            compact
+            variant="secondary"
+            title={t('fleet.leave')}
+            onPress={() => leave(record)}
+          />
+        )}
+      </FleetCard>
+    </View>
+  );
 }
+
+const rowsOf = (kind, records, heading) =>
+  records.map((record, index) => ({
+    id: record.id,
+    kind,
+    record,
+    heading: index === 0 && heading,
+  }));
 
 function AddSheet({ visible, onClose, onChoose }) {
   const chosen = useRef(null);
@@ -97,34 +104,33 @@ export function VehiclesScreen({ navigation }) {
   const load = useRefresher('fleet');
   const [adding, setAdding] = useState(false);
   const openForm = (kind, id) => navigation.navigate(FORMS[kind], { id });
+  const top = (
+    <View style={styles.top}>
+      <Text variant="title" style={styles.title}>
+        {t('fleet.title')}
+      </Text>
+      <Button
+        compact
+        icon={Plus}
+        title={t('fleet.add')}
+        label={t('fleet.addLabel')}
+        onPress={() => setAdding(true)}
+      />
+    </View>
+  );
   return (
-    <Screen title={t('common.tabs.Vehicles')} refreshing={load.refreshing} onRefresh={load.refresh}>
-      <View style={styles.top}>
-        <Text variant="title" style={styles.title}>
-          {t('fleet.title')}
-        </Text>
-        <Button
-          compact
-          icon={Plus}
-          title={t('fleet.add')}
-          label={t('fleet.addLabel')}
-          onPress={() => setAdding(true)}
-        />
-      </View>
-      {vehicles.length + trailers.length === 0 && (
-        <ListState
-          load={load}
-          icon={FLEET_ICONS.vehicle}
-          title={t('fleet.empty')}
-          message={t('fleet.emptyHelp')}
-        />
-      )}
-      <FleetCards kind="vehicle" records={vehicles} onEdit={openForm} />
-      {trailers.length > 0 && (
-        <Section title={t('fleet.trailers')}>
-          <FleetCards kind="trailer" records={trailers} onEdit={openForm} />
-        </Section>
-      )}
+    <Screen title={t('common.tabs.Vehicles')} scroll={false}>
+      <CardList
+        load={load}
+        empty={{
+          icon: FLEET_ICONS.vehicle,
+          title: t('fleet.empty'),
+          message: t('fleet.emptyHelp'),
+        }}
+        data={[...rowsOf('vehicle', vehicles), ...rowsOf('trailer', trailers, t('fleet.trailers'))]}
+        renderItem={({ item }) => <FleetRow {...item} onEdit={openForm} />}
+        ListHeaderComponent={top}
+      />
       <AddSheet visible={adding} onClose={() => setAdding(false)} onChoose={openForm} />
     </Screen>
   );
@@ -133,4 +139,5 @@ export function VehiclesScreen({ navigation }) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   title: { flexGrow: 1 },
+  row: { gap: space.sm },
 });
