@@ -14,6 +14,7 @@ function patternFor(character) {
 /**
  * True where one of the columns contains the typed text, whatever its accents, case or
  * punctuation. It is a pattern because the `unaccent` extension is not on every database.
+ * Where `pg_trgm` is, the pattern uses the indexes of migration 0001.
  */
 export function mentions(text, ...columns) {
   const pattern = [...foldText(text)].map(patternFor).join('');

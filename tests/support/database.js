@@ -8,6 +8,8 @@ import { writeDurably } from '../../server/files.js';
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** Options for a test that cannot run on the embedded database. */
 export const needsPostgres = { skip: !POSTGRES_URL && 'needs TEST_DATABASE_URL' };
+/** Options for a test that is about the embedded database itself. */
+export const needsEmbedded = { skip: Boolean(POSTGRES_URL) && 'runs on the embedded database' };
 
 export async function query(connectionString, text, values) {
   const client = new pg.Client({ connectionString });
