@@ -30,14 +30,13 @@ export async function openHistory({ db, store, records, outbox }) {
 
   // Only a server restored from a backup gives a number or an id to a second message.
   async function contradicts(tx, messages) {
-    for (const { seq, id } of messages) {
-      const clashes = await tx.all(
-        'SELECT 1 FROM messages WHERE (seq = ? AND id <> ?) OR (id = ? AND seq <> ?)',
-        [seq, id, id, seq],
-      );
-      if (clashes.length > 0) return true;
-    }
-    return false;
+    const clashes = await tx.all(
+      `SELECT 1 FROM json_each(?) AS given CROSS JOIN messages AS held
+       WHERE (held.seq = given.value ->> 'seq' AND held.id <> given.value ->> 'id')
+          OR (held.id = given.value ->> 'id' AND held.seq <> given.value ->> 'seq')`,
+      [JSON.stringify(messages)],
+    );
+    return clashes.length > 0;
   }
 
   async function endOfRun(tx, seq) {
@@ -62,10 +61,11 @@ export async function openHistory({ db, store, records, outbox }) {
       await dropBefore(tx, messages[0]?.seq ?? 0);
     }
 
-    for (const message of messages) {
-      const row = [message.seq, message.id, Number(message.fromAgent), JSON.stringify(message)];
-      await tx.run('INSERT OR IGNORE INTO messages VALUES (?, ?, ?, ?)', row);
-    }
+    await tx.run(
+      `INSERT OR IGNORE INTO messages
+       SELECT value ->> 'seq', value ->> 'id', value ->> 'fromAgent', value FROM json_each(?)`,
+      [JSON.stringify(messages)],
+    );
     const next = {
       ...known,
       syncedSeq: syncedSeq === null ? null : await endOfRun(tx, syncedSeq),

@@ -14,15 +14,13 @@ export async function openRecords({ db, store }) {
   const list = (kind) => Object.values(selectRecords(store.getState(), kind));
 
   async function write(tx, kind, bodies) {
-    const saved = [];
-    for (const body of bodies) {
-      const text = JSON.stringify(body);
-      if (JSON.stringify(get(kind, body.id)) === text) continue;
-      await putRecordRow(tx, kind, body.id, text);
-      noteWrite(kind, body.id);
-      saved.push({ kind, body });
-    }
-    if (saved.length > 0) tx.afterCommit(() => store.dispatch(recordsSaved(saved)));
+    const changed = bodies.filter(
+      (body) => JSON.stringify(get(kind, body.id)) !== JSON.stringify(body),
+    );
+    if (changed.length === 0) return;
+    await putRecordRows(tx, kind, changed);
+    for (const { id } of changed) noteWrite(kind, id);
+    tx.afterCommit(() => store.dispatch(recordsSaved(changed.map((body) => ({ kind, body })))));
   }
 
   /** A late reply or event never overwrites a higher version. */
@@ -64,5 +62,9 @@ export async function openRecords({ db, store }) {
   return { get, list, put, remove, save, refetch };
 }
 
-export const putRecordRow = (tx, kind, id, text) =>
-  tx.run('INSERT OR REPLACE INTO records VALUES (?, ?, ?)', [kind, id, text]);
+// One statement for a whole list, since each one is several trips to the database's thread.
+export const putRecordRows = (tx, kind, bodies) =>
+  tx.run("INSERT OR REPLACE INTO records SELECT ?, value ->> 'id', value FROM json_each(?)", [
+    kind,
+    JSON.stringify(bodies),
+  ]);

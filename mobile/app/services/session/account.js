@@ -1,5 +1,5 @@
 import { FEATURES } from '../features.js';
-import { putRecordRow } from '../records/records.js';
+import { putRecordRows } from '../records/records.js';
 
 // The `account` row says whose data the phone holds. Without it, all that is stored is left over.
 
@@ -14,7 +14,7 @@ export function saveAccount(database, user) {
     await tx.run('INSERT INTO account VALUES (?, ?, 0)', [user.id, user.authSubject]);
     // A server that has lost the account gives the same person a new id.
     await tx.run("DELETE FROM records WHERE kind = 'profile'");
-    await putRecordRow(tx, 'profile', user.id, JSON.stringify(user));
+    await putRecordRows(tx, 'profile', [user]);
   });
 }
 
