@@ -163,3 +163,24 @@ for (const [arrives, title, link] of [
     expect(await servicesOf(ana)).toHaveLength(arrives ? 1 : 0);
   });
 }
+
+test('an owner with many trucks accepts with one beyond the first five', async ({
+  page,
+  server,
+}) => {
+  const make = fixturesFor(server);
+  const ana = await make.person('ana');
+  const trucks = [];
+  for (const plate of ['AAA101', 'AAA102', 'AAA103', 'AAA104', 'AAA105', 'AAA106']) {
+    trucks.push(await make.approvedVehicle(ana, { plate }));
+  }
+  const offer = await make.offer();
+  await signIn(page, 'ana');
+  await offerCard(page, offer).click();
+  await expect(page.getByRole('radio')).toHaveCount(5);
+
+  await button(page, 'Show all 6').click();
+  await page.getByRole('radio', { name: /^AAA106/ }).click();
+  await acceptShownOffer(page);
+  expect(await servicesOf(ana)).toMatchObject([{ vehicleId: trucks[5].id }]);
+});

@@ -1,11 +1,14 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Container from 'lucide-react-native/icons/container';
 import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatWeight } from '../../content/format';
 import { colors, Icon, radius, space, Text, tones } from '../../design-system';
-import { Fact, OptionList, Section } from '../base';
+import { Button, Fact, OptionList, Section } from '../base';
+
+const SHOWN_AT_FIRST = 5;
 
 function Unusable({ icon, label, description, refusal }) {
   return (
@@ -48,13 +51,30 @@ const trailerOption = ({ trailer, refusal }) => ({
   refusal,
 });
 
-function Choice({ title, options, ...list }) {
-  const usable = options.filter((option) => !option.refusal);
-  if (usable.length === 0) return null;
+/** Gives `children` the first options, since drawing a whole fleet would hold up the offer. */
+function Group({ title, options, children }) {
+  const [showsAll, setShowsAll] = useState(false);
+  if (options.length === 0) return null;
+  const shown = showsAll ? options : options.slice(0, SHOWN_AT_FIRST);
   return (
     <Section title={title}>
-      <OptionList label={title} options={usable} {...list} />
+      {children(shown)}
+      {shown.length < options.length && (
+        <Button
+          variant="link"
+          title={t('offers.showAll', { count: options.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Section>
+  );
+}
+
+function Choice({ title, options, ...list }) {
+  return (
+    <Group title={title} options={options.filter((option) => !option.refusal)}>
+      {(shown) => <OptionList label={title} options={shown} {...list} />}
+    </Group>
   );
 }
 
@@ -77,15 +97,15 @@ export function VehicleChoice({ choice, userId }) {
         value={choice.trailer?.id}
         onChange={choice.chooseTrailer}
       />
-      {unusable.length > 0 && (
-        <Section title={t('offers.unusable')}>
+      <Group title={t('offers.unusable')} options={unusable}>
+        {(shown) => (
           <View style={styles.list}>
-            {unusable.map((option) => (
+            {shown.map((option) => (
               <Unusable key={option.value} {...option} />
             ))}
           </View>
-        </Section>
-      )}
+        )}
+      </Group>
     </>
   );
 }
