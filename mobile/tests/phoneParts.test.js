@@ -11,6 +11,7 @@ import { PhotoViewer } from '../app/components/photos/PhotoViewer';
 import { SignaturePad } from '../app/components/photos/SignaturePad';
 import { PAGE_SCRIPT } from '../app/components/photos/signaturePage';
 import { config } from '../app/config';
+import { formatMoney } from '../app/content/format';
 import { pickFromGallery } from '../app/device/photos/gallery';
 import { finishPhoto } from '../app/device/photos/processing';
 import { hardware, resetHardware } from './support/hardware';
@@ -122,4 +123,9 @@ test('a photo too heavy at every quality shrinks until it fits, and leaves nothi
   expect(corners).toEqual(['red', 'green', 'blue', 'yellow']);
   expect([...hardware.files.keys()]).toEqual([source, uri]);
   expect(hardware.bitmapsHeld).toBe(0);
+});
+
+test('pay has its sign, as in a browser, though Hermes ignores narrowSymbol', () => {
+  expect(formatMoney('2500000')).toBe('$2,500,000');
+  expect(formatMoney('900', 'USD')).toMatch(/^USD\s900$/);
 });

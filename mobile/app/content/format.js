@@ -19,8 +19,8 @@ export function setRegion(served) {
 // Building a NumberFormat is slow on Hermes, and a list formats hundreds of values.
 const numberFormats = new Map();
 
-function formatWith(options, value) {
-  const locale = `${currentLanguage()}-${region.country}`;
+function formatWith(options, value, language = currentLanguage()) {
+  const locale = `${language}-${region.country}`;
   const key = locale + JSON.stringify(options);
   if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(locale, options));
   return numberFormats.get(key).format(value);
@@ -29,12 +29,18 @@ function formatWith(options, value) {
 export const formatNumber = (value, decimals = 0) =>
   formatWith({ maximumFractionDigits: decimals }, value);
 
+const spanishSignOf = (currency) =>
+  formatWith({ style: 'currency', currency }, 0, 'es').replace(/[\d\s.,]/g, '');
+
 /** Cents appear only when there are some. */
 export function formatMoney(amount, currency = region.currency) {
   const decimals = Number.isInteger(Number(amount)) ? 0 : 2;
   const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-  const currencyDisplay = currency === region.currency ? 'narrowSymbol' : 'code';
-  return formatWith({ style: 'currency', currency, currencyDisplay, ...digits }, Number(amount));
+  const spelled = (currencyDisplay) =>
+    formatWith({ style: 'currency', currency, currencyDisplay, ...digits }, Number(amount));
+  if (currency !== region.currency) return spelled('code');
+  // Hermes ignores `narrowSymbol`, and in English writes "COP 900". Spanish knows the local sign.
+  return spelled('narrowSymbol').replace(/^[A-Z]{3}\s?/, () => spanishSignOf(currency));
 }
 
 export const formatWeight = (kg) => `${formatNumber(kg)} kg`;
