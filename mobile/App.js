@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -8,8 +7,6 @@ import { ErrorBoundary } from './app/components/feedback';
 import { fontFiles } from './app/design-system/fontFiles';
 import { CoreContext } from './app/hooks/useCore';
 import { Root } from './app/navigation/Root';
-
-SplashScreen.preventAutoHideAsync();
 
 export default function App({ core }) {
   // Without its fonts the app is still usable, so an error ends the wait too.

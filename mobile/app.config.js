@@ -83,6 +83,7 @@ const plugins = ({ variant, allowsHttp, mapsKeys }) => [
       motionUsagePermission: false,
     },
   ],
+  'expo-background-task',
   ['expo-notifications', { icon: './assets/notification.png', color: BRAND_COLOR }],
   [
     'expo-camera',

@@ -8,7 +8,7 @@ const withoutPush = (config) =>
     return mod;
   });
 
-// expo-task-manager declares background fetch, which the location task does not need.
+// expo-task-manager declares background fetch, which neither of the app's tasks needs.
 const withoutBackgroundFetch = (config) =>
   withInfoPlist(config, (mod) => {
     const modes = mod.modResults.UIBackgroundModes ?? [];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createCore } from '../../mobile/app/services/core.js';
-import { defineLocationTask } from '../../mobile/app/services/tracking/task.js';
+import { defineTasks } from '../../mobile/app/services/tasks.js';
 import { startLink } from './link.js';
 import { createDevice, createHardware } from './phoneHardware.js';
 import { waitFor } from './waitFor.js';
@@ -50,7 +50,7 @@ export async function startPhone(serverUrl, { timing } = {}) {
       run = { isDead: false };
       phone.device = createDevice(hardware, run);
       phone.core = createCore({ device: phone.device, config });
-      defineLocationTask(phone);
+      defineTasks(phone);
       return phone.core.ready;
     },
     /** As the system does it: nothing more is written, and an open transaction is lost. */

@@ -19,6 +19,8 @@ export function createHardware() {
     tray: new Map(),
     events: new EventEmitter(),
     gps: createGps(),
+    /** The system's scheduler. `fire` runs the task of the running app, and resolves when it ends. */
+    wakeUps: { isRequested: false, requests: 0, fire: null },
     isActive: true,
     isDiskFull: false,
     isKeychainLocked: false,
@@ -32,7 +34,7 @@ const never = () => new Promise(() => {});
 
 /** The device that one run of the app sees. Once `run.isDead`, none of its calls does anything. */
 export function createDevice(hardware, run) {
-  const { database, keptFiles, cachedFiles, events } = hardware;
+  const { database, keptFiles, cachedFiles, events, wakeUps } = hardware;
 
   const reading =
     (work) =>
@@ -103,6 +105,14 @@ export function createDevice(hardware, run) {
       ),
     },
     location: createLocation(hardware, reading),
+    wakeUps: {
+      onWake: (handle) => void (wakeUps.fire = handle),
+      request: reading(() => {
+        if (!wakeUps.isRequested) wakeUps.requests += 1;
+        wakeUps.isRequested = true;
+      }),
+      cancel: reading(() => void (wakeUps.isRequested = false)),
+    },
     notifications: {
       askPermission: reading(() => true),
       show: reading((notification) => {

@@ -53,7 +53,11 @@ export const tracking = {
     service: { title: 'Trip in progress', body: 'Sharing your location until the service ends' },
     unsentProof: {
       title: 'Your proof has not been sent yet',
-      body: 'It is saved on this phone. Open the app when you have signal to send it.',
+      body: 'Open the app when you have signal to send it. It is saved, and the phone will also try by itself, but that can take hours.',
+    },
+    refusedProof: {
+      title: 'Something you saved was not accepted',
+      body: 'Open your service to see why.',
     },
   },
   es: {
@@ -113,7 +117,11 @@ export const tracking = {
     },
     unsentProof: {
       title: 'Tus comprobantes aún no se han enviado',
-      body: 'Están guardados en este teléfono. Abre la app cuando tengas señal para enviarlos.',
+      body: 'Abre la app cuando tengas señal para enviarlos. Están guardados y el teléfono también lo intentará solo, pero puede tardar horas.',
+    },
+    refusedProof: {
+      title: 'Algo que guardaste no fue aceptado',
+      body: 'Abre tu servicio para ver el motivo.',
     },
   },
 };

@@ -8,6 +8,7 @@ import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
 import { secrets } from './secrets';
+import { wakeUps } from './wakeUps';
 
 const LANGUAGES = ['en', 'es'];
 
@@ -26,6 +27,7 @@ export const device = {
   network,
   appState,
   notifications,
+  wakeUps,
   uuid: () => randomUUID(),
   now: () => Date.now(),
   language: preferredLanguage(),

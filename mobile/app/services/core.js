@@ -23,7 +23,7 @@ import { createStore } from './store.js';
 import { DEFAULT_TIMING } from './timing.js';
 
 /**
- * The app without its screens. The screens, the background task and the tests all use this.
+ * The app without its screens. The screens, the background tasks and the tests all use this.
  * `ready` resolves once what was on disk is in the store.
  */
 export function createCore({ device, config: given }) {

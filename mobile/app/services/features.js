@@ -4,6 +4,7 @@ import { notifierFeature } from './notifications/feature.js';
 import { offersFeature } from './offers/feature.js';
 import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
+import { wakingFeature } from './waking/feature.js';
 
 /**
  * The parts of the core, started in this order. A feature has:
@@ -18,4 +19,5 @@ export const FEATURES = [
   chatFeature,
   notifierFeature,
   trackingFeature,
+  wakingFeature,
 ];

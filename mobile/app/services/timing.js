@@ -12,6 +12,8 @@ export const DEFAULT_TIMING = {
   feedPollSparing: 5 * 60_000,
   offerBurst: 3_000,
   taskSending: 10_000,
+  // Android allows ten minutes and iOS a few. A photo takes over a minute on a slow link.
+  wakeUpSending: 5 * 60_000,
   lastSendBeforeStop: 5_000,
   fixWatchdog: 30_000,
   positionPoll: 20_000,

@@ -6,7 +6,7 @@ import App from '../../App';
 import { setLanguage } from '../../app/content';
 import { device } from '../../app/device';
 import { createCore } from '../../app/services/core';
-import { defineLocationTask } from '../../app/services/tracking/task';
+import { defineTasks } from '../../app/services/tasks';
 import { hardware, resetHardware } from './hardware';
 
 const QUICK_RETRIES = { firstRetry: 20, longestRetry: 200, lastSendBeforeSignOut: 500 };
@@ -52,7 +52,7 @@ export async function launchApp(server, { as, language = 'en', intercept } = {})
 
   async function start(name) {
     app.core = createCore({ device: { ...device, language }, config });
-    defineLocationTask({ core: app.core, device });
+    defineTasks({ core: app.core, device });
     await app.core.ready;
     if (name) await app.core.signIn(`test:${name}`);
     render(<App core={app.core} />);

@@ -15,6 +15,8 @@ export function resetHardware() {
     files: new Map(),
     /** `access` and `answer`, the user's at the prompts: always, whileInUse, approximate or denied. */
     gps: { isOn: true, access: 'always', answer: 'always', place: null, task: null, prompts: [] },
+    /** The registered background task, as `{name, options}`. */
+    wakeUp: null,
     isDiskFull: false,
     cameraAllowed: true,
     /** What the user does in the system's picker: gives a file's bytes, or null to cancel. */

@@ -11,6 +11,9 @@ jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
+jest.mock('expo-background-task/build/ExpoBackgroundTaskModule', () =>
+  require('./fakes/backgroundTask'),
+);
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -80,6 +83,8 @@ const EXPECTED_WARNINGS = [
   'not wrapped in act',
   // From react-native-modal and the stack navigator.
   'InteractionManager has been deprecated',
+  // jest-expo's fake modules include Expo Go's.
+  'not available in Expo Go',
 ];
 for (const level of ['error', 'warn']) {
   const report = console[level];

@@ -25,9 +25,10 @@ export async function openOutbox({ device, db, store, media, lanes }) {
   function laneNamed(name) {
     if (!ownLanes.has(name)) {
       const countUnsent = () => entries().filter((entry) => entry.lane === name).length;
+      const hasWork = () => Boolean(nextIn(name));
       ownLanes.set(
         name,
-        lanes.open(() => sendNext(name), { countUnsent }),
+        lanes.open(() => sendNext(name), { countUnsent, hasWork }),
       );
     }
     return ownLanes.get(name);

@@ -71,17 +71,23 @@ function createLane(sendNext, { scope, timing, now }) {
 export function createLanes(surroundings) {
   const lanes = [];
   const unsentCounters = [];
+  const workChecks = [];
 
   return {
-    /** `countUnsent` tells sign-out how much of the user's work this lane still holds. */
-    open(sendNext, { countUnsent } = {}) {
+    /**
+     * `countUnsent` tells sign-out how much of the user's work this lane still holds, and `hasWork`
+     * whether any of it needs only a connection to go.
+     */
+    open(sendNext, { countUnsent, hasWork } = {}) {
       const lane = createLane(sendNext, surroundings);
       lanes.push(lane);
       if (countUnsent) unsentCounters.push(countUnsent);
+      if (hasWork) workChecks.push(hasWork);
       return lane;
     },
     wake: () => Promise.all(lanes.map((lane) => lane.wake())),
     hurry: () => Promise.all(lanes.map((lane) => lane.hurry())),
+    hasWork: () => workChecks.some((hasWork) => hasWork()),
     async countUnsent() {
       const counts = await Promise.all(unsentCounters.map((count) => count()));
       return counts.reduce((sum, count) => sum + count, 0);

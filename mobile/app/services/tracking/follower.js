@@ -28,19 +28,30 @@ export function followTrips(session, logbook) {
     return access;
   }
 
-  // Once updates stop, nothing wakes a closed app to send what is left.
+  const warn = (text) =>
+    commands.notifier.show({
+      key: UNSENT_PROOF,
+      title: t(`tracking.${text}.title`),
+      body: t(`tracking.${text}.body`),
+      target: { screen: 'Tabs', params: { screen: 'Trips' } },
+    });
+
+  // To a driver who is not looking at the app, a warning that just went would mean "sent".
+  function settleWarning() {
+    hasWarned = false;
+    const wasRefused = outbox.entries().some(isOfTrip);
+    if (wasRefused && !device.appState.isActive()) warn('refusedProof');
+    else commands.notifier.dismiss(UNSENT_PROOF);
+  }
+
+  // Once updates stop, what is left waits for a wake-up, and the system promises no time for that.
   async function windDown() {
     await waitAtMost(config.timing.lastSendBeforeStop, lanes.wake());
     // Stopped now, the next trip's updates could not start again from the background.
     if (trackedId()) return;
     if (unsentProof()) {
       hasWarned = true;
-      await commands.notifier.show({
-        key: UNSENT_PROOF,
-        title: t('tracking.unsentProof.title'),
-        body: t('tracking.unsentProof.body'),
-        target: { screen: 'Tabs', params: { screen: 'Trips' } },
-      });
+      await warn('unsentProof');
     }
     await location.stop();
   }
@@ -74,10 +85,7 @@ export function followTrips(session, logbook) {
 
   let followedId = trackedId();
   store.subscribe(() => {
-    if (hasWarned && !unsentProof()) {
-      hasWarned = false;
-      commands.notifier.dismiss(UNSENT_PROOF);
-    }
+    if (hasWarned && !unsentProof()) settleWarning();
     if (trackedId() === followedId) return;
     followedId = trackedId();
     align();

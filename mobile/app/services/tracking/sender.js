@@ -32,6 +32,7 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
 
   const isResting = (log) =>
     Math.abs(device.now() - refusedAt.get(log.serviceId)) < REFUSED_PAUSE_MS;
+  const readyLogs = () => withPings().filter((log) => !isResting(log));
 
   async function sendBatch({ serviceId, odometer, endTappedAt }) {
     const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
@@ -64,7 +65,7 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
     if (isHurried) refusedAt.clear();
     if (isHurried) for (const log of withPings()) flushing.add(log.serviceId);
 
-    const ready = withPings().filter((log) => !isResting(log));
+    const ready = readyLogs();
     const due = ready.filter((log) => holdLeftMs(log) <= 0);
     const log = due.find(isTracked) ?? due[0];
     if (!log) {
@@ -82,7 +83,7 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
   }
 
   const countUnsent = () => withPings().reduce((sum, log) => sum + log.waiting, 0);
-  const lane = lanes.open(sendNext, { countUnsent });
+  const lane = lanes.open(sendNext, { countUnsent, hasWork: () => readyLogs().length > 0 });
   scope.onClose(() => clearTimeout(timer));
 
   return {

@@ -1,4 +1,5 @@
-// The real task on the real device layer, with no React tree, as the system runs it.
+// The real tasks on the real device layer, with no React tree, as the system runs them.
+import { BackgroundTaskResult } from 'expo-background-task';
 import { AppState, Platform } from 'react-native';
 import { startLink } from '../../tests/support/link';
 import { MINUTE, northbound, storedPings, timesOf } from '../../tests/support/tracks';
@@ -6,7 +7,8 @@ import { waitFor } from '../../tests/support/waitFor';
 import { config as appConfig } from '../app/config';
 import { device } from '../app/device';
 import * as cores from '../app/services/core';
-import { defineLocationTask } from '../app/services/tracking/task';
+import { defineTasks } from '../app/services/tasks';
+import { wakeApp } from './support/fakes/backgroundTask';
 import { sense } from './support/fakes/location';
 import { definedTasks } from './support/fakes/taskManager';
 import { hardware, resetHardware } from './support/hardware';
@@ -20,7 +22,7 @@ async function boot(appState) {
   AppState.currentState = appState;
   const config = { apiUrl: link.url, timing: { firstRetry: 20, longestRetry: 200 } };
   core = cores.createCore({ device: { ...device, now: () => clock ?? Date.now() }, config });
-  defineLocationTask({ core, device });
+  defineTasks({ core, device });
 }
 
 async function startTracking(name) {
@@ -78,14 +80,17 @@ test('S4: a task that cannot read the token saves the ping, and sends it once it
   expect((await stored()).map((ping) => ping.speedKmh)).toEqual([72, 72, 72]);
 });
 
-test('sign-out unregisters the task, and a second stop does not throw', async () => {
+test('sign-out unregisters both tasks, and a second stop does not throw', async () => {
   await startTracking('leaving');
+  await waitFor(() => hardware.wakeUp);
   await core.signOut();
+  expect(hardware.wakeUp).toBeNull();
+  await expect(device.wakeUps.cancel()).resolves.toBeUndefined();
   expect(hardware.gps.task).toBeNull();
   await expect(device.location.stop()).resolves.toBeUndefined();
 });
 
-test("the app's entry file, loaded with no screen, sends a ping and a queued message", async () => {
+test("the app's entry file, loaded with no screen, defines both tasks and sends what waits", async () => {
   const stored = await startTracking('headless');
   link.setOffline(true);
   await core.commands().chat.send({ text: 'Flat tyre at km 4' });
@@ -97,6 +102,7 @@ test("the app's entry file, loaded with no screen, sends a ping and a queued mes
   jest.replaceProperty(appConfig, 'apiUrl', link.url);
   const created = jest.spyOn(cores, 'createCore');
   require('../index');
+  expect([...definedTasks.keys()]).toEqual([hardware.gps.task.name, hardware.wakeUp.name]);
   core = created.mock.results[0].value;
   const [fix] = northbound({ startAt: Date.now(), count: 1, everyMs: MINUTE });
   await sense(fix);
@@ -106,4 +112,26 @@ test("the app's entry file, loaded with no screen, sends a ping and a queued mes
   expect(timesOf(await stored())).toEqual([fix.time]);
   const { items } = await (await server.signIn('headless')).ok.get('/chat/messages');
   expect(items.map(({ text }) => text)).toEqual(['Flat tyre at km 4']);
+});
+
+test('with no trip, a wake-up from a cold start sends what waits and unregisters', async () => {
+  const driver = await server.make.driverWithTruck('woken');
+  link = await startLink(server.url);
+  await boot('active');
+  await core.signIn('test:woken');
+  expect(hardware.wakeUp).toBeNull();
+  link.setOffline(true);
+  await core.commands().chat.send({ text: 'When is my pay due?' });
+  await waitFor(() => hardware.wakeUp);
+  expect(hardware.wakeUp.options).toEqual({ minimumInterval: 15 });
+  await core.stop();
+  link.setOffline(false);
+
+  await boot('background');
+  expect(await wakeApp()).toBe(BackgroundTaskResult.Success);
+  await core.stop();
+
+  const { items } = await driver.ok.get('/chat/messages');
+  expect(items.map(({ text }) => text)).toEqual(['When is my pay due?']);
+  expect(hardware.wakeUp).toBeNull();
 });

@@ -1,0 +1,6 @@
+/** Nothing wakes a closed page. */
+export const wakeUps = {
+  onWake() {},
+  async request() {},
+  async cancel() {},
+};
