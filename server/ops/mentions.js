@@ -1,5 +1,5 @@
 import { foldText } from '@freight/domain/foldText';
-import { or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 const ACCENTED = Array.from({ length: 0x180 - 0xc0 }, (_, at) => String.fromCharCode(0xc0 + at));
 const ANY_GAP = `[\\s.,;:()'’"-]*`;
@@ -12,11 +12,11 @@ function patternFor(character) {
 }
 
 /**
- * True where one of the columns contains the typed text, whatever its accents, case or
+ * True where the column contains the typed text, whatever its accents, case or
  * punctuation. It is a pattern because the `unaccent` extension is not on every database.
  * Where `pg_trgm` is, the pattern uses the indexes of migration 0001.
  */
-export function mentions(text, ...columns) {
+export function mentions(text, column) {
   const pattern = [...foldText(text)].map(patternFor).join('');
-  return or(...columns.map((column) => sql`${column} ~* ${pattern}`));
+  return sql`${column} ~* ${pattern}`;
 }

@@ -7,6 +7,9 @@ import { Refusal } from '../errors.js';
 import { presentOfferToAgent } from '../offers/present.js';
 import { mentions } from './mentions.js';
 
+// As in the index `offers_by_text`. No search matches across the separator.
+export const searchedText = sql`(${offers.originKey} || chr(1) || ${offers.destKey} || chr(1) || ${offers.shipperName})`;
+
 const selectOffers = (db) =>
   db
     .select({ ...presentOfferToAgent(offers), serviceId: trips.id, serviceStatus: trips.status })
@@ -36,7 +39,7 @@ export async function listOffers({ db, now }, { status, search, limit, cursor })
     .where(
       and(
         status ? hasStatus(status, at) : undefined,
-        search ? mentions(search, offers.originKey, offers.destKey, offers.shipperName) : undefined,
+        search ? mentions(search, searchedText) : undefined,
         where,
       ),
     )

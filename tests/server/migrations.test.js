@@ -4,11 +4,13 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
+import { offers } from '../../server/db/schema/offers.js';
 import { users } from '../../server/db/schema/users.js';
 import { mentions } from '../../server/ops/mentions.js';
+import { searchedText } from '../../server/ops/offers.js';
 import { emptySnapshot, needsEmbedded } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { temporaryFolder } from '../support/process.js';
@@ -71,5 +73,20 @@ test('a search by its index finds a name whatever the accents, case and punctuat
       if (await tx.$count(users, isMentioned)) found.push(search);
     }
     assert.deepEqual(found, ['inigo', 'd angelo', 'MUÑOZ PEÑA', 'oz pena', 'eñ']);
+  });
+});
+
+test('the text index of offers serves the console’s search, and never a driver’s', async (t) => {
+  const server = await startServer();
+  t.after(() => server.stop());
+
+  await server.context.db.transaction(async (tx) => {
+    await tx.execute(sql`set local enable_seqscan = off`);
+    const planOf = async (condition) =>
+      JSON.stringify(
+        (await tx.execute(sql`explain select from ${offers} where ${condition}`)).rows,
+      );
+    assert.match(await planOf(mentions('atlantis', searchedText)), /offers_by_text/);
+    assert.doesNotMatch(await planOf(eq(offers.originKey, 'cali')), /offers_by_text/);
   });
 });

@@ -3,8 +3,9 @@
 DO $$
 BEGIN
 	CREATE EXTENSION IF NOT EXISTS pg_trgm;
+	-- On the columns themselves, it would draw drivers' searches by town away from their better indexes.
 	CREATE INDEX "offers_by_text" ON "offers"
-		USING gin ("origin_key" gin_trgm_ops, "dest_key" gin_trgm_ops, "shipper_name" gin_trgm_ops);
+		USING gin (("origin_key" || chr(1) || "dest_key" || chr(1) || "shipper_name") gin_trgm_ops);
 	CREATE INDEX "users_by_name" ON "users" USING gin ("full_name" gin_trgm_ops);
 EXCEPTION WHEN OTHERS THEN
 	RAISE WARNING 'Text searches will have no index: %', SQLERRM;
