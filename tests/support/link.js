@@ -48,8 +48,9 @@ export async function startLink(serverUrl) {
 
   const proxy = http.createServer(async (request, response) => {
     const answer = await answerTo(request).catch(() => null);
-    if (answer) response.writeHead(answer.status, answer.headers).end(answer.body);
-    else response.destroy();
+    if (!answer) return response.destroy();
+    // A phone retries on an idle connection that was cut. Node would fail the request.
+    response.writeHead(answer.status, { ...answer.headers, connection: 'close' }).end(answer.body);
   });
 
   proxy.on('connection', (connection) => {
