@@ -124,7 +124,7 @@ test('a cold start offline shows the saved offers and services, with Accept disa
 
   await server.setSwitches({ offline: true });
   await page.reload();
-  await expect(text(page, /^No connection. Showing offers saved/)).toBeVisible();
+  await expect(text(page, /^No connection. Offers saved/)).toBeVisible();
   await button(page, 'Fits my vehicles').click();
   await expect(text(page, 'This search needs a connection')).toBeVisible();
   await expect(offerCard(page)).toHaveCount(0);

@@ -4,7 +4,7 @@ export const forms = {
     discard: 'Discard changes',
     notSaved: 'Not saved',
     correct: 'Correct it and save again.',
-    offline: 'No connection. What you save is sent when the signal returns.',
+    offline: 'No connection. You can still save.',
     expiry: {
       licence: { past: 'Licence expired on %{date}', soon: 'Licence expires on %{date}' },
       insurance: { past: 'Insurance expired on %{date}', soon: 'Insurance expires on %{date}' },
@@ -15,7 +15,7 @@ export const forms = {
     discard: 'Descartar cambios',
     notSaved: 'No se guardó',
     correct: 'Corrígelo y guarda de nuevo.',
-    offline: 'Sin conexión. Lo que guardes se envía al volver la señal.',
+    offline: 'Sin conexión. Aun así puedes guardar.',
     expiry: {
       licence: { past: 'La licencia venció el %{date}', soon: 'La licencia vence el %{date}' },
       insurance: { past: 'El seguro venció el %{date}', soon: 'El seguro vence el %{date}' },

@@ -1,6 +1,6 @@
 export const offers = {
   en: {
-    offline: 'No connection. Showing offers saved %{age}.',
+    offline: 'No connection. Offers saved %{age}.',
     notRefreshed: 'The list could not be refreshed. It was saved %{age}.',
     origin: 'Origin',
     destination: 'Destination',
@@ -60,7 +60,7 @@ export const offers = {
     change: 'Change',
     showAll: 'Show all %{count}',
     accept: 'Accept',
-    acceptOffline: 'No connection. Accepting an offer needs signal.',
+    acceptOffline: 'No connection. Accepting needs signal.',
     acceptQuestion: 'Accept this load?',
     acceptConfirm: 'Accept load',
     acceptChanged: 'Accept new terms',
@@ -109,7 +109,7 @@ export const offers = {
     destinationMoved: 'The delivery point moved on the map',
   },
   es: {
-    offline: 'Sin conexión. Ofertas guardadas %{age}.',
+    offline: 'Sin conexión. Ofertas de %{age}.',
     notRefreshed: 'No se pudo actualizar la lista. Se guardó %{age}.',
     origin: 'Origen',
     destination: 'Destino',
@@ -170,7 +170,7 @@ export const offers = {
     change: 'Cambiar',
     showAll: 'Ver los %{count}',
     accept: 'Aceptar',
-    acceptOffline: 'Sin conexión. Para aceptar una oferta necesitas señal.',
+    acceptOffline: 'Sin conexión. Aceptar requiere señal.',
     acceptQuestion: '¿Aceptar esta carga?',
     acceptConfirm: 'Aceptar carga',
     acceptChanged: 'Aceptar los cambios',

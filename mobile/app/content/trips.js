@@ -11,7 +11,7 @@ export const trips = {
     nextStep: 'Next: %{step}',
 
     title: 'Service',
-    offline: 'No connection. Keep going: steps and photos are saved on this phone.',
+    offline: 'No connection. Steps and photos are kept.',
     missing: 'This service is not available',
     progress: 'Step %{done} of %{total}',
     navigate: 'Navigate',
@@ -148,7 +148,7 @@ export const trips = {
     nextStep: 'Sigue: %{step}',
 
     title: 'Servicio',
-    offline: 'Sin conexión. Sigue: los pasos y las fotos se guardan en este teléfono.',
+    offline: 'Sin conexión. Pasos y fotos se guardan.',
     missing: 'Este servicio no está disponible',
     progress: 'Paso %{done} de %{total}',
     navigate: 'Navegar',
@@ -190,7 +190,7 @@ export const trips = {
     notYet: 'Todavía no',
     openRunning: 'Abrir ese servicio',
 
-    timeline: 'Recorrido',
+    timeline: 'Avance',
     loadingTime: 'Tiempo de cargue: %{duration}',
     loadingSoFar: 'Llevas %{duration} en cargue',
     receivedLater: 'Llegó al servidor: %{time}',

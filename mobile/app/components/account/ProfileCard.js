@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatDate, formatPhone } from '../../content/format';
-import { space, Text } from '../../design-system';
+import { isTextLarge, space, Text } from '../../design-system';
 import { Button, Card, DetailRow, Divider, IconTile, WaitingChip } from '../base';
 import { Notice } from '../feedback';
 import { ExpiryLine } from './ExpiryLine';
@@ -20,7 +20,7 @@ export function ProfileCard({ profile, today, onEdit }) {
   return (
     <Card>
       <View style={styles.identity}>
-        <IconTile icon={UserRound} size={56} round />
+        {!isTextLarge() && <IconTile icon={UserRound} size={56} round />}
         <View style={styles.names}>
           <Text variant="cardTitle">{fullName}</Text>
           <Text variant="caption" color="secondaryText">

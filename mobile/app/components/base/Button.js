@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, Icon, radius, sizes, space, Text } from '../../design-system';
+import { colors, Icon, isTextLarge, radius, sizes, space, Text } from '../../design-system';
 import { Gradient } from './Gradient';
 import { Touchable } from './Touchable';
 
@@ -33,7 +33,7 @@ export function Button({
     >
       {variant === 'main' && <Gradient />}
       {busy && <ActivityIndicator aria-hidden color={ink} />}
-      {icon && !busy && <Icon icon={icon} color={ink} />}
+      {icon && !busy && !isTextLarge() && <Icon icon={icon} color={ink} />}
       <Text variant="strong" color={ink} align="center" style={styles.title}>
         {title}
       </Text>

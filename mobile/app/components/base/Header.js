@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../content';
-import { BAR_TEXT_SCALE, colors, sizes, space, Text } from '../../design-system';
+import { BarText, colors, sizes, space, Text } from '../../design-system';
 import { IconButton } from './Button';
 
 export function Header({ title, subtitle, onBack, action }) {
@@ -15,20 +15,16 @@ export function Header({ title, subtitle, onBack, action }) {
         )}
       </View>
       <View style={styles.titles}>
-        <Text role="heading" weight="medium" align="center" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
-            {subtitle}
+        <BarText>
+          <Text role="heading" weight="medium" align="center" numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </BarText>
       </View>
       <View style={styles.side}>{action}</View>
     </View>

@@ -14,11 +14,12 @@ export function Pill({
   role = 'button',
   ...props
 }) {
-  const ink = selected ? tones.accent.text : colors.secondaryText;
+  const ink = selected ? tones[bare ? 'accent' : 'brand'].text : colors.secondaryText;
+  const look = bare ? [styles.bare, selected && styles.current] : selected && styles.chosen;
   const state = { [SELECTED_STATE[role] ?? 'aria-checked']: selected };
   return (
     <Touchable role={role} label={title} style={styles.target} {...state} {...props}>
-      <View style={[styles.pill, bare && styles.bare, selected && styles.selected]}>
+      <View style={[styles.pill, look]}>
         {icon && <Icon icon={icon} size="fact" color={ink} />}
         <Text
           variant="label"
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
-  selected: { borderColor: colors.decoration[1], backgroundColor: colors.card },
+  current: { borderColor: colors.decoration[1], backgroundColor: colors.card },
+  chosen: { borderColor: colors.link, backgroundColor: tones.brand.tint },
   title: { flexShrink: 1 },
 });

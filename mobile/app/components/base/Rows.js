@@ -1,20 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import {
+  BarText,
   colors,
   Icon,
   radius,
   sizes,
   space,
   Text,
-  textScale,
-  typography,
+  useLineHeight,
 } from '../../design-system';
 import { Touchable } from './Touchable';
 
 /** An icon and a short text, for the facts of a list card. Several go in `Facts`. */
 export function Fact({ icon, children, color = 'secondaryText' }) {
-  const firstLine = { height: typography.caption.lineHeight * textScale() };
+  const firstLine = { height: useLineHeight('caption') };
   return (
     <View style={styles.fact}>
       <Icon icon={icon} size="fact" color={color} style={[styles.factIcon, firstLine]} />
@@ -52,9 +52,11 @@ export function Badge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="label" weight="semibold" color="onStrong">
-        {count > 99 ? '99+' : count}
-      </Text>
+      <BarText>
+        <Text variant="label" weight="semibold" color="onStrong">
+          {count > 99 ? '99+' : count}
+        </Text>
+      </BarText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MaskInput from 'react-native-mask-input';
-import { colors, Icon, space, Text } from '../../design-system';
+import { colors, Icon, MAX_TEXT_SCALE, space, Text } from '../../design-system';
 import { boxStyle, Field, inputStyle } from './Field';
 
 /** Takes TextInput's props, and a react-native-mask-input `mask`. `unit` follows the value. */
@@ -27,7 +27,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholder=""
           placeholderTextColor={colors.secondaryText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           {...input}
           style={[inputStyle, styles.input, input.multiline && styles.multiline]}
           onChangeText={(masked) => onChangeText(masked)}

@@ -5,7 +5,17 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { t } from '../../content';
-import { colors, isTextLarge, radius, sizes, space, Text, typography } from '../../design-system';
+import {
+  BarText,
+  colors,
+  isTextLarge,
+  MAX_TEXT_SCALE,
+  radius,
+  sizes,
+  space,
+  Text,
+  typography,
+} from '../../design-system';
 import { IconButton, Pill } from '../base';
 import { ServiceChip } from './ServiceChip';
 
@@ -47,7 +57,7 @@ function GrowingField({ text, onChangeText }) {
         aria-label={t('chat.field')}
         placeholder={t(isTextLarge() ? 'chat.field' : 'chat.placeholder')}
         placeholderTextColor={colors.secondaryText}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         value={text}
         onChangeText={onChangeText}
         style={[styles.text, styles.input]}
@@ -72,19 +82,26 @@ export function Composer({
   const isTooLong = length > LIMITS.chatCharacters;
   return (
     <View style={styles.composer}>
-      {isEmpty && <QuickPhrases first={topic} onPick={onChangeText} />}
-      {photos.length > 0 && <Strip style={styles.tray}>{photos}</Strip>}
-      {service && (
-        <View testID="attached-service" style={styles.service}>
-          <ServiceChip route={service.route} numberOfLines={1} style={styles.chip} />
-          <IconButton icon={X} color="secondaryText" label={t('chat.detach')} onPress={onDetach} />
-        </View>
-      )}
-      {isTooLong && (
-        <Text role="alert" variant="caption" color="errorText" style={styles.strip}>
-          {t('messages.message_too_long')} ({length})
-        </Text>
-      )}
+      <BarText>
+        {isEmpty && <QuickPhrases first={topic} onPick={onChangeText} />}
+        {photos.length > 0 && <Strip style={styles.tray}>{photos}</Strip>}
+        {service && (
+          <View testID="attached-service" style={styles.service}>
+            <ServiceChip route={service.route} numberOfLines={1} style={styles.chip} />
+            <IconButton
+              icon={X}
+              color="secondaryText"
+              label={t('chat.detach')}
+              onPress={onDetach}
+            />
+          </View>
+        )}
+        {isTooLong && (
+          <Text role="alert" variant="caption" color="errorText" style={styles.strip}>
+            {t('messages.message_too_long')} ({length})
+          </Text>
+        )}
+      </BarText>
       <View style={styles.row}>
         <IconButton
           icon={Paperclip}

@@ -1,10 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space, Text } from '../../design-system';
+import { colors, isTextLarge, radius, space, Text } from '../../design-system';
 import { IconTile } from '../base/IconTile';
 import { Overlay } from './Overlay';
 
-/** Its children are the stacked buttons. For a plain question, call `confirm`. */
+/**
+ * Its children are the stacked buttons. They scroll with the text, so that nobody agrees to a
+ * warning that is out of view. For a plain question, call `confirm`.
+ */
 export function Dialog({
   visible,
   icon = Info,
@@ -24,14 +27,17 @@ export function Dialog({
       onHidden={onHidden}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <IconTile icon={icon} tone={tone} size={48} round />
+        <ScrollView
+          persistentScrollbar
+          contentContainerStyle={[styles.content, isTextLarge() && styles.tight]}
+        >
+          {!isTextLarge() && <IconTile icon={icon} tone={tone} size={48} round />}
           <Text role="heading" variant="heading">
             {title}
           </Text>
           {Boolean(message) && <Text color="secondaryText">{message}</Text>}
+          <View style={styles.buttons}>{children}</View>
         </ScrollView>
-        <View style={styles.buttons}>{children}</View>
       </View>
     </Overlay>
   );
@@ -43,9 +49,11 @@ const styles = StyleSheet.create({
     width: '90%',
     maxWidth: 400,
     marginVertical: space.xl,
+    overflow: 'hidden',
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
-  buttons: { gap: space.xs, padding: space.lg, paddingTop: space.sm },
+  content: { gap: space.sm, padding: space.lg },
+  tight: { padding: space.md },
+  buttons: { gap: space.xs, paddingTop: space.xs },
 });

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.xxl,
   },
   icon: { marginBottom: space.xs },

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { colors, space } from '../../design-system';
+import { BarText, colors, space } from '../../design-system';
 import { Fact } from '../base/Rows';
 
 export const OnlineContext = createContext(true);
@@ -11,9 +11,11 @@ export function OfflineBanner({ text = t('common.offline') }) {
   if (useContext(OnlineContext)) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Fact icon={CloudOff} color="text">
-        {text}
-      </Fact>
+      <BarText>
+        <Fact icon={CloudOff} color="text">
+          {text}
+        </Fact>
+      </BarText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, Icon, radius, shadows, sizes, space, Text } from '../../design-system';
+import { BarText, colors, Icon, radius, shadows, sizes, space, Text } from '../../design-system';
 import { Touchable } from '../base/Touchable';
 import { sharedValue, useSharedValue } from './sharedValue';
 
@@ -39,7 +39,7 @@ export function ToastOutlet() {
     icon = tone === 'error' ? CircleAlert : CircleCheck,
   } = shown;
   const content = (
-    <>
+    <BarText>
       <Icon icon={icon} color="onStrong" />
       <View style={styles.texts}>
         {Boolean(title) && (
@@ -51,7 +51,7 @@ export function ToastOutlet() {
           {message}
         </Text>
       </View>
-    </>
+    </BarText>
   );
   const look = [styles.toast, tone === 'error' && styles.error];
   const open = () => {

@@ -4,16 +4,20 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatDistance, formatWeight, formatWindow } from '../../content/format';
-import { space, Text } from '../../design-system';
+import { isTextLarge, space, Text } from '../../design-system';
 import { Card, Divider, Fact } from '../base';
 import { RouteAndPay } from './RouteAndPay';
 
 function Line({ aside, ...fact }) {
   return (
-    <View style={styles.line}>
+    <View style={!isTextLarge() && styles.line}>
       <Fact {...fact} />
       {Boolean(aside) && (
-        <Text variant="caption" color="secondaryText" align="right" style={styles.aside}>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          style={isTextLarge() ? styles.under : styles.aside}
+        >
           {aside}
         </Text>
       )}
@@ -43,5 +47,6 @@ export const OfferCard = memo(function OfferCard({ offer, away, onOpen }) {
 const styles = StyleSheet.create({
   lines: { gap: space.xs },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  aside: { flexShrink: 0, maxWidth: '45%' },
+  aside: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+  under: { paddingLeft: space.lg },
 });

@@ -6,15 +6,22 @@ import { payPerKm } from '../../services/offers/figures';
 import { Stops } from './Stops';
 
 const ROUTE_MIN_WIDTH = 120;
+const LETTER_WIDTH = 10.5;
+
+// A phone would sooner break "Barrancabermeja" than move the pay.
+function routeWidth({ originCity, destCity }) {
+  const letters = Math.max(...`${originCity} ${destCity}`.split(' ').map((word) => word.length));
+  return Math.max(ROUTE_MIN_WIDTH, space.lg + letters * LETTER_WIDTH) * textScale();
+}
 
 export const formatPayPerKm = (offer) =>
   t('offers.perKm', { amount: formatMoney(payPerKm(offer), offer.currency) });
 
-/** The head of a list card. With large text, the pay drops under the route. */
+/** The head of a list card. With large text or a long name, the pay drops under the route. */
 export function RouteAndPay({ offer }) {
   return (
     <View style={styles.row}>
-      <Stops offer={offer} style={[styles.stops, { flexBasis: ROUTE_MIN_WIDTH * textScale() }]} />
+      <Stops offer={offer} style={[styles.stops, { flexBasis: routeWidth(offer) }]} />
       <View style={styles.pay}>
         <Text variant="cardTitle">{formatMoney(offer.payAmount, offer.currency)}</Text>
         <Text variant="label" color="link">

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { dateToDay, dayToDate, formatDay } from '../../content/format';
-import { colors, radius, shadows, sizes, space, Text } from '../../design-system';
+import { BarText, colors, radius, shadows, sizes, space, Text } from '../../design-system';
 import { Button, DateField, IconButton, OptionList, Pill, Touchable } from '../base';
 import { Sheet } from '../feedback';
 import { TownSheet } from './TownSheet';
@@ -27,10 +27,10 @@ function TownButton({ label, town, onPress, onClear }) {
   return (
     <View style={styles.end}>
       <Touchable label={`${label}: ${text}`} style={styles.town} onPress={onPress}>
-        <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
           {label}
         </Text>
-        <Text weight={town ? 'semibold' : 'regular'} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text weight={town ? 'semibold' : 'regular'} numberOfLines={1}>
           {text}
         </Text>
       </Touchable>
@@ -78,32 +78,34 @@ export function SearchBar({ search, today, onChange }) {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.ends}>
-        {townButton('origin')}
-        <View style={styles.split} />
-        {townButton('destination')}
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.pills}
-      >
-        <MenuPill
-          name={t('offers.date')}
-          chosen={search.date && formatDay(search.date)}
-          onPress={() => setOpen('date')}
-        />
-        <MenuPill
-          name={t('offers.bodyType')}
-          chosen={search.bodyType && t(`labels.bodyType.${search.bodyType}`)}
-          onPress={() => setOpen('bodyType')}
-        />
-        <Pill
-          title={t('offers.fitsMyVehicles')}
-          selected={search.fitsMyVehicles}
-          onPress={() => onChange({ fitsMyVehicles: !search.fitsMyVehicles })}
-        />
-      </ScrollView>
+      <BarText>
+        <View style={styles.ends}>
+          {townButton('origin')}
+          <View style={styles.split} />
+          {townButton('destination')}
+        </View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.pills}
+        >
+          <MenuPill
+            name={t('offers.date')}
+            chosen={search.date && formatDay(search.date)}
+            onPress={() => setOpen('date')}
+          />
+          <MenuPill
+            name={t('offers.bodyType')}
+            chosen={search.bodyType && t(`labels.bodyType.${search.bodyType}`)}
+            onPress={() => setOpen('bodyType')}
+          />
+          <Pill
+            title={t('offers.fitsMyVehicles')}
+            selected={search.fitsMyVehicles}
+            onPress={() => onChange({ fitsMyVehicles: !search.fitsMyVehicles })}
+          />
+        </ScrollView>
+      </BarText>
 
       {['origin', 'destination'].map((end) => (
         <TownSheet key={end} {...sheetOf(end)} title={t(`offers.${end}`)} onChoose={choose(end)} />

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, Text } from '../../design-system';
+import { colors, radius, space, Text, useLineHeight } from '../../design-system';
+
+const MARK = 12;
 
 function Stop({ town, department, note, isLast }) {
+  const aboveMark = (useLineHeight('cardTitle') - MARK) / 2;
   return (
     <View style={styles.stop}>
-      <View style={styles.rail}>
+      <View style={[styles.rail, { paddingTop: aboveMark }]}>
         <View style={[styles.mark, isLast && styles.lastMark]} />
-        {!isLast && <View style={styles.line} />}
+        {!isLast && <View style={[styles.line, { marginBottom: 2 - aboveMark }]} />}
       </View>
       <View style={[styles.texts, !isLast && { paddingBottom: note ? space.sm : 6 }]}>
         <View style={styles.names}>
@@ -41,16 +44,16 @@ export function Stops({ offer, originNote, destinationNote, style }) {
 
 const styles = StyleSheet.create({
   stop: { flexDirection: 'row', gap: space.sm },
-  rail: { alignItems: 'center', width: 12, paddingTop: 5 },
+  rail: { alignItems: 'center', width: MARK },
   mark: {
-    width: 12,
-    height: 12,
+    width: MARK,
+    height: MARK,
     borderRadius: radius.pill,
     borderWidth: 3,
     borderColor: colors.text,
   },
   lastMark: { borderWidth: 0, backgroundColor: colors.decoration[0] },
-  line: { flex: 1, width: 2, marginTop: 2, marginBottom: -3, backgroundColor: colors.cardBorder },
+  line: { flex: 1, width: 2, marginTop: 2, backgroundColor: colors.cardBorder },
   texts: { flex: 1, gap: 2 },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   shrink: { flexShrink: 1 },

@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { colors, radius, space, Text } from '../../design-system';
+import { BarText, colors, radius, space, Text } from '../../design-system';
 import { Button } from '../base';
 import { Notice } from '../feedback';
 import { SignaturePad } from './SignaturePad';
@@ -39,7 +39,9 @@ export function SignatureStep({ saving, error, onBegin, onSigned, onBack }) {
   return (
     <Stage dark={false} title={t('photos.signature.title')} onBack={onBack} controls={controls}>
       <View style={styles.content}>
-        <Text color="secondaryText">{t('photos.signature.help')}</Text>
+        <BarText>
+          <Text color="secondaryText">{t('photos.signature.help')}</Text>
+        </BarText>
         <View role="img" aria-label={t('photos.signature.pad')} style={styles.paper}>
           <SignaturePad
             ref={pad}

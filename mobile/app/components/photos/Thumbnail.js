@@ -5,22 +5,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import {
-  BAR_TEXT_SCALE,
-  colors,
-  Icon,
-  radius,
-  sizes,
-  space,
-  Text,
-  tones,
-} from '../../design-system';
+import { BarText, colors, Icon, radius, sizes, space, Text, tones } from '../../design-system';
 import { Touchable } from '../base';
 import { ProgressBar } from '../feedback';
 
+// Over twice a target, so that Remove leaves the middle free, where a tap means "view".
 export const THUMBNAIL_SIZE = 104;
-// Any larger and it would cover the middle of a small thumbnail, where a tap means "view".
-const REMOVE_TARGET = 44;
 
 function Picture({ label, uri, missing, onError }) {
   if (uri) {
@@ -39,13 +29,7 @@ function Picture({ label, uri, missing, onError }) {
   return (
     <>
       <Icon icon={ImageOff} color="secondaryText" />
-      <Text
-        variant="caption"
-        color="secondaryText"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-      >
+      <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
         {t('photos.tapToLoad')}
       </Text>
     </>
@@ -80,35 +64,41 @@ export function Thumbnail({
   ...picture
 }) {
   return (
-    <View style={[styles.thumbnail, { width: size }, style]}>
-      <View style={{ height: size }}>
-        <Touchable
-          label={t(picture.missing ? 'photos.load' : 'photos.view', { label })}
-          style={styles.tile}
-          onPress={onPress}
-        >
-          <Picture label={label} {...picture} />
-        </Touchable>
-        {upload && <UploadMark label={label} upload={upload} />}
-        {onRemove && (
-          <Touchable label={t('photos.remove', { label })} style={styles.remove} onPress={onRemove}>
-            <Icon icon={X} size="fact" color="onStrong" style={styles.removeDisc} />
+    <BarText>
+      <View style={[styles.thumbnail, { width: size }, style]}>
+        <View style={{ height: size }}>
+          <Touchable
+            label={t(picture.missing ? 'photos.load' : 'photos.view', { label })}
+            style={styles.tile}
+            onPress={onPress}
+          >
+            <Picture label={label} {...picture} />
+          </Touchable>
+          {upload && <UploadMark label={label} upload={upload} />}
+          {onRemove && (
+            <Touchable
+              label={t('photos.remove', { label })}
+              style={styles.remove}
+              onPress={onRemove}
+            >
+              <Icon icon={X} size="fact" color="onStrong" style={styles.removeDisc} />
+            </Touchable>
+          )}
+        </View>
+        {upload?.uploadState === 'failed' && (
+          <Touchable
+            label={t('photos.retrySending', { label })}
+            style={styles.retry}
+            onPress={onRetry}
+          >
+            <Icon icon={RotateCw} size="fact" color="link" />
+            <Text variant="label" weight="semibold" color="link" style={styles.retryText}>
+              {t('photos.retry')}
+            </Text>
           </Touchable>
         )}
       </View>
-      {upload?.uploadState === 'failed' && (
-        <Touchable
-          label={t('photos.retrySending', { label })}
-          style={styles.retry}
-          onPress={onRetry}
-        >
-          <Icon icon={RotateCw} size="fact" color="link" />
-          <Text variant="label" weight="semibold" color="link" style={styles.retryText}>
-            {t('photos.retry')}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    </BarText>
   );
 }
 
@@ -139,8 +129,8 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     alignItems: 'flex-end',
-    width: REMOVE_TARGET,
-    height: REMOVE_TARGET,
+    width: sizes.target,
+    height: sizes.target,
     padding: space.xxs,
   },
   removeDisc: { padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.ownBubble },

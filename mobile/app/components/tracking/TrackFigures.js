@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatAge, formatDistance, formatNumber } from '../../content/format';
-import { BAR_TEXT_SCALE, colors, isTextLarge, space, Text } from '../../design-system';
+import { colors, isTextLarge, space, Text } from '../../design-system';
 
 /** The three figures of a driver's own tracking. */
 export const ownFigures = ({ distanceKm, lastFixAt, waiting }, now) => ({
@@ -12,14 +12,11 @@ export const ownFigures = ({ distanceKm, lastFixAt, waiting }, now) => ({
 
 /**
  * Values over their labels, side by side, or stacked when the text is large. `figures` maps each
- * label to its value. `inBar` keeps them small and on one row.
+ * label to its value. `inBar` keeps them on one row.
  */
 export function TrackFigures({ figures, inBar, style }) {
   const isRow = inBar || !isTextLarge();
-  const text = {
-    align: isRow ? 'center' : 'left',
-    ...(inBar && { maxFontSizeMultiplier: BAR_TEXT_SCALE }),
-  };
+  const align = isRow ? 'center' : 'left';
   return (
     <View style={[isRow ? styles.row : styles.stack, style]}>
       {Object.entries(figures).map(([label, value], index) => (
@@ -27,10 +24,10 @@ export function TrackFigures({ figures, inBar, style }) {
           key={label}
           style={isRow && [styles.figure, index > 0 && styles.ruled, index === 1 && styles.long]}
         >
-          <Text {...text} variant="strong" color={index === 0 ? 'link' : 'text'}>
+          <Text align={align} variant="strong" color={index === 0 ? 'link' : 'text'}>
             {value}
           </Text>
-          <Text {...text} variant="caption" color="secondaryText">
+          <Text align={align} variant="caption" color="secondaryText">
             {label}
           </Text>
         </View>

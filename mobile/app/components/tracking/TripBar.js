@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { radius, shadows, space, tones } from '../../design-system';
+import { BarText, radius, shadows, space, tones } from '../../design-system';
 import { Card, Fact } from '../base';
 import { TrackFigures } from './TrackFigures';
 
@@ -12,22 +12,31 @@ export function TripBar({ figures, warning, onPress }) {
   const dot = { backgroundColor: tones[warning ? 'error' : 'success'].text };
   return (
     <Card label={label} onPress={onPress} style={styles.bar}>
-      {Boolean(warning) && (
-        <Fact icon={TriangleAlert} color="errorText">
-          {warning}
-        </Fact>
-      )}
-      <View style={styles.row}>
-        <View style={[styles.dot, dot]} />
-        <TrackFigures inBar figures={figures} style={styles.figures} />
-      </View>
+      <BarText>
+        {Boolean(warning) && (
+          <Fact icon={TriangleAlert} color="errorText">
+            {warning}
+          </Fact>
+        )}
+        <View style={styles.row}>
+          <View style={[styles.dot, dot]} />
+          <TrackFigures inBar figures={figures} style={styles.figures} />
+        </View>
+      </BarText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { ...shadows.floating, gap: space.xxs, margin: space.xs, paddingVertical: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  bar: {
+    ...shadows.floating,
+    gap: space.xxs,
+    margin: space.xs,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: 0,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
   figures: { flex: 1 },
 });

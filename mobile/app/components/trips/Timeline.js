@@ -6,7 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatDateTime, formatDuration } from '../../content/format';
 import { describeChanges } from '../../content/terms';
-import { colors, Icon, radius, space, STATUS_ICONS, Text, tones } from '../../design-system';
+import {
+  colors,
+  Icon,
+  radius,
+  space,
+  STATUS_ICONS,
+  Text,
+  tones,
+  useLineHeight,
+} from '../../design-system';
 import { timelineOf } from '../../services/trips/progress';
 import { Card, Fact } from '../base';
 
@@ -31,6 +40,8 @@ const Note = ({ children }) => (
 function Row({ look, icon, title, time, isLast, children }) {
   const { fill, ink } = LOOKS[look];
   const isAhead = look === 'ahead';
+  // Centres the title's first line on the dot, whichever is taller.
+  const marginTop = (DOT - useLineHeight('body')) / 2;
   return (
     <View
       accessible
@@ -42,7 +53,7 @@ function Row({ look, icon, title, time, isLast, children }) {
         <Icon icon={icon} size="fact" color={ink} style={[styles.dot, { backgroundColor: fill }]} />
         {!isLast && <View style={styles.line} />}
       </View>
-      <View style={[styles.texts, !isLast && styles.spaced]}>
+      <View style={[styles.texts, { marginTop }, !isLast && styles.spaced]}>
         <View style={styles.titles}>
           <Text
             weight={isAhead ? 'regular' : 'semibold'}
@@ -140,7 +151,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   line: { flex: 1, width: 2, backgroundColor: colors.cardBorder },
-  texts: { flex: 1, gap: 2, paddingTop: 3 },
+  texts: { flex: 1, gap: 2 },
   spaced: { paddingBottom: space.md + 3 },
   titles: {
     flexDirection: 'row',

@@ -18,7 +18,7 @@ import { VehicleChoice } from '../../components/offers/VehicleChoice';
 import { t } from '../../content';
 import { formatDistance } from '../../content/format';
 import { platesOf, routeName } from '../../content/terms';
-import { space, tones } from '../../design-system';
+import { BarText, space, tones } from '../../design-system';
 import { useAccept } from '../../hooks/offers/useAccept';
 import { useOffer } from '../../hooks/offers/useOffer';
 import { useVehicleChoice } from '../../hooks/offers/useVehicleChoice';
@@ -79,23 +79,27 @@ function OfferDetail({ offer, navigation }) {
       const openTrip = () => navigation.replace('TripDetail', { serviceId: ownTrip.id });
       return (
         <>
-          <Notice tone="success" icon={CircleCheck} title={t('offers.yours')} />
+          <BarText>
+            <Notice tone="success" icon={CircleCheck} title={t('offers.yours')} />
+          </BarText>
           <Button title={t('offers.openService')} onPress={openTrip} />
         </>
       );
     }
     return (
       <>
-        {refusal && !accepting && (
-          <Notice tone="error" icon={Lock} title={t(`messages.${refusal}`)} />
-        )}
-        {!isGone && choice.isKnown && (
-          <ChosenVehicle
-            choice={choice}
-            onChange={() => page.current.scrollTo({ y: vehiclesTop.current })}
-            onGoToVehicles={() => navigation.popTo('Tabs', { screen: 'Vehicles' })}
-          />
-        )}
+        <BarText>
+          {refusal && !accepting && (
+            <Notice tone="error" icon={Lock} title={t(`messages.${refusal}`)} />
+          )}
+          {!isGone && choice.isKnown && (
+            <ChosenVehicle
+              choice={choice}
+              onChange={() => page.current.scrollTo({ y: vehiclesTop.current })}
+              onGoToVehicles={() => navigation.popTo('Tabs', { screen: 'Vehicles' })}
+            />
+          )}
+        </BarText>
         {isGone ? (
           <Button variant="secondary" title={t('offers.seeOthers')} onPress={navigation.goBack} />
         ) : (
