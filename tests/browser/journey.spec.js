@@ -149,5 +149,5 @@ test('a photo that is gone from the phone is taken again, and its step then goes
   await expect
     .poll(() => ana.ok.get(`/services/${service.id}`))
     .toMatchObject({ status: 'in_transit', photos: [{ kind: 'loading' }] });
-  await expect(text(page, 'A photo did not reach the server')).toBeHidden();
+  await expect(text(page, 'A photo was not received')).toBeHidden();
 });

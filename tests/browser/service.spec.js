@@ -107,9 +107,7 @@ test('P7: the timeline shows the time at the dock by the taps, not by their arri
   server.clock.set(at('16:00'));
   await page.clock.setSystemTime(at('16:00'));
   await page.context().setOffline(false);
-  await expect(timelineRow(page, 'In transit')).toHaveText(
-    /Today, 13:30Reached the server: Today, 16:0/,
-  );
+  await expect(timelineRow(page, 'In transit')).toHaveText(/Today, 13:30Received: Today, 16:0/);
   await expect(timelineRow(page, 'Time loading: 5 h 30 min')).toContainText('Today, 08:00');
   expect((await onServer()).status).toBe('in_transit');
 });

@@ -9,6 +9,8 @@ import { colors, Icon, space, Text } from '../../design-system';
 import { Button } from '../base';
 import { ServiceChip } from './ServiceChip';
 
+export const PHOTO_SIZE = 232;
+
 const STATE_ICONS = { queued: Clock, sent: Check, read: CheckCheck, failed: CircleAlert };
 
 function Stamp({ sentAt, state, color }) {
@@ -27,7 +29,16 @@ function Stamp({ sentAt, state, color }) {
 }
 
 /** One message. `photo` is its picture's element; the buttons appear when their callbacks are given. */
-export function Bubble({ message, isRead, isLastRead, showsSender, photo, onRetry, onDelete }) {
+export function Bubble({
+  message,
+  isRead,
+  isLastRead,
+  showsSender,
+  showsService,
+  photo,
+  onRetry,
+  onDelete,
+}) {
   const { fromAgent, text, refusal } = message;
   const ownState = isRead ? 'read' : message.state;
   return (
@@ -38,7 +49,7 @@ export function Bubble({ message, isRead, isLastRead, showsSender, photo, onRetr
             {message.senderName ?? t('chat.title')}
           </Text>
         )}
-        {Boolean(message.serviceId) && <ServiceChip route={message.service} />}
+        {showsService && <ServiceChip route={message.service} />}
         {photo}
         <View style={photo && styles.inset}>
           {Boolean(text) && (
@@ -93,7 +104,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.tonal,
   },
-  tight: { paddingHorizontal: 6, paddingVertical: 6 },
+  tight: { boxSizing: 'content-box', width: PHOTO_SIZE, paddingHorizontal: 6, paddingVertical: 6 },
   inset: { paddingHorizontal: space.xs },
   stamp: { flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'center', gap: space.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },

@@ -84,7 +84,9 @@ export function Composer({
     <View style={styles.composer}>
       <BarText>
         {isEmpty && <QuickPhrases first={topic} onPick={onChangeText} />}
-        {photos.length > 0 && <Strip style={styles.tray}>{photos}</Strip>}
+        {photos.length > 0 && (
+          <Strip contentContainerStyle={[styles.strip, styles.tray]}>{photos}</Strip>
+        )}
         {service && (
           <View testID="attached-service" style={styles.service}>
             <ServiceChip route={service.route} numberOfLines={1} style={styles.chip} />
@@ -130,7 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   strip: { gap: space.xs, paddingHorizontal: space.md },
-  tray: { paddingVertical: space.xxs },
+  tray: { paddingTop: space.xs },
   service: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
   chip: { alignSelf: 'center', flexShrink: 1 },
   row: {

@@ -9,7 +9,6 @@ import { BarText, colors, Icon, radius, sizes, space, Text, tones } from '../../
 import { Touchable } from '../base';
 import { ProgressBar } from '../feedback';
 
-// Over twice a target, so that Remove leaves the middle free, where a tap means "view".
 export const THUMBNAIL_SIZE = 104;
 
 function Picture({ label, uri, missing, onError }) {
@@ -65,36 +64,34 @@ export function Thumbnail({
 }) {
   return (
     <BarText>
-      <View style={[styles.thumbnail, { width: size }, style]}>
-        <View style={{ height: size }}>
-          <Touchable
-            label={t(picture.missing ? 'photos.load' : 'photos.view', { label })}
-            style={styles.tile}
-            onPress={onPress}
-          >
-            <Picture label={label} {...picture} />
-          </Touchable>
-          {upload && <UploadMark label={label} upload={upload} />}
-          {onRemove && (
+      <View style={{ width: size }}>
+        <View style={[styles.thumbnail, style]}>
+          <View style={{ height: size }}>
             <Touchable
-              label={t('photos.remove', { label })}
-              style={styles.remove}
-              onPress={onRemove}
+              label={t(picture.missing ? 'photos.load' : 'photos.view', { label })}
+              style={styles.tile}
+              onPress={onPress}
             >
-              <Icon icon={X} size="fact" color="onStrong" style={styles.removeDisc} />
+              <Picture label={label} {...picture} />
+            </Touchable>
+            {upload && <UploadMark label={label} upload={upload} />}
+          </View>
+          {upload?.uploadState === 'failed' && (
+            <Touchable
+              label={t('photos.retrySending', { label })}
+              style={styles.retry}
+              onPress={onRetry}
+            >
+              <Icon icon={RotateCw} size="fact" color="link" />
+              <Text variant="label" weight="semibold" color="link" style={styles.retryText}>
+                {t('photos.retry')}
+              </Text>
             </Touchable>
           )}
         </View>
-        {upload?.uploadState === 'failed' && (
-          <Touchable
-            label={t('photos.retrySending', { label })}
-            style={styles.retry}
-            onPress={onRetry}
-          >
-            <Icon icon={RotateCw} size="fact" color="link" />
-            <Text variant="label" weight="semibold" color="link" style={styles.retryText}>
-              {t('photos.retry')}
-            </Text>
+        {onRemove && (
+          <Touchable label={t('photos.remove', { label })} style={styles.remove} onPress={onRemove}>
+            <Icon icon={X} size="fact" color="onStrong" style={styles.removeDisc} />
           </Touchable>
         )}
       </View>
@@ -124,14 +121,15 @@ const styles = StyleSheet.create({
     padding: space.xxs,
     backgroundColor: tones.warning.tint,
   },
+  // It reaches past the corner, to leave the middle free, where a tap means "view".
   remove: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -space.xs,
+    right: -space.xs,
     alignItems: 'flex-end',
     width: sizes.target,
     height: sizes.target,
-    padding: space.xxs,
+    padding: space.sm,
   },
   removeDisc: { padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.ownBubble },
   retry: { ...centred, flexDirection: 'row', gap: space.xxs, minHeight: sizes.target },

@@ -12,11 +12,12 @@ function toRows(messages, agentReadSeq, region) {
   const days = messages.map((message) => regionDate(message.sentAt, region));
   return messages.map((message, index) => {
     const startsDay = days[index] !== days[index - 1];
-    const followsSender = !startsDay && messages[index - 1].senderId === message.senderId;
+    const repeats = (field) => !startsDay && messages[index - 1][field] === message[field];
     return {
       message,
       day: startsDay ? days[index] : null,
-      showsSender: message.fromAgent && !followsSender,
+      showsSender: message.fromAgent && !repeats('senderId'),
+      showsService: Boolean(message.serviceId) && !repeats('serviceId'),
       isRead: isRead(message),
       isLastRead: message === lastRead,
     };

@@ -10,15 +10,24 @@ import { usePhotoUri } from './usePhotoUri';
 
 /**
  * A saved photo with its upload's state; a tap opens it, under `label` and `caption`. `isDraft` is
- * for one that is not waiting to be sent yet. It also takes `size`, `style` and `onRemove`.
+ * for one that is not waiting to be sent yet, and `hidesUpload` for one whose state is told beside
+ * it. It also takes `size`, `style` and `onRemove`.
  */
-export function PhotoThumbnail({ mediaId, label = t('photos.photo'), caption, isDraft, ...rest }) {
+export function PhotoThumbnail({
+  mediaId,
+  label = t('photos.photo'),
+  caption,
+  isDraft,
+  hidesUpload,
+  ...rest
+}) {
   const { outbox, media } = useCommands();
   const upload = useSelector((state) => selectUpload(state, mediaId));
   const { reload, ...picture } = usePhotoUri(mediaId, Boolean(upload));
   const [viewedUri, setViewedUri] = useState(null);
   const closeViewer = useCallback(() => setViewedUri(null), []);
   const [retry] = useAction(() => outbox.retry(mediaId));
+  const isQuiet = hidesUpload || (isDraft && upload?.uploadState === 'queued');
   // Asked for afresh: the file may have moved, or left the cache, since the thumbnail drew it.
   const [view] = useAction(async () => setViewedUri(await media.uriOf(mediaId)));
 
@@ -28,7 +37,7 @@ export function PhotoThumbnail({ mediaId, label = t('photos.photo'), caption, is
         {...rest}
         {...picture}
         label={label}
-        upload={isDraft && upload?.uploadState === 'queued' ? undefined : upload}
+        upload={isQuiet ? undefined : upload}
         onPress={() => (picture.missing ? reload() : view())}
         onRetry={() => retry()}
       />

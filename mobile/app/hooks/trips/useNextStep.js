@@ -59,8 +59,12 @@ export function useNextStep(trip, addPhoto) {
 
   return useAction(async () => {
     const status = nextStatus(trip.status);
-    const refusal = stepRefusal(trip, status, { driverIsOnAnotherTrip: Boolean(running) });
-    const [missingKind] = missingPhotoKinds(status, trip.photos);
+    // A refused photo is no proof, and the time to take another is before driving off.
+    const photos = trip.photos.filter((photo) => !photo.refusal);
+    const refusal = stepRefusal({ ...trip, photos }, status, {
+      driverIsOnAnotherTrip: Boolean(running),
+    });
+    const [missingKind] = missingPhotoKinds(status, photos);
     if (missingKind) return askForPhoto(refusal, missingKind);
     if (refusal === 'driver_busy') return pointToRunningTrip();
     if (status === 'en_route_pickup' && !(await mayStart(trip))) return;

@@ -1,5 +1,6 @@
 import { addPhotoRefusal } from '@freight/domain/tripFlow';
-import { toast } from '../../components/feedback';
+import Images from 'lucide-react-native/icons/images';
+import { inform } from '../../components/feedback';
 import { t } from '../../content';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
 import { useCommands } from '../useCore';
@@ -21,7 +22,12 @@ export function useTripCapture(trip) {
   };
   return (kind) => {
     const refusal = addPhotoRefusal(trip, kind);
-    if (refusal) toast(t(`messages.${refusal}`), { tone: 'error' });
-    else captures[kind]({ signature: kind === 'delivery_document' });
+    if (!refusal) return captures[kind]({ signature: kind === 'delivery_document' });
+    return inform({
+      icon: Images,
+      tone: 'warning',
+      title: t('trips.noRoom'),
+      message: `${t(`messages.${refusal}`)}. ${t('trips.noRoomHelp')}`,
+    });
   };
 }

@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ProfileCard } from '../../components/account/ProfileCard';
+import { ProfileDetails, ProfileSummary } from '../../components/account/Profile';
 import { MenuRow, RowsCard, Screen, Section } from '../../components/base';
 import { config } from '../../config';
 import { t } from '../../content';
@@ -27,19 +27,22 @@ export function AccountScreen({ navigation }) {
   const [deleteAccount, deleting] = useDeleteAccount();
   return (
     <Screen title={t('common.tabs.Account')} refreshing={load.refreshing} onRefresh={load.refresh}>
-      <ProfileCard profile={profile} today={today} onEdit={() => navigation.navigate('Profile')} />
+      <ProfileSummary
+        profile={profile}
+        today={today}
+        onEdit={() => navigation.navigate('Profile')}
+      />
       <RowsCard>
+        <MenuRow
+          icon={Headset}
+          title={t('account.support')}
+          badge={unreadCount}
+          onPress={() => navigation.navigate('Chat')}
+        />
         <LocationSharingRow />
       </RowsCard>
-      <Section title={t('account.help')}>
-        <RowsCard>
-          <MenuRow
-            icon={Headset}
-            title={t('account.support')}
-            badge={unreadCount}
-            onPress={() => navigation.navigate('Chat')}
-          />
-        </RowsCard>
+      <Section title={t('account.details')}>
+        <ProfileDetails profile={profile} />
       </Section>
       <Section title={t('account.session')}>
         <RowsCard>

@@ -1,9 +1,8 @@
 import { profileSchema } from '@freight/domain/schemas/profile';
-import Headset from 'lucide-react-native/icons/headset';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, IconButton, Section } from '../../components/base';
+import { Button, Section } from '../../components/base';
 import { toast } from '../../components/feedback';
 import { FormDate, FormPills, FormText } from '../../components/forms/FormFields';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -17,6 +16,7 @@ import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/accounts/selectors';
+import { ChatButton } from '../chat/ChatButton';
 
 const DRAFT = 'profile';
 const FIELDS = [
@@ -78,20 +78,13 @@ export function ProfileScreen({ navigation, route }) {
     value,
     label: t(`account.roles.${name}`),
   }));
-  const support = (
-    <IconButton
-      icon={Headset}
-      label={t('account.support')}
-      onPress={() => navigation.navigate('Chat')}
-    />
-  );
 
   return (
     <FormScreen
       form={form}
       title={t(isSetup ? 'account.setupTitle' : 'account.editProfile')}
       onBack={isSetup ? undefined : navigation.goBack}
-      action={isSetup && support}
+      action={isSetup && <ChatButton />}
     >
       {isSetup && <Text color="secondaryText">{t('account.setupIntro')}</Text>}
       <FormText name="fullName" label={t('account.fullName')} autoComplete="name" />

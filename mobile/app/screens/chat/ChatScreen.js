@@ -1,11 +1,12 @@
 import Headset from 'lucide-react-native/icons/headset';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/base';
 import { Composer } from '../../components/chat/Composer';
-import { EmptyState } from '../../components/feedback';
+import { EmptyState, Notice } from '../../components/feedback';
 import { t } from '../../content';
+import { BarText, space } from '../../design-system';
 import { useChatDraft } from '../../hooks/chat/useChatDraft';
 import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
@@ -13,7 +14,7 @@ import { useRefresher } from '../../hooks/useRefresher';
 import { selectTrip } from '../../services/trips/selectors';
 import { MessageList } from './MessageList';
 
-const TRAY_PHOTO_SIZE = 72;
+const TRAY_PHOTO_SIZE = 88;
 
 function DraftComposer({ writing, topic, onSend }) {
   const { draft, change, addPhoto, removePhoto, send } = writing;
@@ -52,7 +53,14 @@ function Writing({ serviceId, ...props }) {
 export function ChatScreen({ navigation, route }) {
   const { serviceId, topic } = route.params ?? {};
   const list = useRef(null);
+  const [hasWritten, setHasWritten] = useState(false);
   useRefresher('chat');
+
+  function afterSend() {
+    setHasWritten(true);
+    list.current?.showNewest();
+  }
+
   const empty = (
     <ScrollView>
       <EmptyState icon={Headset} title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />
@@ -65,8 +73,17 @@ export function ChatScreen({ navigation, route }) {
       scroll={false}
       onBack={navigation.goBack}
     >
+      {topic === 'cancel' && !hasWritten && (
+        <BarText>
+          <Notice
+            tone="warning"
+            title={t('messages.cancel_needs_support')}
+            style={{ margin: space.xs }}
+          />
+        </BarText>
+      )}
       <MessageList ref={list} empty={empty} />
-      <Writing serviceId={serviceId} topic={topic} onSend={() => list.current?.showNewest()} />
+      <Writing serviceId={serviceId} topic={topic} onSend={afterSend} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Bubble } from '../../components/chat/Bubble';
+import { Bubble, PHOTO_SIZE } from '../../components/chat/Bubble';
 import { t } from '../../content';
 import { formatDateTime, formatDay } from '../../content/format';
 import { space, Text } from '../../design-system';
@@ -9,8 +9,6 @@ import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { showError } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
 import { selectUpload } from '../../services/media/slice';
-
-const PHOTO_SIZE = 208;
 
 export const MessageRow = memo(function MessageRow({ day, message, ...marks }) {
   const { chat } = useCommands();

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { cancelRefusal } from '@freight/domain/tripFlow';
 import Ban from 'lucide-react-native/icons/ban';
-import Headset from 'lucide-react-native/icons/headset';
 import { useState } from 'react';
 import { Button } from '../../components/base';
-import { confirm, toast } from '../../components/feedback';
+import { confirm } from '../../components/feedback';
 import { CancelSheet } from '../../components/trips/CancelSheet';
 import { lastHeardLine } from '../../components/trips/TripNotices';
 import { t } from '../../content';
@@ -19,9 +18,7 @@ export function CancelTrip({ trip, isDriver, now, onOpen }) {
   const warning = !isDriver && `${lastHeardLine(trip, now)} ${t('trips.mayBeFurther')}`;
 
   function begin() {
-    const refusal = cancelRefusal(trip);
-    if (refusal) {
-      toast(t(`messages.${refusal}`), { icon: Headset });
+    if (cancelRefusal(trip)) {
       navigation.navigate('Chat', { serviceId: trip.id, topic: 'cancel' });
     } else {
       onOpen();

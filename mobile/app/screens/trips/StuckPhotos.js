@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, CardHeading } from '../../components/base';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
-import { space, Text } from '../../design-system';
+import { isTextLarge, space, Text } from '../../design-system';
+import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
 import { useAction } from '../../hooks/useAction';
@@ -25,20 +26,23 @@ function StuckPhoto({ trip, photo }) {
   );
   const [retry] = useAction(() => outbox.retry(photo.id));
   const remove = usePhotoRemoval(() => trips.dismissRefusal(photo.id));
+  const label = t(`labels.photoKind.${photo.kind}`);
+  const isLost = photo.refusal.code === 'photo_lost';
   const look = { compact: true, variant: 'secondary', style: styles.button };
   return (
     <Card>
       <CardHeading
         icon={ImageOff}
         tone="error"
-        title={t(`labels.photoKind.${photo.kind}`)}
+        title={label}
         subtitle={formatDateTime(photo.takenAt)}
       />
-      <Text>{photo.refusal.message}</Text>
+      <View style={[styles.reason, !isTextLarge() && styles.beside]}>
+        {!isLost && <PhotoThumbnail hidesUpload mediaId={photo.mediaId} label={label} />}
+        <Text style={styles.message}>{photo.refusal.message}</Text>
+      </View>
       <View style={styles.buttons}>
-        {photo.refusal.code !== 'photo_lost' && (
-          <Button {...look} title={t('common.retry')} onPress={retry} />
-        )}
+        {!isLost && <Button {...look} title={t('common.retry')} onPress={retry} />}
         <Button
           {...look}
           icon={Camera}
@@ -60,6 +64,9 @@ export const StuckPhotos = ({ trip }) =>
   );
 
 const styles = StyleSheet.create({
+  reason: { gap: space.sm },
+  beside: { flexDirection: 'row' },
+  message: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   button: { flexGrow: 1 },
 });

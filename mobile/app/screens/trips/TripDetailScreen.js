@@ -21,6 +21,7 @@ import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/offers/search';
 import { hasStuckPhoto } from '../../services/trips/progress';
+import { ChatButton } from '../chat/ChatButton';
 import { TripTracking } from '../tracking/TripTracking';
 import { TroubleNotice } from '../tracking/TroubleNotice';
 import { CancelTrip } from './CancelTrip';
@@ -70,11 +71,12 @@ function TripDetail({ trip, reload, navigation }) {
   const active = isActive(trip.status);
   const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
 
-  // What a new state asks for is at the top.
+  // What a new state or a refused photo asks for is at the top.
+  const isStuck = hasStuckPhoto(trip);
   const page = useRef(null);
   useEffect(() => {
     page.current.scrollTo({ y: 0, animated: false });
-  }, [trip.status]);
+  }, [trip.status, isStuck]);
 
   const footer = active ? (
     isDriver && <NextStepButton trip={trip} onAddPhoto={addPhoto} />
@@ -84,7 +86,7 @@ function TripDetail({ trip, reload, navigation }) {
   const photos = { trip, isDriver, onAdd: addPhoto };
   const proof = <ProofNotice trip={trip} online={online} />;
   // On the road it comes and goes with every tap, so there it must not push the buttons about.
-  const proofLeads = !active || hasStuckPhoto(trip);
+  const proofLeads = !active || isStuck;
   // The delivery's photos are hours away for most of the drive.
   const mapLeads = trip.status === 'in_transit';
 
@@ -93,6 +95,7 @@ function TripDetail({ trip, reload, navigation }) {
       title={t('trips.title')}
       subtitle={routeName(trip.offer)}
       offlineText={active && isDriver ? t('trips.offline') : undefined}
+      action={<ChatButton serviceId={trip.id} />}
       footer={footer}
       scrollRef={page}
       refreshing={refreshing}

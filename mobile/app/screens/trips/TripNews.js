@@ -30,15 +30,15 @@ function refusalTitle(entry) {
 function refusalNews(entry, trip, commands) {
   const steps = entry.setAside.map(stepName).join(', ');
   const lines = [
+    trip && t('chat.about', { route: routeName(trip.offer) }),
     entry.refusal.message,
     steps && t('trips.refused.setAside', { steps }),
-    trip && routeName(trip.offer),
   ];
   return {
     key: entry.id,
     look: { icon: CircleAlert, tone: 'error' },
     title: refusalTitle(entry),
-    message: lines.filter(Boolean).join('\n'),
+    message: lines.filter(Boolean).join('\n\n'),
     link: trip && tripLink(trip.id),
     // A photo is proof, so it stays, marked on its service, until it is retaken or removed there.
     dismiss: entry.type === ADD_PHOTO ? null : () => commands.dismissRefusal(entry.id),

@@ -8,15 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatDate, formatPhone } from '../../content/format';
 import { isTextLarge, space, Text } from '../../design-system';
-import { Button, Card, DetailRow, Divider, IconTile, WaitingChip } from '../base';
+import { Button, Card, DetailRow, IconTile, RowsCard, WaitingChip } from '../base';
 import { Notice } from '../feedback';
 import { ExpiryLine } from './ExpiryLine';
 
 const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
 
-export function ProfileCard({ profile, today, onEdit }) {
-  const { fullName, roles, phone, nationalId, licenceNumber, licenceCategory, licenceExpiry } =
-    profile;
+export function ProfileSummary({ profile, today, onEdit }) {
+  const { fullName, roles, licenceExpiry } = profile;
   return (
     <Card>
       <View style={styles.identity}>
@@ -37,28 +36,7 @@ export function ProfileCard({ profile, today, onEdit }) {
           message={t('forms.correct')}
         />
       )}
-      <View>
-        <Divider />
-        <DetailRow
-          icon={Phone}
-          label={t('account.phone')}
-          value={phone ? formatPhone(phone) : '—'}
-        />
-        <Divider />
-        <DetailRow icon={IdCard} label={t('account.nationalId')} value={nationalId ?? '—'} />
-        {licenceNumber && (
-          <>
-            <Divider />
-            <DetailRow
-              icon={ScrollText}
-              label={t('account.licence')}
-              value={[licenceNumber, licenceCategory].filter(Boolean).join(' · ')}
-              note={licenceExpiry && t('account.validUntil', { date: formatDate(licenceExpiry) })}
-            />
-          </>
-        )}
-        <ExpiryLine document="licence" expiry={licenceExpiry} today={today} />
-      </View>
+      <ExpiryLine document="licence" expiry={licenceExpiry} today={today} />
       <Button
         compact
         variant="secondary"
@@ -67,6 +45,24 @@ export function ProfileCard({ profile, today, onEdit }) {
         onPress={onEdit}
       />
     </Card>
+  );
+}
+
+export function ProfileDetails({ profile }) {
+  const { phone, nationalId, licenceNumber, licenceCategory, licenceExpiry } = profile;
+  return (
+    <RowsCard>
+      <DetailRow icon={Phone} label={t('account.phone')} value={phone ? formatPhone(phone) : '—'} />
+      <DetailRow icon={IdCard} label={t('account.nationalId')} value={nationalId ?? '—'} />
+      {licenceNumber && (
+        <DetailRow
+          icon={ScrollText}
+          label={t('account.licence')}
+          value={[licenceNumber, licenceCategory].filter(Boolean).join(' · ')}
+          note={licenceExpiry && t('account.validUntil', { date: formatDate(licenceExpiry) })}
+        />
+      )}
+    </RowsCard>
   );
 }
 
