@@ -3,7 +3,7 @@ import path from 'node:path';
 import { LIMITS } from '@freight/domain/limits';
 import { fixturesFor } from '../support/fixtures.js';
 import { describePicture, testCard, UPRIGHT } from '../support/pictures.js';
-import { button, signIn } from './support/app.js';
+import { button, dialog, signIn, text } from './support/app.js';
 import {
   acceptPhoto,
   addPhoto,
@@ -36,7 +36,7 @@ async function openTrip({ page, server }, status = 'loading') {
     expect(bytes.length).toBeLessThanOrEqual(LIMITS.photoBytes);
     return describePicture(bytes);
   }
-  return { next, add: button(page, 'Add loading photo') };
+  return { make, driver, service, next, add: button(page, 'Add loading photo') };
 }
 
 test('P6: all eight orientations arrive upright, without EXIF', async ({ page, server }) => {
@@ -105,4 +105,38 @@ test('a signature is stored on white, and an empty one is refused', async ({ pag
 
   await addSignature(page, add);
   expect((await next()).corners).toEqual(Array(4).fill('white'));
+});
+
+test('a refused photo is no proof until it is sent again, and a full service says so', async ({
+  page,
+  server,
+}) => {
+  const { make, driver, service, add, next } = await openTrip({ page, server });
+  async function addRefused(opener) {
+    const refusal = { status: 422, json: { code: 'photo_limit', message: 'No room' } };
+    await page.route('**/services/*/photos', (route) => route.fulfill(refusal), { times: 1 });
+    await addPhoto(page, opener);
+    await button(dialog(page), 'Open service').click();
+    await expect(text(page, 'A photo was not received')).toBeInViewport();
+  }
+
+  await addRefused(button(page, 'Add incident photo'));
+  await button(page, 'Remove').click();
+  await button(dialog(page), 'Remove').click();
+  await expect(text(page, 'A photo was not received')).toBeHidden();
+
+  await addRefused(add);
+  await button(page, 'Loaded and departed').click();
+  await expect(dialog(page)).toContainText('Add a loading photo first');
+  await button(dialog(page), 'Not yet').click();
+  await button(page, 'Try again').click();
+  expect((await next()).corners).toEqual(UPRIGHT);
+
+  // Two places are kept for the delivery's photos.
+  for (let count = 1; count < 8; count += 1) await make.addPhoto(driver, service, 'incident');
+  await button(page, 'Back').click();
+  await openService(page, service);
+  await expect(text(page, 'Photos · 8 of 10')).toBeVisible();
+  await button(page, 'Add incident photo').click();
+  await expect(dialog(page)).toContainText('No room for another photo');
 });

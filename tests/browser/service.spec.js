@@ -23,7 +23,7 @@ async function openAt({ page, server }, status) {
   const service = await make.service(ana, status);
   await signIn(page, 'ana');
   await openService(page, service);
-  return { make, service, onServer: () => ana.ok.get(`/services/${service.id}`) };
+  return { make, ana, service, onServer: () => ana.ok.get(`/services/${service.id}`) };
 }
 
 test('check 7: "Loaded and departed" without a photo is blocked and asks for one', async ({
@@ -74,8 +74,11 @@ test('check 9: a cancelled service moves to History, and its offer is open again
   await expect(offerCard(page, service.offer)).toBeVisible();
 });
 
-test('double taps on the step and on its confirmation advance once', async ({ page, server }) => {
-  const { onServer } = await openAt({ page, server }, 'en_route_pickup');
+test('double taps on the step and on its confirmation advance once, and a second service waits', async ({
+  page,
+  server,
+}) => {
+  const { make, ana, onServer } = await openAt({ page, server }, 'en_route_pickup');
   const tapTwice = (target) => target.evaluate((element) => [element.click(), element.click()]);
   await tapTwice(button(page, 'Arrived and loading'));
   await tapTwice(button(dialog(page), 'Yes, I have arrived'));
@@ -84,6 +87,15 @@ test('double taps on the step and on its confirmation advance once', async ({ pa
   await expect
     .poll(async () => (await onServer()).events.map((event) => event.status))
     .toEqual(['assigned', 'en_route_pickup', 'loading']);
+
+  ana.vehicle = await make.approvedVehicle(ana);
+  const second = await make.service(ana);
+  await button(page, 'Back').click();
+  await serviceCard(page, second).click();
+  await button(page, 'Start to pickup').click();
+  await expect(dialog(page)).toContainText('Finish the service that you are running');
+  await button(dialog(page), 'Open that service').click();
+  await expectStatus(page, 'Loading');
 });
 
 test('P7: the timeline shows the time at the dock by the taps, not by their arrival', async ({
@@ -182,9 +194,11 @@ test('a running service hands over its next stop, and leads to a load for the wa
   });
   await button(page, 'Navigate to Medellín').click();
   await button(page, 'Call shipper').click();
+  await page.getByRole('button', { name: /^Call support/ }).click();
   expect(await page.evaluate(() => window.opened)).toEqual([
     expect.stringContaining('destination=6.245,-75.5715'),
     'tel:+573109876543',
+    'tel:+573995550100',
   ]);
 
   await expect(offerCard(page, back)).toContainText('24 km empty');

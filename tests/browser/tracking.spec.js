@@ -76,14 +76,23 @@ test('T10: the owner sees how old the position is, and sees it move', async ({ p
   await expect(text(page, 'No recent position')).toBeHidden();
 });
 
-test('at a desk with no location, the demo simulates the drive', async ({ page, server }) => {
+test('at a desk where the location prompt is ignored, the demo simulates the drive', async ({
+  page,
+  server,
+}) => {
   const make = fixturesFor(server);
   const driver = await make.driverWithTruck('ana');
   const service = await make.service(driver);
+  await page.clock.install();
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = () => (window.isPrompting = true);
+  });
   await signIn(page, 'ana');
   await openService(page, service);
   await button(page, 'Start to pickup').click();
   await button(dialog(page), 'Continue').click();
+  await page.waitForFunction(() => window.isPrompting);
+  await page.clock.fastForward(12_000);
   await expect(dialog(page).getByText('Location is needed to start')).toBeVisible();
   await button(dialog(page), 'Simulate the drive').click();
   await button(dialog(page), 'Yes, start').click();

@@ -24,6 +24,9 @@ td {
 tbody tr:hover {
   background: var(--page);
 }
+.unbroken {
+  white-space: nowrap;
+}
 .right {
   text-align: right;
   white-space: nowrap;

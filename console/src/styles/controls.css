@@ -86,8 +86,11 @@ input[type='radio'] {
 
 .fields {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
   gap: 12px;
+  &.times {
+    grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+  }
 }
 .field {
   position: relative;

@@ -1,5 +1,7 @@
 import { regionDateTime } from '@freight/domain/region';
+import { readAmount } from '@freight/domain/typed';
 import { BODY_TYPES, SHIPPER_TYPES } from '@freight/domain/vocabulary';
+import { useWatch } from 'react-hook-form';
 import { SelectField, TextField } from '../../components/Form';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
@@ -26,6 +28,20 @@ export function formValuesOf(offer, { shape }, region) {
   };
 }
 
+// The amount is read back in groups, where a zero too many or too few is easy to see.
+function PayField({ currency }) {
+  const { region, format } = useConsole();
+  const amount = readAmount(useWatch({ name: 'payAmount' }), region);
+  return (
+    <TextField
+      name="payAmount"
+      label={`Pay (${currency})`}
+      inputMode="decimal"
+      hint={amount && format.money(amount, currency)}
+    />
+  );
+}
+
 export function OfferFields({ currency }) {
   const { region } = useConsole();
   return (
@@ -38,7 +54,7 @@ export function OfferFields({ currency }) {
           <p className="muted small">
             All times are {region.timeZone} time, wherever this computer is.
           </p>
-          <div className="fields">
+          <div className="fields times">
             {Object.entries(TIME_FIELDS).map(([name, label]) => (
               <TextField key={name} name={name} label={label} type="datetime-local" />
             ))}
@@ -51,7 +67,7 @@ export function OfferFields({ currency }) {
             <TextField name="cargoType" label="Cargo type" />
             <TextField name="weightKg" label="Weight (kg)" inputMode="numeric" />
             <SelectField name="requiredBodyType" label="Body type" options={BODY_TYPES} />
-            <TextField name="payAmount" label={`Pay (${currency})`} inputMode="decimal" />
+            <PayField currency={currency} />
           </div>
           <TextField name="cargoDescription" label="Cargo description" rows={2} />
         </Card>

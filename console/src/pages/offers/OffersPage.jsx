@@ -35,7 +35,7 @@ const columnsFor = (format) => [
   {
     title: 'Pickup',
     cell: (offer) => (
-      <TwoLines detail={`until ${format.time(offer.pickupTo)}`}>
+      <TwoLines detail={<span className="unbroken">until {format.time(offer.pickupTo)}</span>}>
         {format.time(offer.pickupFrom)}
       </TwoLines>
     ),
