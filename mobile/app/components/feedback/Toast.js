@@ -47,7 +47,7 @@ export function ToastOutlet() {
             {title}
           </Text>
         )}
-        <Text color="onStrong" numberOfLines={4}>
+        <Text color="onStrong" numberOfLines={6}>
           {message}
         </Text>
       </View>

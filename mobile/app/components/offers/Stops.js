@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2, marginTop: 2, backgroundColor: colors.cardBorder },
   texts: { flex: 1, gap: 2 },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  shrink: { flexShrink: 1 },
+  shrink: { maxWidth: '100%' },
 });

@@ -6,13 +6,14 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, DetailRow, Screen, Section } from '../../components/base';
 import { EmptyState, ErrorState, SkeletonCards } from '../../components/feedback';
+import { useOverlayPresented } from '../../components/feedback/Overlay';
 import { CargoCard } from '../../components/offers/Terms';
 import { Timeline } from '../../components/trips/Timeline';
 import { ProofNotice, TripNotices } from '../../components/trips/TripNotices';
 import { TripSummary } from '../../components/trips/TripSummary';
 import { t } from '../../content';
 import { platesOf, routeName } from '../../content/terms';
-import { STATUS_ICONS } from '../../design-system';
+import { motion, STATUS_ICONS } from '../../design-system';
 import { useNextStep } from '../../hooks/trips/useNextStep';
 import { useTrip } from '../../hooks/trips/useTrip';
 import { useTripCapture } from '../../hooks/trips/useTripCapture';
@@ -72,11 +73,18 @@ function TripDetail({ trip, reload, navigation }) {
   const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
 
   // What a new state or a refused photo asks for is at the top.
-  const isStuck = hasStuckPhoto(trip);
   const page = useRef(null);
   useEffect(() => {
     page.current.scrollTo({ y: 0, animated: false });
-  }, [trip.status, isStuck]);
+  }, [trip.status]);
+  const isStuck = hasStuckPhoto(trip);
+  const isCovered = useOverlayPresented();
+  useEffect(() => {
+    if (!isStuck || isCovered) return undefined;
+    // After a moment, as a browser first scrolls back to what had the focus before a dialog.
+    const timer = setTimeout(() => page.current.scrollTo({ y: 0, animated: false }), motion.normal);
+    return () => clearTimeout(timer);
+  }, [isStuck, isCovered]);
 
   const footer = active ? (
     isDriver && <NextStepButton trip={trip} onAddPhoto={addPhoto} />
