@@ -113,7 +113,7 @@ test('a half-filled form outlives the app, and saved offline it is sent later', 
   await expect(field(page, 'Trailer plate')).toHaveValue('R-12345');
 
   await context.setOffline(true);
-  await expect(text(page, 'What you save is sent when the signal returns')).toBeVisible();
+  await expect(text(page, 'No connection. You can still save.')).toBeVisible();
   await field(page, 'Capacity').fill('34 000');
   await button(page, 'Save').click();
   const card = page.getByRole('button', { name: /R12345/ });
