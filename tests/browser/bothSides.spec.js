@@ -75,7 +75,7 @@ test('a new driver and an agent take a load from sign-up to proof, through their
   });
 
   await test.step('they chat', async () => {
-    await phone.getByRole('button', { name: /chat/i }).click();
+    await button(phone, 'Support chat').click();
     await phone.getByRole('textbox', { name: 'Message' }).fill('¿Por qué puerta entro?');
     await button(phone, 'Send').click();
 
