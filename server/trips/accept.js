@@ -79,7 +79,8 @@ export function acceptOffer(context, user, offerId, request) {
     const trailer = tows ? await lockUsable(tx, TRAILERS, trailerId, user) : null;
     refuseIf(vehicleRefusal({ offer, vehicle, trailer, now, region: context.region }));
 
-    const at = new Date(now);
+    // Read again: the truck's last trip may have ended while this waited for its locks.
+    const at = new Date(context.now());
     const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, at });
     const taken = await revise(tx, offers, offer, { status: 'taken' });
     afterCommit(() => announceOffer(context, offer, taken));

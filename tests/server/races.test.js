@@ -2,10 +2,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { needsPostgres, query } from '../support/database.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { tally } from '../support/refusals.js';
+import { waitFor } from '../support/waitFor.js';
 
-const { make, agent, notificationsOf } = await startMarketplace();
+const { server, make, agent, notificationsOf } = await startMarketplace();
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, () => work()));
 const race = async (...requests) => tally(await Promise.all(requests));
@@ -144,3 +147,24 @@ test('two owners hire each other at once without a deadlock', () =>
     );
     return pair.map((owner, index) => owner.put(`/vehicles/${randomUUID()}`, inputs[index]));
   }));
+
+test('a trip begins after the end of the one that it waited for', needsPostgres, async () => {
+  const driver = await make.driverWithTruck();
+  const earlier = await make.service(driver);
+  const offer = await make.offer();
+  const blocked = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+  let accepting;
+  await server.context.db.transaction(async (tx) => {
+    await tx.execute(sql`select from vehicles where id = ${driver.vehicle.id} for no key update`);
+    accepting = make.tryAccept(driver, offer);
+    await waitFor(async () => (await query(server.databaseUrl, blocked)).length > 0);
+    server.clock.advance(1000);
+    await driver.ok.post(`/services/${earlier.id}/cancel`, make.cancelInput());
+  });
+
+  const { acceptedAt } = (await accepting).body;
+  const { endedAt } = await driver.ok.get(`/services/${earlier.id}`);
+  assert.ok(acceptedAt >= endedAt, `accepted at ${acceptedAt}, before ${endedAt}`);
+});
