@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 
@@ -29,9 +30,10 @@ export function answerUnreadable(error, socket) {
 function compileValidator({ schema, httpPart, method }) {
   // An id that is not even well formed names nothing, unless the request is to create it.
   const namesARecord = httpPart === 'params' && method !== 'PUT';
+  const compiled = z.compile(schema);
   return (input) => {
     try {
-      return { value: parseInput(schema, input) };
+      return { value: parseInput(compiled, input) };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return { error: namesARecord ? new Refusal(404, 'not_found') : error };
