@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, openAsBlob, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
@@ -44,7 +44,8 @@ export async function emptySnapshot() {
     await writeDurably(file, Buffer.from(await (await empty.dumpDataDir('none')).arrayBuffer()));
     await empty.close();
   }
-  return openAsBlob(file);
+  // Read at once: another process that found it missing may replace the file.
+  return new Blob([readFileSync(file)]);
 }
 
 /** The settings of the S3 store that TEST_S3_* names. */
