@@ -17,8 +17,9 @@ export const boxAround = ({ x, y }, halfWidth, halfHeight = halfWidth) => ({
   bottom: y + halfHeight,
 });
 
+// A name with wide letters runs up to 13 px past its estimate.
 const boxFits = (box, { width, height }) =>
-  box.left >= 0 && box.top >= 0 && box.right <= width && box.bottom <= height;
+  box.left >= 0 && box.top >= 0 && box.right + BREATHING_ROOM.x <= width && box.bottom <= height;
 
 /**
  * The largest towns whose names fit in a view without touching each other or an `occupied` box.

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { placeTownLabels } from '@freight/domain/atlas/townLabels';
 import fc from 'fast-check';
 import { boundsOf, fitView, visiblePoints } from '../../mobile/app/components/maps/mapView.js';
 
@@ -26,4 +27,15 @@ test('a long path is drawn with a few hundred points, and keeps both ends', () =
   const drawn = visiblePoints(path, fitView(boundsOf(path), SIZE), 1.5);
   assert.ok(drawn.length > 50 && drawn.length < 300, `${drawn.length} points`);
   assert.deepEqual([drawn[0], drawn.at(-1)], [path[0], path.at(-1)]);
+});
+
+test('a name with wide letters is left out, not clipped, at the right edge', () => {
+  // The name that most exceeds its estimate, as Chromium measures it in Poppins.
+  const [name, drawnWidth] = ['Campamento', 78.4];
+  const labels = Array.from({ length: SIZE.width }, (_, x) => {
+    const project = (town) => ({ x: town.name === name ? x : -1, y: 100 });
+    return placeTownLabels({ project, size: SIZE });
+  }).flat();
+  assert.ok(labels.length > 200, `${labels.length} places`);
+  assert.ok(labels.at(-1).textX + drawnWidth <= SIZE.width, `from ${labels.at(-1).textX}`);
 });
