@@ -3,11 +3,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { ensureChromium } from './lib/chromium.js';
 import { ensureInstalled } from './lib/install.js';
+import { UNOPTIMISED_WASM } from './lib/nodeOptions.js';
 import { buildPages } from './lib/pages.js';
 import { main, root, run, runTool } from './lib/run.js';
-
-// Each test file starts PGlite anew, and ends before optimising its WebAssembly would pay.
-const UNOPTIMISED_WASM = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
 
 function runNodeTests(folder) {
   const files = readdirSync(path.join(root, 'tests', folder), { recursive: true })

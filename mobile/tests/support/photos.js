@@ -1,14 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import { testCard } from '../../../tests/support/pictures';
-import { tap } from './app';
+import { tap, untilGone } from './app';
 import { hardware } from './hardware';
-
-const untilClosed = (title) => waitFor(() => expect(screen.queryByText(title)).toBeNull());
 
 /** On the crop step, accepts the photo and waits until it is saved. */
 export async function acceptPhoto() {
   await tap('Use photo');
-  await untilClosed('Check the photo');
+  await untilGone('Check the photo');
 }
 
 /** Taps the control of that name, which asks for a photo, and takes one with the camera. */
@@ -25,5 +22,5 @@ export async function addSignature(name) {
   await tap('Sign on the screen');
   hardware.signature = testCard();
   await tap('Use signature');
-  await untilClosed('Use signature');
+  await untilGone('Use signature');
 }

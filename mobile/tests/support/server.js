@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { UNOPTIMISED_WASM } from '../../../scripts/lib/nodeOptions';
 import { createClient, signIn } from '../../../tests/support/client';
 import { fixturesFor } from '../../../tests/support/fixtures';
 
@@ -13,7 +14,7 @@ export function serverForThisFile() {
   };
 
   beforeAll(async () => {
-    child = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
+    child = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: UNOPTIMISED_WASM });
     [server.url] = await once(child, 'message');
     server.make = fixturesFor(server);
   });
