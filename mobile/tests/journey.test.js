@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { launchApp, openTab, see, tap, type, untilGone } from './support/app';
+import { launchApp, openTab, press, see, tap, type, untilGone } from './support/app';
 import { addPhoto, addSignature } from './support/photos';
 import { serverForThisFile } from './support/server';
 
 const server = serverForThisFile();
 
-const open = async (testId) => fireEvent.press(await screen.findByTestId(testId));
+const open = (testId) => press(() => screen.getByTestId(testId));
 
 async function takeStep(step, confirmation) {
   await tap(step);

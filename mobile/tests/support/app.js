@@ -63,17 +63,26 @@ export async function launchApp(server, { as, language = 'en', intercept } = {})
   return app;
 }
 
-/** Presses the control with that name, once it is there and enabled. */
-export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/** Presses what `find` gives, once it is there. An iPhone takes no touch while it dismisses. */
+export async function press(find) {
+  const control = await waitFor(() => {
+    expect(hardware.leaving.size).toBe(0);
+    return find();
+  });
+  fireEvent.press(control);
 }
 
+/** Presses the control with that name, once it is enabled. */
+export const tap = (name, role = 'button') =>
+  press(() => screen.getByRole(role, { name, disabled: false }));
+
 /** Presses a button of the dialog or sheet that shows `question`, and not one behind it. */
-export async function answer(question, name) {
-  let modal = await screen.findByText(question);
-  while (modal.type !== 'Modal') modal = modal.parent;
-  fireEvent.press(within(modal).getByRole('button', { name }));
-}
+export const answer = (question, name) =>
+  press(() => {
+    let modal = screen.getByText(question);
+    while (modal.type !== 'Modal') modal = modal.parent;
+    return within(modal).getByRole('button', { name, disabled: false });
+  });
 
 export const openTab = (name) => tap(name, 'tab');
 

@@ -1,6 +1,9 @@
-import { createElement, useEffect, useEffectEvent } from 'react';
+import { createElement, useEffectEvent, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { hardware } from '../hardware';
+
+// Long enough that whatever does not wait for it fails every time, not now and then.
+const DISMISSAL_MS = 300;
 
 /** iOS takes a while to dismiss what it has presented, and presents nothing else meanwhile. */
 export function slideAway(ms, onGone = () => {}) {
@@ -17,11 +20,11 @@ export function present(name) {
 export default function Modal({ visible = true, onShow, onDismiss, ...props }) {
   const shown = useEffectEvent(() => onShow?.());
   const dismissed = useEffectEvent(() => onDismiss?.());
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!visible) return undefined;
     present('modal');
     shown();
-    return () => slideAway(30, dismissed);
+    return () => slideAway(DISMISSAL_MS, dismissed);
   }, [visible]);
   return visible ? createElement('Modal', props) : null;
 }
