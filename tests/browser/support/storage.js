@@ -1,8 +1,17 @@
+import { expect } from './test.js';
+
 /**
  * Everything that the browser holds for the app's address: `text` is all of it in one string, the
  * database's raw bytes included, and `photos` counts the stored pictures.
  */
-export function readStorage(page) {
+export async function readStorage(page) {
+  let stored;
+  // The browser refuses to read a file that SQLite has written since the reading began.
+  await expect(async () => (stored = await readOnce(page))).toPass({ timeout: 20_000 });
+  return stored;
+}
+
+function readOnce(page) {
   return page.evaluate(async () => {
     const asText = (bytes) => new TextDecoder('latin1').decode(bytes);
     const answerOf = (request) =>
