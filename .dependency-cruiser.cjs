@@ -1,4 +1,6 @@
-// Inside mobile/app, a folder may import only those after it.
+const { readdirSync, readFileSync } = require('node:fs');
+
+// In each of these lists, a folder may import only those after it.
 const APP_LAYERS = [
   'navigation',
   'screens',
@@ -10,13 +12,49 @@ const APP_LAYERS = [
   'content',
   'config',
 ];
+const SERVER_LAYERS = ['demo', 'pages', 'ops', 'workflows', 'subjects', 'platform', 'db'];
+const SUBJECTS = [
+  'benefits',
+  'news',
+  'chat',
+  'tracking',
+  'trips',
+  'offers',
+  'fleet',
+  'auth',
+  'users',
+  'notifications',
+  'media',
+];
 const PROGRAMS = ['domain', 'server', 'mobile', 'console'];
 
-const layerRules = APP_LAYERS.slice(1).map((layer, index) => ({
-  name: `${layer}-imports-downwards`,
-  from: { path: `^mobile/app/${layer}/` },
-  to: { path: `^mobile/app/(${APP_LAYERS.slice(0, index + 1).join('|')})/` },
-}));
+const FEATURES = 'mobile/app/services/features';
+
+const foldersIn = (parent) =>
+  readdirSync(`${__dirname}/${parent}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+
+function inOrder(parent, layers) {
+  const unplaced = foldersIn(parent).find((folder) => !layers.includes(folder));
+  if (unplaced) throw new Error(`Give ${parent}/${unplaced} its place in the import order.`);
+  return layers.map((layer, index) => ({
+    name: `${layer}-imports-downwards`,
+    from: { path: `^${parent}/${layer}/` },
+    to: { path: `^${parent}/`, pathNot: `^${parent}/(${layers.slice(index).join('|')})/` },
+  }));
+}
+
+// A feature imports the `feature.js` of each one that it lists in `needs`.
+const featureRules = foldersIn(FEATURES).map((feature) => {
+  const source = readFileSync(`${__dirname}/${FEATURES}/${feature}/feature.js`, 'utf8');
+  const needs = source.match(/(?<='\.\.\/)\w+(?=\/feature\.js')/g) ?? [];
+  return {
+    name: `${feature}-imports-only-what-it-needs`,
+    from: { path: `^${FEATURES}/${feature}/` },
+    to: { path: `^${FEATURES}/`, pathNot: `^${FEATURES}/(${[feature, ...needs].join('|')})/` },
+  };
+});
 
 const programRules = PROGRAMS.map((program) => ({
   name: `${program}-shares-only-domain`,
@@ -37,7 +75,16 @@ module.exports = {
       from: { path: '^domain/' },
       to: { dependencyTypes: ['core'] },
     },
-    ...layerRules,
+    {
+      name: 'platform-knows-no-subject',
+      from: { path: '^server/platform/' },
+      to: { path: '^server/db/', pathNot: '^server/db/schema/meta' },
+    },
+    ...inOrder('mobile/app', APP_LAYERS),
+    ...inOrder('mobile/app/services', ['features', 'kernel']),
+    ...inOrder('server', SERVER_LAYERS),
+    ...inOrder('server/subjects', SUBJECTS),
+    ...featureRules,
     ...programRules,
   ].map((rule) => ({ severity: 'error', ...rule })),
   options: {

@@ -1,43 +1,17 @@
 import { LIMITS } from '@freight/domain/limits';
 import Fastify, { LogController } from 'fastify';
-import { guardRoutes } from './auth/guard.js';
-import { authRoutes } from './auth/routes.js';
-import { benefitRoutes } from './benefits/routes.js';
-import { chatRoutes } from './chat/routes.js';
-import { fleetRoutes } from './fleet/routes.js';
-import { compressJson } from './http/compression.js';
+import { guardRoutes } from './subjects/auth/guard.js';
+import { compressJson } from './platform/http/compression.js';
 import {
   answerUnreadable,
   applyConventions,
   schemaController,
   sendError,
-} from './http/conventions.js';
-import { pages } from './http/pages.js';
-import { addApiHeaders, limitRates } from './http/protection.js';
-import { statusRoutes } from './http/status.js';
-import { mediaRoutes } from './media/routes.js';
-import { notificationRoutes } from './notifications/routes.js';
-import { offerRoutes } from './offers/routes.js';
-import { opsRoutes } from './ops/routes.js';
-import { installSwitches } from './standIn/switches.js';
-import { trackingRoutes } from './tracking/routes.js';
-import { tripRoutes } from './trips/routes.js';
-import { userRoutes } from './users/routes.js';
-
-function registerSubjects(app, context) {
-  app.register(statusRoutes, { context });
-  app.register(authRoutes, { context });
-  app.register(mediaRoutes, { context });
-  app.register(userRoutes, { context });
-  app.register(fleetRoutes, { context });
-  app.register(offerRoutes, { context });
-  app.register(tripRoutes, { context });
-  app.register(trackingRoutes, { context });
-  app.register(benefitRoutes, { context });
-  app.register(chatRoutes, { context });
-  app.register(notificationRoutes, { context });
-  app.register(opsRoutes, { context });
-}
+} from './platform/http/conventions.js';
+import { pages } from './pages/pages.js';
+import { addApiHeaders, limitRates } from './platform/http/protection.js';
+import { installSwitches } from './platform/switches.js';
+import { ROUTES } from './routes.js';
 
 async function api(app, { context, routeTable }) {
   app.addHook('onRoute', (route) => {
@@ -48,7 +22,7 @@ async function api(app, { context, routeTable }) {
   guardRoutes(app, context);
   context.realtime.attach(app.server, await limitRates(app, context.settings));
   compressJson(app);
-  registerSubjects(app, context);
+  for (const routes of ROUTES) app.register(routes, { context });
 }
 
 /** The Fastify app. `app.routeTable` lists the API's routes. */

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { description, version } from './about.js';
+import { description, version } from './platform/about.js';
 
 const SETTINGS_HELP = `
 Settings come from the environment:

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
-import { StartError } from './errors.js';
-import { builtPagePaths } from './http/pages.js';
-import { readSettings } from './settings.js';
+import { StartError } from './platform/errors.js';
+import { builtPagePaths } from './pages/pages.js';
+import { readSettings } from './platform/settings.js';
 import { start } from './start.js';
 
 const PAGE_NAMES = { '/app': 'Drivers’ app', '/console': 'Operations console' };

@@ -1,15 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { buildApp } from './app.js';
-import { createAccessTokens } from './auth/accessTokens.js';
-import { createSessions } from './auth/sessions.js';
-import { checkFolderMark, keepOnce, markFolder } from './db/marks.js';
-import { openDatabase } from './db/open.js';
-import { StartError } from './errors.js';
-import { createLog } from './log.js';
-import { openPhotoStore } from './media/photoStores.js';
-import { createRealtime } from './realtime/realtime.js';
-import { scheduleRetention } from './retention.js';
-import { createSwitches } from './standIn/switches.js';
+import { createAccessTokens } from './subjects/auth/accessTokens.js';
+import { createSessions } from './subjects/auth/sessions.js';
+import { checkFolderMark, keepOnce, markFolder } from './platform/database/marks.js';
+import { openDatabase } from './platform/database/open.js';
+import { StartError } from './platform/errors.js';
+import { createLog } from './platform/log.js';
+import { openPhotoStore } from './subjects/media/photoStores.js';
+import { createRealtime } from './platform/realtime/realtime.js';
+import { scheduleRetention } from './workflows/retention.js';
+import { createSwitches } from './platform/switches.js';
 
 // A phone sends again whatever is cut off, so stopping need not wait for a slow upload.
 const STOP_GRACE_MS = 8000;
@@ -88,7 +88,7 @@ export async function start(settings, { now = Date.now, prepare } = {}) {
     teardown.push(() => closeApp(app, context.realtime));
 
     if (database.pool) {
-      const { joinCluster } = await import('./realtime/cluster.js');
+      const { joinCluster } = await import('./platform/realtime/cluster.js');
       teardown.push(await joinCluster(database, context));
     }
     if (prepare) await database.exclusively('start', () => prepare(context));

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { metresBetween } from '@freight/domain/distance';
-import { stepTowards } from '../../mobile/app/services/tracking/simulation.js';
+import { stepTowards } from '../../mobile/app/services/features/tracking/simulation.js';
 
 const FIX_EVERY_MS = 4000;
 

@@ -1,6 +1,6 @@
 import { regionDate } from '@freight/domain/region';
 import { and, gte, isNull, not } from 'drizzle-orm';
-import { keyset, readCursor, toPage } from '../db/paging.js';
+import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { benefits } from '../db/schema/benefits.js';
 
 /** Newest first: those that drivers see today, or those that were ended or ran out. */

@@ -1,10 +1,10 @@
 import { offerRefusal } from '@freight/domain/eligibility';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
-import { keyset, readCursor, toPage } from '../db/paging.js';
+import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { offers } from '../db/schema/offers.js';
 import { trips } from '../db/schema/trips.js';
-import { Refusal } from '../errors.js';
-import { presentOfferToAgent } from '../offers/present.js';
+import { Refusal } from '../platform/errors.js';
+import { presentOfferToAgent } from '../subjects/offers/present.js';
 import { mentions } from './mentions.js';
 
 // As in the index `offers_by_text`. No search matches across the separator.

@@ -1,7 +1,7 @@
 import { readPhone } from '@freight/domain/phone';
 import { readNationalId } from '@freight/domain/typed';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
-import { keyset, readCursor, toPage } from '../db/paging.js';
+import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { users } from '../db/schema/users.js';
 import { mentions } from './mentions.js';
 

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
-import { keyset, readCursor, toPage } from '../db/paging.js';
+import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { users } from '../db/schema/users.js';
-import { TRAILERS, VEHICLES } from '../fleet/kinds.js';
+import { TRAILERS, VEHICLES } from '../subjects/fleet/kinds.js';
 import { PERSON_COLUMNS } from './people.js';
 
 export const REVIEWED_KINDS = [VEHICLES, TRAILERS];

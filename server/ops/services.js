@@ -1,12 +1,12 @@
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { keyset, readCursor, toPage } from '../db/paging.js';
+import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { positions } from '../db/schema/pings.js';
 import { tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
-import { Refusal } from '../errors.js';
-import { isActiveTrip } from '../trips/conditions.js';
+import { Refusal } from '../platform/errors.js';
+import { isActiveTrip } from '../db/conditions.js';
 import { mentions } from './mentions.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { selectAcceptOutcomes } from '../../mobile/app/services/trips/selectors.js';
+import { selectAcceptOutcomes } from '../../mobile/app/services/features/trips/selectors.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';

@@ -8,7 +8,7 @@ import {
   selectNeedsProfile,
   selectProfile,
   selectVehicles,
-} from '../../mobile/app/services/accounts/selectors.js';
+} from '../../mobile/app/services/features/accounts/selectors.js';
 import { makeJpeg } from '../support/client.js';
 import { DAY } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';

@@ -6,7 +6,7 @@ import {
   selectMessages,
   selectThread,
   selectUnreadCount,
-} from '../../mobile/app/services/chat/selectors.js';
+} from '../../mobile/app/services/features/chat/selectors.js';
 import { fillThread, linesOn, replyTo, threadOf } from '../support/chat.js';
 import { makeJpeg } from '../support/client.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DEFAULT_REGION } from '@freight/domain/region';
-import { vehicleChoices } from '../../mobile/app/services/offers/choices.js';
-import { payPerKm } from '../../mobile/app/services/offers/figures.js';
-import { selectOffer, selectWayBack } from '../../mobile/app/services/offers/slice.js';
-import { selectTrip } from '../../mobile/app/services/trips/selectors.js';
+import { vehicleChoices } from '../../mobile/app/services/features/offers/choices.js';
+import { payPerKm } from '../../mobile/app/services/features/offers/figures.js';
+import { selectOffer, selectWayBack } from '../../mobile/app/services/features/offers/slice.js';
+import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
 import { DAY, HOUR } from '../support/fixtures.js';
 import { from, FROM_CALI, openLoadBoard } from '../support/loadBoard.js';
 

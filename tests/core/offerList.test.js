@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { selectHasNewOffers, selectOfferList } from '../../mobile/app/services/offers/slice.js';
+import {
+  selectHasNewOffers,
+  selectOfferList,
+} from '../../mobile/app/services/features/offers/slice.js';
 import { HOUR } from '../support/fixtures.js';
 import { FROM_CALI, openLoadBoard } from '../support/loadBoard.js';
 import { waitFor } from '../support/waitFor.js';

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { emptyKm } from '../../mobile/app/services/offers/figures.js';
-import { NO_FILTERS } from '../../mobile/app/services/offers/search.js';
+import { emptyKm } from '../../mobile/app/services/features/offers/figures.js';
+import { NO_FILTERS } from '../../mobile/app/services/features/offers/search.js';
 import {
   selectOffer,
   selectPosition,
   selectSavedSearch,
   selectSearch,
-} from '../../mobile/app/services/offers/slice.js';
+} from '../../mobile/app/services/features/offers/slice.js';
 import { DAY } from '../support/fixtures.js';
 import { FROM_CALI, openLoadBoard } from '../support/loadBoard.js';
 import { waitFor } from '../support/waitFor.js';

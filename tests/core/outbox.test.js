@@ -4,8 +4,8 @@ import { test } from 'node:test';
 
 import { loadingMinutes } from '@freight/domain/tripFlow';
 
-import { selectUpload } from '../../mobile/app/services/media/slice.js';
-import { selectTripRefusals } from '../../mobile/app/services/trips/selectors.js';
+import { selectUpload } from '../../mobile/app/services/kernel/media/slice.js';
+import { selectTripRefusals } from '../../mobile/app/services/features/trips/selectors.js';
 import { makeJpeg } from '../support/client.js';
 import { HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 
-import { selectProfile } from '../../mobile/app/services/accounts/selectors.js';
+import { selectProfile } from '../../mobile/app/services/features/accounts/selectors.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { startServer } from '../support/server.js';
 import { driverOnTrip, phoneOf } from '../support/signedInPhone.js';

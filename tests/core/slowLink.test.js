@@ -4,7 +4,7 @@ import net from 'node:net';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { DEFAULT_TIMING } from '../../mobile/app/services/timing.js';
+import { DEFAULT_TIMING } from '../../mobile/app/services/kernel/timing.js';
 import { makeJpeg } from '../support/client.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { driverOnTrip } from '../support/signedInPhone.js';

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { selectOwnTracking, troubleOf } from '../../mobile/app/services/tracking/selectors.js';
+import {
+  selectOwnTracking,
+  troubleOf,
+} from '../../mobile/app/services/features/tracking/selectors.js';
 import { isPings, startDrivingPhone } from '../support/drivingPhone.js';
 import { HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';

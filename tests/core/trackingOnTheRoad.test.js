@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { selectOwnTracking } from '../../mobile/app/services/tracking/selectors.js';
+import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
 import { readFixes, startingAt } from '../../scripts/lib/fixes.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';

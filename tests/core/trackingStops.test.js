@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { selectKnownTrack } from '../../mobile/app/services/tracking/selectors.js';
+import { selectKnownTrack } from '../../mobile/app/services/features/tracking/selectors.js';
 import { isPings, startDrivingPhone } from '../support/drivingPhone.js';
 import { HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';

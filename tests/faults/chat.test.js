@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { selectMessages, selectThread } from '../../mobile/app/services/chat/selectors.js';
+import { selectMessages, selectThread } from '../../mobile/app/services/features/chat/selectors.js';
 import { replyTo, threadOf } from '../support/chat.js';
 import { createDatabase, POSTGRES_URL } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';

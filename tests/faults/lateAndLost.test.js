@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { selectTrip } from '../../mobile/app/services/trips/selectors.js';
+import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
 import { linesOn, replyTo } from '../support/chat.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';

@@ -4,7 +4,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
-import { version } from '../../server/about.js';
+import { version } from '../../server/platform/about.js';
 import { offers, users } from '../../server/db/schema/index.js';
 import { createClient, signIn } from '../support/client.js';
 import { createDatabase, POSTGRES_URL } from '../support/database.js';

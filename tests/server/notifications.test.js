@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../server/db/schema/notifications.js';
 import { offers } from '../../server/db/schema/offers.js';
-import { transact } from '../../server/db/transact.js';
-import { recordNotification } from '../../server/notifications/record.js';
+import { transact } from '../../server/platform/database/transact.js';
+import { recordNotification } from '../../server/subjects/notifications/record.js';
 import { needsPostgres } from '../support/database.js';
 import { startMarketplace } from '../support/marketplace.js';
 

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { offerSchema } from '@freight/domain/schemas/offer';
 import jpeg from 'jpeg-js';
 import { seedDemo } from '../../server/demo/index.js';
-import { termsOf } from '../../server/offers/present.js';
-import { loadOffer } from '../../server/offers/records.js';
+import { termsOf } from '../../server/subjects/offers/present.js';
+import { loadOffer } from '../../server/subjects/offers/records.js';
 import { DAY } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEFAULT_REGION } from '@freight/domain/region';
-import { readSettings } from '../../server/settings.js';
+import { readSettings } from '../../server/platform/settings.js';
 import { PRODUCTION_ENV } from '../support/google.js';
 
 const PRODUCTION = { ...PRODUCTION_ENV, DATA_DIR: '/srv/freight' };

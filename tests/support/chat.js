@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { selectMessages } from '../../mobile/app/services/chat/selectors.js';
+import { selectMessages } from '../../mobile/app/services/features/chat/selectors.js';
 
 export const replyTo = (agent, person, text, fields) =>
   agent.ok.post(`/ops/threads/${person.id}/messages`, { id: randomUUID(), text, ...fields });

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { writeDurably } from '../../server/files.js';
+import { writeDurably } from '../../server/platform/files.js';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** Options for a test that cannot run on the embedded database. */

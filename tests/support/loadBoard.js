@@ -1,5 +1,5 @@
-import { selectOfferList } from '../../mobile/app/services/offers/slice.js';
-import { selectLoad } from '../../mobile/app/services/sync/slice.js';
+import { selectOfferList } from '../../mobile/app/services/features/offers/slice.js';
+import { selectLoad } from '../../mobile/app/services/kernel/sync/slice.js';
 import { fixturesFor } from './fixtures.js';
 import { startPhone } from './phone.js';
 import { startServer } from './server.js';

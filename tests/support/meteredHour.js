@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import net from 'node:net';
-import { selectOwnTracking } from '../../mobile/app/services/tracking/selectors.js';
+import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
 import { startDrivingPhone } from './drivingPhone.js';
 import { MINUTE, northbound } from './tracks.js';
 import { waitFor } from './waitFor.js';

@@ -1,4 +1,4 @@
-import { readSettings } from '../../server/settings.js';
+import { readSettings } from '../../server/platform/settings.js';
 import { start } from '../../server/start.js';
 import { createClient, signIn } from './client.js';
 import { createDatabase, emptySnapshot, POSTGRES_URL } from './database.js';

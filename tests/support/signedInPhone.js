@@ -1,4 +1,4 @@
-import { selectTrip } from '../../mobile/app/services/trips/selectors.js';
+import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
 import { makeJpeg } from './client.js';
 import { startPhone } from './phone.js';
 

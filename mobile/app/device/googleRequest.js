@@ -1,6 +1,6 @@
 import { AuthRequest, Prompt } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
-import { claimsOf } from '../services/api/claimsOf';
+import { claimsOf } from '../services/kernel/api/claimsOf';
 
 export const GOOGLE = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',

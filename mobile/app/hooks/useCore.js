@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
-import { selectRegion, selectUserId } from '../services/session/slice';
-import { selectOnline } from '../services/sync/slice';
+import { selectRegion, selectUserId } from '../services/kernel/session/slice';
+import { selectOnline } from '../services/kernel/sync/slice';
 
 export const CoreContext = createContext(null);
 export const CommandsContext = createContext(null);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { selectLoad } from '../services/sync/slice';
+import { selectLoad } from '../services/kernel/sync/slice';
 import { useAction } from './useAction';
 import { useCommands } from './useCore';
 

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { t } from '../content';
 import { device } from '../device';
-import { selectOwnTracking, troubleOf } from '../services/tracking/selectors';
-import { selectTrip } from '../services/trips/selectors';
+import { selectOwnTracking, troubleOf } from '../services/features/tracking/selectors';
+import { selectTrip } from '../services/features/trips/selectors';
 import { useRegion } from './useCore';
 import { useNow } from './useNow';
 

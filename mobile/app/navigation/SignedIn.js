@@ -7,7 +7,7 @@ import { colors, useReducedMotion } from '../design-system';
 import { CommandsContext, useCore } from '../hooks/useCore';
 import { PhotoCaptureHost } from '../screens/photos/PhotoCaptureHost';
 import { TripNews } from '../screens/trips/TripNews';
-import { selectNeedsProfile } from '../services/accounts/selectors';
+import { selectNeedsProfile } from '../services/features/accounts/selectors';
 import { BrowserBack } from './BrowserBack';
 import { navigationRef } from './navigationRef';
 import { Notifications } from './Notifications';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import { RunningTripBar } from '../screens/tracking/RunningTripBar';
-import { selectUnreadCount } from '../services/chat/selectors';
+import { selectUnreadCount } from '../services/features/chat/selectors';
 import { screenLayout } from './screenLayout';
 import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';

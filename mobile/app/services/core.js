@@ -1,26 +1,27 @@
 import { Mutex } from 'async-mutex';
 
-import { createHttp } from './api/http.js';
-import { NotSaved } from './errors.js';
+import { FEATURES as features } from './features/index.js';
+import { createHttp } from './kernel/api/http.js';
+import { NotSaved } from './kernel/errors.js';
 import {
   disownAccount,
   lockAccount,
   readAccount,
   saveAccount,
   wipeAccount,
-} from './session/account.js';
-import { openSession } from './session/openSession.js';
-import { createScope } from './session/scope.js';
+} from './kernel/session/account.js';
+import { openSession } from './kernel/session/openSession.js';
+import { createScope } from './kernel/session/scope.js';
 import {
   configLoaded,
   sessionOpening,
   signedIn,
   signedOut,
   storageFailed,
-} from './session/slice.js';
-import { createDatabase } from './storage/database.js';
-import { createStore } from './store.js';
-import { DEFAULT_TIMING } from './timing.js';
+} from './kernel/session/slice.js';
+import { createDatabase } from './kernel/storage/database.js';
+import { createStore } from './kernel/store.js';
+import { DEFAULT_TIMING } from './kernel/timing.js';
 
 /**
  * The app without its screens. The screens, the background tasks and the tests all use this.
@@ -28,9 +29,9 @@ import { DEFAULT_TIMING } from './timing.js';
  */
 export function createCore({ device, config: given }) {
   const config = { ...given, timing: { ...DEFAULT_TIMING, ...given.timing } };
-  const store = createStore();
+  const store = createStore(features);
   const database = createDatabase(device);
-  const storage = { database, device };
+  const storage = { database, device, features };
   const sendSignedOut = createHttp({ config, language: device.language });
   // Starting, signing in and signing out never overlap.
   const transitions = new Mutex();
@@ -48,8 +49,8 @@ export function createCore({ device, config: given }) {
     const onEnded = (notice) => transitions.runExclusive(() => scope === own && end(notice));
     store.dispatch(sessionOpening(userId));
     try {
-      const parts = { device, config, store, database, loadConfig, onEnded };
-      ({ commands } = await openSession({ userId, scope, ...parts }));
+      const parts = { device, config, features, store, database, loadConfig, onEnded };
+      commands = await openSession({ userId, scope, ...parts });
     } catch (error) {
       await close(storageFailed(error.code ?? 'not_saved'));
       throw error;

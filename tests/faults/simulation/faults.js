@@ -1,4 +1,4 @@
-import { ACCESS_TOKEN_MS } from '../../../server/auth/accessTokens.js';
+import { ACCESS_TOKEN_MS } from '../../../server/subjects/auth/accessTokens.js';
 import { DAY, HOUR } from '../../support/fixtures.js';
 import { choose } from './scenario.js';
 

@@ -1,12 +1,12 @@
 /** Faults put into the product's source as it loads, to show that the simulation can fail. */
 export const MUTANTS = {
   'no-deduplication': {
-    file: 'server/chat/post.js',
+    file: 'server/subjects/chat/post.js',
     from: 'const { id, text,',
     to: 'const id = crypto.randomUUID(); const { text,',
   },
   'show-before-save': {
-    file: 'mobile/app/services/storage/database.js',
+    file: 'mobile/app/services/kernel/storage/database.js',
     from: 'committed.push(show)',
     to: 'show()',
   },

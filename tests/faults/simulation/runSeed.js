@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { waitAtMost } from '../../../mobile/app/services/timing.js';
+import { waitAtMost } from '../../../mobile/app/services/kernel/timing.js';
 import { AGENT_ACTIONS } from './agentActions.js';
 import { FAULTS, MISHAPS } from './faults.js';
 import { bookedOnce } from './invariants/bookedOnce.js';

@@ -1,11 +1,11 @@
-import { selectVehicles } from '../../../mobile/app/services/accounts/selectors.js';
-import { selectMessages } from '../../../mobile/app/services/chat/selectors.js';
-import { selectOwnTracking } from '../../../mobile/app/services/tracking/selectors.js';
-import { ADD_PHOTO, REMOVE_PHOTO } from '../../../mobile/app/services/trips/entryTypes.js';
+import { selectVehicles } from '../../../mobile/app/services/features/accounts/selectors.js';
+import { selectMessages } from '../../../mobile/app/services/features/chat/selectors.js';
+import { selectOwnTracking } from '../../../mobile/app/services/features/tracking/selectors.js';
+import { ADD_PHOTO, REMOVE_PHOTO } from '../../../mobile/app/services/features/trips/entryTypes.js';
 import {
   selectTripRefusals,
   selectTripsById,
-} from '../../../mobile/app/services/trips/selectors.js';
+} from '../../../mobile/app/services/features/trips/selectors.js';
 
 const flag = (deed, name) => deed && (deed[name] = true);
 

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { missingPhotoKinds, nextStatus } from '@freight/domain/tripFlow';
-import { selectTrailers, selectVehicles } from '../../../mobile/app/services/accounts/selectors.js';
-import { selectMessages } from '../../../mobile/app/services/chat/selectors.js';
-import { selectOfferList } from '../../../mobile/app/services/offers/slice.js';
+import {
+  selectTrailers,
+  selectVehicles,
+} from '../../../mobile/app/services/features/accounts/selectors.js';
+import { selectMessages } from '../../../mobile/app/services/features/chat/selectors.js';
+import { selectOfferList } from '../../../mobile/app/services/features/offers/slice.js';
 import {
   selectActiveTrips,
   selectTripRefusals,
-} from '../../../mobile/app/services/trips/selectors.js';
+} from '../../../mobile/app/services/features/trips/selectors.js';
 import { pictureNumber } from './pictures.js';
 import { choose } from './scenario.js';
 

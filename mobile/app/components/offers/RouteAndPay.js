@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatMoney } from '../../content/format';
 import { space, Text, textScale } from '../../design-system';
-import { payPerKm } from '../../services/offers/figures';
+import { payPerKm } from '../../services/features/offers/figures';
 import { Stops } from './Stops';
 
 const ROUTE_MIN_WIDTH = 120;

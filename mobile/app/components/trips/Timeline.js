@@ -16,7 +16,7 @@ import {
   tones,
   useLineHeight,
 } from '../../design-system';
-import { timelineOf } from '../../services/trips/progress';
+import { timelineOf } from '../../services/features/trips/progress';
 import { Card, Fact } from '../base';
 
 const DOT = 28;

@@ -9,7 +9,7 @@ import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { deliveryLine, pickupLine, platesOf } from '../../content/terms';
 import { space } from '../../design-system';
-import { hasStuckPhoto } from '../../services/trips/progress';
+import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { Card, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
 import { RouteAndPay } from '../offers/RouteAndPay';
 

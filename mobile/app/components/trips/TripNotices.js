@@ -8,7 +8,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { t } from '../../content';
 import { formatAge } from '../../content/format';
 import { describeChanges } from '../../content/terms';
-import { hasStuckPhoto } from '../../services/trips/progress';
+import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { Notice } from '../feedback';
 import { cancellationReason, cancellationTitle } from './Timeline';
 

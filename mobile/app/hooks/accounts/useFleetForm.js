@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { confirm, toast } from '../../components/feedback';
 import { t } from '../../content';
-import { selectTrailers, selectVehicles } from '../../services/accounts/selectors';
+import { selectTrailers, selectVehicles } from '../../services/features/accounts/selectors';
 import { isUnchanged } from '../forms/formValues';
 import { useDraftForm } from '../forms/useDraftForm';
 import { useCommands } from '../useCore';

@@ -2,8 +2,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { confirm, inform } from '../../components/feedback';
 import { t } from '../../content';
-import { selectOnline } from '../../services/sync/slice';
-import { selectActiveTrips, selectDrivenTrip } from '../../services/trips/selectors';
+import { selectOnline } from '../../services/kernel/sync/slice';
+import { selectActiveTrips, selectDrivenTrip } from '../../services/features/trips/selectors';
 import { useAction } from '../useAction';
 import { useCommands, useCore } from '../useCore';
 

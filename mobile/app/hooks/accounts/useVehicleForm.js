@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { confirm } from '../../components/feedback';
 import { t } from '../../content';
 import { formatPhone } from '../../content/format';
-import { selectProfile } from '../../services/accounts/selectors';
+import { selectProfile } from '../../services/features/accounts/selectors';
 import { formValuesOf } from '../forms/formValues';
 import { useCommands, useRegion } from '../useCore';
 import { useFleetForm } from './useFleetForm';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { CHAT_DRAFT } from '../../services/chat/sending';
+import { CHAT_DRAFT } from '../../services/features/chat/sending';
 import { showError } from '../useAction';
 import { useCommands } from '../useCore';
 

@@ -3,7 +3,7 @@ import { regionDate } from '@freight/domain/region';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { appState } from '../../device/appState';
-import { selectMessages, selectThread } from '../../services/chat/selectors';
+import { selectMessages, selectThread } from '../../services/features/chat/selectors';
 import { useCommands, useRegion } from '../useCore';
 
 function toRows(messages, agentReadSeq, region) {

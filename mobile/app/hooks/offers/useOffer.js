@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { selectOffer } from '../../services/offers/slice';
+import { selectOffer } from '../../services/features/offers/slice';
 import { useCommands } from '../useCore';
 
 /** The offer, kept up to date: undefined while unknown, null when there is none. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectTrailers, selectVehicles } from '../../services/accounts/selectors';
-import { vehicleChoices } from '../../services/offers/choices';
+import { selectTrailers, selectVehicles } from '../../services/features/accounts/selectors';
+import { vehicleChoices } from '../../services/features/offers/choices';
 import { useRegion, useUserId } from '../useCore';
 import { useNow } from '../useNow';
 import { useRefresher } from '../useRefresher';

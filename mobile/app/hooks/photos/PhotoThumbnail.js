@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { PhotoViewer } from '../../components/photos/PhotoViewer';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { t } from '../../content';
-import { selectUpload } from '../../services/media/slice';
+import { selectUpload } from '../../services/kernel/media/slice';
 import { useAction } from '../useAction';
 import { useCommands } from '../useCore';
 import { usePhotoUri } from './usePhotoUri';

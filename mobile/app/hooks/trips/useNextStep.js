@@ -7,7 +7,7 @@ import { confirm } from '../../components/feedback';
 import { t } from '../../content';
 import { routeName } from '../../content/terms';
 import { STATUS_ICONS } from '../../design-system';
-import { selectDrivenTrip } from '../../services/trips/selectors';
+import { selectDrivenTrip } from '../../services/features/trips/selectors';
 import { useAction } from '../useAction';
 import { useCommands } from '../useCore';
 import { useStartGate } from '../useStartGate';

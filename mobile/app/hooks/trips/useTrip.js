@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectTrip } from '../../services/trips/selectors';
+import { selectTrip } from '../../services/features/trips/selectors';
 import { useCommands, useOnline } from '../useCore';
 
 /** The trip as the user sees it. `fetch` says how the last look at the server went. */

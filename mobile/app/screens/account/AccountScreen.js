@@ -11,8 +11,8 @@ import { colors, Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { selectProfile } from '../../services/accounts/selectors';
-import { selectUnreadCount } from '../../services/chat/selectors';
+import { selectProfile } from '../../services/features/accounts/selectors';
+import { selectUnreadCount } from '../../services/features/chat/selectors';
 import { LocationSharingRow } from '../tracking/LocationSharingRow';
 
 const spinnerWhile = (busy) =>

@@ -15,7 +15,7 @@ import { formValuesOf } from '../../hooks/forms/formValues';
 import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
 import { useToday } from '../../hooks/useToday';
-import { selectProfile } from '../../services/accounts/selectors';
+import { selectProfile } from '../../services/features/accounts/selectors';
 import { ChatButton } from '../chat/ChatButton';
 
 const DRAFT = 'profile';

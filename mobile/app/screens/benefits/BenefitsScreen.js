@@ -9,7 +9,7 @@ import { CardList, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { selectBenefits } from '../../services/accounts/selectors';
+import { selectBenefits } from '../../services/features/accounts/selectors';
 
 async function copy(code) {
   const copied = await setStringAsync(code).catch(() => false);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Badge, IconButton } from '../../components/base';
 import { t } from '../../content';
-import { selectUnreadCount } from '../../services/chat/selectors';
+import { selectUnreadCount } from '../../services/features/chat/selectors';
 
 /** A header's way to support, with the count of unread replies. */
 export function ChatButton({ serviceId }) {

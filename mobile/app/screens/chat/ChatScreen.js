@@ -11,7 +11,7 @@ import { useChatDraft } from '../../hooks/chat/useChatDraft';
 import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { useRefresher } from '../../hooks/useRefresher';
-import { selectTrip } from '../../services/trips/selectors';
+import { selectTrip } from '../../services/features/trips/selectors';
 import { MessageList } from './MessageList';
 
 const TRAY_PHOTO_SIZE = 88;

@@ -8,7 +8,7 @@ import { colors, shadows, space } from '../../design-system';
 import { useThread } from '../../hooks/chat/useThread';
 import { showError, useAction } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
-import { selectHasOlderMessages, selectUnreadCount } from '../../services/chat/selectors';
+import { selectHasOlderMessages, selectUnreadCount } from '../../services/features/chat/selectors';
 import { MessageRow } from './MessageRow';
 
 const NEAR_NEWEST = 80;

@@ -8,7 +8,7 @@ import { space, Text } from '../../design-system';
 import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { showError } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
-import { selectUpload } from '../../services/media/slice';
+import { selectUpload } from '../../services/kernel/media/slice';
 
 export const MessageRow = memo(function MessageRow({ day, message, ...marks }) {
   const { chat } = useCommands();

@@ -24,10 +24,10 @@ import { useOffer } from '../../hooks/offers/useOffer';
 import { useVehicleChoice } from '../../hooks/offers/useVehicleChoice';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
-import { emptyKm } from '../../services/offers/figures';
-import { selectPosition } from '../../services/offers/slice';
-import { selectLoad } from '../../services/sync/slice';
-import { selectActiveTrips } from '../../services/trips/selectors';
+import { emptyKm } from '../../services/features/offers/figures';
+import { selectPosition } from '../../services/features/offers/slice';
+import { selectLoad } from '../../services/kernel/sync/slice';
+import { selectActiveTrips } from '../../services/features/trips/selectors';
 
 function Vehicles({ choice }) {
   const userId = useUserId();

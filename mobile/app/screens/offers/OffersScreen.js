@@ -20,15 +20,15 @@ import { useCommands, useOnline } from '../../hooks/useCore';
 import { usePaging } from '../../hooks/usePaging';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { emptyKm } from '../../services/offers/figures';
-import { hasFilters, NO_FILTERS, searchKey } from '../../services/offers/search';
+import { emptyKm } from '../../services/features/offers/figures';
+import { hasFilters, NO_FILTERS, searchKey } from '../../services/features/offers/search';
 import {
   selectHasNewOffers,
   selectOfferList,
   selectPosition,
   selectSavedSearch,
   selectSearch,
-} from '../../services/offers/slice';
+} from '../../services/features/offers/slice';
 
 function NoOffers({ list, search, load }) {
   const { changeSearch } = useCommands().offers;

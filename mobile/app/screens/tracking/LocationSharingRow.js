@@ -9,7 +9,7 @@ import { device } from '../../device';
 import { links } from '../../device/links';
 import { useCommands } from '../../hooks/useCore';
 import { adviceFor, useOwnTracking } from '../../hooks/useTracking';
-import { selectAccess } from '../../services/tracking/selectors';
+import { selectAccess } from '../../services/features/tracking/selectors';
 
 export function LocationSharingRow() {
   const { tracking } = useCommands();

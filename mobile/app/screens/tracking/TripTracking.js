@@ -17,7 +17,7 @@ import { formatAge, formatDistance, formatNumber } from '../../content/format';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { useCanSimulate, useOwnTracking, worksInBackground } from '../../hooks/useTracking';
-import { selectKnownTrack } from '../../services/tracking/selectors';
+import { selectKnownTrack } from '../../services/features/tracking/selectors';
 
 function OwnTracking({ own, trouble, now }) {
   const { tracking } = useCommands();

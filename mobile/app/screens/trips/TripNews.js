@@ -9,12 +9,12 @@ import { Dialog } from '../../components/feedback';
 import { t } from '../../content';
 import { routeName } from '../../content/terms';
 import { useCommands } from '../../hooks/useCore';
-import { ADD_PHOTO, movesTrip } from '../../services/trips/entryTypes';
+import { ADD_PHOTO, movesTrip } from '../../services/features/trips/entryTypes';
 import {
   selectAcceptOutcomes,
   selectTripRefusals,
   selectTripsById,
-} from '../../services/trips/selectors';
+} from '../../services/features/trips/selectors';
 
 const stepName = ({ payload }) => t(`trips.steps.${payload.status ?? 'cancelled'}`);
 const tripLink = (serviceId) => ({

@@ -16,7 +16,7 @@ import {
   selectActiveTrips,
   selectEndedTrips,
   selectHasOlderTrips,
-} from '../../services/trips/selectors';
+} from '../../services/features/trips/selectors';
 
 function TripList({ navigation, refresher, trips, ...list }) {
   const userId = useUserId();

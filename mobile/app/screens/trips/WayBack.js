@@ -8,8 +8,8 @@ import { t } from '../../content';
 import { formatDistance } from '../../content/format';
 import { Text } from '../../design-system';
 import { useCommands, useOnline } from '../../hooks/useCore';
-import { emptyKm } from '../../services/offers/figures';
-import { selectWayBack } from '../../services/offers/slice';
+import { emptyKm } from '../../services/features/offers/figures';
+import { selectWayBack } from '../../services/features/offers/slice';
 
 /** Open loads near the trip's destination. Until they have loaded, there is no such section. */
 export function WayBack({ trip }) {

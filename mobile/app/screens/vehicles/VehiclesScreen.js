@@ -13,7 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCommands, useUserId } from '../../hooks/useCore';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { selectTrailers, selectVehicles } from '../../services/accounts/selectors';
+import { selectTrailers, selectVehicles } from '../../services/features/accounts/selectors';
 
 const FORMS = { vehicle: 'VehicleForm', trailer: 'TrailerForm' };
 

@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   selectTrailers,
   selectVehicles,
-} from '../../../../mobile/app/services/accounts/selectors.js';
-import { selectMessages } from '../../../../mobile/app/services/chat/selectors.js';
+} from '../../../../mobile/app/services/features/accounts/selectors.js';
+import { selectMessages } from '../../../../mobile/app/services/features/chat/selectors.js';
 import {
   selectAcceptOutcomes,
   selectTripsById,
-} from '../../../../mobile/app/services/trips/selectors.js';
+} from '../../../../mobile/app/services/features/trips/selectors.js';
 
 /** Every queue is empty, in the store and on disk. */
 export function* queuesEmpty({ state, hardware }) {

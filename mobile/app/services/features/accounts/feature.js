@@ -1,0 +1,111 @@
+import { isActive } from '@freight/domain/tripFlow';
+
+import { refuseWith } from '../../kernel/errors.js';
+import { removeDraft } from '../../kernel/storage/drafts.js';
+import { selectOnline } from '../../kernel/sync/slice.js';
+import { waitAtMost } from '../../kernel/timing.js';
+import { tripsFeature } from '../trips/feature.js';
+import { DELETE, LEAVE, SAVE } from './entryTypes.js';
+import { selectTrailers, selectVehicles } from './selectors.js';
+import { accountsSlice, saveAwaited } from './slice.js';
+import { defineAccountWrites } from './writes.js';
+
+// Long enough for a good connection to put a refusal beside its field, too short to feel stuck.
+const VERDICT_WAIT_MS = 3000;
+
+const FLEET = { vehicle: selectVehicles, trailer: selectTrailers };
+
+const photoIdsIn = (values) =>
+  Object.entries(values)
+    .filter(([field, value]) => field.endsWith('PhotoId') && value)
+    .map(([, mediaId]) => mediaId);
+
+function startFetching({ api, socket, records, refreshers }) {
+  const fetchList = (kind) =>
+    records.refetch(kind, () => api.getAll(`/${kind}s`), { isWholeList: true });
+
+  refreshers.define('profile', () =>
+    records.refetch('profile', async () => [await api.get('/me')]),
+  );
+  refreshers.define('fleet', () => Promise.all([fetchList('vehicle'), fetchList('trailer')]));
+  refreshers.define('benefits', () => fetchList('benefit'));
+
+  socket.on('notification:new', () => refreshers.request('fleet'));
+  socket.on('service:changed', ({ vehicleId, status }) => {
+    if (records.get('vehicle', vehicleId)?.busy !== isActive(status)) refreshers.request('fleet');
+  });
+}
+
+function start(session) {
+  const { device, db, store, api, outbox, records } = session;
+  const awaitingVerdict = new Map();
+  defineAccountWrites(session, (entryId) => awaitingVerdict.get(entryId)?.());
+  startFetching(session);
+
+  async function queue(tx, entry, isReplaced = (earlier) => earlier.refusal) {
+    const replaced = outbox
+      .entries()
+      .filter((other) => other.subject === entry.subject && isReplaced(other));
+    await outbox.add(tx, entry);
+    for (const earlier of replaced) await outbox.remove(tx, earlier);
+  }
+
+  /**
+   * Queues a profile, vehicle or trailer, whose `values` have passed its schema, and drops its
+   * draft. Resolves to the record's `id`, and to the `refusal` if the server gave one at once.
+   */
+  async function save({ kind, id = device.uuid(), values, draftKey }) {
+    const entryId = device.uuid();
+    const verdict = new Promise((resolve) => awaitingVerdict.set(entryId, resolve));
+    store.dispatch(saveAwaited(entryId));
+    try {
+      await db.transaction(async (tx) => {
+        const payload = { kind, values };
+        await queue(tx, {
+          id: entryId,
+          type: SAVE,
+          subject: id,
+          payload,
+          mediaIds: photoIdsIn(values),
+        });
+        if (draftKey) await removeDraft(tx, draftKey);
+      });
+      if (selectOnline(store.getState())) await waitAtMost(VERDICT_WAIT_MS, verdict);
+    } finally {
+      awaitingVerdict.delete(entryId);
+      store.dispatch(saveAwaited(null));
+    }
+    session.scope.assertOpen();
+    return { id, refusal: outbox.find(entryId)?.refusal ?? null };
+  }
+
+  async function drop(type, { kind, id, draftKey }) {
+    const record = FLEET[kind](store.getState()).find((other) => other.id === id);
+    refuseWith(record?.busy && `${kind}_busy`);
+    // The saves of a record that the server has never confirmed need not be sent just to be undone.
+    const isReplaced = (earlier) => earlier.refusal || !records.get(kind, id);
+    await db.transaction(async (tx) => {
+      await queue(tx, { type, subject: id, payload: { kind } }, isReplaced);
+      if (draftKey) await removeDraft(tx, draftKey);
+    });
+  }
+
+  return {
+    save,
+    remove: (target) => drop(DELETE, target),
+    leaveVehicle: (id) => drop(LEAVE, { kind: 'vehicle', id }),
+    /** The shortened name of the driver who has that phone. Needs a connection. */
+    lookUpDriver: async (phone) => (await api.get('/drivers/lookup', { phone })).name,
+    async deleteAccount() {
+      await api.delete('/me');
+      await session.wipe();
+    },
+  };
+}
+
+export const accountsFeature = {
+  name: 'accounts',
+  needs: [tripsFeature],
+  reducer: accountsSlice.reducer,
+  start,
+};

@@ -1,0 +1,86 @@
+import { needsTrailer } from '@freight/domain/eligibility';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOutbox } from '../../kernel/outbox/slice.js';
+import { selectRecords } from '../../kernel/records/slice.js';
+import { selectUserId } from '../../kernel/session/slice.js';
+import { selectActiveTrips } from '../trips/selectors.js';
+import { isProfileSave, SAVE } from './entryTypes.js';
+
+const compare = (a, b) => (a > b) - (a < b);
+
+function asQueued(kind, record, values, userId) {
+  if (kind === 'profile') return { ...record, ...values };
+  const queued = {
+    ownerId: userId,
+    ...record,
+    ...values,
+    status: 'pending_review',
+    rejectReason: null,
+  };
+  if (kind === 'trailer') return queued;
+  const driverChanged = !record?.driverId || record.driverPhone !== values.driverPhone;
+  const driver = { driverId: values.driverPhone ? null : userId, driverName: null };
+  return { ...queued, ...(driverChanged && driver), needsTrailer: needsTrailer(values.bodyType) };
+}
+
+function withEntry(record, { id: entryId, type, subject: id, payload, refusal }, userId) {
+  const { kind, values } = payload;
+  if (refusal) {
+    // A refused first save exists only here, so it is listed, with no status, to be corrected.
+    const shown = record ?? (values && { id, ownerId: userId, ...values, status: null });
+    return shown && { ...shown, refusal: { ...refusal, entryId, values } };
+  }
+  return type === SAVE ? { ...asQueued(kind, record, values, userId), id, pending: true } : null;
+}
+
+/**
+ * Records as the user sees them: what the server confirmed, plus what is queued (`pending: true`).
+ * One whose write was refused has `refusal: {message, fields, entryId, values}`.
+ */
+function selectorOf(kind) {
+  return createSelector(
+    [(state) => selectRecords(state, kind), selectOutbox, selectUserId],
+    (confirmed, outbox, userId) => {
+      const records = { ...confirmed };
+      for (const entry of outbox) {
+        if (!entry.type.startsWith('account.') || entry.payload.kind !== kind) continue;
+        records[entry.subject] = withEntry(records[entry.subject], entry, userId);
+      }
+      return Object.values(records).filter(Boolean);
+    },
+  );
+}
+
+function fleetSelectorOf(kind) {
+  return createSelector([selectorOf(kind), selectActiveTrips], (records, trips) =>
+    records
+      .map((record) =>
+        trips.some((trip) => trip[`${kind}Id`] === record.id) ? { ...record, busy: true } : record,
+      )
+      .sort((a, b) => compare(a.plate, b.plate)),
+  );
+}
+
+export const selectVehicles = fleetSelectorOf('vehicle');
+export const selectTrailers = fleetSelectorOf('trailer');
+
+const selectProfiles = selectorOf('profile');
+
+export const selectProfile = (state) => selectProfiles(state)[0];
+
+/** A queued profile lets the user in, once its form has stopped waiting for the server's word. */
+export function selectNeedsProfile(state) {
+  const isUnderWay = (entry) =>
+    isProfileSave(entry) && !entry.refusal && entry.id !== state.accounts.awaitedSave;
+  return Boolean(selectProfile(state)?.isNew) && !selectOutbox(state).some(isUnderWay);
+}
+
+/** The benefits valid on a `YYYY-MM-DD` day, those that end soonest first. */
+export const selectBenefits = createSelector(
+  [(state) => selectRecords(state, 'benefit'), (_state, today) => today],
+  (benefits, today) =>
+    Object.values(benefits)
+      .filter((benefit) => benefit.validUntil >= today)
+      .sort((a, b) => compare(a.validUntil, b.validUntil) || compare(a.id, b.id)),
+);

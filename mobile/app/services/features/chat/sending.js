@@ -1,0 +1,69 @@
+import { messageRefusal, messageText } from '@freight/domain/chat';
+
+import { refuseWith } from '../../kernel/errors.js';
+import { selectUpload } from '../../kernel/media/slice.js';
+import { selectRecords } from '../../kernel/records/slice.js';
+import { removeDraft } from '../../kernel/storage/drafts.js';
+import { MESSAGE_ENTRY } from './selectors.js';
+
+export const CHAT_DRAFT = 'chat';
+
+/** Messages leave through a lane of their own, one at a time, so they arrive in the order written. */
+export function startSending(session, receive) {
+  const { userId, device, db, store, api, socket, media, outbox } = session;
+
+  async function send({ id, payload: { text, mediaId, serviceId }, createdAt: writtenAt }) {
+    const message = { id, threadId: userId, text, mediaId, serviceId, writtenAt };
+    const isInFront = device.appState.isActive();
+    if (isInFront && !socket.isConnected()) await socket.open();
+    // A background task has seconds, and its socket may be dead without knowing. And some networks
+    // let no WebSocket through.
+    if (!isInFront || !socket.isConnected()) return api.post('/chat/messages', message);
+    return (await socket.ask('message:send', message)).message;
+  }
+
+  outbox.define(MESSAGE_ENTRY, { lane: 'chat', send, confirm: receive, keepsCopy: true });
+
+  function routeOf(serviceId) {
+    const offer = selectRecords(store.getState(), 'trip')[serviceId]?.offer;
+    return offer ? { originCity: offer.originCity, destCity: offer.destCity } : null;
+  }
+
+  return {
+    /**
+     * Queues a message for each photo, the last with the text, or the text alone. The draft goes in
+     * the same transaction, so a crash neither loses it nor offers it again.
+     */
+    async send({ text, mediaIds = [], serviceId = null }) {
+      refuseWith(messageRefusal({ text, mediaId: mediaIds[0] }));
+      const photos = mediaIds.length > 0 ? mediaIds : [null];
+      await db.transaction(async (tx) => {
+        for (const [index, mediaId] of photos.entries()) {
+          const caption = index === photos.length - 1 ? messageText(text) : null;
+          await outbox.add(tx, {
+            type: MESSAGE_ENTRY,
+            subject: 'chat',
+            payload: { text: caption, mediaId, serviceId, service: routeOf(serviceId) },
+            mediaIds: mediaId ? [mediaId] : [],
+          });
+        }
+        await removeDraft(tx, CHAT_DRAFT);
+      });
+    },
+
+    retry: (id) => outbox.retry(id),
+
+    /** Deletes a message that the server cannot have: it was refused, or its photo is not there yet. */
+    discard: (id) =>
+      db.transaction(async (tx) => {
+        const entry = outbox.find(id);
+        const upload = entry && selectUpload(store.getState(), entry.payload.mediaId);
+        if (entry?.refusal || (upload && upload.uploadState !== 'done')) {
+          await outbox.remove(tx, entry);
+        }
+      }),
+
+    /** Deletes a photo that was taken off the draft. */
+    discardPhoto: (mediaId) => media.collect([mediaId]),
+  };
+}

@@ -1,0 +1,62 @@
+import { formatMoney } from '../../../content/format.js';
+import { t } from '../../../content/index.js';
+
+const routeOf = ({ originCity, destCity }) => `${originCity} → ${destCity}`;
+
+const review = ({ id, plate, status, rejectReason }, kind) => ({
+  key: `review:${id}`,
+  title: t(`notifications.${kind}.${status}`, { plate }),
+  body: rejectReason ?? t('notifications.readyForOffers'),
+  target: { screen: 'Vehicles' },
+});
+
+const tripNews = (data, kind) => ({
+  key: `service:${data.serviceId}`,
+  title: t(`notifications.${kind}`),
+  body: routeOf(data),
+  target: { screen: 'TripDetail', params: { serviceId: data.serviceId } },
+});
+
+const DESCRIBERS = {
+  vehicle_reviewed: review,
+  trailer_reviewed: review,
+  service_assigned: tripNews,
+  service_changed: tripNews,
+  service_cancelled: tripNews,
+  support_reply: ({ senderName: name, text }) => ({
+    key: 'chat',
+    title: name ? t('notifications.agentReply', { name }) : t('notifications.supportReply'),
+    body: text ?? t('notifications.photo'),
+    target: { screen: 'Chat' },
+  }),
+  new_offers: ({ count, offerId, payAmount, currency, ...places }) => ({
+    key: 'offers',
+    title: t('notifications.newOffers', { count }),
+    body: t('notifications.latestOffer', {
+      count,
+      route: routeOf(places),
+      pay: formatMoney(payAmount, currency),
+    }),
+    target: count === 1 ? { screen: 'OfferDetail', params: { offerId } } : { screen: 'Offers' },
+  }),
+};
+
+/**
+ * The feed's items as `{key, kind, title, body, target}`, only the latest about each thing.
+ * A kind that this version does not know is left out.
+ */
+export function describeNews(items) {
+  const described = items
+    .filter(({ kind }) => Object.hasOwn(DESCRIBERS, kind))
+    .map(({ kind, data }) => ({ kind, ...DESCRIBERS[kind](data, kind) }));
+  return [...new Map(described.map((notification) => [notification.key, notification])).values()];
+}
+
+/**
+ * The key of the notification that a screen makes needless, by showing the same news. Vehicles has
+ * none: there a review changes only a chip, which is easy to miss.
+ */
+export function topicOf({ screen, params }) {
+  if (screen === 'TripDetail') return `service:${params.serviceId}`;
+  return { Chat: 'chat', Offers: 'offers' }[screen];
+}

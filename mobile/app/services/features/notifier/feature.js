@@ -1,0 +1,84 @@
+import { describeNews, topicOf } from './describe.js';
+import { followFeed } from './feed.js';
+
+const ignore = () => {};
+
+/** The local Notifier. One that a push service feeds would offer the same commands. */
+function startNotifier(session) {
+  const { userId, device, scope } = session;
+  const { subscribeToTaps, ...trayCalls } = device.notifications;
+  const tray = scope.guard(trayCalls);
+  const listeners = new Set();
+  const newsListeners = [];
+  // News can arrive before the first screen is up. The latest of each key waits for a listener.
+  const unheard = new Map();
+  let screenInView = {};
+
+  const topicInView = () => (device.appState.isActive() ? topicOf(screenInView) : undefined);
+
+  function isInView({ key, target }) {
+    const topic = topicInView();
+    return topic !== undefined && [key, topicOf(target)].includes(topic);
+  }
+
+  /** Shows `{key, title, body, target: {screen, params?}}`, in place of any with the same key. */
+  async function show(notification) {
+    if (isInView(notification)) return;
+    const { key, title, body, target } = notification;
+    const data = { userId, target };
+    const isInTray = await tray.show({ key, title, body, data }).catch(() => false);
+    if (scope.isClosed()) return;
+    const shown = { ...notification, isInTray };
+    if (listeners.size === 0) unheard.set(key, shown);
+    for (const listener of listeners) listener(shown);
+  }
+
+  function dismiss(key) {
+    unheard.delete(key);
+    return tray.dismiss(key).catch(ignore);
+  }
+
+  const clearTopicInView = () => topicInView() && dismiss(topicInView());
+  scope.onClose(device.appState.subscribe(clearTopicInView));
+
+  const { pollIfDue } = followFeed(session, async (items) => {
+    for (const listener of newsListeners) items.forEach(listener);
+    for (const notification of describeNews(items)) await show(notification);
+  });
+
+  return {
+    show,
+    dismiss,
+    pollIfDue,
+
+    /** Hears each `{kind, data}` of the feed, whether or not it is shown. */
+    onNews: (listener) => void newsListeners.push(listener),
+
+    /** Asks for the system's permission, and says whether it is given. */
+    register: () => tray.askPermission().catch(() => false),
+
+    /** Hears each notification once. With `isInTray` false, showing it is up to the listener. */
+    onNotification(listener) {
+      listeners.add(listener);
+      unheard.forEach((notification) => listener(notification));
+      unheard.clear();
+      return () => listeners.delete(listener);
+    },
+
+    /** Hears the target of each tapped notification, unless it was meant for another account. */
+    onTap: (listener) =>
+      subscribeToTaps((data) => data?.userId === userId && listener(data.target)),
+
+    /** Takes `{screen, params?}`, as in a target. */
+    setScreenInView(target) {
+      screenInView = target;
+      clearTopicInView();
+    },
+  };
+}
+
+export const notifierFeature = {
+  name: 'notifier',
+  start: startNotifier,
+  releaseDevice: (device) => device.notifications.dismissAll(),
+};

@@ -1,0 +1,77 @@
+import { selectTrip } from '../trips/selectors.js';
+import { notifierFeature } from '../notifier/feature.js';
+import { trackingFeature } from '../tracking/feature.js';
+import { tripsFeature } from '../trips/feature.js';
+import { keepOffersCached } from './cache.js';
+import { spareHintsOnTheRoad } from './hints.js';
+import { startListing } from './listing.js';
+import { offerActions, offersSlice } from './slice.js';
+import { startWatching } from './watching.js';
+import { bestForWayBack, wayBackParams } from './wayBack.js';
+
+const CLOSING_REFUSALS = ['offer_taken', 'offer_withdrawn', 'offer_expired'];
+
+async function start(session) {
+  const { store, api, socket, needs } = session;
+  const closedDuringFetches = new Set();
+
+  // A slow answer may still list an offer that was taken while it travelled.
+  async function fetchOpenOffers(params) {
+    const closed = new Set();
+    closedDuringFetches.add(closed);
+    try {
+      const { items, nextCursor } = await api.get('/offers', params);
+      return { offers: items.filter(({ id }) => !closed.has(id)), nextCursor };
+    } finally {
+      closedDuringFetches.delete(closed);
+    }
+  }
+
+  await keepOffersCached(session);
+  const { reloadIfWatched, reloadOffer, watch } = startWatching(session);
+
+  function close(id) {
+    for (const closed of closedDuringFetches) closed.add(id);
+    store.dispatch(offerActions.offerClosed(id));
+    reloadIfWatched(id);
+  }
+
+  spareHintsOnTheRoad(session);
+  socket.on('offer:closed', ({ id }) => close(id));
+  socket.on('offer:published', (hint) => {
+    store.dispatch(offerActions.offerPublished(hint));
+    reloadIfWatched(hint.id);
+  });
+
+  return {
+    ...startListing(session, { fetchOpenOffers }),
+    reloadOffer,
+    watch,
+
+    /** Accepts the terms of this copy of the offer, and returns the trip. */
+    async accept({ id: offerId, version: offerVersion }, { vehicleId, trailerId }) {
+      try {
+        const trip = await needs.trips.accept({ offerId, offerVersion, vehicleId, trailerId });
+        close(offerId);
+        return trip;
+      } catch (error) {
+        if (CLOSING_REFUSALS.includes(error.code)) close(offerId);
+        throw error;
+      }
+    },
+
+    async loadWayBack(serviceId) {
+      const trip = selectTrip(store.getState(), serviceId);
+      const page = await fetchOpenOffers(wayBackParams(trip));
+      const offers = bestForWayBack(trip, page.offers);
+      store.dispatch(offerActions.wayBackLoaded({ serviceId, offers }));
+    },
+  };
+}
+
+export const offersFeature = {
+  name: 'offers',
+  needs: [notifierFeature, trackingFeature, tripsFeature],
+  reducer: offersSlice.reducer,
+  start,
+};

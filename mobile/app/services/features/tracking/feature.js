@@ -1,0 +1,55 @@
+import { waitAtMost } from '../../kernel/timing.js';
+import { notifierFeature } from '../notifier/feature.js';
+import { tripsFeature } from '../trips/feature.js';
+import { followTrips } from './follower.js';
+import { openLogbook } from './logbook.js';
+import { createRecorder } from './recorder.js';
+import { selectTrackedTrip } from './selectors.js';
+import { createSender } from './sender.js';
+import { startSimulation } from './simulation.js';
+import { trackingSlice } from './slice.js';
+import { createWatcher } from './watching.js';
+
+async function startTracking(session) {
+  const { device, config, store, lanes, needs } = session;
+  const logbook = await openLogbook(session);
+  const recorder = createRecorder(session, logbook);
+  const sender = createSender(session, logbook);
+  const follower = followTrips(session, logbook);
+
+  /** The task's work: save first, then send whatever is queued in the seconds that it is given. */
+  async function take(fixes) {
+    // On a full disk, sending is what makes room.
+    await recorder.record(fixes).catch(() => {});
+    sender.noteDelivery(fixes);
+    const sending = [lanes.wake(), needs.notifier.pollIfDue(config.timing.feedPollSparing)];
+    await waitAtMost(config.timing.taskSending, Promise.all(sending));
+    if (!selectTrackedTrip(store.getState())) await follower.align();
+  }
+
+  needs.trips.onEnd(async (tx, serviceId, endTappedAt) => {
+    const log = logbook.get(serviceId);
+    if (log.waiting > 0) await logbook.put(tx, { ...log, endTappedAt });
+  });
+
+  return {
+    take,
+    checkAccess: follower.checkAccess,
+    /** Shows the system's prompts, and gives the access that results. */
+    async requestAccess() {
+      await device.location.requestAccess();
+      follower.align();
+      return follower.checkAccess();
+    },
+    watch: createWatcher(session, recorder),
+    simulate: startSimulation(session, { logbook, follower, take }),
+  };
+}
+
+export const trackingFeature = {
+  name: 'tracking',
+  needs: [notifierFeature, tripsFeature],
+  reducer: trackingSlice.reducer,
+  start: startTracking,
+  releaseDevice: (device) => device.location.stop(),
+};

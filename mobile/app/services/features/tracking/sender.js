@@ -1,0 +1,98 @@
+import { LIMITS } from '@freight/domain/limits';
+import { isActive } from '@freight/domain/tripFlow';
+
+import { Refusal } from '../../kernel/errors.js';
+import { selectTrackedTrip } from './selectors.js';
+
+// Leaves ten seconds for the request, so that the server's position is never 90 s old.
+const HOLD_MS = 80_000;
+const REFUSED_PAUSE_MS = 10 * 60_000;
+
+const NEWEST = 'SELECT seq, body FROM pings WHERE serviceId = ? ORDER BY seq DESC LIMIT ?';
+
+/** Sends saved pings, always the newest first, so that a backlog never delays the live position. */
+export function createSender({ device, scope, db, store, api, lanes, refreshers }, logbook) {
+  const flushing = new Set();
+  const refusedAt = new Map();
+  const fixes = { newest: 0, gapMs: 0 };
+  let timer = null;
+
+  const isTracked = (log) => selectTrackedTrip(store.getState())?.id === log.serviceId;
+  const withPings = () => logbook.list().filter((log) => log.waiting > 0);
+
+  // Android stops timers in the background, so the last fix before the deadline must do the sending.
+  function holdLeftMs(log) {
+    if (!isTracked(log) || flushing.has(log.serviceId)) return 0;
+    if (log.waiting >= LIMITS.pingsPerBatch) return 0;
+    const hasNews = (log.odometer.latest?.time ?? null) !== log.sharedAt;
+    const since = hasNews ? log.sharedAt : log.sentAt;
+    const heldMs = Math.max(device.now(), fixes.newest) - since;
+    return heldMs < 0 ? 0 : HOLD_MS - fixes.gapMs - heldMs;
+  }
+
+  const isResting = (log) =>
+    Math.abs(device.now() - refusedAt.get(log.serviceId)) < REFUSED_PAUSE_MS;
+  const readyLogs = () => withPings().filter((log) => !isResting(log));
+
+  async function sendBatch({ serviceId, odometer, endTappedAt }) {
+    const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
+    const sentAt = device.now();
+    const { serviceStatus } = await api.post(`/services/${serviceId}/pings`, {
+      pings: rows.map((row) => JSON.parse(row.body)),
+      sentAt: new Date(sentAt).toISOString(),
+      ...(endTappedAt && { endTappedAt }),
+    });
+    // The ending may have overtaken this batch, which was then judged without knowing of the tap.
+    if (logbook.get(serviceId).endTappedAt !== endTappedAt) return;
+    const hasEnded = !isActive(serviceStatus) && isTracked({ serviceId });
+
+    // Every ping now has its verdict, and a rejected one would only be rejected again.
+    await db.transaction(async (tx) => {
+      const sent = rows.map((row) => row.seq);
+      await tx.run(`DELETE FROM pings WHERE seq IN (${sent.map(() => '?')})`, sent);
+      const log = logbook.get(serviceId);
+      const waiting = rows.length === 0 ? 0 : log.waiting - rows.length;
+      const sharedAt = odometer.latest?.time ?? null;
+      await logbook.put(tx, { ...log, waiting, sentAt, sharedAt, isOver: log.isOver || hasEnded });
+    });
+    if (rows.length === LIMITS.pingsPerBatch) flushing.add(serviceId);
+    else flushing.delete(serviceId);
+    if (hasEnded) await Promise.all(['trips', 'notifications'].map(refreshers.request));
+  }
+
+  async function sendNext({ isHurried }) {
+    clearTimeout(timer);
+    if (isHurried) refusedAt.clear();
+    if (isHurried) for (const log of withPings()) flushing.add(log.serviceId);
+
+    const ready = readyLogs();
+    const due = ready.filter((log) => holdLeftMs(log) <= 0);
+    const log = due.find(isTracked) ?? due[0];
+    if (!log) {
+      if (ready.length > 0) timer = setTimeout(lane.wake, holdLeftMs(ready[0]));
+      return false;
+    }
+    try {
+      await sendBatch(log);
+    } catch (error) {
+      // Refused pings are kept. Those of a past trip rest, so as not to hold up the present one's.
+      if (!(error instanceof Refusal) || isTracked(log)) throw error;
+      refusedAt.set(log.serviceId, device.now());
+    }
+    return true;
+  }
+
+  const countUnsent = () => withPings().reduce((sum, log) => sum + log.waiting, 0);
+  const lane = lanes.open(sendNext, { countUnsent, hasWork: () => readyLogs().length > 0 });
+  scope.onClose(() => clearTimeout(timer));
+
+  return {
+    /** Learns how often fixes come, to judge whether another will before the deadline. */
+    noteDelivery(delivered) {
+      if (delivered.length === 0) return;
+      const newest = delivered.reduce((latest, fix) => Math.max(latest, fix.time), 0);
+      fixes.gapMs = fixes.newest ? Math.abs(newest - fixes.newest) : 0;
+      fixes.newest = newest;
+    },
+  };
+}

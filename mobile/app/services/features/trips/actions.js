@@ -1,0 +1,109 @@
+import {
+  addPhotoRefusal,
+  cancelRefusal,
+  removePhotoRefusal,
+  stepRefusal,
+} from '@freight/domain/tripFlow';
+
+import { refuseWith } from '../../kernel/errors.js';
+import { ADD_PHOTO, CANCEL, movesTrip, REMOVE_PHOTO, STEP } from './entryTypes.js';
+import { selectDrivenTrip, selectTrip } from './selectors.js';
+
+/** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
+export function createTripActions({ userId, device, store, db, outbox, media }) {
+  const endListeners = [];
+  const nowText = () => new Date(device.now()).toISOString();
+
+  function knownTrip(serviceId) {
+    const trip = selectTrip(store.getState(), serviceId);
+    refuseWith(!trip && 'not_found');
+    return trip;
+  }
+
+  function drivenTrip(serviceId) {
+    const trip = knownTrip(serviceId);
+    refuseWith(trip.driverId !== userId && 'driver_only');
+    return trip;
+  }
+
+  async function dropRefusedMoves(tx, serviceId) {
+    for (const entry of outbox.entries()) {
+      const isRefusedMove = entry.subject === serviceId && movesTrip(entry) && entry.refusal;
+      if (isRefusedMove) await outbox.remove(tx, entry);
+    }
+  }
+
+  async function queueMove(tx, type, serviceId, payload) {
+    await dropRefusedMoves(tx, serviceId);
+    await outbox.add(tx, { type, subject: serviceId, payload });
+    const endsTrip = type === CANCEL || payload.status === 'delivered';
+    if (!endsTrip) return;
+    for (const listener of endListeners) await listener(tx, serviceId, payload.occurredAt);
+  }
+
+  function queuePhoto(tx, serviceId, kind, mediaId, { takenAt = nowText(), lat, lng }) {
+    const payload = { kind, mediaId, takenAt: new Date(takenAt).toISOString(), lat, lng };
+    return outbox.add(tx, { type: ADD_PHOTO, subject: serviceId, payload, mediaIds: [mediaId] });
+  }
+
+  return {
+    /** `listener(tx, serviceId, tappedAt)` joins the transaction of the tap that ends a trip. */
+    onEnd: (listener) => void endListeners.push(listener),
+
+    /** Enters `status`. Naming the state makes a second tap change nothing. */
+    advance(serviceId, status) {
+      const occurredAt = nowText();
+      return db.transaction(async (tx) => {
+        const trip = drivenTrip(serviceId);
+        if (trip.status === status) return;
+        const driverIsOnAnotherTrip = Boolean(selectDrivenTrip(store.getState()));
+        refuseWith(stepRefusal(trip, status, { driverIsOnAnotherTrip }));
+        await queueMove(tx, STEP, serviceId, { status, occurredAt });
+      });
+    },
+
+    cancel(serviceId, { reason, note }) {
+      const payload = { reason, note: note?.trim() || undefined, occurredAt: nowText() };
+      return db.transaction(async (tx) => {
+        const trip = knownTrip(serviceId);
+        if (trip.status === 'cancelled') return;
+        refuseWith(cancelRefusal(trip));
+        await queueMove(tx, CANCEL, serviceId, payload);
+      });
+    },
+
+    addPhoto: (serviceId, kind, picture) =>
+      media.keep(picture, (tx, mediaId) => {
+        refuseWith(addPhotoRefusal(drivenTrip(serviceId), kind));
+        return queuePhoto(tx, serviceId, kind, mediaId, picture);
+      }),
+
+    /** Replaces a photo that was lost or refused. The steps that waited for it then go on. */
+    retakePhoto: (photoId, picture) =>
+      media.keep(picture, async (tx, mediaId) => {
+        const entry = outbox.find(photoId);
+        refuseWith(!entry?.refusal && 'not_found');
+        await queuePhoto(tx, entry.subject, entry.payload.kind, mediaId, picture);
+        await outbox.remove(tx, entry);
+      }),
+
+    removePhoto: (serviceId, photoId) =>
+      db.transaction(async (tx) => {
+        const trip = drivenTrip(serviceId);
+        const photo = trip.photos.find(({ id }) => id === photoId);
+        if (!photo) return;
+        refuseWith(removePhotoRefusal(trip, photo));
+        // The server is told even of a photo that is still queued: it may have it, unconfirmed.
+        await outbox.add(tx, { type: REMOVE_PHOTO, subject: serviceId, payload: { photoId } });
+        if (outbox.find(photoId)) await outbox.remove(tx, outbox.find(photoId));
+      }),
+
+    /** The user has read a refusal. For a step, the taps that were set aside go with it. */
+    dismissRefusal: (entryId) =>
+      db.transaction(async (tx) => {
+        const entry = outbox.find(entryId);
+        if (!entry?.refusal) return;
+        await (movesTrip(entry) ? dropRefusedMoves(tx, entry.subject) : outbox.remove(tx, entry));
+      }),
+  };
+}

@@ -1,0 +1,114 @@
+import { cancelRefusal, isActive, isRunning, nextStatus } from '@freight/domain/tripFlow';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOutbox } from '../../kernel/outbox/slice.js';
+import { selectRecords } from '../../kernel/records/slice.js';
+import { selectUserId } from '../../kernel/session/slice.js';
+import {
+  ADD_PHOTO,
+  CANCEL,
+  isOfTrip,
+  movesTrip,
+  REMOVE_PHOTO,
+  SET_ASIDE,
+  STEP,
+} from './entryTypes.js';
+
+function moved(trip, { id, payload: { occurredAt } }, status) {
+  const event = { id, status, occurredAt, receivedAt: null, pending: true };
+  return { ...trip, status, statusChangedAt: occurredAt, events: [...trip.events, event] };
+}
+
+// An entry that no longer fits, because the trip moved on without it, changes nothing.
+function withEntry(trip, entry) {
+  const { id, type, payload, refusal } = entry;
+  if (type === ADD_PHOTO) {
+    if (trip.photos.some((photo) => photo.id === id)) return trip;
+    const photo = { id, serviceId: trip.id, ...payload, pending: true, refusal };
+    return { ...trip, photos: [...trip.photos, photo] };
+  }
+  if (refusal) return trip;
+  if (type === REMOVE_PHOTO) {
+    return { ...trip, photos: trip.photos.filter((photo) => photo.id !== payload.photoId) };
+  }
+  if (type === STEP && nextStatus(trip.status) === payload.status) {
+    return moved(trip, entry, payload.status);
+  }
+  if (type === CANCEL && !cancelRefusal(trip)) {
+    const why = { cancelReason: payload.reason, cancelNote: payload.note ?? null };
+    return { ...moved(trip, entry, 'cancelled'), ...why };
+  }
+  return trip;
+}
+
+/**
+ * Trips by id as the user sees them: what the server confirmed, plus what is queued. Queued events
+ * and photos have `pending: true`, and `unsent` counts the trip's queued entries.
+ */
+export const selectTripsById = createSelector(
+  [(state) => selectRecords(state, 'trip'), selectOutbox],
+  (confirmed, outbox) => {
+    const trips = { ...confirmed };
+    for (const entry of outbox) {
+      const trip = trips[entry.subject];
+      if (!trip || !isOfTrip(entry)) continue;
+      const unsent = (trip.unsent ?? 0) + (entry.refusal ? 0 : 1);
+      trips[trip.id] = { ...withEntry(trip, entry), unsent };
+    }
+    return trips;
+  },
+);
+
+export const selectTrip = (state, serviceId) => selectTripsById(state)[serviceId];
+
+/** Running trips first, then by pickup. */
+export const selectActiveTrips = createSelector([selectTripsById], (trips) =>
+  Object.values(trips)
+    .filter((trip) => isActive(trip.status))
+    .sort(
+      (a, b) =>
+        isRunning(b.status) - isRunning(a.status) ||
+        Date.parse(a.offer.pickupFrom) - Date.parse(b.offer.pickupFrom),
+    ),
+);
+
+export const selectEndedTrips = createSelector([selectTripsById], (trips) =>
+  Object.values(trips)
+    .filter((trip) => !isActive(trip.status))
+    .sort((a, b) => Date.parse(b.statusChangedAt) - Date.parse(a.statusChangedAt)),
+);
+
+/** The trip that this user is driving now, queued steps included. */
+export const selectDrivenTrip = createSelector([selectActiveTrips, selectUserId], (trips, userId) =>
+  trips.find((trip) => trip.driverId === userId && isRunning(trip.status)),
+);
+
+/** Refused outbox entries of trips, for the user to see; `setAside` holds the taps lost with each. */
+export const selectTripRefusals = createSelector([selectOutbox], (outbox) => {
+  const refused = outbox.filter((entry) => entry.refusal && isOfTrip(entry));
+  const isSetAside = (entry) => entry.refusal.code === SET_ASIDE;
+  return refused
+    .filter((entry) => !isSetAside(entry))
+    .map((entry) => ({
+      ...entry,
+      setAside: movesTrip(entry)
+        ? refused.filter((other) => isSetAside(other) && other.subject === entry.subject)
+        : [],
+    }));
+});
+
+/**
+ * Accepts whose reply was lost, and what is known of each that the user has not yet been told:
+ * `{offerId, serviceId, outcome: 'unknown' | 'accepted' | 'not_accepted'}`.
+ */
+export const selectAcceptOutcomes = createSelector(
+  [(state) => selectRecords(state, 'acceptAttempt'), (state) => selectRecords(state, 'trip')],
+  (attempts, trips) =>
+    Object.values(attempts)
+      .filter((attempt) => attempt.outcome !== 'sending')
+      .map((attempt) => (trips[attempt.serviceId] ? { ...attempt, outcome: 'accepted' } : attempt))
+      .filter(({ outcome, told }) => outcome !== told)
+      .map(({ id, serviceId, outcome }) => ({ offerId: id, serviceId, outcome })),
+);
+
+export const selectHasOlderTrips = (state) => Boolean(state.trips.historyCursor);

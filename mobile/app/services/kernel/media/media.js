@@ -1,0 +1,101 @@
+import { t } from '../../../content/index.js';
+import { NotSaved, Refusal } from '../errors.js';
+import { createSharedWork } from '../sync/sharedWork.js';
+import { postPhoto } from './postPhoto.js';
+import { selectUpload, uploadChanged, uploadForgotten } from './slice.js';
+
+const IS_UNUSED = `NOT EXISTS (SELECT 1 FROM outbox WHERE instr(body, media.id))
+  AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(value, media.id))`;
+
+/** Photos on the phone. One stays in durable storage while an outbox entry or a draft names it. */
+export async function openMedia({ device, config, db, store, api, files }) {
+  const rows = await db.all('SELECT id, uploadState FROM media');
+  for (const row of rows) store.dispatch(uploadChanged(row));
+
+  const keptThisRun = new Set();
+  const shareDownload = createSharedWork();
+  const stateOf = (id) => selectUpload(store.getState(), id)?.uploadState;
+  const show = (id, uploadState, progress) =>
+    stateOf(id) && store.dispatch(uploadChanged({ id, uploadState, progress }));
+
+  function mark(id, uploadState) {
+    show(id, uploadState);
+    return db.transaction((tx) =>
+      tx.run('UPDATE media SET uploadState = ? WHERE id = ?', [uploadState, id]),
+    );
+  }
+
+  /** Saves a processed picture and returns its media id. `alongside(tx, id)` joins the transaction. */
+  async function keep(picture, alongside) {
+    const id = device.uuid();
+    keptThisRun.add(id);
+    const bytes = await files.keep(id, picture.uri).catch((cause) => {
+      throw new NotSaved(cause);
+    });
+    try {
+      await db.transaction(async (tx) => {
+        await tx.run("INSERT INTO media VALUES (?, ?, 'queued')", [id, bytes]);
+        tx.afterCommit(() => store.dispatch(uploadChanged({ id, uploadState: 'queued' })));
+        await alongside?.(tx, id);
+      });
+    } catch (error) {
+      await files.remove(id).catch(() => {});
+      throw error;
+    }
+    return id;
+  }
+
+  /** Makes sure that the server has the photo. One that the phone does not track came from there. */
+  async function upload(id) {
+    if ([undefined, 'done'].includes(stateOf(id))) return;
+    try {
+      const part = await files.uploadPart(id);
+      if (!part) throw new Refusal({ code: 'photo_lost', message: t('problems.photoLost') });
+      show(id, 'uploading');
+      const onProgress = (progress) => show(id, 'uploading', progress);
+      await postPhoto({ api, timing: config.timing, id, part, onProgress });
+    } catch (error) {
+      show(id, 'failed');
+      throw error;
+    }
+    await mark(id, 'done');
+  }
+
+  /** Lets go of those photos that nothing names any more. `keepCopy` leaves one in the cache. */
+  async function collect(ids, { keepCopy = false } = {}) {
+    for (const id of ids) {
+      const isGone = await db.transaction(async (tx) => {
+        const unused = await tx.all(`SELECT id FROM media WHERE id = ? AND ${IS_UNUSED}`, [id]);
+        if (unused.length === 0) return false;
+        await tx.run('DELETE FROM media WHERE id = ?', [id]);
+        tx.afterCommit(() => store.dispatch(uploadForgotten(id)));
+        return true;
+      });
+      if (isGone) await (keepCopy ? files.release(id) : files.remove(id));
+    }
+  }
+
+  /** Removes what an earlier run left behind: a retaken photo, or a file saved just before a crash. */
+  async function sweep() {
+    const orphans = (await files.keptIds()).filter((id) => !stateOf(id) && !keptThisRun.has(id));
+    for (const id of orphans) await files.remove(id);
+    await collect(rows.map((row) => row.id));
+  }
+
+  async function download(id) {
+    const bytes = await api.request({
+      url: `/media/${id}`,
+      responseType: 'arraybuffer',
+      // Android's timeout covers the whole call, and a photo takes over a minute on a slow link.
+      timeout: 10 * config.timing.request,
+    });
+    await files.cacheDownload(id, bytes);
+    return files.uriOf(id);
+  }
+
+  const uriOf = async (id) => (await files.uriOf(id)) ?? shareDownload(id, () => download(id));
+
+  const uploadAgain = (ids) => Promise.all(ids.filter(stateOf).map((id) => mark(id, 'queued')));
+
+  return { keep, upload, uploadAgain, collect, sweep, uriOf };
+}

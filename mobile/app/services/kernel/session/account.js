@@ -1,0 +1,52 @@
+import { putRecordRows } from '../records/records.js';
+
+// The `account` row says whose data the phone holds. Without it, all that is stored is left over.
+
+export async function readAccount(database) {
+  const [account] = await database.all('SELECT * FROM account');
+  return account ?? null;
+}
+
+export function saveAccount(database, user) {
+  return database.transaction(async (tx) => {
+    await tx.run('DELETE FROM account');
+    await tx.run('INSERT INTO account VALUES (?, ?, 0)', [user.id, user.authSubject]);
+    // A server that has lost the account gives the same person a new id.
+    await tx.run("DELETE FROM records WHERE kind = 'profile'");
+    await putRecordRows(tx, 'profile', [user]);
+  });
+}
+
+/** From here on, a start finds no account and wipes the rest. */
+export const disownAccount = (database) =>
+  database.transaction((tx) => tx.run('DELETE FROM account'));
+
+const releaseDevice = (device, features) =>
+  features.map((feature) => feature.releaseDevice?.(device));
+
+/** Hides the account's data, and keeps it in case the same person signs in again. */
+export async function lockAccount({ database, device, features }) {
+  await Promise.allSettled(releaseDevice(device, features));
+  await database.transaction((tx) => tx.run('UPDATE account SET isLocked = 1'));
+}
+
+function deleteAllRows(database) {
+  return database.transaction(async (tx) => {
+    const tables = await tx.all("SELECT name FROM sqlite_master WHERE type = 'table'");
+    for (const { name } of tables) await tx.run(`DELETE FROM ${name}`);
+  });
+}
+
+/** The rows go first, at once, so a wipe that is cut short is seen and finished at the next start. */
+export async function wipeAccount({ database, device, features }) {
+  const rowsWent = await deleteAllRows(database).then(
+    () => true,
+    () => false,
+  );
+  const steps = [device.secrets.clear(), device.files.wipe(), device.cache.clear()];
+  await Promise.allSettled([...steps, ...releaseDevice(device, features)]);
+  // On a full disk even deleting needs room, which the photos have now given back.
+  if (!rowsWent) await deleteAllRows(database);
+  await Promise.all(steps);
+  await database.shred();
+}

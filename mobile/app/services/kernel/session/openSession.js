@@ -1,0 +1,88 @@
+import { createApi } from '../api/api.js';
+import { createHttp } from '../api/http.js';
+import { createSocket } from '../api/socket.js';
+import { createTokens } from '../api/tokens.js';
+import { openMedia } from '../media/media.js';
+import { openOutbox } from '../outbox/outbox.js';
+import { openRecords } from '../records/records.js';
+import { createDrafts } from '../storage/drafts.js';
+import { createLanes } from '../sync/lanes.js';
+import { createRefreshers } from '../sync/refreshers.js';
+import { reachChanged } from '../sync/slice.js';
+import { stayInStep } from '../sync/stayInStep.js';
+import { waitAtMost } from '../timing.js';
+
+function scopedStore(store, scope) {
+  return {
+    getState: store.getState,
+    dispatch: (action) => !scope.isClosed() && store.dispatch(action),
+    subscribe: (listener) => scope.onClose(store.subscribe(listener)),
+  };
+}
+
+/** `send`, aborted by sign-out or by the request's own `abortedBy` controller. */
+function scopedSend(send, scope) {
+  return async ({ abortedBy = new AbortController(), ...request }) => {
+    scope.assertOpen();
+    const withdraw = scope.onClose(() => abortedBy.abort());
+    try {
+      return await send({ ...request, signal: abortedBy.signal });
+    } finally {
+      withdraw();
+      scope.assertOpen();
+    }
+  };
+}
+
+/**
+ * Everything that belongs to one signed-in account. Each part is bound to `scope`, so whatever is
+ * in flight at sign-out lands nowhere. Returns the commands, by feature.
+ */
+export async function openSession({ userId, scope, device, config, features, onEnded, ...shared }) {
+  const { language } = device;
+  const store = scopedStore(shared.store, scope);
+  const db = scope.guard({ all: shared.database.all, transaction: shared.database.transaction });
+  const files = scope.guard(device.files);
+  const cache = scope.guard(device.cache);
+  const lanes = createLanes({ scope, timing: config.timing, now: device.now });
+
+  const onReach = (online) => store.dispatch(reachChanged(online));
+  const send = scopedSend(createHttp({ config, language, onReach }), scope);
+  const tokens = createTokens({ secrets: scope.guard(device.secrets), send, onEnded });
+  const api = createApi({ send, tokens, now: device.now });
+  const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
+  const onMissed = refreshers.requestAll;
+  const socket = createSocket({ config, language, tokens, lanes, scope, onMissed });
+
+  const records = await openRecords({ db, store });
+  const media = await openMedia({ device, config, db, store, api, files });
+  const outbox = await openOutbox({ device, db, store, media, lanes });
+  refreshers.define('config', () => shared.loadConfig(send, cache));
+
+  const commands = {
+    media: { keep: (picture) => media.keep(picture), uriOf: media.uriOf },
+    outbox: { retry: outbox.retry, dismiss: outbox.dismiss },
+    drafts: createDrafts(db),
+    refresh: refreshers.request,
+    /** Sends what it can in a few seconds, and returns how many saved things are still unsent. */
+    async sendBeforeSignOut() {
+      await waitAtMost(config.timing.lastSendBeforeSignOut, lanes.hurry());
+      return lanes.countUnsent();
+    },
+  };
+
+  const session = {
+    ...{ userId, device, config, scope, store, db, cache, api, socket },
+    ...{ records, media, outbox, lanes, refreshers },
+    /** For when the server has already ended the session, as deleting the account does. */
+    wipe: () => onEnded(null),
+  };
+  for (const { name, needs = [], start } of features) {
+    const needed = Object.fromEntries(needs.map((other) => [other.name, commands[other.name]]));
+    commands[name] = await start({ ...session, needs: needed });
+  }
+
+  stayInStep({ ...session, send });
+  media.sweep().catch(() => {});
+  return commands;
+}

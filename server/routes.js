@@ -1,0 +1,32 @@
+import { opsRoutes } from './ops/routes.js';
+import { statusRoutes } from './platform/http/status.js';
+import { authRoutes } from './subjects/auth/routes.js';
+import { benefitRoutes } from './subjects/benefits/routes.js';
+import { chatRoutes } from './subjects/chat/routes.js';
+import { fleetRoutes } from './subjects/fleet/routes.js';
+import { mediaRoutes } from './subjects/media/routes.js';
+import { newsRoutes } from './subjects/news/routes.js';
+import { offerRoutes } from './subjects/offers/routes.js';
+import { trackingRoutes } from './subjects/tracking/routes.js';
+import { tripRoutes } from './subjects/trips/routes.js';
+import { userRoutes } from './subjects/users/routes.js';
+import { accountDeletionRoutes } from './workflows/accountDeletion/routes.js';
+import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
+
+/** The API, as Fastify plugins that each take `{context}`. */
+export const ROUTES = [
+  statusRoutes,
+  authRoutes,
+  mediaRoutes,
+  userRoutes,
+  fleetRoutes,
+  offerRoutes,
+  tripRoutes,
+  trackingRoutes,
+  benefitRoutes,
+  chatRoutes,
+  newsRoutes,
+  opsRoutes,
+  offerEditingRoutes,
+  accountDeletionRoutes,
+];

@@ -1,0 +1,55 @@
+import { eq, sql } from 'drizzle-orm';
+import { opsLog } from '../../db/schema/opsLog.js';
+import { users } from '../../db/schema/users.js';
+import { Refusal } from '../../platform/errors.js';
+import { isOpsRoute, isWrite } from '../../platform/http/routeKinds.js';
+
+const BEARER = /^Bearer +(\S+)$/i;
+
+// Written before the work and withdrawn on a refusal, so that no change can lack its author.
+function recordAuthor(route, { db, now }) {
+  const entries = new WeakMap();
+
+  async function record(request) {
+    const agentId = request.user.id;
+    const [{ id }] = await db
+      .insert(opsLog)
+      .values({
+        agentId,
+        agentEmail: sql`(select ${users.email} from ${users} where ${users.id} = ${agentId})`,
+        method: request.method,
+        path: request.url.split('?')[0],
+        createdAt: new Date(now()),
+      })
+      .returning({ id: opsLog.id });
+    entries.set(request, id);
+  }
+
+  async function withdraw(request, reply, error) {
+    if (error instanceof Refusal && entries.has(request)) {
+      await db.delete(opsLog).where(eq(opsLog.id, entries.get(request)));
+    }
+  }
+
+  route.preHandler = [route.preHandler ?? [], record].flat();
+  route.onError = [route.onError ?? [], withdraw].flat();
+}
+
+/** Every route needs a signed-in user unless it is `public`, and all of /ops needs an agent. */
+export function guardRoutes(app, context) {
+  app.decorateRequest('user', null);
+
+  app.addHook('onRequest', (request, reply, done) => {
+    // The route's own pattern, not the request's text, which can spell a path in many ways.
+    const { url, config } = request.routeOptions;
+    const forAgents = isOpsRoute(url);
+    if (config.public && !forAgents) return done();
+    const token = BEARER.exec(request.headers.authorization)?.[1];
+    request.user = context.sessions.authenticate(token).user;
+    done(forAgents && !request.user.isAgent ? new Refusal(403, 'agents_only') : undefined);
+  });
+
+  app.addHook('onRoute', (route) => {
+    if (isOpsRoute(route.url) && isWrite(route.method)) recordAuthor(route, context);
+  });
+}

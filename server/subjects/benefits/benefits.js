@@ -1,0 +1,42 @@
+import { regionDate } from '@freight/domain/region';
+import { date } from '@freight/domain/schemas/fields';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
+import { benefits } from '../../db/schema/benefits.js';
+import { Refusal } from '../../platform/errors.js';
+
+const presentBenefit = ({ createdAt, endedAt, ...benefit }) => benefit;
+
+/** Those that can be used today, the first to expire first. */
+export async function listBenefits({ db, now, region }, { limit, cursor }) {
+  const { where, orderBy } = keyset(benefits.validUntil, benefits.id, readCursor(cursor, date));
+  const rows = await db
+    .select()
+    .from(benefits)
+    .where(
+      and(isNull(benefits.endedAt), gte(benefits.validUntil, regionDate(now(), region)), where),
+    )
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  return toPage(rows, { limit, sortedBy: 'validUntil', present: presentBenefit });
+}
+
+export async function saveBenefit({ db, now }, id, values) {
+  const [row] = await db
+    .insert(benefits)
+    .values({ id, ...values, createdAt: new Date(now()) })
+    .onConflictDoUpdate({ target: benefits.id, set: values, setWhere: isNull(benefits.endedAt) })
+    .returning();
+  if (!row) throw new Refusal(409, 'record_deleted');
+  return row;
+}
+
+export async function endBenefit({ db, now }, id) {
+  const [row] = await db
+    .update(benefits)
+    .set({ endedAt: sql`coalesce(${benefits.endedAt}, ${new Date(now()).toISOString()})` })
+    .where(eq(benefits.id, id))
+    .returning();
+  if (!row) throw new Refusal(404, 'not_found');
+  return row;
+}

@@ -1,0 +1,62 @@
+import { eq, sql } from 'drizzle-orm';
+import { chatMessages, chatThreads } from '../../db/schema/chat.js';
+import { lockRows, transact } from '../../platform/database/transact.js';
+import { withdrawNotifications } from '../notifications/record.js';
+
+const NO_MESSAGES = { lastSeq: 0, userReadSeq: 0, agentReadSeq: 0 };
+
+export function presentMarks(id, { lastSeq, userReadSeq, agentReadSeq } = NO_MESSAGES) {
+  return { id, lastSeq, userReadSeq, agentReadSeq };
+}
+
+export async function loadMarks(db, threadId) {
+  const [thread] = await db.select().from(chatThreads).where(eq(chatThreads.id, threadId));
+  return presentMarks(threadId, thread);
+}
+
+export const announceMarks = ({ realtime }, marks) =>
+  realtime.toUsers([marks.id], 'thread:changed', marks, { andAgents: true });
+
+/** Applies what `change(thread, tx)` returns to the locked thread, and tells both sides. */
+function changeMarks(context, threadId, change) {
+  return transact(context, async (tx, afterCommit) => {
+    const isThread = eq(chatThreads.id, threadId);
+    const [thread] = await lockRows(tx, chatThreads, isThread);
+    if (!thread) return presentMarks(threadId);
+    const values = await change(thread, tx);
+    const [changed] = await tx.update(chatThreads).set(values).where(isThread).returning();
+    const marks = presentMarks(threadId, changed);
+    afterCommit(() => announceMarks(context, marks));
+    return marks;
+  });
+}
+
+// A mark only rises, and never past the last message.
+const raised = (mark, seq, { lastSeq }) => Math.max(mark, Math.min(seq, lastSeq));
+
+export function markReadByUser(context, threadId, seq) {
+  return changeMarks(context, threadId, async (thread, tx) => {
+    // Read on one phone, a reply is no longer news on another.
+    if (seq >= thread.lastSeq) await withdrawNotifications(tx, threadId, 'support_reply');
+    return { userReadSeq: raised(thread.userReadSeq, seq, thread) };
+  });
+}
+
+export function markReadByAgent(context, threadId, seq) {
+  return changeMarks(context, threadId, (thread) => ({
+    agentReadSeq: raised(thread.agentReadSeq, seq, thread),
+  }));
+}
+
+/** Says that the messages up to `seq` need no answer. One that came after them still waits. */
+export function resolveThread(context, threadId, seq) {
+  const firstLater = sql`(
+    select min(${chatMessages.sentAt}) from ${chatMessages}
+    where ${chatMessages.threadId} = ${threadId} and ${chatMessages.seq} > ${seq}
+      and ${chatMessages.sentAt} >= ${chatThreads.unansweredSince}
+  )`;
+  return changeMarks(context, threadId, (thread) => ({
+    agentReadSeq: raised(thread.agentReadSeq, seq, thread),
+    unansweredSince: firstLater,
+  }));
+}

@@ -1,0 +1,50 @@
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { trailers, vehicles } from '../../db/schema/fleet.js';
+import { trips } from '../../db/schema/trips.js';
+import { isActiveTrip } from '../../db/conditions.js';
+
+// Vehicles and trailers are saved, reviewed and deleted by the same rules. A kind holds what differs.
+
+export const VEHICLES = {
+  name: 'vehicle',
+  table: vehicles,
+  tripColumn: trips.vehicleId,
+  documents: ['registrationPhotoId', 'insurancePhotoId'],
+  usableBy: (userId) =>
+    and(
+      isNull(vehicles.deletedAt),
+      or(eq(vehicles.ownerId, userId), eq(vehicles.driverId, userId)),
+    ),
+};
+
+// An array, not a join, so that the search starts from the few owners that the user drives for.
+const employersOf = (userId) =>
+  sql`array(select ${vehicles.ownerId} from ${vehicles}
+    where ${vehicles.driverId} = ${userId} and ${vehicles.deletedAt} is null)`;
+
+export const TRAILERS = {
+  name: 'trailer',
+  table: trailers,
+  tripColumn: trips.trailerId,
+  documents: ['registrationPhotoId'],
+  usableBy: (userId) =>
+    and(
+      isNull(trailers.deletedAt),
+      or(
+        eq(trailers.ownerId, userId),
+        and(
+          eq(trailers.status, 'approved'),
+          sql`${trailers.ownerId} = any(${employersOf(userId)})`,
+        ),
+      ),
+    ),
+};
+
+// The conditions are nested, since Drizzle drops the table from a column that is selected directly.
+export const isBusy = ({ table, tripColumn }) =>
+  sql`exists (select from ${trips} where ${and(eq(tripColumn, table.id), isActiveTrip)})`;
+
+export const withoutDocuments = (kind) =>
+  Object.fromEntries(kind.documents.map((name) => [name, null]));
+
+export const deletionOf = (kind, at) => ({ ...withoutDocuments(kind), deletedAt: at });

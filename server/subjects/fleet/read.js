@@ -1,0 +1,62 @@
+import { needsTrailer } from '@freight/domain/eligibility';
+import { and, arrayContains, eq, getTableColumns } from 'drizzle-orm';
+import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
+import { vehicles } from '../../db/schema/fleet.js';
+import { users } from '../../db/schema/users.js';
+import { shortName } from './drivers.js';
+import { isBusy, VEHICLES, withoutDocuments } from './kinds.js';
+
+/** A query for vehicles or trailers, with what `presentRecord` needs. Add the conditions to it. */
+export function selectRecords(db, kind) {
+  const columns = { ...getTableColumns(kind.table), busy: isBusy(kind).mapWith(Boolean) };
+  if (kind !== VEHICLES) return db.select(columns).from(kind.table);
+
+  const { id, fullName, phone, licenceExpiry } = users;
+  // Someone without the driver role, such as an owner who does not drive, is no driver.
+  const drivesIt = and(eq(users.id, vehicles.driverId), arrayContains(users.roles, ['driver']));
+  return db
+    .select({ ...columns, driver: { id, fullName, phone, licenceExpiry } })
+    .from(vehicles)
+    .leftJoin(users, drivesIt);
+}
+
+function presentDriver({ driver, ownerId }, viewer, seesAll) {
+  const isHired = driver && driver.id !== ownerId;
+  // Anyone can assign any phone number, so that must reveal no more of a name than a look-up does.
+  const showName = viewer.isAgent || viewer.id === driver?.id ? String : shortName;
+  return {
+    driverId: driver?.id ?? null,
+    driverName: driver && showName(driver.fullName),
+    driverPhone: seesAll && isHired ? driver.phone : null,
+    driverLicenceExpiry: driver?.licenceExpiry ?? null,
+  };
+}
+
+/** A Vehicle or a Trailer. Its documents are for its owner and for agents. */
+function presentRecord(kind, row, viewer) {
+  const { deletedAt, driver, ...record } = row;
+  const seesAll = viewer.isAgent || viewer.id === row.ownerId;
+  return {
+    ...record,
+    ...(!seesAll && withoutDocuments(kind)),
+    ...(kind === VEHICLES && {
+      needsTrailer: needsTrailer(row.bodyType),
+      ...presentDriver(row, viewer, seesAll),
+    }),
+  };
+}
+
+export async function loadRecord(db, kind, id, viewer) {
+  const [row] = await selectRecords(db, kind).where(eq(kind.table.id, id));
+  return presentRecord(kind, row, viewer);
+}
+
+export async function listRecords(db, kind, viewer, { limit, cursor }) {
+  const { where, orderBy } = keyset(kind.table.createdAt, kind.table.id, readCursor(cursor));
+  const rows = await selectRecords(db, kind)
+    .where(and(kind.usableBy(viewer.id), where))
+    .orderBy(...orderBy)
+    .limit(limit + 1);
+  const present = (row) => presentRecord(kind, row, viewer);
+  return toPage(rows, { limit, sortedBy: 'createdAt', present });
+}

@@ -1,0 +1,40 @@
+import { eq, or, sql } from 'drizzle-orm';
+import { chatMessages } from '../../db/schema/chat.js';
+import { trailers, vehicles } from '../../db/schema/fleet.js';
+import { media } from '../../db/schema/media.js';
+import { tripPhotos, trips } from '../../db/schema/trips.js';
+import { users } from '../../db/schema/users.js';
+
+export const REFERENCES = [
+  users.licencePhotoId,
+  vehicles.registrationPhotoId,
+  vehicles.insurancePhotoId,
+  trailers.registrationPhotoId,
+  tripPhotos.mediaId,
+  chatMessages.mediaId,
+];
+
+/** A condition on `media`: some record uses the photo. */
+export const isInUse = or(
+  ...REFERENCES.map(
+    (column) => sql`exists (select from ${column.table} where ${column} = ${media.id})`,
+  ),
+);
+
+/**
+ * A condition on `media`: the user may see the photo. Documents need no clause of their own, since
+ * a record takes only its owner's uploads. An agent sees a photo once a record uses it.
+ */
+export const isVisibleTo = (user) =>
+  or(
+    eq(media.uploaderId, user.id),
+    user.isAgent ? isInUse : undefined,
+    sql`exists (
+      select from ${tripPhotos} join ${trips} on ${trips.id} = ${tripPhotos.serviceId}
+      where ${tripPhotos.mediaId} = ${media.id} and ${user.id} in (${trips.driverId}, ${trips.ownerId})
+    )`,
+    sql`exists (
+      select from ${chatMessages}
+      where ${chatMessages.mediaId} = ${media.id} and ${chatMessages.threadId} = ${user.id}
+    )`,
+  );

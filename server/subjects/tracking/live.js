@@ -1,0 +1,44 @@
+import { watchSchema } from '@freight/domain/schemas/ping';
+import { userRoom } from '../../platform/realtime/realtime.js';
+import { presentPosition } from './present.js';
+
+const GATHER_MS = 200;
+const EVERY_POSITION = 'positions';
+const roomOf = (serviceId) => `positions:${serviceId}`;
+
+/**
+ * Sends `service:position` to a trip's driver and owner, and to agents. Moves are gathered for a
+ * moment, so that a truck that is sending its backlog is announced once and not for each batch.
+ */
+export function startLivePositions({ realtime, now }) {
+  const gathered = new Map();
+  let timer = null;
+
+  function flush() {
+    for (const { serviceId, userIds, latest, seenAt } of gathered.values()) {
+      const rooms = [...userIds.map(userRoom), EVERY_POSITION, roomOf(serviceId)];
+      const position = { serviceId, ...presentPosition(latest, seenAt, now()) };
+      realtime.toRooms(rooms, 'service:position', position);
+    }
+    gathered.clear();
+    timer = null;
+  }
+
+  // An agent hears of every truck until they name the one that they watch, or none.
+  realtime.io.on('connection', (socket) => {
+    if (socket.data.user.isAgent) socket.join(EVERY_POSITION);
+  });
+  realtime.onRequest('service:watch', watchSchema, ({ serviceId }, user, socket) => {
+    for (const room of [...socket.rooms]) if (room.startsWith(EVERY_POSITION)) socket.leave(room);
+    if (serviceId && user.isAgent) socket.join(roomOf(serviceId));
+    return {};
+  });
+
+  return {
+    announce(move) {
+      if (!(gathered.get(move.serviceId)?.seenAt > move.seenAt)) gathered.set(move.serviceId, move);
+      timer ??= setTimeout(flush, GATHER_MS);
+    },
+    stop: () => clearTimeout(timer),
+  };
+}

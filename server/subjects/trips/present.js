@@ -1,0 +1,52 @@
+import { isActive } from '@freight/domain/tripFlow';
+import { TRIP_STATUSES } from '@freight/domain/vocabulary';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { jsonObject } from '../../platform/database/json.js';
+import { tripChanges, tripEvents, tripPhotos, trips } from '../../db/schema/trips.js';
+import { users } from '../../db/schema/users.js';
+import { driverLastHeardAt } from './lastHeard.js';
+
+/** A trip's rows in another table, as a JSON array. */
+function childRows(table, names, order) {
+  const row = jsonObject(Object.fromEntries(names.map((name) => [name, table[name]])));
+  return sql`(
+    select coalesce(json_agg(${row} order by ${order}), '[]')
+    from ${table} where ${table.serviceId} = ${trips.id})`;
+}
+
+const SERVICE_COLUMNS = {
+  ...getTableColumns(trips),
+  driverName: users.fullName,
+  driverLastHeardAt,
+  photos: childRows(
+    tripPhotos,
+    Object.keys(getTableColumns(tripPhotos)),
+    sql`${tripPhotos.takenAt}, ${tripPhotos.id}`,
+  ),
+  // By state, not by time: a phone's clock can be wrong.
+  events: childRows(
+    tripEvents,
+    ['id', 'status', 'occurredAt', 'receivedAt'],
+    sql`array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
+  ),
+  changes: childRows(tripChanges, ['id', 'occurredAt', 'fields'], tripChanges.version),
+};
+
+/**
+ * A query for whole trips, for `presentService`. Add the conditions to it. It is one statement, so
+ * a trip's version always matches its photos and events.
+ */
+export const selectServices = (db) =>
+  db.select(SERVICE_COLUMNS).from(trips).innerJoin(users, eq(users.id, trips.driverId));
+
+const withoutPhone = ({ shipperPhone, ...others }) => others;
+
+/** A Service. Once it has ended, only agents still get the shipper's phone. */
+export function presentService({ terms, ...trip }, { isAgent = false } = {}) {
+  const offer = { id: trip.offerId, ...terms };
+  if (isAgent || isActive(trip.status)) return { ...trip, offer };
+  const changes = trip.changes
+    .map((change) => ({ ...change, fields: withoutPhone(change.fields) }))
+    .filter(({ fields }) => Object.keys(fields).length > 0);
+  return { ...trip, offer: withoutPhone(offer), changes };
+}

@@ -1,0 +1,47 @@
+import { offerSchema } from '@freight/domain/schemas/offer';
+import { placeKey } from '@freight/domain/typed';
+import { offers } from '../../db/schema/offers.js';
+import { differences, isEmpty, revise, transact } from '../../platform/database/transact.js';
+import { parseInput, Refusal } from '../../platform/errors.js';
+import { announceOffer } from '../../subjects/offers/hints.js';
+import { termsOf } from '../../subjects/offers/present.js';
+import { lockOffer, termColumns } from '../../subjects/offers/records.js';
+import { withTownsSpelt } from '../../subjects/offers/spelling.js';
+import { changeTerms } from '../../subjects/trips/changeTerms.js';
+
+// A new town must not keep the old one's department.
+function withEdits(terms, edits) {
+  const edited = { ...terms };
+  for (const end of ['origin', 'dest']) {
+    const city = edits[`${end}City`];
+    if (city && placeKey(city) !== placeKey(terms[`${end}City`])) edited[`${end}Department`] = null;
+  }
+  return { ...edited, ...edits };
+}
+
+/** Changes an offer's terms, or withdraws it. On a taken offer, the new terms reach its trip. */
+export function editOffer(context, id, { status, version, ...edits }) {
+  return transact(context, async (tx, afterCommit) => {
+    const offer = await lockOffer(tx, id);
+    const before = termsOf(offer);
+    const terms = withEdits(before, withTownsSpelt(edits));
+    const changes = differences(before, terms);
+    const withdraws = status !== undefined && status !== offer.status;
+    if (isEmpty(changes) && !withdraws) return offer;
+
+    if (offer.status === 'withdrawn') throw new Refusal(409, 'offer_withdrawn');
+    if (withdraws && offer.status === 'taken') throw new Refusal(409, 'offer_on_service');
+    if (version < offer.termsVersion) throw new Refusal(409, 'record_changed');
+    // The rules between fields need the whole offer.
+    parseInput(offerSchema(context), terms);
+
+    if (offer.status === 'taken') await changeTerms(tx, context, afterCommit, id, changes);
+    const edited = await revise(tx, offers, offer, {
+      ...termColumns(terms),
+      status,
+      termsVersion: offer.version + 1,
+    });
+    afterCommit(() => announceOffer(context, offer, edited));
+    return edited;
+  });
+}
