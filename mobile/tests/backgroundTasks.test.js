@@ -49,7 +49,7 @@ afterEach(async () => {
   resetHardware();
 });
 
-test('check 8: five minutes parked, offline and in the background, arrive with their own times', async () => {
+test('acceptance check 8: five minutes parked, offline and in the background, arrive with their own times', async () => {
   const stored = await startTracking('parked');
   link.setOffline(true);
   const fixes = northbound({ startAt: Date.now(), count: 381, everyMs: 1000 });
@@ -66,7 +66,7 @@ test('check 8: five minutes parked, offline and in the background, arrive with t
   expect(pings[0].speedKmh).toBe(Platform.OS === 'ios' ? null : 0);
 });
 
-test('S4: a task that cannot read the token saves the ping, and sends it once it can', async () => {
+test('a task that cannot read the token saves the ping, and sends it once it can', async () => {
   const stored = await startTracking('locked');
   const fixes = northbound({ startAt: Date.now(), count: 3, everyMs: MINUTE, kmh: 72 });
   hardware.isKeychainLocked = true;

@@ -17,7 +17,7 @@ async function askToAccept(page, name, offer) {
   await button(page, 'Accept').click();
 }
 
-test('check 2: without an approved vehicle, Accept explains and creates nothing', async ({
+test('acceptance check 2: without an approved vehicle, Accept explains and creates nothing', async ({
   page,
   server,
 }) => {
@@ -32,7 +32,7 @@ test('check 2: without an approved vehicle, Accept explains and creates nothing'
   expect(await servicesOf(ana)).toEqual([]);
 });
 
-test('check 5: a 10,000 kg flatbed accepts 8,000 kg, and the service is under Active', async ({
+test('acceptance check 5: a 10,000 kg flatbed accepts 8,000 kg, and the service is under Active', async ({
   page,
   server,
 }) => {
@@ -54,7 +54,7 @@ test('check 5: a 10,000 kg flatbed accepts 8,000 kg, and the service is under Ac
   await expect(serviceCard(page, services[0])).toContainText('Assigned');
 });
 
-test('check 6: the second of two users sees "Offer already taken"', async ({
+test('acceptance check 6: the second of two users sees "Offer already taken"', async ({
   page,
   newPage,
   server,

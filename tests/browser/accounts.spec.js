@@ -11,7 +11,7 @@ async function openVehicles(page, name) {
   await tab(page, 'Vehicles').click();
 }
 
-test('check 1: a new user sets up a profile and lands on an empty Vehicles', async ({
+test('acceptance check 1: a new user sets up a profile and lands on an empty Vehicles', async ({
   page,
   server,
 }) => {
@@ -56,7 +56,7 @@ test('check 1: a new user sets up a profile and lands on an empty Vehicles', asy
   await expect(tab(page, 'Offers')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('check 3: a capacity of 400 blocks the save', async ({ page, server }) => {
+test('acceptance check 3: a capacity of 400 blocks the save', async ({ page, server }) => {
   const make = fixturesFor(server);
   const ana = await make.person('ana');
   await openVehicles(page, 'ana');
@@ -70,7 +70,7 @@ test('check 3: a capacity of 400 blocks the save', async ({ page, server }) => {
   expect(await vehiclesOf(ana)).toEqual([]);
 });
 
-test('check 4: a saved vehicle is pending review, then a notification says it is approved', async ({
+test('acceptance check 4: a saved vehicle is pending review, then a notification says it is approved', async ({
   page,
   server,
 }) => {

@@ -27,7 +27,7 @@ async function people(server) {
   return { make, ana: await make.driverWithTruck('ana'), agent: await make.agent() };
 }
 
-test('check 10: Cancel in transit opens the chat with the service attached', async ({
+test('acceptance check 10: Cancel in transit opens the chat with the service attached', async ({
   page,
   server,
 }) => {
@@ -47,7 +47,7 @@ test('check 10: Cancel in transit opens the chat with the service attached', asy
   expect((await ana.ok.get(`/services/${service.id}`)).status).toBe('in_transit');
 });
 
-test('check 11: a message sent offline shows a clock, then a tick, then that it was read', async ({
+test('acceptance check 11: a message sent offline shows a clock, then a tick, then that it was read', async ({
   page,
   context,
   server,

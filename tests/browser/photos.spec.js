@@ -39,7 +39,7 @@ async function openTrip({ page, server }, status = 'loading') {
   return { make, driver, service, next, add: button(page, 'Add loading photo') };
 }
 
-test('P6: all eight orientations arrive upright, without EXIF', async ({ page, server }) => {
+test('all eight orientations arrive upright, without EXIF', async ({ page, server }) => {
   const { add, next } = await openTrip({ page, server });
   for (const orientation of [1, 2, 3, 4, 5, 6, 7, 8]) {
     await addPhoto(page, add, testCard({ width: 400, height: 2000, orientation }));
@@ -47,7 +47,7 @@ test('P6: all eight orientations arrive upright, without EXIF', async ({ page, s
   }
 });
 
-test('P6: real photos keep their shape', async ({ page, server }) => {
+test('real photos keep their shape', async ({ page, server }) => {
   test.skip(!process.env.FIELD_DATA, 'FIELD_DATA is not set');
   const folder = path.join(process.env.FIELD_DATA, 'photos');
   const { add, next } = await openTrip({ page, server });

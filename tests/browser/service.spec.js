@@ -26,7 +26,7 @@ async function openAt({ page, server }, status) {
   return { make, ana, service, onServer: () => ana.ok.get(`/services/${service.id}`) };
 }
 
-test('check 7: "Loaded and departed" without a photo is blocked and asks for one', async ({
+test('acceptance check 7: "Loaded and departed" without a photo is blocked and asks for one', async ({
   page,
   server,
 }) => {
@@ -48,7 +48,7 @@ test('check 7: "Loaded and departed" without a photo is blocked and asks for one
   await expect.poll(onServer).toMatchObject({ status: 'loading', photos: [{ kind: 'incident' }] });
 });
 
-test('check 9: a cancelled service moves to History, and its offer is open again', async ({
+test('acceptance check 9: a cancelled service moves to History, and its offer is open again', async ({
   page,
   server,
 }) => {
@@ -98,7 +98,7 @@ test('double taps on the step and on its confirmation advance once, and a second
   await expectStatus(page, 'Loading');
 });
 
-test('P7: the timeline shows the time at the dock by the taps, not by their arrival', async ({
+test('the timeline shows the time at the dock by the taps, not by their arrival', async ({
   page,
   server,
 }) => {

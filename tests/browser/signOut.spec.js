@@ -60,7 +60,7 @@ async function expectNothingOfRosa(page) {
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(0);
 }
 
-test('check 12: after a sign-out in the middle of an upload, nothing reaches the next account', async ({
+test('acceptance check 12: after a sign-out in the middle of an upload, nothing reaches the next account', async ({
   page,
   server,
 }) => {
@@ -92,7 +92,10 @@ test('check 12: after a sign-out in the middle of an upload, nothing reaches the
   expect((await ben.ok.get('/vehicles')).items).toEqual([]);
 });
 
-test('check 12: a wipe that is cut short finishes at the next start', async ({ page, server }) => {
+test('acceptance check 12: a wipe that is cut short finishes at the next start', async ({
+  page,
+  server,
+}) => {
   await fixturesFor(server).person('ben');
   const { traces } = await useAsRosa(page, server);
   await page.evaluate(() => {

@@ -9,7 +9,7 @@ const bar = (page) => page.getByRole('button', { name: /^Open the running servic
 test.describe('with location allowed', () => {
   test.use(IN_BOGOTA);
 
-  test('check 8: five minutes offline and hidden arrive with their own times', async ({
+  test('acceptance check 8: five minutes offline and hidden arrive with their own times', async ({
     page,
     context,
     server,
@@ -53,7 +53,7 @@ test.describe('with location allowed', () => {
   });
 });
 
-test('T10: the owner sees how old the position is, and sees it move', async ({ page, server }) => {
+test('the owner sees how old the position is, and sees it move', async ({ page, server }) => {
   const make = fixturesFor(server);
   const owner = await make.person('marta', { roles: ['owner'] });
   const driver = await make.person('luis', { roles: ['driver'] });

@@ -22,7 +22,7 @@ async function driverBeforeOffer(t) {
   };
 }
 
-test('P1: when the winner’s reply is lost, the app finds its service', async (t) => {
+test('when the winner’s reply is lost, the app finds its service', async (t) => {
   const { phone, accept, services, outcome } = await driverBeforeOffer(t);
   phone.link.intercept = ({ path }) => (path.endsWith('/accept') ? 'dropReply' : undefined);
   const trip = await accept();
@@ -31,7 +31,7 @@ test('P1: when the winner’s reply is lost, the app finds its service', async (
   assert.equal(phone.requestsTo('/accept').length, 1);
 });
 
-test('P1: a second try gets the first one’s service, never "Offer already taken"', async (t) => {
+test('a second try gets the first one’s service, never "Offer already taken"', async (t) => {
   const { phone, accept, services, outcome } = await driverBeforeOffer(t);
   phone.link.filterSocketData = () => false;
   phone.link.intercept = () => 'dropReply';

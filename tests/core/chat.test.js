@@ -27,7 +27,7 @@ const untilShown = (phone, lines) => waitFor(() => String(linesOn(phone)) === St
 const seqsOn = (phone) => selectMessages(phone.state).map((message) => message.seq);
 const keepPhoto = (phone) => phone.commands.media.keep(phone.snap(makeJpeg()));
 
-test('C1: a dropped acknowledgement and a reply while offline leave one copy of each, in one order', async (t) => {
+test('a dropped acknowledgement and a reply while offline leave one copy of each, in one order', async (t) => {
   const { ana, phone } = await setUp(t);
   phone.link.filterSocketData = (direction) => {
     if (direction === 'down') phone.setOffline(true);

@@ -24,7 +24,7 @@ async function deliver(phone, service) {
   await phone.tap(service, 'delivered');
 }
 
-test('P7: a trip run offline, through restarts, arrives in order with its tap times', async (t) => {
+test('a trip run offline, through restarts, arrives in order with its tap times', async (t) => {
   const { phone, service, onServer } = await onTrip(t, 'assigned');
   const arrivedAt = Date.now() - 8 * HOUR;
   phone.setOffline(true);
@@ -52,7 +52,7 @@ test('P7: a trip run offline, through restarts, arrives in order with its tap ti
   await waitFor(() => phone.hardware.keptFiles.size === 0);
 });
 
-test('P3: a failed upload shows as failed, is stored once, and Delivered follows it', async (t) => {
+test('a failed upload shows as failed, is stored once, and Delivered follows it', async (t) => {
   const { phone, service, driver, onServer } = await onTrip(t, 'in_transit');
   const fates = [{ status: 500 }, 'dropReply'];
   phone.link.intercept = ({ path }) => (path === '/media' ? fates.shift() : undefined);
@@ -74,7 +74,7 @@ test('P3: a failed upload shows as failed, is stored once, and Delivered follows
   assert.deepEqual(await driver.ok.get(`/media/${mediaId}`), jpeg);
 });
 
-test('P5: a queued photo outlives the cache', async (t) => {
+test('a queued photo outlives the cache', async (t) => {
   const { phone, service, onServer } = await onTrip(t, 'loading');
   phone.setOffline(true);
   await phone.photograph(service, 'loading');
@@ -87,7 +87,7 @@ test('P5: a queued photo outlives the cache', async (t) => {
   assert.deepEqual(kindsOf(await onServer()), ['loading']);
 });
 
-test('P5: a photo that is really gone holds its step until a retake', async (t) => {
+test('a photo that is really gone holds its step until a retake', async (t) => {
   const { phone, service, onServer } = await onTrip(t, 'loading');
   phone.setOffline(true);
   await phone.photograph(service, 'loading');
@@ -109,7 +109,7 @@ test('P5: a photo that is really gone holds its step until a retake', async (t) 
   assert.deepEqual(phone.state.outbox, []);
 });
 
-test('S1: the queue empties although the system says that it is offline', async (t) => {
+test('the queue empties although the system says that it is offline', async (t) => {
   const { phone, service, onServer } = await onTrip(t, 'assigned');
   phone.hardware.events.emit('network', false);
   await phone.tap(service, 'en_route_pickup');

@@ -31,7 +31,7 @@ function everythingStored({ hardware }) {
   ];
 }
 
-test('S2: a refresh that fails without the server’s word signs nobody out', async (t) => {
+test('a refresh that fails without the server’s word signs nobody out', async (t) => {
   const { phone, service, onServer } = await onTrip(t, 'loading');
   const portal = { status: 401, headers: { 'content-type': 'text/html' }, body: '<h1>Wi-Fi</h1>' };
   const fates = ['dropRequest', portal, { ...portal, status: 200 }, { status: 503 }];
@@ -48,7 +48,7 @@ test('S2: a refresh that fails without the server’s word signs nobody out', as
   assert.equal((await onServer()).photos.length, 3);
 });
 
-test('S3: five 401s share one refresh, and a lost refresh reply ends nothing', async (t) => {
+test('five 401s share one refresh, and a lost refresh reply ends nothing', async (t) => {
   const { phone, service } = await onTrip(t, 'assigned');
   await restartWithTokens(phone, { accessToken: 'expired' });
   const fiveCalls = () =>

@@ -16,7 +16,7 @@ const { server, make } = await startMarketplace();
 const now = () => server.clock.now();
 const startTrip = (t, options) => startDrivingPhone(t, server, make, options);
 
-test('T1: a drive with no signal survives a restart, and arrives with its own times', async (t) => {
+test('a drive with no signal survives a restart, and arrives with its own times', async (t) => {
   const trip = await startTrip(t);
   trip.phone.setOffline(true);
   const fixes = trip.road(701, 1000);
@@ -32,7 +32,7 @@ test('T1: a drive with no signal survives a restart, and arrives with its own ti
   assert.equal((await trip.track()).distanceKm, distanceKm);
 });
 
-test('T2: a ping that the server rejects does not block the queue', async (t) => {
+test('a ping that the server rejects does not block the queue', async (t) => {
   const trip = await startTrip(t);
   const fixes = trip.road(60);
   fixes[56].lat = 999;
@@ -41,7 +41,7 @@ test('T2: a ping that the server rejects does not block the queue', async (t) =>
   assert.equal((await trip.stored()).length, 59);
 });
 
-test('T3: server errors lose nothing, and Retry-After is honoured', async (t) => {
+test('server errors lose nothing, and Retry-After is honoured', async (t) => {
   const trip = await startTrip(t);
   const answers = [{ status: 500 }, { status: 429, headers: { 'retry-after': '120' } }];
   trip.phone.link.intercept = (request) => (isPings(request) ? answers.shift() : undefined);
@@ -57,7 +57,7 @@ test('T3: server errors lose nothing, and Retry-After is honoured', async (t) =>
   assert.equal((await trip.stored()).length, 20);
 });
 
-test('T4: a batch whose reply is lost is stored once', async (t) => {
+test('a batch whose reply is lost is stored once', async (t) => {
   const trip = await startTrip(t);
   const fates = ['dropReply'];
   trip.phone.link.intercept = (request) => (isPings(request) ? fates.shift() : undefined);
@@ -75,7 +75,7 @@ test('pings that the server refuses are kept until it takes them', async (t) => 
   assert.equal((await trip.stored()).length, 3);
 });
 
-test('T5, T12: 20,000 queued pings survive a restart, and the newest goes first', async (t) => {
+test('20,000 queued pings survive a restart, and the newest goes first', async (t) => {
   const trip = await startTrip(t);
   const { phone } = trip;
   const fixes = trip.road(20_000);
@@ -102,7 +102,7 @@ test('T5, T12: 20,000 queued pings survive a restart, and the newest goes first'
   assert.equal((await trip.track()).distanceKm, selectOwnTracking(phone.state).distanceKm);
 });
 
-test('T6: a fix dated six years ahead does not stop the pings after it', async (t) => {
+test('a fix dated six years ahead does not stop the pings after it', async (t) => {
   const trip = await startTrip(t);
   await trip.gps.deliver([{ ...BOGOTA, time: now() + 6 * 365 * 24 * HOUR }]);
   await trip.drive(trip.road(4));
@@ -112,7 +112,7 @@ test('T6: a fix dated six years ahead does not stop the pings after it', async (
   assert.equal(selectOwnTracking(trip.phone.state).position.lat, north(625).lat);
 });
 
-test('T9: parked, a fix a second for 300 s makes six pings, however they are delivered', async (t) => {
+test('parked, a fix a second for 300 s makes six pings, however they are delivered', async (t) => {
   const trip = await startTrip(t);
   const fixes = trip.road(301, 1000, 0);
   const cached = { ...north(5000), time: now() - HOUR };
@@ -126,7 +126,7 @@ test('T9: parked, a fix a second for 300 s makes six pings, however they are del
   );
 });
 
-test('T10: when fixes stop, the age shows it, and opening the app restarts them', async (t) => {
+test('when fixes stop, the age shows it, and opening the app restarts them', async (t) => {
   const trip = await startTrip(t);
   const trouble = () => troubleOf(selectOwnTracking(trip.phone.state), now());
   await trip.drive(trip.road(1));
@@ -145,7 +145,7 @@ test('T10: when fixes stop, the age shows it, and opening the app restarts them'
   await waitFor(() => trouble() === 'denied');
 });
 
-test('S4: with the keychain locked, the task saves the ping and wipes nothing', async (t) => {
+test('with the keychain locked, the task saves the ping and wipes nothing', async (t) => {
   const trip = await startTrip(t);
   const { phone } = trip;
   phone.setActive(false);

@@ -70,7 +70,7 @@ async function replay(t, fixes) {
 const assertBetween = (value, least, most) =>
   assert.ok(value >= least && value <= most, `${value} is not between ${least} and ${most}`);
 
-test('T8: drift at a long stop adds no distance, and the stop is found', async (t) => {
+test('drift at a long stop adds no distance, and the stop is found', async (t) => {
   const leg = { count: 21, everyMs: 30_000, kmh: 60 };
   const dock = north(10_000);
   const drift = Array.from({ length: 160 }, (_, index) => {
@@ -90,13 +90,13 @@ test('T8: drift at a long stop adds no distance, and the stop is found', async (
 describe('recorded tracks', { skip: !FIELD_DATA && 'FIELD_DATA is not set' }, () => {
   const recorded = (t, name) => replay(t, readFixes(path.join(FIELD_DATA, 'tracks', name)));
 
-  test('T1: a car in a city makes 64 to 68 pings', async (t) => {
+  test('a car in a city makes 64 to 68 pings', async (t) => {
     const { pings, distanceKm } = await recorded(t, 'city-1hz.csv');
     assertBetween(pings, 64, 68);
     assertBetween(distanceKm, 12.5, 13.7);
   });
 
-  test("T8: a noisy phone's day is 78 to 95 km, with a stop of over an hour", async (t) => {
+  test("a noisy phone's day is 78 to 95 km, with a stop of over an hour", async (t) => {
     const { distanceKm, longestStopMs } = await recorded(t, 'noisy-phone-30s.csv');
     assertBetween(distanceKm, 78, 95);
     assert.ok(longestStopMs > HOUR, `${longestStopMs} ms`);

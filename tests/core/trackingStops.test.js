@@ -16,7 +16,7 @@ async function deliver(trip) {
   await trip.phone.tap(trip, 'delivered');
 }
 
-test('T11: after an offline Delivered nothing is recorded, and the driver is told of unsent proof', async (t) => {
+test('after an offline Delivered nothing is recorded, and the driver is told of unsent proof', async (t) => {
   const trip = await startTrip(t);
   const { phone, id } = trip;
   phone.setOffline(true);

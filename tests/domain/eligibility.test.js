@@ -65,7 +65,7 @@ test('only a tractor needs a trailer', () => {
   assert.equal(refusalWith({ trailer: null, vehicle: { needsTrailer: false } }), null);
 });
 
-test('P2: documents last until midnight in the region, of the pickup day or of today', () => {
+test('documents last until midnight in the region, of the pickup day or of today', () => {
   const midnight = '2031-03-16T05:00:00Z';
   assert.equal(refusalWith({ offer: { pickupFrom: '2031-03-16T04:59:59Z' } }), null);
   assert.equal(refusalWith({ offer: { pickupFrom: midnight } }), 'licence_expired');

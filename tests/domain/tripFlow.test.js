@@ -98,7 +98,7 @@ test('whatever a driver has tapped, the trip can be delivered, with its proof an
   );
 });
 
-test('P7: loading time runs between the taps, and is never negative', () => {
+test('loading time runs between the taps, and is never negative', () => {
   const at = (time) => `2031-03-15T${time}:00-05:00`;
   const now = Date.parse(at('16:00'));
   const arrived = { status: 'loading', occurredAt: at('08:00') };

@@ -43,7 +43,7 @@ test('a flatbed of 10,000 kg takes a load of 8,000 kg, and the next driver is to
   socket.close();
 });
 
-test('P1: a retry after a lost reply gets its own service, as it is now', async () => {
+test('a retry after a lost reply gets its own service, as it is now', async () => {
   const driver = await make.driverWithTruck();
   const offer = await make.offer();
   const serviceId = randomUUID();
@@ -89,7 +89,7 @@ test('a deleted vehicle, or one without a driver, takes nothing', async () => {
   await assertNotAccepted(owner, await make.offer(), 'not_found');
 });
 
-test('P2: insurance that ends on 15 March covers a pickup at 20:00 in Bogotá, not the 16th', async () => {
+test('insurance that ends on 15 March covers a pickup at 20:00 in Bogotá, not the 16th', async () => {
   const driver = await make.driverWithTruck(undefined, { insuranceExpiry: '2031-03-15' });
   await assertNotAccepted(
     driver,

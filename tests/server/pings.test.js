@@ -27,7 +27,7 @@ const road = (count) =>
   northbound({ startAt: now() - 2 * HOUR, count, everyMs: 10_000, kmh: 72 }).map(pingOf);
 const pingAt = (time) => pingOf({ ...BOGOTA, time });
 
-test('T2: a bad ping is rejected by its id, and the others are stored', async () => {
+test('a bad ping is rejected by its id, and the others are stored', async () => {
   const { id, driver, send } = await startTrip();
   const pings = road(50);
   pings[6].lat = 999;
@@ -75,7 +75,7 @@ test("no value in one driver's batch fails the batches that share its statement"
   assert.equal((await storedPings(plain.driver, plain.id)).length, 5);
 });
 
-test('T4: a resent batch is stored once, with its own times', async () => {
+test('a resent batch is stored once, with its own times', async () => {
   const { id, driver, send } = await startTrip();
   const pings = road(50);
   const replies = await Promise.all([send(pings), send(pings.toReversed())]);
@@ -123,7 +123,7 @@ test('pings may arrive before a queued Start', async () => {
 });
 
 for (const status of ['delivered', 'cancelled']) {
-  test(`T11: pings count until five minutes after the driver's own tap of ${status}`, async () => {
+  test(`pings count until five minutes after the driver's own tap of ${status}`, async () => {
     const { id, driver, send } = await startTrip(
       status === 'delivered' ? 'in_transit' : 'assigned',
     );

@@ -22,14 +22,14 @@ async function assertEndsIn(allowed, round) {
   }
 }
 
-test('P1: twenty drivers accept one offer at once, and one gets it', async () => {
+test('twenty drivers accept one offer at once, and one gets it', async () => {
   const drivers = await times(20, make.driverWithTruck);
   const offer = await make.offer();
   const accepts = drivers.map((driver) => make.tryAccept(driver, offer));
   assert.deepEqual(await race(...accepts), { ok: 1, offer_taken: 19 });
 });
 
-test('P1: one truck accepts many offers at once, and gets one', async () => {
+test('one truck accepts many offers at once, and gets one', async () => {
   const driver = await make.driverWithTruck();
   const offers = await times(8, make.offer);
   const accepts = offers.map((offer) => make.tryAccept(driver, offer));
@@ -49,7 +49,7 @@ test('several tractors ask for one trailer at once, and one gets it', async () =
   assert.deepEqual(await race(...accepts), { ok: 1, trailer_busy: 3 });
 });
 
-test('P1: every write that races its own copies succeeds, and happens once', async () => {
+test('every write that races its own copies succeeds, and happens once', async () => {
   async function once(send) {
     const replies = await times(6, send);
     assert.deepEqual(tally(replies), { ok: 6 });

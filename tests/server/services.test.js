@@ -98,7 +98,7 @@ test('a running service keeps its vehicle and driver as they were', async () => 
   assert.deepEqual([delivered.vehicle, delivered.driverId], [service.vehicle, driver.id]);
 });
 
-test('P7: taps at 08:00 and 13:30 that arrive at 16:00 show 5 h 30 min of loading', async () => {
+test('taps at 08:00 and 13:30 that arrive at 16:00 show 5 h 30 min of loading', async () => {
   const { driver, service } = await onTheRoad('en_route_pickup');
   const day = make.dateIn(1);
   server.clock.set(`${day}T16:00:00-05:00`);
@@ -123,7 +123,7 @@ test('a phone whose clock was never set still advances, in order', async () => {
   );
 });
 
-test('P4: after a delivery, operations opens every photo', async () => {
+test('after a delivery, operations opens every photo', async () => {
   const { driver, service, path } = await onTheRoad('loading');
   const sent = [];
   for (const kind of ['loading', 'incident', 'delivery', 'delivery_document']) {

@@ -44,7 +44,7 @@ describe('sessions', () => {
     assert.equal(await statusWith({ accessToken: ana.refreshToken }), 401);
   });
 
-  test('S3: a refresh token can be used again, also five times at once', async () => {
+  test('a refresh token can be used again, also five times at once', async () => {
     const ana = await server.signIn('ana');
     const replies = await Promise.all(Array.from({ length: 5 }, () => refresh(ana)));
     for (const { body } of replies) assert.equal(await statusWith(body), 200);

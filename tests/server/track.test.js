@@ -42,7 +42,7 @@ test('a trip without pings has an empty track', async () => {
   assert.deepEqual(await trip.track(), { latest: null, distanceKm: 0, path: [], stops: [] });
 });
 
-test('T5: a backlog that comes after the newest ping never moves the marker back', async () => {
+test('a backlog that comes after the newest ping never moves the marker back', async () => {
   const trip = await startTrip();
   const fixes = northbound({ startAt: now() - HOUR, count: 151, everyMs: 10_000, kmh: 72 });
   await trip.send(fixes.slice(-1));
@@ -55,7 +55,7 @@ for (const [name, aheadMs] of [
   ['six years', 6 * 365 * DAY],
   ['twelve hours', 12 * HOUR],
 ]) {
-  test(`T6: a ping dated ${name} ahead does not freeze the marker`, async () => {
+  test(`a ping dated ${name} ahead does not freeze the marker`, async () => {
     const trip = await startTrip();
     const fixes = northbound({ startAt: now() - MINUTE, count: 3, everyMs: 20_000, kmh: 72 });
     await trip.send([fixes[0], { ...north(9000), time: now() + aheadMs }]);
@@ -71,7 +71,7 @@ for (const [name, errorMs] of [
   ['fast', HOUR],
   ['slow', -HOUR],
 ]) {
-  test(`T6: a phone whose clock is an hour ${name} is seen moving, with a true age`, async () => {
+  test(`a phone whose clock is an hour ${name} is seen moving, with a true age`, async () => {
     const trip = await startTrip();
     const startAt = now() + errorMs - 12 * MINUTE;
     for (const fix of northbound({ startAt, count: 3, everyMs: MINUTE, kmh: 60 })) {
@@ -98,7 +98,7 @@ for (const [name, accuracyM] of [
   ['a poor fix', 2000],
   ['a jump that claims to be accurate', 5],
 ]) {
-  test(`T7: ${name} 10 km from a parked truck changes neither marker nor distance`, async () => {
+  test(`${name} 10 km from a parked truck changes neither marker nor distance`, async () => {
     const trip = await startTrip();
     const parked = northbound({ startAt: now() - HOUR, count: 12, everyMs: MINUTE });
     await trip.send(parked.slice(0, 10));
