@@ -62,6 +62,15 @@ export default [
     },
   },
   {
+    files: ['{mobile/app,console/src}/hooks/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'JSXElement, JSXFragment', message: 'Components do not belong in hooks/.' },
+      ],
+    },
+  },
+  {
     files: ['mobile/**/*.js'],
     languageOptions: { globals: { require: 'readonly', process: 'readonly', __DEV__: 'readonly' } },
   },

@@ -10,13 +10,13 @@ import { nationalIdMask, phoneMask } from '../../components/forms/masks';
 import { t } from '../../content';
 import { space, Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
-import { FormPhoto } from '../../hooks/forms/FormPhoto';
 import { formValuesOf } from '../../hooks/forms/formValues';
 import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/features/accounts/selectors';
 import { ChatButton } from '../chat/ChatButton';
+import { FormPhoto } from '../photos/FormPhoto';
 
 const DRAFT = 'profile';
 const FIELDS = [

@@ -8,10 +8,10 @@ import { EmptyState, Notice } from '../../components/feedback';
 import { t } from '../../content';
 import { BarText, space } from '../../design-system';
 import { useChatDraft } from '../../hooks/chat/useChatDraft';
-import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { useRefresher } from '../../hooks/useRefresher';
 import { selectTrip } from '../../services/features/trips/selectors';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { MessageList } from './MessageList';
 
 const TRAY_PHOTO_SIZE = 88;

@@ -5,10 +5,10 @@ import { Bubble, PHOTO_SIZE } from '../../components/chat/Bubble';
 import { t } from '../../content';
 import { formatDateTime, formatDay } from '../../content/format';
 import { space, Text } from '../../design-system';
-import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { showError } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
 import { selectUpload } from '../../services/kernel/media/slice';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
 export const MessageRow = memo(function MessageRow({ day, message, ...marks }) {
   const { chat } = useCommands();

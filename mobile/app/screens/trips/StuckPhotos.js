@@ -6,11 +6,11 @@ import { Button, Card, CardHeading } from '../../components/base';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { isTextLarge, space, Text } from '../../design-system';
-import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
 import { useAction } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
 /** Dropping the only proof of a step that was already tapped would get that step refused. */
 const holdsAStep = (trip, photo) =>

@@ -14,9 +14,9 @@ import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { colors, sizes, space, Text, textScale } from '../../design-system';
-import { PhotoThumbnail } from '../../hooks/photos/PhotoThumbnail';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
 import { useCommands } from '../../hooks/useCore';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
 // Three fit a row on a phone 360 wide.
 const TILE = 92;

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { FormText } from '../../components/forms/FormFields';
 import { t } from '../../content';
 import { useFleetForm } from '../../hooks/accounts/useFleetForm';
-import { FormPhoto } from '../../hooks/forms/FormPhoto';
 import { formValuesOf } from '../../hooks/forms/formValues';
 import { useRegion } from '../../hooks/useCore';
+import { FormPhoto } from '../photos/FormPhoto';
 import { FleetFormScreen } from './FleetFormScreen';
 
 const valuesOf = (trailer) =>

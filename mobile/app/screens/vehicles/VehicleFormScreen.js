@@ -6,8 +6,8 @@ import { phoneMask, plateMask } from '../../components/forms/masks';
 import { t } from '../../content';
 import { isTextLarge, space } from '../../design-system';
 import { useVehicleForm } from '../../hooks/accounts/useVehicleForm';
-import { FormPhoto } from '../../hooks/forms/FormPhoto';
 import { useToday } from '../../hooks/useToday';
+import { FormPhoto } from '../photos/FormPhoto';
 import { FleetFormScreen } from './FleetFormScreen';
 
 export function VehicleFormScreen({ route }) {

@@ -4,9 +4,9 @@ import { Button, Field } from '../../components/base';
 import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
 import { t } from '../../content';
 import { space } from '../../design-system';
-import { useCommands } from '../useCore';
+import { useCommands } from '../../hooks/useCore';
+import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { usePhotoCapture } from './usePhotoCapture';
 
 /** A form's photo. `value` is the media id of a picture that is already saved on the phone. */
 export function PhotoField({ ref, label, hint, error, purpose, value, onChange }) {

@@ -1,5 +1,5 @@
 import { FormField } from '../../components/forms/FormFields';
-import { PhotoField } from '../photos/PhotoField';
+import { PhotoField } from './PhotoField';
 
 export function FormPhoto({ name, label, formKey }) {
   return (

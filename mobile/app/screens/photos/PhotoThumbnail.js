@@ -4,9 +4,9 @@ import { PhotoViewer } from '../../components/photos/PhotoViewer';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { t } from '../../content';
 import { selectUpload } from '../../services/kernel/media/slice';
-import { useAction } from '../useAction';
-import { useCommands } from '../useCore';
-import { usePhotoUri } from './usePhotoUri';
+import { useAction } from '../../hooks/useAction';
+import { useCommands } from '../../hooks/useCore';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 
 /**
  * A saved photo with its upload's state; a tap opens it, under `label` and `caption`. `isDraft` is
