@@ -15,7 +15,7 @@ import { createSwitches } from './platform/switches.js';
 const STOP_GRACE_MS = 8000;
 const UNUSABLE_FOLDER_CODES = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC'];
 
-async function createContext({ settings, db, now, log }) {
+async function createContext({ settings, database: { db, prepareStatement }, now, log }) {
   // Always partly the database's own, so that a token is worth nothing against another database,
   // a demo's included, even under the same SIGNING_KEY.
   const kept = await keepOnce(db, 'signing_key', randomBytes(32).toString('hex'));
@@ -29,6 +29,7 @@ async function createContext({ settings, db, now, log }) {
   const photoStore = await openPhotoStore(settings);
   return {
     db,
+    prepareStatement,
     region: settings.region,
     now,
     settings,
@@ -83,7 +84,7 @@ export async function start(settings, { now = Date.now, prepare } = {}) {
     teardown.push(database.close);
     if (settings.dataDir) await markFolder(settings);
 
-    const context = await createContext({ settings, db: database.db, now, log });
+    const context = await createContext({ settings, database, now, log });
     const app = await buildApp(context);
     teardown.push(() => closeApp(app, context.realtime));
 

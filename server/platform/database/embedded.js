@@ -78,6 +78,7 @@ export async function connect({ dataDir, memorySnapshot }, options, log) {
   const db = drizzle(client, options);
   return {
     db,
+    prepareStatement: (name, text) => async (values) => (await client.query(text, values)).rows,
     exclusively: (name, work) => work(db),
     async close() {
       await stopUpkeep();

@@ -69,6 +69,8 @@ export async function connect(settings, options, log) {
     db,
     pool,
     connectAlone,
+    prepareStatement: (name, text) => async (values) =>
+      (await pool.query({ name, text, values })).rows,
     async exclusively(name, work) {
       const client = await connectAlone();
       try {

@@ -91,8 +91,8 @@ function takeBatch({ batch, receivedAt }, trip, marker, rows) {
 }
 
 /** Returns `receive(user, serviceId, batch)`, which resolves with the reply after the commit. */
-export function createIntake({ db, now }, announce) {
-  const statements = prepareStatements(db);
+export function createIntake({ prepareStatement, now }, announce) {
+  const statements = prepareStatements(prepareStatement);
 
   async function storeAll(jobs) {
     const found = await statements.readTrips(jobs.map((job) => job.serviceId));

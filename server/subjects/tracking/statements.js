@@ -1,5 +1,4 @@
 // The two statements of the busiest route. Each takes arrays, so that many requests share one run.
-import { sql } from 'drizzle-orm';
 
 const fromMs = (column) => `to_timestamp(${column} / 1000)`;
 const toMs = (column) => `(extract(epoch from ${column}) * 1000)::float8`;
@@ -74,15 +73,9 @@ const storeParameters = (pings, positions) => [
   ...POSITION_COLUMNS.map((name) => column(positions, name)),
 ];
 
-function prepare(db, name, text, parameterCount) {
-  const params = Array.from({ length: parameterCount }, (_, index) => sql.placeholder(`${index}`));
-  const query = db._.session.prepareQuery({ sql: text, params }, undefined, name, false);
-  return async (values) => (await query.execute(values)).rows;
-}
-
-export function prepareStatements(db) {
-  const read = prepare(db, 'read_pinged_trips', READ_TRIPS, 1);
-  const store = prepare(db, 'store_pings', STORE_PINGS, storeParameters([], []).length);
+export function prepareStatements(prepare) {
+  const read = prepare('read_pinged_trips', READ_TRIPS);
+  const store = prepare('store_pings', STORE_PINGS);
   return {
     readTrips: (serviceIds) => read([`{${serviceIds.join()}}`]),
     store: (pings, positions) => store(storeParameters(pings, positions)),
