@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { useEffect, useState } from 'react';
 import { io } from 'socket.io-client';
 import { useSWRConfig } from 'swr';
@@ -19,7 +20,7 @@ export function useLiveUpdates(watchedServiceId) {
   const [connection, setConnection] = useState(null);
 
   useEffect(() => {
-    connection?.socket.emit('service:watch', { serviceId: watchedServiceId });
+    connection?.socket.emit(EVENTS.serviceWatch, { serviceId: watchedServiceId });
   }, [connection, watchedServiceId]);
 
   useEffect(() => {
@@ -55,11 +56,11 @@ export function useLiveUpdates(watchedServiceId) {
       refetch('/');
     });
     const refetchThread = (id) => refetch('/ops/threads?', `/ops/threads/${id}`, '/ops/summary');
-    socket.on('message:new', ({ threadId }) => refetchThread(threadId));
-    socket.on('thread:changed', ({ id }) => refetchThread(id));
+    socket.on(EVENTS.messageNew, ({ threadId }) => refetchThread(threadId));
+    socket.on(EVENTS.threadChanged, ({ id }) => refetchThread(id));
     const refetchService = (id) => refetch(`/services/${id}`, `/ops/services/${id}`);
-    socket.on('service:changed', ({ id }) => refetchService(id));
-    socket.on('service:position', ({ serviceId }) => refetchService(serviceId));
+    socket.on(EVENTS.serviceChanged, ({ id }) => refetchService(id));
+    socket.on(EVENTS.servicePosition, ({ serviceId }) => refetchService(serviceId));
 
     return () => {
       socket.off().disconnect();

@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+
 const NOTICE_MS = 60_000;
 
 /**
@@ -12,12 +14,12 @@ export function endWithToken(socket, { sessions, now }) {
     cancel();
     const leftMs = socket.data.expiresAt - now();
     timers = [
-      setTimeout(() => socket.emit('session:expiring'), Math.max(0, leftMs - NOTICE_MS)),
+      setTimeout(() => socket.emit(EVENTS.sessionExpiring), Math.max(0, leftMs - NOTICE_MS)),
       setTimeout(() => socket.disconnect(true), leftMs),
     ];
   }
 
-  socket.on('session:renew', (token) => {
+  socket.on(EVENTS.sessionRenew, (token) => {
     try {
       const { user, expiresAt } = sessions.authenticate(token);
       const { sessionId, isAgent } = socket.data.user;

@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+import { NEWS } from '@freight/domain/contract/names/news';
 import { eq, sql } from 'drizzle-orm';
 import { chatMessages, chatThreads } from '../../db/schema/chat.js';
 import { lockRows, transact } from '../../platform/database/transact.js';
@@ -15,7 +17,7 @@ export async function loadMarks(db, threadId) {
 }
 
 export const announceMarks = ({ realtime }, marks) =>
-  realtime.toUsers([marks.id], 'thread:changed', marks, { andAgents: true });
+  realtime.toUsers([marks.id], EVENTS.threadChanged, marks, { andAgents: true });
 
 /** Applies what `change(thread, tx)` returns to the locked thread, and tells both sides. */
 function changeMarks(context, threadId, change) {
@@ -37,7 +39,7 @@ const raised = (mark, seq, { lastSeq }) => Math.max(mark, Math.min(seq, lastSeq)
 export function markReadByUser(context, threadId, seq) {
   return changeMarks(context, threadId, async (thread, tx) => {
     // Read on one phone, a reply is no longer news on another.
-    if (seq >= thread.lastSeq) await withdrawNotifications(tx, threadId, 'support_reply');
+    if (seq >= thread.lastSeq) await withdrawNotifications(tx, threadId, NEWS.supportReply);
     return { userReadSeq: raised(thread.userReadSeq, seq, thread) };
   });
 }

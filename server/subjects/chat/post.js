@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+import { NEWS } from '@freight/domain/contract/names/news';
 import { and, eq, isNull } from 'drizzle-orm';
 import { chatMessages, chatThreads } from '../../db/schema/chat.js';
 import { trips } from '../../db/schema/trips.js';
@@ -33,7 +35,7 @@ async function requireTripOf(tx, userId, serviceId) {
 }
 
 async function notifyOfReply(tx, context, { threadId, seq, senderName, text }) {
-  const kind = 'support_reply';
+  const kind = NEWS.supportReply;
   const preview = text && [...text].slice(0, PREVIEW_CHARACTERS).join('');
   // Only the latest reply is news; the thread has the rest.
   await withdrawNotifications(tx, threadId, kind);
@@ -70,7 +72,9 @@ export function postMessage(context, { threadId, senderId }, input) {
     await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, threadId));
 
     const { realtime } = context;
-    afterCommit(() => realtime.toUsers([threadId], 'message:new', message, { andAgents: true }));
+    afterCommit(() =>
+      realtime.toUsers([threadId], EVENTS.messageNew, message, { andAgents: true }),
+    );
     if (message.fromAgent) {
       afterCommit(() => announceMarks(context, presentMarks(threadId, { ...thread, ...changes })));
       afterCommit(await notifyOfReply(tx, context, message));

@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import {
   agentMessageSchema,
   markSchema,
@@ -17,7 +18,7 @@ function addUserRoutes(app, context) {
     return postMessage(context, { threadId: user.id, senderId: user.id }, input);
   }
 
-  context.realtime.onRequest('message:send', userMessageSchema, async (input, user) => ({
+  context.realtime.onRequest(EVENTS.messageSend, userMessageSchema, async (input, user) => ({
     message: await postAsUser(input, user),
   }));
 

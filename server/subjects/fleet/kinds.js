@@ -1,3 +1,4 @@
+import { NEWS } from '@freight/domain/contract/names/news';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
 import { trips } from '../../db/schema/trips.js';
@@ -7,6 +8,7 @@ import { isActiveTrip } from '../../db/conditions.js';
 
 export const VEHICLES = {
   name: 'vehicle',
+  reviewNews: NEWS.vehicleReviewed,
   table: vehicles,
   tripColumn: trips.vehicleId,
   documents: ['registrationPhotoId', 'insurancePhotoId'],
@@ -24,6 +26,7 @@ const employersOf = (userId) =>
 
 export const TRAILERS = {
   name: 'trailer',
+  reviewNews: NEWS.trailerReviewed,
   table: trailers,
   tripColumn: trips.trailerId,
   documents: ['registrationPhotoId'],

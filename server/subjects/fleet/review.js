@@ -25,7 +25,7 @@ export function reviewRecord(context, kind, id, agent, { status, rejectReason, v
       afterCommit(
         await recordNotification(tx, context, {
           userIds: [row.ownerId],
-          kind: `${name}_reviewed`,
+          kind: kind.reviewNews,
           data: { id, plate: row.plate, ...verdict },
         }),
       );

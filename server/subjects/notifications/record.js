@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { and, eq } from 'drizzle-orm';
 import { notifications } from '../../db/schema/notifications.js';
 
@@ -8,7 +9,7 @@ export async function recordNotification(tx, { now, realtime }, { userIds, kind,
   const rows = values.length > 0 ? await tx.insert(notifications).values(values).returning() : [];
   return () => {
     for (const { id, userId } of rows) {
-      realtime.toUsers([userId], 'notification:new', { id, kind, data, createdAt });
+      realtime.toUsers([userId], EVENTS.notificationNew, { id, kind, data, createdAt });
     }
   };
 }

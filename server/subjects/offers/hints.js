@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { offerRefusal } from '@freight/domain/eligibility';
 import { offerHintsSchema } from '@freight/domain/schemas/offer';
 
@@ -6,7 +7,7 @@ const MARKET = 'market';
 /** Every socket hears of offers until it asks not to, as a phone on a trip does to spare its data. */
 export function startOfferHints({ realtime }) {
   realtime.io.on('connection', (socket) => socket.join(MARKET));
-  realtime.onRequest('offers:hints', offerHintsSchema, ({ enabled }, user, socket) => {
+  realtime.onRequest(EVENTS.offerHints, offerHintsSchema, ({ enabled }, user, socket) => {
     if (enabled) socket.join(MARKET);
     else socket.leave(MARKET);
     return {};
@@ -18,6 +19,6 @@ export function announceOffer({ realtime, now }, before, after) {
   const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
   if (isListed(before) === isListed(after)) return;
   const { id, requiredBodyType } = after;
-  if (isListed(after)) realtime.toRooms([MARKET], 'offer:published', { id, requiredBodyType });
-  else realtime.toRooms([MARKET], 'offer:closed', { id });
+  if (isListed(after)) realtime.toRooms([MARKET], EVENTS.offerPublished, { id, requiredBodyType });
+  else realtime.toRooms([MARKET], EVENTS.offerClosed, { id });
 }

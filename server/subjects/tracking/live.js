@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { watchSchema } from '@freight/domain/schemas/ping';
 import { userRoom } from '../../platform/realtime/realtime.js';
 import { presentPosition } from './present.js';
@@ -18,7 +19,7 @@ export function startLivePositions({ realtime, now }) {
     for (const { serviceId, userIds, latest, seenAt } of gathered.values()) {
       const rooms = [...userIds.map(userRoom), EVERY_POSITION, roomOf(serviceId)];
       const position = { serviceId, ...presentPosition(latest, seenAt, now()) };
-      realtime.toRooms(rooms, 'service:position', position);
+      realtime.toRooms(rooms, EVENTS.servicePosition, position);
     }
     gathered.clear();
     timer = null;
@@ -28,7 +29,7 @@ export function startLivePositions({ realtime, now }) {
   realtime.io.on('connection', (socket) => {
     if (socket.data.user.isAgent) socket.join(EVERY_POSITION);
   });
-  realtime.onRequest('service:watch', watchSchema, ({ serviceId }, user, socket) => {
+  realtime.onRequest(EVENTS.serviceWatch, watchSchema, ({ serviceId }, user, socket) => {
     for (const room of [...socket.rooms]) if (room.startsWith(EVERY_POSITION)) socket.leave(room);
     if (serviceId && user.isAgent) socket.join(roomOf(serviceId));
     return {};

@@ -1,3 +1,4 @@
+import { NEWS } from '@freight/domain/contract/names/news';
 import { needsTrailer, offerRefusal, vehicleRefusal } from '@freight/domain/eligibility';
 import { and, eq } from 'drizzle-orm';
 import { offers } from '../../db/schema/offers.js';
@@ -86,7 +87,7 @@ export function acceptOffer(context, user, offerId, request) {
     afterCommit(() => announceOffer(context, offer, taken));
     const service = await announceService(tx, context, afterCommit, serviceId);
     if (trip.driverId !== user.id) {
-      const notice = { userIds: [trip.driverId], kind: 'service_assigned' };
+      const notice = { userIds: [trip.driverId], kind: NEWS.serviceAssigned };
       afterCommit(await notifyAboutTrip(tx, context, trip, notice));
     }
     return service;

@@ -1,3 +1,4 @@
+import { NEWS } from '@freight/domain/contract/names/news';
 import { cancelRefusal, isActive } from '@freight/domain/tripFlow';
 import { offers } from '../../db/schema/offers.js';
 import { revise, transact } from '../../platform/database/transact.js';
@@ -37,7 +38,7 @@ function cancel(context, user, serviceId, { asAgent, id, reason, note, occurredA
     afterCommit(
       await notifyAboutTrip(tx, context, trip, {
         userIds: [trip.driverId, trip.ownerId].filter((userId) => userId !== user.id),
-        kind: 'service_cancelled',
+        kind: NEWS.serviceCancelled,
         data: { cancelledBy },
       }),
     );

@@ -1,3 +1,4 @@
+import { NEWS } from '@freight/domain/contract/names/news';
 import { and, eq, sql } from 'drizzle-orm';
 import { tripChanges, trips } from '../../db/schema/trips.js';
 import { lockRows, revise } from '../../platform/database/transact.js';
@@ -36,7 +37,7 @@ export async function changeTerms(tx, context, afterCommit, offerId, changes) {
   afterCommit(
     await notifyAboutTrip(tx, context, trip, {
       userIds: [trip.driverId, trip.ownerId],
-      kind: 'service_changed',
+      kind: NEWS.serviceChanged,
       data: { fields: names },
     }),
   );

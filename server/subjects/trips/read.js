@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { trips } from '../../db/schema/trips.js';
@@ -39,7 +40,9 @@ export async function announceService(tx, { realtime }, afterCommit, id) {
   const [row] = await selectServices(tx).where(eq(trips.id, id));
   const service = presentService(row);
   afterCommit(() => {
-    realtime.toUsers([row.driverId, row.ownerId], 'service:changed', service, { andAgents: true });
+    realtime.toUsers([row.driverId, row.ownerId], EVENTS.serviceChanged, service, {
+      andAgents: true,
+    });
   });
   return service;
 }

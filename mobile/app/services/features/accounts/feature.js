@@ -1,3 +1,5 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { refuseWith } from '../../kernel/errors.js';
@@ -5,7 +7,6 @@ import { removeDraft } from '../../kernel/storage/drafts.js';
 import { selectOnline } from '../../kernel/sync/slice.js';
 import { waitAtMost } from '../../kernel/timing.js';
 import { tripsFeature } from '../trips/feature.js';
-import { DELETE, LEAVE, SAVE } from './entryTypes.js';
 import { selectTrailers, selectVehicles } from './selectors.js';
 import { accountsSlice, saveAwaited } from './slice.js';
 import { defineAccountWrites } from './writes.js';
@@ -30,8 +31,8 @@ function startFetching({ api, socket, records, refreshers }) {
   refreshers.define('fleet', () => Promise.all([fetchList('vehicle'), fetchList('trailer')]));
   refreshers.define('benefits', () => fetchList('benefit'));
 
-  socket.on('notification:new', () => refreshers.request('fleet'));
-  socket.on('service:changed', ({ vehicleId, status }) => {
+  socket.on(EVENTS.notificationNew, () => refreshers.request('fleet'));
+  socket.on(EVENTS.serviceChanged, ({ vehicleId, status }) => {
     if (records.get('vehicle', vehicleId)?.busy !== isActive(status)) refreshers.request('fleet');
   });
 }
@@ -63,7 +64,7 @@ function start(session) {
         const payload = { kind, values };
         await queue(tx, {
           id: entryId,
-          type: SAVE,
+          type: ENTRIES.save,
           subject: id,
           payload,
           mediaIds: photoIdsIn(values),
@@ -92,8 +93,8 @@ function start(session) {
 
   return {
     save,
-    remove: (target) => drop(DELETE, target),
-    leaveVehicle: (id) => drop(LEAVE, { kind: 'vehicle', id }),
+    remove: (target) => drop(ENTRIES.delete, target),
+    leaveVehicle: (id) => drop(ENTRIES.leave, { kind: 'vehicle', id }),
     /** The shortened name of the driver who has that phone. Needs a connection. */
     lookUpDriver: async (phone) => (await api.get('/drivers/lookup', { phone })).name,
     async deleteAccount() {

@@ -1,3 +1,4 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { needsTrailer } from '@freight/domain/eligibility';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -5,7 +6,7 @@ import { selectOutbox } from '../../kernel/outbox/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 import { selectUserId } from '../../kernel/session/slice.js';
 import { selectActiveTrips } from '../trips/selectors.js';
-import { isProfileSave, SAVE } from './entryTypes.js';
+import { isProfileSave } from './entryTypes.js';
 
 const compare = (a, b) => (a > b) - (a < b);
 
@@ -31,7 +32,9 @@ function withEntry(record, { id: entryId, type, subject: id, payload, refusal },
     const shown = record ?? (values && { id, ownerId: userId, ...values, status: null });
     return shown && { ...shown, refusal: { ...refusal, entryId, values } };
   }
-  return type === SAVE ? { ...asQueued(kind, record, values, userId), id, pending: true } : null;
+  return type === ENTRIES.save
+    ? { ...asQueued(kind, record, values, userId), id, pending: true }
+    : null;
 }
 
 /**

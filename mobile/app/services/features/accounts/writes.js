@@ -1,4 +1,6 @@
-import { DELETE, isProfileSave, LEAVE, SAVE } from './entryTypes.js';
+import { ENTRIES } from '@freight/domain/contract/names/entries';
+
+import { isProfileSave } from './entryTypes.js';
 
 const LANE = 'accounts';
 
@@ -14,7 +16,7 @@ function goneAlready(error) {
 export function defineAccountWrites({ userId, api, outbox, records, refreshers }, onVerdict) {
   const refreshFleet = (tx) => tx.afterCommit(() => refreshers.request('fleet'));
 
-  outbox.define(SAVE, {
+  outbox.define(ENTRIES.save, {
     lane: LANE,
     // The server takes no vehicle before the first profile, so they wait while that is corrected.
     mustWait: (entry, { all }) =>
@@ -43,11 +45,11 @@ export function defineAccountWrites({ userId, api, outbox, records, refreshers }
     },
     onRefused: refreshFleet,
   };
-  outbox.define(DELETE, {
+  outbox.define(ENTRIES.delete, {
     ...removal,
     send: (entry) => api.delete(urlOf(entry)).catch(goneAlready),
   });
-  outbox.define(LEAVE, {
+  outbox.define(ENTRIES.leave, {
     ...removal,
     send: (entry) => api.post(`${urlOf(entry)}/leave`).catch(goneAlready),
   });

@@ -1,4 +1,6 @@
-import { MESSAGE_ENTRY, NEW_THREAD, selectThread, THREAD_KIND } from './selectors.js';
+import { ENTRIES } from '@freight/domain/contract/names/entries';
+
+import { NEW_THREAD, selectThread, THREAD_KIND } from './selectors.js';
 import { historyCut, messagesSaved, PAGE_SIZE } from './slice.js';
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
@@ -80,7 +82,7 @@ export async function openHistory({ db, store, records, outbox }) {
     const ids = new Set(messages.map((message) => message.id));
     const arrived = outbox
       .entries()
-      .filter(({ id, type }) => type === MESSAGE_ENTRY && ids.has(id));
+      .filter(({ id, type }) => type === ENTRIES.message && ids.has(id));
     for (const entry of arrived) await outbox.remove(tx, entry, { keepCopy: true });
   }
 

@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { LIMITS } from '@freight/domain/limits';
 
 import { olderLoaded, PAGE_SIZE } from './slice.js';
@@ -39,10 +40,10 @@ export function startReceiving({ userId, db, store, api, socket, refreshers }, h
 
   // An agent's socket hears every thread.
   socket.on(
-    'message:new',
+    EVENTS.messageNew,
     (message) => message.threadId === userId && db.transaction((tx) => receive(tx, message)),
   );
-  socket.on('thread:changed', (marks) => marks.id === userId && save({ marks }));
+  socket.on(EVENTS.threadChanged, (marks) => marks.id === userId && save({ marks }));
 
   return {
     receive,

@@ -1,9 +1,9 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOutbox } from '../../kernel/outbox/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 
-export const MESSAGE_ENTRY = 'chat.message';
 export const THREAD_KIND = 'chatThread';
 
 // The phone holds every message from its oldest up to `syncedSeq`, which is null until first fetched.
@@ -28,7 +28,9 @@ export const selectMessages = createSelector(
   [(state) => state.chat.messages, selectOutbox],
   (confirmed, outbox) => {
     const confirmedIds = new Set(confirmed.map((message) => message.id));
-    const unsent = outbox.filter(({ id, type }) => type === MESSAGE_ENTRY && !confirmedIds.has(id));
+    const unsent = outbox.filter(
+      ({ id, type }) => type === ENTRIES.message && !confirmedIds.has(id),
+    );
     return unsent.length > 0 ? [...confirmed, ...unsent.map(asMessage)] : confirmed;
   },
 );

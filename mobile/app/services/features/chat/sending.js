@@ -1,10 +1,12 @@
 import { messageRefusal, messageText } from '@freight/domain/chat';
 
+import { ENTRIES } from '@freight/domain/contract/names/entries';
+import { EVENTS } from '@freight/domain/contract/names/events';
+
 import { refuseWith } from '../../kernel/errors.js';
 import { selectUpload } from '../../kernel/media/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 import { removeDraft } from '../../kernel/storage/drafts.js';
-import { MESSAGE_ENTRY } from './selectors.js';
 
 export const CHAT_DRAFT = 'chat';
 
@@ -19,10 +21,10 @@ export function startSending(session, receive) {
     // A background task has seconds, and its socket may be dead without knowing. And some networks
     // let no WebSocket through.
     if (!isInFront || !socket.isConnected()) return api.post('/chat/messages', message);
-    return (await socket.ask('message:send', message)).message;
+    return (await socket.ask(EVENTS.messageSend, message)).message;
   }
 
-  outbox.define(MESSAGE_ENTRY, { lane: 'chat', send, confirm: receive, keepsCopy: true });
+  outbox.define(ENTRIES.message, { lane: 'chat', send, confirm: receive, keepsCopy: true });
 
   function routeOf(serviceId) {
     const offer = selectRecords(store.getState(), 'trip')[serviceId]?.offer;
@@ -41,7 +43,7 @@ export function startSending(session, receive) {
         for (const [index, mediaId] of photos.entries()) {
           const caption = index === photos.length - 1 ? messageText(text) : null;
           await outbox.add(tx, {
-            type: MESSAGE_ENTRY,
+            type: ENTRIES.message,
             subject: 'chat',
             payload: { text: caption, mediaId, serviceId, service: routeOf(serviceId) },
             mediaIds: mediaId ? [mediaId] : [],

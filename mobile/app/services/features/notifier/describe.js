@@ -1,3 +1,5 @@
+import { NEWS } from '@freight/domain/contract/names/news';
+
 import { formatMoney } from '../../../content/format.js';
 import { t } from '../../../content/index.js';
 
@@ -18,18 +20,18 @@ const tripNews = (data, kind) => ({
 });
 
 const DESCRIBERS = {
-  vehicle_reviewed: review,
-  trailer_reviewed: review,
-  service_assigned: tripNews,
-  service_changed: tripNews,
-  service_cancelled: tripNews,
-  support_reply: ({ senderName: name, text }) => ({
+  [NEWS.vehicleReviewed]: review,
+  [NEWS.trailerReviewed]: review,
+  [NEWS.serviceAssigned]: tripNews,
+  [NEWS.serviceChanged]: tripNews,
+  [NEWS.serviceCancelled]: tripNews,
+  [NEWS.supportReply]: ({ senderName: name, text }) => ({
     key: 'chat',
     title: name ? t('notifications.agentReply', { name }) : t('notifications.supportReply'),
     body: text ?? t('notifications.photo'),
     target: { screen: 'Chat' },
   }),
-  new_offers: ({ count, offerId, payAmount, currency, ...places }) => ({
+  [NEWS.newOffers]: ({ count, offerId, payAmount, currency, ...places }) => ({
     key: 'offers',
     title: t('notifications.newOffers', { count }),
     body: t('notifications.latestOffer', {

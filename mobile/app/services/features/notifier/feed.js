@@ -1,3 +1,6 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+import { NEWS } from '@freight/domain/contract/names/news';
+
 const FEED = ['notifier', 'feed'];
 
 /**
@@ -22,7 +25,7 @@ export function followFeed(session, onNews) {
       });
       items.push(...page.items);
     } while (page.nextCursor);
-    const offers = page.newOffers ? [{ kind: 'new_offers', data: page.newOffers }] : [];
+    const offers = page.newOffers ? [{ kind: NEWS.newOffers, data: page.newOffers }] : [];
     return { ...page, items: [...items, ...offers] };
   }
 
@@ -46,9 +49,9 @@ export function followFeed(session, onNews) {
     if (Math.abs(device.now() - askedAt) >= everyMs) await poll();
   }
 
-  socket.on('notification:new', poll);
+  socket.on(EVENTS.notificationNew, poll);
   // The wait gathers a burst, and its spread keeps every phone from asking in the same instant.
-  socket.on('offer:published', ({ requiredBodyType }) => {
+  socket.on(EVENTS.offerPublished, ({ requiredBodyType }) => {
     if (burstTimer || !place.bodyTypes.includes(requiredBodyType)) return;
     const waitMs = timing.offerBurst * (1 + Math.random());
     burstTimer = setTimeout(() => {

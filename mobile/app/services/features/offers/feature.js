@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+
 import { selectTrip } from '../trips/selectors.js';
 import { notifierFeature } from '../notifier/feature.js';
 import { trackingFeature } from '../tracking/feature.js';
@@ -37,8 +39,8 @@ async function start(session) {
   }
 
   spareHintsOnTheRoad(session);
-  socket.on('offer:closed', ({ id }) => close(id));
-  socket.on('offer:published', (hint) => {
+  socket.on(EVENTS.offerClosed, ({ id }) => close(id));
+  socket.on(EVENTS.offerPublished, (hint) => {
     store.dispatch(offerActions.offerPublished(hint));
     reloadIfWatched(hint.id);
   });

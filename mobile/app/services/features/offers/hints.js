@@ -1,3 +1,6 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+import { NEWS } from '@freight/domain/contract/names/news';
+
 import { selectTrackedTrip } from '../tracking/selectors.js';
 import { offerActions } from './slice.js';
 
@@ -14,14 +17,14 @@ export function spareHintsOnTheRoad({ store, socket, refreshers, needs }) {
   refreshers.define('offerHints', async () => {
     const enabled = isWanted();
     if (enabled === isOn || !socket.isConnected()) return;
-    await socket.ask('offers:hints', { enabled });
+    await socket.ask(EVENTS.offerHints, { enabled });
     isOn = enabled;
     if (enabled) for (const missed of ['offers', 'watchedOffers']) refreshers.request(missed);
   });
 
   // Without hints, this is how the Offers list learns that it has grown.
   needs.notifier.onNews(({ kind, data }) => {
-    if (kind === 'new_offers' && !isWanted()) store.dispatch(offerActions.offerPublished(data));
+    if (kind === NEWS.newOffers && !isWanted()) store.dispatch(offerActions.offerPublished(data));
   });
 
   let wasWanted = true;

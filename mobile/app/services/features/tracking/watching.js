@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { isRunning } from '@freight/domain/tripFlow';
 
 import { selectTrip } from '../trips/selectors.js';
@@ -42,7 +43,7 @@ export function createWatcher({ device, config, scope, store, api, socket, refre
   refreshers.define('tracks', () =>
     Promise.all([...watches].filter((watch) => !isDrawnHere(watch)).map(fetchTrack)),
   );
-  socket.on('service:position', ({ serviceId, ...latest }) => hear(serviceId, latest));
+  socket.on(EVENTS.servicePosition, ({ serviceId, ...latest }) => hear(serviceId, latest));
 
   /** Returns a function that ends the watch. */
   return function watch(serviceId) {

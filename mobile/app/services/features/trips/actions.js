@@ -1,3 +1,4 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import {
   addPhotoRefusal,
   cancelRefusal,
@@ -6,7 +7,7 @@ import {
 } from '@freight/domain/tripFlow';
 
 import { refuseWith } from '../../kernel/errors.js';
-import { ADD_PHOTO, CANCEL, movesTrip, REMOVE_PHOTO, STEP } from './entryTypes.js';
+import { movesTrip } from './entryTypes.js';
 import { selectDrivenTrip, selectTrip } from './selectors.js';
 
 /** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
@@ -36,14 +37,19 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
   async function queueMove(tx, type, serviceId, payload) {
     await dropRefusedMoves(tx, serviceId);
     await outbox.add(tx, { type, subject: serviceId, payload });
-    const endsTrip = type === CANCEL || payload.status === 'delivered';
+    const endsTrip = type === ENTRIES.cancel || payload.status === 'delivered';
     if (!endsTrip) return;
     for (const listener of endListeners) await listener(tx, serviceId, payload.occurredAt);
   }
 
   function queuePhoto(tx, serviceId, kind, mediaId, { takenAt = nowText(), lat, lng }) {
     const payload = { kind, mediaId, takenAt: new Date(takenAt).toISOString(), lat, lng };
-    return outbox.add(tx, { type: ADD_PHOTO, subject: serviceId, payload, mediaIds: [mediaId] });
+    return outbox.add(tx, {
+      type: ENTRIES.addPhoto,
+      subject: serviceId,
+      payload,
+      mediaIds: [mediaId],
+    });
   }
 
   return {
@@ -58,7 +64,7 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
         if (trip.status === status) return;
         const driverIsOnAnotherTrip = Boolean(selectDrivenTrip(store.getState()));
         refuseWith(stepRefusal(trip, status, { driverIsOnAnotherTrip }));
-        await queueMove(tx, STEP, serviceId, { status, occurredAt });
+        await queueMove(tx, ENTRIES.step, serviceId, { status, occurredAt });
       });
     },
 
@@ -68,7 +74,7 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
         const trip = knownTrip(serviceId);
         if (trip.status === 'cancelled') return;
         refuseWith(cancelRefusal(trip));
-        await queueMove(tx, CANCEL, serviceId, payload);
+        await queueMove(tx, ENTRIES.cancel, serviceId, payload);
       });
     },
 
@@ -94,7 +100,11 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
         if (!photo) return;
         refuseWith(removePhotoRefusal(trip, photo));
         // The server is told even of a photo that is still queued: it may have it, unconfirmed.
-        await outbox.add(tx, { type: REMOVE_PHOTO, subject: serviceId, payload: { photoId } });
+        await outbox.add(tx, {
+          type: ENTRIES.removePhoto,
+          subject: serviceId,
+          payload: { photoId },
+        });
         if (outbox.find(photoId)) await outbox.remove(tx, outbox.find(photoId));
       }),
 

@@ -1,10 +1,7 @@
-export const STEP = 'trip.step';
-export const CANCEL = 'trip.cancel';
-export const ADD_PHOTO = 'trip.addPhoto';
-export const REMOVE_PHOTO = 'trip.removePhoto';
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 
 export const isOfTrip = (entry) => entry.type.startsWith('trip.');
-export const movesTrip = (entry) => entry.type === STEP || entry.type === CANCEL;
+export const movesTrip = (entry) => entry.type === ENTRIES.step || entry.type === ENTRIES.cancel;
 
 /** The refusal code of a step that was never sent, because one before it was refused. */
 export const SET_ASIDE = 'set_aside';

@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { historyReached } from './slice.js';
@@ -54,7 +55,7 @@ export function startFetchingTrips({ db, store, api, socket, records, outbox, re
     });
   });
 
-  socket.on('service:changed', (trip) => records.save('trip', trip));
+  socket.on(EVENTS.serviceChanged, (trip) => records.save('trip', trip));
 
   async function loadOlderTrips() {
     const from = cursor();

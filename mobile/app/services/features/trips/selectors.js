@@ -1,18 +1,11 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { cancelRefusal, isActive, isRunning, nextStatus } from '@freight/domain/tripFlow';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOutbox } from '../../kernel/outbox/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 import { selectUserId } from '../../kernel/session/slice.js';
-import {
-  ADD_PHOTO,
-  CANCEL,
-  isOfTrip,
-  movesTrip,
-  REMOVE_PHOTO,
-  SET_ASIDE,
-  STEP,
-} from './entryTypes.js';
+import { isOfTrip, movesTrip, SET_ASIDE } from './entryTypes.js';
 
 function moved(trip, { id, payload: { occurredAt } }, status) {
   const event = { id, status, occurredAt, receivedAt: null, pending: true };
@@ -22,19 +15,19 @@ function moved(trip, { id, payload: { occurredAt } }, status) {
 // An entry that no longer fits, because the trip moved on without it, changes nothing.
 function withEntry(trip, entry) {
   const { id, type, payload, refusal } = entry;
-  if (type === ADD_PHOTO) {
+  if (type === ENTRIES.addPhoto) {
     if (trip.photos.some((photo) => photo.id === id)) return trip;
     const photo = { id, serviceId: trip.id, ...payload, pending: true, refusal };
     return { ...trip, photos: [...trip.photos, photo] };
   }
   if (refusal) return trip;
-  if (type === REMOVE_PHOTO) {
+  if (type === ENTRIES.removePhoto) {
     return { ...trip, photos: trip.photos.filter((photo) => photo.id !== payload.photoId) };
   }
-  if (type === STEP && nextStatus(trip.status) === payload.status) {
+  if (type === ENTRIES.step && nextStatus(trip.status) === payload.status) {
     return moved(trip, entry, payload.status);
   }
-  if (type === CANCEL && !cancelRefusal(trip)) {
+  if (type === ENTRIES.cancel && !cancelRefusal(trip)) {
     const why = { cancelReason: payload.reason, cancelNote: payload.note ?? null };
     return { ...moved(trip, entry, 'cancelled'), ...why };
   }

@@ -1,6 +1,7 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { isActive, isRequiredKind, missingPhotoKinds } from '@freight/domain/tripFlow';
 
-import { ADD_PHOTO, CANCEL, movesTrip, REMOVE_PHOTO, SET_ASIDE, STEP } from './entryTypes.js';
+import { movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
 export function defineTripWrites({ api, outbox, records, refreshers }) {
@@ -23,11 +24,11 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
     const missing = missingPhotoKinds(step.payload.status, trip.photos);
     return entries.some(
       ({ type, subject, payload }) =>
-        type === ADD_PHOTO && subject === step.subject && missing.includes(payload.kind),
+        type === ENTRIES.addPhoto && subject === step.subject && missing.includes(payload.kind),
     );
   }
 
-  outbox.define(STEP, {
+  outbox.define(ENTRIES.step, {
     lane: 'actions',
     // Behind other trips' moves too: a driver can start one only after ending the last.
     mustWait: (entry, { earlier, all }) =>
@@ -37,7 +38,7 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
     onRefused: setAsideLaterMoves,
   });
 
-  outbox.define(CANCEL, {
+  outbox.define(ENTRIES.cancel, {
     lane: 'actions',
     mustWait: (entry, { earlier }) => queuedOf(earlier, entry.subject).some(movesTrip),
     send: ({ id, subject, payload }) => api.post(`/services/${subject}/cancel`, { id, ...payload }),
@@ -45,18 +46,18 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
     onRefused: setAsideLaterMoves,
   });
 
-  outbox.define(ADD_PHOTO, {
+  outbox.define(ENTRIES.addPhoto, {
     lane: ({ kind }) => (isRequiredKind(kind) ? 'actions' : 'optionalPhotos'),
     // A removal may be what makes room for this photo under the cap.
     mustWait: (entry, { earlier }) =>
-      queuedOf(earlier, entry.subject).some((other) => other.type === REMOVE_PHOTO),
+      queuedOf(earlier, entry.subject).some((other) => other.type === ENTRIES.removePhoto),
     send: ({ id, subject, payload }) => api.post(`/services/${subject}/photos`, { id, ...payload }),
     confirm: (tx, reply) => saveTrip(tx, reply.service),
     onRefused: reload,
     keepsCopy: true,
   });
 
-  outbox.define(REMOVE_PHOTO, {
+  outbox.define(ENTRIES.removePhoto, {
     lane: 'actions',
     send: ({ subject, payload }) => api.delete(`/services/${subject}/photos/${payload.photoId}`),
     confirm: saveTrip,

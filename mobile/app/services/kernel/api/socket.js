@@ -1,3 +1,4 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
 import { io } from 'socket.io-client';
 
 import { NoAnswer, Refusal } from '../errors.js';
@@ -40,11 +41,11 @@ export function createSocket({ config, language, tokens, lanes, scope, onMissed 
   });
 
   // Should this fail, the server closes the socket and the lane reconnects.
-  socket.on('session:expiring', async () => {
+  socket.on(EVENTS.sessionExpiring, async () => {
     const token = await tokens.replace(socket.auth.token).catch(() => null);
     if (!token || !socket.connected) return;
     socket.auth.token = token;
-    socket.emit('session:renew', token);
+    socket.emit(EVENTS.sessionRenew, token);
   });
   socket.on('disconnect', () => lane.retryLater());
   scope.onClose(() => socket.off().disconnect());
