@@ -12,6 +12,10 @@ export const tripMessages = {
     en: 'This offer is taken. Cancel its service to withdraw it.',
     es: 'La oferta está tomada. Cancela su servicio para retirarla.',
   },
+  currency_fixed: {
+    en: 'A taken offer keeps its currency. Cancel its service to change it.',
+    es: 'Una oferta tomada conserva su moneda. Cancela su servicio para cambiarla.',
+  },
   id_reused: {
     en: 'Something else was already saved with this id',
     es: 'Ya se guardó algo distinto con este identificador',

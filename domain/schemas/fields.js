@@ -2,11 +2,20 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { regionDate } from '../region.js';
-import { isStorableText, readDate, readDegrees, readLine, readWholeNumber } from '../typed.js';
+import {
+  isStorableText,
+  readAmount,
+  readDate,
+  readDegrees,
+  readKilometres,
+  readLine,
+  readWholeNumber,
+} from '../typed.js';
 
 const LONGEST_TYPED_VALUE = 100;
 
-const isBlank = (value) => value == null || (typeof value === 'string' && readLine(value) === '');
+export const isBlank = (value) =>
+  value == null || (typeof value === 'string' && readLine(value) === '');
 
 /** Says `blank` of a missing value, and `invalid` of any other. */
 export const says = (invalid, blank = 'required') => ({
@@ -60,6 +69,18 @@ export const kilograms = (least, outOfRange) =>
   typed(readWholeNumber, 'whole_kilograms').refine(
     (weight) => weight >= least && weight <= LIMITS.maxCapacityKg,
     outOfRange,
+  );
+
+export const kilometres = typed(readKilometres, 'distance_invalid').refine(
+  (distance) => distance >= 0.1 && distance <= 20_000,
+  'distance_invalid',
+);
+
+/** Money above zero, as a decimal string. */
+export const amount = (region) =>
+  typed((value) => readAmount(value, region), 'amount_invalid').refine(
+    (decimal) => Number(decimal) > 0 && Number(decimal) < 1e12,
+    'amount_invalid',
   );
 
 const degrees = (most, message) =>

@@ -1,19 +1,21 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
-import { readAmount, readDate, readKilometres, readSymbols } from '../typed.js';
-import { BODY_TYPES, OFFER_SORTS, SHIPPER_TYPES } from '../vocabulary.js';
+import { TERMS } from '../terms/table.js';
+import { readDate, readSymbols } from '../typed.js';
+import { BODY_TYPES, OFFER_SORTS } from '../vocabulary.js';
+import * as fields from './fields.js';
 import {
   across,
   choice,
   date,
   id,
   instant,
+  isBlank,
   isPlausibleTime,
-  kilograms,
+  kilometres,
   latitude,
   line,
   longitude,
-  note,
   optional,
   pageFields,
   record,
@@ -35,43 +37,30 @@ export function readRegionTime(value, region) {
   return isPlausibleTime(time) ? new Date(time).toISOString() : null;
 }
 
-const kilometres = typed(readKilometres, 'distance_invalid').refine(
-  (distance) => distance >= 0.1 && distance <= 20_000,
-  'distance_invalid',
-);
+const regionTime = (region) => typed((value) => readRegionTime(value, region), 'time_invalid');
 
-function termFields(region) {
-  const time = typed((value) => readRegionTime(value, region), 'time_invalid');
-  return {
-    shipperType: choice(SHIPPER_TYPES),
-    shipperName: line,
-    shipperPhone: phoneNumber(region),
-    originCity: line,
-    originDepartment: optional(line),
-    originLat: latitude,
-    originLng: longitude,
-    destCity: line,
-    destDepartment: optional(line),
-    destLat: latitude,
-    destLng: longitude,
-    distanceKm: kilometres,
-    cargoType: line,
-    cargoDescription: note,
-    weightKg: kilograms(1, 'weight_out_of_range'),
-    requiredBodyType: choice(BODY_TYPES),
-    pickupFrom: time,
-    pickupTo: time,
-    deliveryBy: time,
-    payAmount: typed((value) => readAmount(value, region), 'amount_invalid').refine(
-      (amount) => Number(amount) > 0 && Number(amount) < 1e12,
-      'amount_invalid',
-    ),
-    currency: line
-      .toUpperCase()
-      .regex(/^[A-Z]{3}$/, 'currency_invalid')
-      .default(region.currency),
-  };
+const BUILDERS = { ...fields, phoneNumber, regionTime };
+
+const eachTerm = (table, toField) =>
+  Object.fromEntries(Object.entries(table).map(([name, term]) => [name, toField(term)]));
+
+// A form sends an object whose boxes were all left empty.
+const isLeftEmpty = (value, { parts }) =>
+  isBlank(value) || (parts && typeof value === 'object' && Object.values(value).every(isBlank));
+
+function sentTerm(term, region) {
+  const field = term.parts ? record(termFields(region, term.parts)) : term.schema(BUILDERS, region);
+  if (!term.isOptional) return field;
+  return z.preprocess((value) => (isLeftEmpty(value, term) ? null : value), field.nullable());
 }
+
+/** The shape of a table's terms. One that is left out takes its default, if it has one. */
+export const termFields = (region, table = TERMS) =>
+  eachTerm(table, (term) => {
+    const field = sentTerm(term, region);
+    if (term.defaultIn) return field.default(term.defaultIn(region));
+    return term.isOptional ? field.default(null) : field;
+  });
 
 const notBeforePickup = (field, message) =>
   across([field, 'pickupFrom'], (offer) => offer[field] >= offer.pickupFrom, message);
@@ -85,13 +74,8 @@ export function offerSchema({ region }) {
 
 /** Only the fields that were sent. With `version`, the edit is refused if the offer has moved on. */
 export function offerPatchSchema({ region }) {
-  const withoutDefault = (field) => (field instanceof z.ZodDefault ? field.unwrap() : field);
-  const fields = Object.entries(termFields(region)).map(([name, field]) => [
-    name,
-    withoutDefault(field),
-  ]);
   return record({
-    ...Object.fromEntries(fields),
+    ...eachTerm(TERMS, (term) => sentTerm(term, region)),
     status: choice(['withdrawn']),
     version,
   }).partial();

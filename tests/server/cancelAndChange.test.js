@@ -131,6 +131,17 @@ test('a taken offer is not withdrawn, nor changed into a load that the truck can
   assert.deepEqual(await agent.ok.get(`/services/${service.id}`), service);
 });
 
+test('an offer keeps its currency for as long as it is taken', async () => {
+  const service = await make.service(await make.driverWithTruck());
+  await assertRefused(edit(service, { currency: 'USD', payAmount: '900' }), 409, 'currency_fixed');
+  assert.deepEqual(await agent.ok.get(`/services/${service.id}`), service);
+  assert.equal((await edit(service, { currency: 'cop', payAmount: '9' })).body.payAmount, '9');
+
+  await cancelAsAgent(service, { reopen: true });
+  assert.equal((await edit(service, { currency: 'USD' })).body.currency, 'USD');
+  assert.equal((await agent.ok.get(`/services/${service.id}`)).offer.currency, 'COP');
+});
+
 test('an ended service shows the shipper’s phone to agents only, in its changes too', async () => {
   const driver = await make.driverWithTruck();
   const service = await make.service(driver);

@@ -1,32 +1,36 @@
+import { TERMS } from '@freight/domain/terms/table';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { insertedIn, instant, version } from './columns.js';
+
+const COLUMN_TYPES = {
+  text,
+  integer,
+  number: doublePrecision,
+  decimal: numeric,
+  instant,
+  object: jsonb,
+};
+
+function columnOf({ type, isOptional }) {
+  const column = COLUMN_TYPES[type]();
+  return isOptional ? column : column.notNull();
+}
 
 export const offers = pgTable(
   'offers',
   {
     id: uuid().primaryKey(),
-    shipperType: text().notNull(),
-    shipperName: text().notNull(),
-    shipperPhone: text().notNull(),
-    originCity: text().notNull(),
-    originDepartment: text(),
-    originLat: doublePrecision().notNull(),
-    originLng: doublePrecision().notNull(),
-    destCity: text().notNull(),
-    destDepartment: text(),
-    destLat: doublePrecision().notNull(),
-    destLng: doublePrecision().notNull(),
-    distanceKm: doublePrecision().notNull(),
-    cargoType: text().notNull(),
-    cargoDescription: text().notNull(),
-    weightKg: integer().notNull(),
-    requiredBodyType: text().notNull(),
-    pickupFrom: instant().notNull(),
-    pickupTo: instant().notNull(),
-    deliveryBy: instant().notNull(),
-    payAmount: numeric().notNull(),
-    currency: text().notNull(),
+    ...Object.fromEntries(Object.entries(TERMS).map(([name, term]) => [name, columnOf(term)])),
     status: text().notNull(),
     version: version(),
     // The version that last changed the terms. Being taken and reopened does not.

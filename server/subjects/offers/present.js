@@ -1,34 +1,15 @@
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+import { rowsSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 
-const PUBLIC_TERMS = [
-  'shipperType',
-  'originCity',
-  'originDepartment',
-  'originLat',
-  'originLng',
-  'destCity',
-  'destDepartment',
-  'destLat',
-  'destLng',
-  'distanceKm',
-  'cargoType',
-  'cargoDescription',
-  'weightKg',
-  'requiredBodyType',
-  'pickupFrom',
-  'pickupTo',
-  'deliveryBy',
-  'payAmount',
-  'currency',
-];
-const SHIPPER = ['shipperName', 'shipperPhone'];
-const PUBLIC_FIELDS = ['id', ...PUBLIC_TERMS, 'status', 'version', 'createdAt'];
+function presenterFor(access) {
+  const terms = rowsSeenWith(access).map(([name]) => name);
+  const names = ['id', ...terms, 'status', 'version', 'createdAt'];
+  return (row) => Object.fromEntries(names.map((name) => [name, row[name]]));
+}
 
 /** An Offer as any user sees it, which names no shipper. Given the table, it picks the columns. */
-export const presentOffer = (row) => pick(row, PUBLIC_FIELDS);
+export const presentOffer = presenterFor('offer');
 
-export const presentOfferToAgent = (row) => pick(row, [...PUBLIC_FIELDS, ...SHIPPER]);
+export const presentOfferToAgent = presenterFor('agent');
 
 /** What was agreed, as plain JSON. A trip keeps a copy. */
-export const termsOf = (row) =>
-  JSON.parse(JSON.stringify(pick(row, [...PUBLIC_TERMS, ...SHIPPER])));
+export const termsOf = (row) => JSON.parse(JSON.stringify(termsSeenWith('agent', row)));

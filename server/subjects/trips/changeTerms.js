@@ -6,10 +6,11 @@ import { Refusal } from '../../platform/errors.js';
 import { notifyAboutTrip } from './notify.js';
 import { announceService } from './read.js';
 
+function refuse(field, code) {
+  throw new Refusal(409, code, { [field]: code });
+}
+
 function requireFit({ vehicle, trailer }, { requiredBodyType, weightKg }) {
-  const refuse = (field, code) => {
-    throw new Refusal(409, code, { [field]: code });
-  };
   if (requiredBodyType !== vehicle.bodyType) refuse('requiredBodyType', 'wrong_body_type');
   if (weightKg > vehicle.capacityKg) refuse('weightKg', 'vehicle_too_small');
   if (trailer && weightKg > trailer.capacityKg) refuse('weightKg', 'trailer_too_small');
@@ -20,6 +21,7 @@ export async function changeTerms(tx, context, afterCommit, offerId, changes) {
   const isLive = and(eq(trips.offerId, offerId), sql`${trips.status} <> 'cancelled'`);
   const [before] = await lockRows(tx, trips, isLive);
   if (before.status === 'delivered') throw new Refusal(409, 'service_delivered');
+  if ('currency' in changes) refuse('currency', 'currency_fixed');
   const terms = { ...before.terms, ...changes };
   requireFit(before, terms);
 

@@ -1,3 +1,4 @@
+import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
@@ -39,14 +40,13 @@ const SERVICE_COLUMNS = {
 export const selectServices = (db) =>
   db.select(SERVICE_COLUMNS).from(trips).innerJoin(users, eq(users.id, trips.driverId));
 
-const withoutPhone = ({ shipperPhone, ...others }) => others;
-
 /** A Service. Once it has ended, only agents still get the shipper's phone. */
 export function presentService({ terms, ...trip }, { isAgent = false } = {}) {
-  const offer = { id: trip.offerId, ...terms };
-  if (isAgent || isActive(trip.status)) return { ...trip, offer };
-  const changes = trip.changes
-    .map((change) => ({ ...change, fields: withoutPhone(change.fields) }))
-    .filter(({ fields }) => Object.keys(fields).length > 0);
-  return { ...trip, offer: withoutPhone(offer), changes };
+  const ofItsPeople = isActive(trip.status) ? 'activeService' : 'service';
+  const access = isAgent ? 'agent' : ofItsPeople;
+  return {
+    ...trip,
+    offer: { id: trip.offerId, ...termsSeenWith(access, terms) },
+    changes: changesSeenWith(access, trip.changes),
+  };
 }
