@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { MESSAGES } from '@freight/domain/messages/index';
+import { LABELS } from '@freight/domain/text/labels';
+import { inLanguage } from '@freight/domain/text/translate';
 import * as vocabulary from '@freight/domain/vocabulary';
 
 import { AREAS } from '../../mobile/app/content/index.js';
@@ -14,14 +16,10 @@ function flatten(value, key) {
   return Object.entries(value).flatMap(([name, inner]) => flatten(inner, `${key}.${name}`));
 }
 
-function textsIn(language) {
-  const areas = Object.entries(AREAS).flatMap(([name, area]) => flatten(area[language], name));
-  const messages = Object.entries(MESSAGES).map(([code, text]) => [
-    `messages.${code}`,
-    text[language],
-  ]);
-  return new Map([...areas, ...messages]);
-}
+const ALL = { ...AREAS, labels: LABELS, messages: MESSAGES };
+
+const textsIn = (language) =>
+  new Map(Object.entries(inLanguage(ALL, language)).flatMap(([name, area]) => flatten(area, name)));
 
 const english = textsIn('en');
 const spanish = textsIn('es');
@@ -40,7 +38,7 @@ test('every text exists in both languages, with the same placeholders', () => {
 
 /** The first argument of t(), and any other string that begins like a key. */
 function keysIn(source) {
-  const areas = [...Object.keys(AREAS), 'messages'].join('|');
+  const areas = Object.keys(ALL).join('|');
   const usage = new RegExp(
     `\\bt\\(\\s*['\`]([\\w*.]+)['\`]|['\`]((?:${areas})\\.[\\w*.]+)['\`]`,
     'g',

@@ -1,4 +1,6 @@
 import { MESSAGES } from '@freight/domain/messages/index';
+import { LABELS } from '@freight/domain/text/labels';
+import { inLanguage } from '@freight/domain/text/translate';
 import { I18n } from 'i18n-js';
 import { account } from './account.js';
 import { auth } from './auth.js';
@@ -7,7 +9,6 @@ import { chat } from './chat.js';
 import { common } from './common.js';
 import { fleet } from './fleet.js';
 import { forms } from './forms.js';
-import { labels } from './labels.js';
 import { notifications } from './notifications.js';
 import { offers } from './offers.js';
 import { photos } from './photos.js';
@@ -24,7 +25,6 @@ export const AREAS = {
   common,
   fleet,
   forms,
-  labels,
   notifications,
   offers,
   photos,
@@ -33,11 +33,8 @@ export const AREAS = {
   trips,
 };
 
-function textsIn(language) {
-  const pick = (groups) =>
-    Object.fromEntries(Object.entries(groups).map(([name, group]) => [name, group[language]]));
-  return { ...pick(AREAS), messages: pick(MESSAGES) };
-}
+const textsIn = (language) =>
+  inLanguage({ ...AREAS, labels: LABELS, messages: MESSAGES }, language);
 
 const i18n = new I18n({ en: textsIn('en'), es: textsIn('es') });
 

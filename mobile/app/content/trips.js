@@ -58,11 +58,6 @@ export const trips = {
     loadingSoFar: 'Loading for %{duration} so far',
     receivedLater: 'Received: %{time}',
     changed: 'Changed by operations',
-    cancelledBy: {
-      driver: 'Cancelled by the driver',
-      owner: 'Cancelled by the owner',
-      operations: 'Cancelled by operations',
-    },
 
     proof: {
       waiting: {
@@ -197,11 +192,6 @@ export const trips = {
     loadingSoFar: 'Llevas %{duration} en cargue',
     receivedLater: 'Recibido: %{time}',
     changed: 'Cambio de operaciones',
-    cancelledBy: {
-      driver: 'Cancelado por el conductor',
-      owner: 'Cancelado por el propietario',
-      operations: 'Cancelado por operaciones',
-    },
 
     proof: {
       waiting: {

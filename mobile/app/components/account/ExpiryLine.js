@@ -1,6 +1,7 @@
+import { daysBetween } from '@freight/domain/text/times';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { t } from '../../content';
-import { daysBetween, formatDate } from '../../content/format';
+import { formatDate } from '../../content/format';
 import { tones } from '../../design-system';
 import { Fact } from '../base';
 

@@ -6,7 +6,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { formatDate, formatPhone } from '../../content/format';
+import { formatDate, formatNationalId, formatPhone } from '../../content/format';
 import { isTextLarge, space, Text } from '../../design-system';
 import { Button, Card, DetailRow, IconTile, RowsCard, WaitingChip } from '../base';
 import { Notice } from '../feedback';
@@ -53,7 +53,11 @@ export function ProfileDetails({ profile }) {
   return (
     <RowsCard>
       <DetailRow icon={Phone} label={t('account.phone')} value={phone ? formatPhone(phone) : '—'} />
-      <DetailRow icon={IdCard} label={t('account.nationalId')} value={nationalId ?? '—'} />
+      <DetailRow
+        icon={IdCard}
+        label={t('account.nationalId')}
+        value={nationalId ? formatNationalId(nationalId) : '—'}
+      />
       {licenceNumber && (
         <DetailRow
           icon={ScrollText}

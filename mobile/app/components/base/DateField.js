@@ -1,9 +1,10 @@
+import { dateToDay, dayToDate } from '@freight/domain/text/times';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { currentLanguage, t } from '../../content';
-import { dateToDay, dayToDate, formatDate } from '../../content/format';
+import { formatDate } from '../../content/format';
 import { colors } from '../../design-system';
 import { Sheet } from '../feedback/Sheet';
 import { Button } from './Button';

@@ -1,10 +1,11 @@
+import { dateToDay, dayToDate } from '@freight/domain/text/times';
 import { BODY_TYPES } from '@freight/domain/vocabulary';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { dateToDay, dayToDate, formatDay } from '../../content/format';
+import { formatDay } from '../../content/format';
 import { BarText, colors, radius, shadows, sizes, space, Text } from '../../design-system';
 import { Button, DateField, IconButton, OptionList, Pill, Touchable } from '../base';
 import { Sheet } from '../feedback';

@@ -1,15 +1,29 @@
+import { describeTerms } from '@freight/domain/terms/describe';
+import { TERMS } from '@freight/domain/terms/table';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building-2';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { t } from '../../content';
-import { formatDistance, formatMoney, formatWeight } from '../../content/format';
+import { currentFormat, formatDistance, formatMoney } from '../../content/format';
 import { deliveryLine, pickupLine } from '../../content/terms';
 import { Text } from '../../design-system';
 import { DetailRow, RowsCard } from '../base';
 import { formatPayPerKm } from './RouteAndPay';
 import { Stops } from './Stops';
+
+// The terms that a detail screen gives a place of their own. Any other gets a row in `CargoCard`.
+const PLACED = [
+  ...['payAmount', 'distanceKm'],
+  ...['originCity', 'destCity', 'pickupFrom', 'pickupTo', 'deliveryBy'],
+  ...['cargoType', 'weightKg', 'cargoDescription'],
+  ...['shipperName', 'shipperType', 'shipperPhone'],
+];
+
+const GROUP_ICONS = { route: MapPin, times: Clock, cargo: Truck, pay: Banknote, shipper: Building };
 
 export function Pay({ offer }) {
   return (
@@ -31,23 +45,23 @@ export const Schedule = ({ offer }) => (
 
 /** The shipper is named only once the offer has become a service. Children are further rows. */
 export function CargoCard({ offer, children }) {
-  const shipperType = t(`labels.shipperType.${offer.shipperType}`);
+  const format = currentFormat();
+  const labelOf = (term) => TERMS[term].label[format.language];
+  const shipperType = format.label('shipperType', offer.shipperType);
   return (
     <RowsCard>
       <DetailRow
         icon={Package}
-        label={t('offers.cargo')}
-        value={`${offer.cargoType} · ${formatWeight(offer.weightKg)}`}
+        label={labelOf('cargoType')}
+        value={`${offer.cargoType} · ${format.weight(offer.weightKg)}`}
         note={offer.cargoDescription}
       />
-      <DetailRow
-        icon={Truck}
-        label={t('offers.bodyType')}
-        value={t(`labels.bodyType.${offer.requiredBodyType}`)}
-      />
+      {describeTerms(offer, format, { except: PLACED }).map(({ name, group, label, text }) => (
+        <DetailRow key={name} icon={GROUP_ICONS[group]} label={label} value={text} />
+      ))}
       <DetailRow
         icon={offer.shipperType === 'company' ? Building : UserRound}
-        label={t('offers.terms.shipperName')}
+        label={labelOf('shipperName')}
         value={offer.shipperName ?? shipperType}
         note={offer.shipperName && shipperType}
       />

@@ -1,11 +1,11 @@
+import { describeChange } from '@freight/domain/terms/describe';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { formatDateTime, formatDuration } from '../../content/format';
-import { describeChanges } from '../../content/terms';
+import { currentFormat, formatDateTime, formatDuration } from '../../content/format';
 import {
   colors,
   Icon,
@@ -71,7 +71,7 @@ function Row({ look, icon, title, time, isLast, children }) {
 }
 
 export const cancellationTitle = ({ cancelledBy }) =>
-  t(cancelledBy ? `trips.cancelledBy.${cancelledBy}` : 'labels.status.cancelled');
+  t(cancelledBy ? `labels.cancelledBy.${cancelledBy}` : 'labels.status.cancelled');
 
 export const cancellationReason = ({ cancelReason, cancelNote }) =>
   [cancelReason && t(`labels.cancelReason.${cancelReason}`), cancelNote].filter(Boolean).join(': ');
@@ -116,7 +116,7 @@ function ChangeRow({ change, trip, isLast }) {
       time={change.occurredAt}
       isLast={isLast}
     >
-      {describeChanges(change.fields, trip.offer.currency).map((line) => (
+      {describeChange(trip, change, currentFormat()).map((line) => (
         <Note key={line}>{line}</Note>
       ))}
     </Row>

@@ -1,3 +1,4 @@
+import { describeChange } from '@freight/domain/terms/describe';
 import { isActive } from '@freight/domain/tripFlow';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -6,8 +7,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Eye from 'lucide-react-native/icons/eye';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { t } from '../../content';
-import { formatAge } from '../../content/format';
-import { describeChanges } from '../../content/terms';
+import { currentFormat, formatAge } from '../../content/format';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { Notice } from '../feedback';
 import { cancellationReason, cancellationTitle } from './Timeline';
@@ -66,7 +66,7 @@ export function TripNotices({ trip, isDriver, now }) {
           tone="warning"
           icon={PencilLine}
           title={t('offers.termsChanged')}
-          message={describeChanges(change.fields, trip.offer.currency).join('\n')}
+          message={describeChange(trip, change, currentFormat()).join('\n')}
         />
       )}
       {!isDriver && (

@@ -1,3 +1,4 @@
+import { describeDifferences } from '@freight/domain/terms/describe';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -6,14 +7,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
-import { formatMoney } from '../../content/format';
-import {
-  changedTerms,
-  describeChanges,
-  pickupLine,
-  platesOf,
-  routeName,
-} from '../../content/terms';
+import { currentFormat, formatMoney } from '../../content/format';
+import { pickupLine, platesOf, routeName } from '../../content/terms';
 import { useAction } from '../useAction';
 import { useCommands } from '../useCore';
 
@@ -35,7 +30,7 @@ function askToAccept(offer, choice) {
 }
 
 function askAgain(seen, current) {
-  const changes = describeChanges(changedTerms(seen, current), current.currency);
+  const changes = describeDifferences(seen, current, currentFormat());
   return confirm({
     icon: PencilLine,
     tone: 'warning',
