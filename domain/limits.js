@@ -13,4 +13,7 @@ export const LIMITS = {
   minCapacityKg: 500,
   maxCapacityKg: 60000,
   minModelYear: 1970,
+  logLinesPerReport: 20,
+  logSummary: 200,
+  logStack: 800,
 };

@@ -88,6 +88,8 @@ test('20,000 queued pings survive a restart, and the newest goes first', async (
     await trip.gps.deliver([fix]);
     return rows;
   }
+  // The task's first run also logs its start.
+  await trip.gps.deliver([]);
   const first = await writesToQueue(fixes[0]);
   await trip.gps.deliver(fixes.slice(1, -1));
   assert.equal(await writesToQueue(fixes.at(-1)), first);

@@ -1,6 +1,6 @@
 // The browser's own API: expo-location's web half loses events, and claims background access.
 
-import { waitAtMost } from '../services/timing';
+import { waitAtMost } from '../services/kernel/timing';
 
 const PLACE_MAX_AGE_MS = 15 * 60_000;
 const QUICK_ANSWER_MS = 1000;

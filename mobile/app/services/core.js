@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { FEATURES as features } from './features/index.js';
 import { createHttp } from './kernel/api/http.js';
 import { NotSaved } from './kernel/errors.js';
+import { createLog } from './kernel/log/log.js';
 import {
   disownAccount,
   lockAccount,
@@ -30,8 +31,9 @@ import { DEFAULT_TIMING } from './kernel/timing.js';
 export function createCore({ device, config: given }) {
   const config = { ...given, timing: { ...DEFAULT_TIMING, ...given.timing } };
   const store = createStore(features);
-  const database = createDatabase(device);
-  const storage = { database, device, features };
+  const log = createLog({ device, config });
+  const database = createDatabase(device, log);
+  const storage = { database, device, features, log };
   const sendSignedOut = createHttp({ config, language: device.language });
   // Starting, signing in and signing out never overlap.
   const transitions = new Mutex();
@@ -41,7 +43,7 @@ export function createCore({ device, config: given }) {
   async function loadConfig(send = sendSignedOut, cache = device.cache) {
     const serverConfig = await send({ url: '/config' });
     store.dispatch(configLoaded(serverConfig));
-    await cache.write('config', serverConfig).catch(() => {});
+    await cache.write('config', serverConfig).catch(log.noting('config/save'));
   }
 
   async function open(userId) {
@@ -49,7 +51,7 @@ export function createCore({ device, config: given }) {
     const onEnded = (notice) => transitions.runExclusive(() => scope === own && end(notice));
     store.dispatch(sessionOpening(userId));
     try {
-      const parts = { device, config, features, store, database, loadConfig, onEnded };
+      const parts = { device, config, features, store, database, log, loadConfig, onEnded };
       commands = await openSession({ userId, scope, ...parts });
     } catch (error) {
       await close(storageFailed(error.code ?? 'not_saved'));
@@ -67,21 +69,24 @@ export function createCore({ device, config: given }) {
 
   async function end(notice) {
     await close(signedOut(notice));
+    const isKept = notice === 'refresh_unknown';
+    if (!isKept) await log.forget();
     // The next start or sign-in does again whatever fails here.
-    await (notice === 'refresh_unknown' ? lockAccount : wipeAccount)(storage).catch(() => {});
+    await (isKept ? lockAccount : wipeAccount)(storage).catch(log.noting('session/end'));
   }
 
   async function start() {
     try {
       const [account, lastConfig] = await Promise.all([
         readAccount(database),
-        device.cache.read('config').catch(() => null),
+        device.cache.read('config').catch(log.noting('config/read')),
       ]);
       if (lastConfig) store.dispatch(configLoaded(lastConfig));
       if (!account) await end(null);
       else if (account.isLocked) await end('refresh_unknown');
       else await open(account.id);
     } catch (error) {
+      log.error('session/start', error);
       store.dispatch(storageFailed(error.code ?? 'not_saved'));
     }
   }
@@ -95,7 +100,11 @@ export function createCore({ device, config: given }) {
     });
     try {
       const account = await readAccount(database);
-      if (account?.authSubject !== user.authSubject) await wipeAccount(storage);
+      if (account?.authSubject !== user.authSubject) {
+        // What went wrong on the way to signing in is still worth telling.
+        if (account) await log.forget();
+        await wipeAccount(storage);
+      }
       await device.secrets.write({ accessToken, refreshToken });
       await saveAccount(database, user);
     } catch (cause) {
@@ -105,18 +114,21 @@ export function createCore({ device, config: given }) {
   }
 
   async function signOut() {
-    const tokens = await device.secrets.read().catch(() => null);
+    const tokens = await device.secrets.read().catch(log.noting('tokens/read'));
     // Before Sign-in shows: whoever closes the app at that sight must not find the account again.
-    await disownAccount(database).catch(() => {});
+    await disownAccount(database).catch(log.noting('session/end'));
     await end(null);
     if (!tokens) return;
     // Offline, the token stays valid on the server until it expires, but nobody holds it.
     const data = { refreshToken: tokens.refreshToken };
-    sendSignedOut({ method: 'post', url: '/auth/sign-out', data }).catch(() => {});
+    sendSignedOut({ method: 'post', url: '/auth/sign-out', data }).catch(
+      log.noting('session/revoke'),
+    );
   }
 
   return {
     store,
+    log,
     ready: transitions.runExclusive(start),
     /** The signed-in session's commands, by feature; null when signed out. */
     commands: () => commands,

@@ -6,6 +6,7 @@ export const DEFAULT_TIMING = {
   acknowledgement: 10_000,
   firstRetry: 1_000,
   longestRetry: 60_000,
+  longestRetryAfterBug: 30 * 60_000,
   socketHeadStart: 1_500,
   lastSendBeforeSignOut: 6_000,
   feedPoll: 60_000,

@@ -16,6 +16,8 @@ const VERDICT_WAIT_MS = 3000;
 
 const FLEET = { vehicle: selectVehicles, trailer: selectTrailers };
 
+const hasFailed = (entry) => entry.refusal || entry.stuck;
+
 const photoIdsIn = (values) =>
   Object.entries(values)
     .filter(([field, value]) => field.endsWith('PhotoId') && value)
@@ -43,7 +45,7 @@ function start(session) {
   defineAccountWrites(session, (entryId) => awaitingVerdict.get(entryId)?.());
   startFetching(session);
 
-  async function queue(tx, entry, isReplaced = (earlier) => earlier.refusal) {
+  async function queue(tx, entry, isReplaced = hasFailed) {
     const replaced = outbox
       .entries()
       .filter((other) => other.subject === entry.subject && isReplaced(other));
@@ -84,7 +86,7 @@ function start(session) {
     const record = FLEET[kind](store.getState()).find((other) => other.id === id);
     refuseWith(record?.busy && `${kind}_busy`);
     // The saves of a record that the server has never confirmed need not be sent just to be undone.
-    const isReplaced = (earlier) => earlier.refusal || !records.get(kind, id);
+    const isReplaced = (earlier) => hasFailed(earlier) || !records.get(kind, id);
     await db.transaction(async (tx) => {
       await queue(tx, { type, subject: id, payload: { kind } }, isReplaced);
       if (draftKey) await removeDraft(tx, draftKey);

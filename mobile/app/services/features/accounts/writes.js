@@ -12,15 +12,21 @@ function goneAlready(error) {
   if (error.status !== 404) throw error;
 }
 
+// Sent out of turn, an older write would undo a newer one.
+const followsAnother = (entry, { earlier }) =>
+  earlier.some((other) => other.subject === entry.subject && !other.refusal);
+
 /** How queued saves and removals reach the server. `onVerdict(entryId)` hears how a save ended. */
 export function defineAccountWrites({ userId, api, outbox, records, refreshers }, onVerdict) {
   const refreshFleet = (tx) => tx.afterCommit(() => refreshers.request('fleet'));
 
+  // The server takes no vehicle before the first profile, so they wait while that is corrected.
+  const awaitsProfile = (entry, { all }) =>
+    !isProfileSave(entry) && records.get('profile', userId).isNew && all.some(isProfileSave);
+
   outbox.define(ENTRIES.save, {
     lane: LANE,
-    // The server takes no vehicle before the first profile, so they wait while that is corrected.
-    mustWait: (entry, { all }) =>
-      !isProfileSave(entry) && records.get('profile', userId).isNew && all.some(isProfileSave),
+    mustWait: (entry, queue) => followsAnother(entry, queue) || awaitsProfile(entry, queue),
     send: (entry) => api.put(urlOf(entry), { ...entry.payload.values, saveId: entry.id }),
     async confirm(tx, record, entry) {
       await records.put(tx, entry.payload.kind, record);
@@ -37,8 +43,7 @@ export function defineAccountWrites({ userId, api, outbox, records, refreshers }
 
   const removal = {
     lane: LANE,
-    mustWait: (entry, { earlier }) =>
-      earlier.some((other) => other.subject === entry.subject && !other.refusal),
+    mustWait: followsAnother,
     async confirm(tx, _reply, { subject, payload }) {
       await records.remove(tx, payload.kind, subject);
       refreshFleet(tx);

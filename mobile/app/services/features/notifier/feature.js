@@ -1,11 +1,9 @@
 import { describeNews, topicOf } from './describe.js';
 import { followFeed } from './feed.js';
 
-const ignore = () => {};
-
 /** The local Notifier. One that a push service feeds would offer the same commands. */
 function startNotifier(session) {
-  const { userId, device, scope } = session;
+  const { userId, device, scope, log } = session;
   const { subscribeToTaps, ...trayCalls } = device.notifications;
   const tray = scope.guard(trayCalls);
   const listeners = new Set();
@@ -26,7 +24,9 @@ function startNotifier(session) {
     if (isInView(notification)) return;
     const { key, title, body, target } = notification;
     const data = { userId, target };
-    const isInTray = await tray.show({ key, title, body, data }).catch(() => false);
+    const isInTray = await tray
+      .show({ key, title, body, data })
+      .catch(log.noting('notifier/show', false));
     if (scope.isClosed()) return;
     const shown = { ...notification, isInTray };
     if (listeners.size === 0) unheard.set(key, shown);
@@ -35,7 +35,7 @@ function startNotifier(session) {
 
   function dismiss(key) {
     unheard.delete(key);
-    return tray.dismiss(key).catch(ignore);
+    return tray.dismiss(key).catch(log.noting('notifier/dismiss'));
   }
 
   const clearTopicInView = () => topicInView() && dismiss(topicInView());
@@ -55,7 +55,7 @@ function startNotifier(session) {
     onNews: (listener) => void newsListeners.push(listener),
 
     /** Asks for the system's permission, and says whether it is given. */
-    register: () => tray.askPermission().catch(() => false),
+    register: () => tray.askPermission().catch(log.noting('notifier/register', false)),
 
     /** Hears each notification once. With `isInTray` false, showing it is up to the listener. */
     onNotification(listener) {

@@ -13,8 +13,8 @@ const shortened = (list) =>
     : list;
 
 /** Puts the last search and its lists in the store, and from then on saves their changes. */
-export async function keepOffersCached({ device, store, cache }) {
-  const cached = await cache.read(KEY).catch(() => null);
+export async function keepOffersCached({ device, store, cache, log }) {
+  const cached = await cache.read(KEY).catch(log.noting('offers/cache'));
   if (cached) {
     const today = regionDate(device.now(), selectRegion(store.getState()));
     const date = cached.search.date >= today ? cached.search.date : null;
@@ -27,6 +27,6 @@ export async function keepOffersCached({ device, store, cache }) {
     if (search === saved.search && lists === saved.lists) return;
     saved = { search, lists };
     // A full disk costs only the offline copy.
-    cache.write(KEY, { search, lists: lists.map(shortened) }).catch(() => {});
+    cache.write(KEY, { search, lists: lists.map(shortened) }).catch(log.noting('offers/cache'));
   });
 }

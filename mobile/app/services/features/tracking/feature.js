@@ -20,7 +20,7 @@ async function startTracking(session) {
   /** The task's work: save first, then send whatever is queued in the seconds that it is given. */
   async function take(fixes) {
     // On a full disk, sending is what makes room.
-    await recorder.record(fixes).catch(() => {});
+    await recorder.record(fixes).catch(session.log.noting('tracking/record'));
     sender.noteDelivery(fixes);
     const sending = [lanes.wake(), needs.notifier.pollIfDue(config.timing.feedPollSparing)];
     await waitAtMost(config.timing.taskSending, Promise.all(sending));

@@ -81,7 +81,7 @@ export function followTrips(session, logbook) {
   }
 
   // A failure shows as the age of the last fix, and the next look tries again.
-  const align = () => turns.runExclusive(matchTrip).catch(() => {});
+  const align = () => turns.runExclusive(matchTrip).catch(session.log.noting('tracking/follow'));
 
   let followedId = trackedId();
   store.subscribe(() => {

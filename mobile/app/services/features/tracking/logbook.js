@@ -14,6 +14,8 @@ const newLog = (serviceId) => ({
   sharedAt: null,
   // The time of this phone's own Delivered or Cancel, which came after every ping that it holds.
   endTappedAt: null,
+  // When a bug last kept its pings from going, unless some have gone since.
+  stuckAt: null,
   isOver: false,
   isSimulated: false,
 });

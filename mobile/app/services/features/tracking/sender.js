@@ -1,19 +1,20 @@
 import { LIMITS } from '@freight/domain/limits';
 import { isActive } from '@freight/domain/tripFlow';
 
-import { Refusal } from '../../kernel/errors.js';
+import { isBug, Refusal } from '../../kernel/errors.js';
 import { selectTrackedTrip } from './selectors.js';
 
 // Leaves ten seconds for the request, so that the server's position is never 90 s old.
 const HOLD_MS = 80_000;
-const REFUSED_PAUSE_MS = 10 * 60_000;
+const REST_MS = 10 * 60_000;
 
 const NEWEST = 'SELECT seq, body FROM pings WHERE serviceId = ? ORDER BY seq DESC LIMIT ?';
 
 /** Sends saved pings, always the newest first, so that a backlog never delays the live position. */
-export function createSender({ device, scope, db, store, api, lanes, refreshers }, logbook) {
+export function createSender(session, logbook) {
+  const { device, scope, db, store, api, lanes, refreshers } = session;
   const flushing = new Set();
-  const refusedAt = new Map();
+  const restingSince = new Map(logbook.list().map((log) => [log.serviceId, log.stuckAt]));
   const fixes = { newest: 0, gapMs: 0 };
   let timer = null;
 
@@ -30,8 +31,7 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
     return heldMs < 0 ? 0 : HOLD_MS - fixes.gapMs - heldMs;
   }
 
-  const isResting = (log) =>
-    Math.abs(device.now() - refusedAt.get(log.serviceId)) < REFUSED_PAUSE_MS;
+  const isResting = (log) => Math.abs(device.now() - restingSince.get(log.serviceId)) < REST_MS;
   const readyLogs = () => withPings().filter((log) => !isResting(log));
 
   async function sendBatch({ serviceId, odometer, endTappedAt }) {
@@ -53,16 +53,22 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
       const log = logbook.get(serviceId);
       const waiting = rows.length === 0 ? 0 : log.waiting - rows.length;
       const sharedAt = odometer.latest?.time ?? null;
-      await logbook.put(tx, { ...log, waiting, sentAt, sharedAt, isOver: log.isOver || hasEnded });
+      const isOver = log.isOver || hasEnded;
+      await logbook.put(tx, { ...log, waiting, sentAt, sharedAt, isOver, stuckAt: null });
     });
     if (rows.length === LIMITS.pingsPerBatch) flushing.add(serviceId);
     else flushing.delete(serviceId);
     if (hasEnded) await Promise.all(['trips', 'notifications'].map(refreshers.request));
   }
 
+  async function markStuck({ serviceId }, error) {
+    await session.log.error('pings', error, 'stuck');
+    await logbook.change(serviceId, () => ({ stuckAt: device.now() }));
+  }
+
   async function sendNext({ isHurried }) {
     clearTimeout(timer);
-    if (isHurried) refusedAt.clear();
+    if (isHurried) restingSince.clear();
     if (isHurried) for (const log of withPings()) flushing.add(log.serviceId);
 
     const ready = readyLogs();
@@ -76,14 +82,18 @@ export function createSender({ device, scope, db, store, api, lanes, refreshers 
       await sendBatch(log);
     } catch (error) {
       // Refused pings are kept. Those of a past trip rest, so as not to hold up the present one's.
-      if (!(error instanceof Refusal) || isTracked(log)) throw error;
-      refusedAt.set(log.serviceId, device.now());
+      if (isBug(error)) await markStuck(log, error);
+      else if (!(error instanceof Refusal) || isTracked(log)) throw error;
+      restingSince.set(log.serviceId, device.now());
     }
     return true;
   }
 
   const countUnsent = () => withPings().reduce((sum, log) => sum + log.waiting, 0);
-  const lane = lanes.open(sendNext, { countUnsent, hasWork: () => readyLogs().length > 0 });
+  const lane = lanes.open('pings', sendNext, {
+    countUnsent,
+    hasWork: () => readyLogs().length > 0,
+  });
   scope.onClose(() => clearTimeout(timer));
 
   return {

@@ -8,7 +8,8 @@ import { positionHeard, trackFetched } from './slice.js';
 const WHOLE_TRACK_EVERY_MS = 5 * 60_000;
 
 /** Keeps the server's track of the trips that are on screen, by socket or else by polling. */
-export function createWatcher({ device, config, scope, store, api, socket, refreshers }, recorder) {
+export function createWatcher(session, recorder) {
+  const { device, config, scope, store, api, socket, refreshers, log } = session;
   const watches = new Set();
 
   const isTrackedHere = (serviceId) => selectTrackedTrip(store.getState())?.id === serviceId;
@@ -48,7 +49,10 @@ export function createWatcher({ device, config, scope, store, api, socket, refre
   /** Returns a function that ends the watch. */
   return function watch(serviceId) {
     const own = { serviceId, fetchedAt: device.now() };
-    const timer = setInterval(() => poll(own).catch(() => {}), config.timing.positionPoll);
+    const timer = setInterval(
+      () => poll(own).catch(log.noting('tracking/poll')),
+      config.timing.positionPoll,
+    );
     const withdraw = scope.onClose(() => clearInterval(timer));
     watches.add(own);
     refreshers.request('tracks');

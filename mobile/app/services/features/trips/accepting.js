@@ -1,6 +1,6 @@
 import { isActive } from '@freight/domain/tripFlow';
 
-import { NoAnswer, Refusal } from '../../kernel/errors.js';
+import { isBug, NoAnswer, Refusal } from '../../kernel/errors.js';
 import { createSharedWork } from '../../kernel/sync/sharedWork.js';
 
 const ATTEMPT = 'acceptAttempt';
@@ -9,13 +9,17 @@ const ATTEMPT = 'acceptAttempt';
  * Accepting needs a connection and is never sent again by itself. The attempt is saved first, by
  * offer id, so that after a lost reply or a crash the app can ask the server what happened.
  */
-export async function startAccepting({ device, db, api, records, refreshers }, { reloadTrip }) {
+export async function startAccepting(
+  { device, db, api, records, refreshers, log },
+  { reloadTrip },
+) {
   const shareAttempt = createSharedWork();
   const attempts = (outcome) => records.list(ATTEMPT).filter((each) => each.outcome === outcome);
   const forget = (tx, offerId) => records.remove(tx, ATTEMPT, offerId);
 
   const interrupted = attempts('sending').map((attempt) => ({ ...attempt, outcome: 'unknown' }));
-  if (interrupted.length > 0) await records.save(ATTEMPT, ...interrupted).catch(() => {});
+  if (interrupted.length > 0)
+    await records.save(ATTEMPT, ...interrupted).catch(log.noting('trips/accept'));
 
   refreshers.define('acceptAttempts', async () => {
     for (const attempt of attempts('unknown')) {
@@ -48,9 +52,11 @@ export async function startAccepting({ device, db, api, records, refreshers }, {
         await db.transaction((tx) => forget(tx, offerId));
         throw error;
       }
+      log.error('trips/accept', error);
       await records.save(ATTEMPT, { ...attempt, outcome: 'unknown' });
       await refreshers.request('acceptAttempts');
-      if (!records.get('trip', serviceId)) throw new NoAnswer({ cause: error });
+      if (!records.get('trip', serviceId))
+        throw isBug(error) ? error : new NoAnswer({ cause: error });
     }
     await db.transaction((tx) => forget(tx, offerId));
     return records.get('trip', serviceId);

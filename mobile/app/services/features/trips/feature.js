@@ -24,7 +24,7 @@ export const tripsFeature = {
     defineTripWrites(session);
     const fetching = startFetchingTrips(session);
     const accepting = await startAccepting(session, fetching);
-    await requeueRefusedPhotos(session).catch(() => {});
+    await requeueRefusedPhotos(session).catch(session.log.noting('trips/requeue'));
     return { ...fetching, ...accepting, ...createTripActions(session) };
   },
 };

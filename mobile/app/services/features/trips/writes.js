@@ -1,10 +1,10 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
-import { isActive, isRequiredKind, missingPhotoKinds } from '@freight/domain/tripFlow';
+import { isActive, isRequiredKind, isRunning, missingPhotoKinds } from '@freight/domain/tripFlow';
 
 import { movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
-export function defineTripWrites({ api, outbox, records, refreshers }) {
+export function defineTripWrites({ userId, api, outbox, records, refreshers }) {
   const saveTrip = (tx, trip) => records.put(tx, 'trip', trip);
   const reload = (tx) => tx.afterCommit(() => refreshers.request('trips'));
   const queuedOf = (entries, subject) =>
@@ -28,11 +28,27 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
     );
   }
 
+  function holdsBack(earlier, move) {
+    if (earlier.refusal) return false;
+    const trip = records.get('trip', earlier.subject);
+    // It may have stuck after the server took it.
+    if (earlier.stuck && trip?.events.some(({ id }) => id === earlier.id)) return false;
+    if (earlier.subject === move.subject) {
+      // A step would keep, as its proof, the photo that the driver removed.
+      return (
+        movesTrip(earlier) || (move.type === ENTRIES.step && earlier.type === ENTRIES.removePhoto)
+      );
+    }
+    // A driver can start one trip only after ending the last.
+    if (!movesTrip(earlier) || move.payload.status !== 'en_route_pickup') return false;
+    return earlier.type === ENTRIES.step || (trip?.driverId === userId && isRunning(trip.status));
+  }
+
+  const waitsItsTurn = (move, { earlier }) => earlier.some((other) => holdsBack(other, move));
+
   outbox.define(ENTRIES.step, {
     lane: 'actions',
-    // Behind other trips' moves too: a driver can start one only after ending the last.
-    mustWait: (entry, { earlier, all }) =>
-      earlier.some((other) => movesTrip(other) && !other.refusal) || waitsForPhoto(entry, all),
+    mustWait: (entry, queue) => waitsItsTurn(entry, queue) || waitsForPhoto(entry, queue.all),
     send: ({ id, subject, payload }) => api.post(`/services/${subject}/status`, { id, ...payload }),
     confirm: saveTrip,
     onRefused: setAsideLaterMoves,
@@ -40,7 +56,7 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
 
   outbox.define(ENTRIES.cancel, {
     lane: 'actions',
-    mustWait: (entry, { earlier }) => queuedOf(earlier, entry.subject).some(movesTrip),
+    mustWait: waitsItsTurn,
     send: ({ id, subject, payload }) => api.post(`/services/${subject}/cancel`, { id, ...payload }),
     confirm: saveTrip,
     onRefused: setAsideLaterMoves,
@@ -50,7 +66,9 @@ export function defineTripWrites({ api, outbox, records, refreshers }) {
     lane: ({ kind }) => (isRequiredKind(kind) ? 'actions' : 'optionalPhotos'),
     // A removal may be what makes room for this photo under the cap.
     mustWait: (entry, { earlier }) =>
-      queuedOf(earlier, entry.subject).some((other) => other.type === ENTRIES.removePhoto),
+      queuedOf(earlier, entry.subject).some(
+        (other) => other.type === ENTRIES.removePhoto && !other.stuck,
+      ),
     send: ({ id, subject, payload }) => api.post(`/services/${subject}/photos`, { id, ...payload }),
     confirm: (tx, reply) => saveTrip(tx, reply.service),
     onRefused: reload,

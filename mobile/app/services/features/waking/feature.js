@@ -5,7 +5,7 @@ import { selectTrackedTrip } from '../tracking/selectors.js';
 import { trackingFeature } from '../tracking/feature.js';
 
 /** Has the system wake a closed app for as long as something saved can still be sent. */
-function startWaking({ device, config, scope, store, lanes }) {
+function startWaking({ device, config, scope, store, lanes, log }) {
   const { request, cancel } = device.wakeUps;
   const wakeUps = scope.guard({ request, cancel });
   const turns = new Mutex();
@@ -22,7 +22,8 @@ function startWaking({ device, config, scope, store, lanes }) {
     if (isWanted === isRequested) return;
     isRequested = isWanted;
     // After a failure, the next change of state tries again.
-    turns.runExclusive(isWanted ? wakeUps.request : wakeUps.cancel).catch(() => {
+    turns.runExclusive(isWanted ? wakeUps.request : wakeUps.cancel).catch((error) => {
+      log.error('waking', error);
       isRequested = null;
     });
   }

@@ -27,6 +27,7 @@ export function createHttp({ config, language, onReach = () => {} }) {
 
   return async function send(request) {
     const response = await client.request(request).catch((cause) => {
+      if (!axios.isAxiosError(cause)) throw cause;
       onReach(false);
       throw new NoAnswer({ cause });
     });

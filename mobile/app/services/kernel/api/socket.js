@@ -7,7 +7,7 @@ import { NoAnswer, Refusal } from '../errors.js';
  * The session's socket, kept connected from the first `open()` on. A lane does the reconnecting,
  * because the library gives up when the server refuses a token or closes the socket itself.
  */
-export function createSocket({ config, language, tokens, lanes, scope, onMissed }) {
+export function createSocket({ config, language, tokens, lanes, scope, log, onMissed }) {
   // WebSocket only: long polling would need sticky sessions behind a load balancer.
   const socket = io(config.apiUrl, {
     transports: ['websocket'],
@@ -31,7 +31,7 @@ export function createSocket({ config, language, tokens, lanes, scope, onMissed 
       socket.connect();
     });
 
-  const lane = lanes.open(async () => {
+  const lane = lanes.open('socket', async () => {
     if (!isWanted || socket.connected) return false;
     const token = await tokens.accessToken();
     if (await connectWith(token)) return false;
@@ -42,7 +42,7 @@ export function createSocket({ config, language, tokens, lanes, scope, onMissed 
 
   // Should this fail, the server closes the socket and the lane reconnects.
   socket.on(EVENTS.sessionExpiring, async () => {
-    const token = await tokens.replace(socket.auth.token).catch(() => null);
+    const token = await tokens.replace(socket.auth.token).catch(log.noting('socket/renew'));
     if (!token || !socket.connected) return;
     socket.auth.token = token;
     socket.emit(EVENTS.sessionRenew, token);
@@ -60,7 +60,10 @@ export function createSocket({ config, language, tokens, lanes, scope, onMissed 
     /** An event comes only once, so `onMissed` hears when a listener fails, as on a full disk. */
     on(event, listener) {
       socket.on(event, (...details) => {
-        (async () => listener(...details))().catch(onMissed);
+        (async () => listener(...details))().catch((error) => {
+          log.error(`socket/${event}`, error);
+          onMissed();
+        });
       });
     },
     /**
@@ -72,6 +75,7 @@ export function createSocket({ config, language, tokens, lanes, scope, onMissed 
       const answer = await socket
         .timeout(config.timing.acknowledgement)
         .emitWithAck(event, payload)
+        // It rejects only for a timeout or a disconnect.
         .catch(() => null);
       if (answer && !answer.error) return answer;
       const status = answer?.error.status;

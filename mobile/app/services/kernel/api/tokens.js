@@ -1,4 +1,4 @@
-import { NoAnswer, SessionClosed } from '../errors.js';
+import { NoAnswer, Refusal, SessionClosed } from '../errors.js';
 
 const SESSION_ENDINGS = ['refresh_refused', 'refresh_unknown'];
 
@@ -6,7 +6,7 @@ const SESSION_ENDINGS = ['refresh_refused', 'refresh_unknown'];
  * The session's tokens. Only the server's word, or tokens that are really absent, call `onEnded`:
  * a locked keychain or a bad connection is a reason to try later.
  */
-export function createTokens({ secrets, send, onEnded }) {
+export function createTokens({ secrets, send, log, onEnded }) {
   let tokens = null;
   let refreshing = null;
 
@@ -17,7 +17,10 @@ export function createTokens({ secrets, send, onEnded }) {
 
   async function load() {
     if (tokens) return tokens;
-    const stored = await secrets.read().catch((cause) => Promise.reject(new NoAnswer({ cause })));
+    const stored = await secrets.read().catch((cause) => {
+      log.error('tokens/read', cause);
+      throw new NoAnswer({ cause });
+    });
     if (!stored) throw end('refresh_unknown');
     tokens ??= stored;
     return tokens;
@@ -30,10 +33,10 @@ export function createTokens({ secrets, send, onEnded }) {
       tokens = { refreshToken, accessToken: reply.accessToken };
     } catch (error) {
       if (SESSION_ENDINGS.includes(error.code)) throw end(error.code);
-      throw error instanceof NoAnswer ? error : new NoAnswer({ cause: error });
+      throw error instanceof Refusal ? new NoAnswer({ cause: error }) : error;
     }
     // Unsaved, the new token costs only one more refresh at the next start.
-    await secrets.write(tokens).catch(() => {});
+    await secrets.write(tokens).catch(log.noting('tokens/save'));
     return tokens.accessToken;
   }
 

@@ -8,7 +8,7 @@ const IS_UNUSED = `NOT EXISTS (SELECT 1 FROM outbox WHERE instr(body, media.id))
   AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(value, media.id))`;
 
 /** Photos on the phone. One stays in durable storage while an outbox entry or a draft names it. */
-export async function openMedia({ device, config, db, store, api, files }) {
+export async function openMedia({ device, config, db, store, api, files, log }) {
   const rows = await db.all('SELECT id, uploadState FROM media');
   for (const row of rows) store.dispatch(uploadChanged(row));
 
@@ -39,7 +39,7 @@ export async function openMedia({ device, config, db, store, api, files }) {
         await alongside?.(tx, id);
       });
     } catch (error) {
-      await files.remove(id).catch(() => {});
+      await files.remove(id).catch(log.noting('media/remove'));
       throw error;
     }
     return id;

@@ -1,35 +1,51 @@
-import { Refusal } from '../errors.js';
+import { createDelivery } from './delivery.js';
 import { entriesAdded, entryChanged, entryRemoved, selectOutbox } from './slice.js';
+
+// What was stuck in another version of the app may well go in this one.
+function readEntry({ body }, appVersion) {
+  const { stuck, ...entry } = JSON.parse(body);
+  return stuck && stuck.appVersion === appVersion ? { ...entry, stuck } : entry;
+}
 
 /**
  * Writes waiting for the server. Each lane sends its entries in order, an entry after its photos.
  * An entry leaves when the server confirms it, or when the user dismisses its refusal.
+ * One that meets a bug stays, marked `stuck`, and later entries pass it.
  *
  * `define(type, handler)` teaches it a kind of write:
  * - `lane`: its name, or a function of the payload;
  * - `send(entry)`: the request, which must be safe to repeat;
  * - `confirm(tx, reply, entry)`: saves the reply, in the transaction that removes the entry;
- * - `mustWait(entry, {earlier, all})`, optional: lets later entries pass meanwhile;
+ * - `mustWait(entry, {earlier, all})`, optional: whether it depends on an entry that is still there,
+ *   perhaps stuck. Later entries pass it meanwhile;
  * - `onRefused(tx, entry)`, optional;
  * - `keepsCopy`, optional: its photos stay in the cache once sent.
  */
-export async function openOutbox({ device, db, store, media, lanes }) {
+export async function openOutbox({ device, config, scope, db, store, media, lanes, log }) {
   const rows = await db.all('SELECT body FROM outbox ORDER BY seq');
-  store.dispatch(entriesAdded(rows.map((row) => JSON.parse(row.body))));
+  store.dispatch(entriesAdded(rows.map((row) => readEntry(row, config.version))));
 
   const handlers = new Map();
   const ownLanes = new Map();
   const entries = () => selectOutbox(store.getState());
   const find = (id) => entries().find((entry) => entry.id === id);
+  const { nextIn, sendNext, retryStuck } = createDelivery(
+    { config, db, media, log },
+    { handlers, entries, find, change, remove, setRefusal },
+  );
+  let start;
+  const started = new Promise((resolve) => (start = resolve));
+
+  // A passing failure of the system can look like a bug, so opening the app is worth one more try.
+  if (device.appState.isActive()) retryStuck();
+  scope.onClose(device.appState.subscribe((isActive) => isActive && retryStuck()));
 
   function laneNamed(name) {
     if (!ownLanes.has(name)) {
       const countUnsent = () => entries().filter((entry) => entry.lane === name).length;
       const hasWork = () => Boolean(nextIn(name));
-      ownLanes.set(
-        name,
-        lanes.open(() => sendNext(name), { countUnsent, hasWork }),
-      );
+      const send = () => started.then(() => sendNext(name));
+      ownLanes.set(name, lanes.open(name, send, { countUnsent, hasWork }));
     }
     return ownLanes.get(name);
   }
@@ -57,69 +73,36 @@ export async function openOutbox({ device, db, store, media, lanes }) {
     await tx.run('DELETE FROM outbox WHERE id = ?', [entry.id]);
     publish(tx, entryRemoved(entry.id));
     // A photo that this fails to collect is swept at the next start.
-    tx.afterCommit(() => media.collect(entry.mediaIds, { keepCopy }).catch(() => {}));
+    tx.afterCommit(() =>
+      media.collect(entry.mediaIds, { keepCopy }).catch(log.noting('media/collect')),
+    );
   }
 
-  /** Sets an entry aside with that refusal or, given null, queues it again in its old place. */
-  async function setRefusal(tx, entry, refusal) {
-    const changed = { ...entry, refusal };
+  async function change(tx, entry, changes) {
+    const changed = { ...entry, ...changes };
     await tx.run('UPDATE outbox SET body = ? WHERE id = ?', [JSON.stringify(changed), entry.id]);
     publish(tx, entryChanged(changed));
   }
 
-  function nextIn(lane) {
-    const all = entries();
-    return all.find((entry, index) => {
-      if (entry.lane !== lane || entry.refusal) return false;
-      return !handlers.get(entry.type).mustWait?.(entry, { earlier: all.slice(0, index), all });
-    });
-  }
-
-  async function deliver(entry, handler, isRepeat = false) {
-    for (const mediaId of entry.mediaIds) await media.upload(mediaId);
-    if (!find(entry.id)) return null;
-    try {
-      return { reply: await handler.send(entry) };
-    } catch (error) {
-      // The server drops an upload that stays unused for months, and a restored one may lack it.
-      if (error.code !== 'media_missing' || isRepeat) throw error;
-      await media.uploadAgain(entry.mediaIds);
-      return deliver(entry, handler, true);
-    }
-  }
-
-  async function sendNext(lane) {
-    const entry = nextIn(lane);
-    if (!entry) return false;
-    const handler = handlers.get(entry.type);
-    try {
-      const delivered = await deliver(entry, handler);
-      if (!delivered) return true;
-      await db.transaction(async (tx) => {
-        await handler.confirm(tx, delivered.reply, entry);
-        await remove(tx, entry, { keepCopy: handler.keepsCopy });
-      });
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const { code, message, fields } = error;
-      await db.transaction(async (tx) => {
-        if (!find(entry.id)) return;
-        await setRefusal(tx, entry, { code, message, fields });
-        await handler.onRefused?.(tx, entry);
-      });
-    }
-    return true;
+  /** Sets an entry aside with that refusal or, given null, queues it again in its old place. */
+  function setRefusal(tx, entry, refusal) {
+    return change(tx, entry, { refusal, stuck: undefined });
   }
 
   return {
     define: (type, handler) => handlers.set(type, handler),
+    /** Nothing is sent until this says that every kind of write is defined. */
+    start,
     entries,
     find,
     add,
     remove,
     setRefusal,
 
-    /** Sends now. Given the id of a refused entry or of its photo, queues that entry again first. */
+    /**
+     * Sends now, also what is stuck. Given the id of a refused entry or of its photo, queues that
+     * entry again first.
+     */
     async retry(id) {
       await db.transaction(async (tx) => {
         const refused = entries().find(
@@ -127,6 +110,7 @@ export async function openOutbox({ device, db, store, media, lanes }) {
         );
         if (refused) await setRefusal(tx, refused, null);
       });
+      retryStuck();
       lanes.hurry();
     },
     /** Drops a refused entry, and its photos with it. */

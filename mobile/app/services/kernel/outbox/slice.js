@@ -15,6 +15,7 @@ export const { entriesAdded, entryChanged, entryRemoved } = outboxSlice.actions;
 
 /**
  * Oldest first: `{id, lane, type, subject, payload, mediaIds, createdAt, refusal}`. `refusal` is
- * null while the entry is queued, and `{code, message, fields}` once it was refused.
+ * null while the entry is queued, and `{code, message, fields}` once it was refused. One that met a
+ * bug also has `stuck: {appVersion}`.
  */
 export const selectOutbox = (state) => state.outbox;

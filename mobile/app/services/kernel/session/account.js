@@ -21,12 +21,14 @@ export function saveAccount(database, user) {
 export const disownAccount = (database) =>
   database.transaction((tx) => tx.run('DELETE FROM account'));
 
-const releaseDevice = (device, features) =>
-  features.map((feature) => feature.releaseDevice?.(device));
+const releaseDevice = ({ device, features, log }) =>
+  features.map(({ name, releaseDevice: release }) =>
+    release?.(device).catch(log.noting(`${name}.release`)),
+  );
 
 /** Hides the account's data, and keeps it in case the same person signs in again. */
-export async function lockAccount({ database, device, features }) {
-  await Promise.allSettled(releaseDevice(device, features));
+export async function lockAccount({ database, device, features, log }) {
+  await Promise.all(releaseDevice({ device, features, log }));
   await database.transaction((tx) => tx.run('UPDATE account SET isLocked = 1'));
 }
 
@@ -38,13 +40,13 @@ function deleteAllRows(database) {
 }
 
 /** The rows go first, at once, so a wipe that is cut short is seen and finished at the next start. */
-export async function wipeAccount({ database, device, features }) {
+export async function wipeAccount({ database, device, features, log }) {
   const rowsWent = await deleteAllRows(database).then(
     () => true,
     () => false,
   );
   const steps = [device.secrets.clear(), device.files.wipe(), device.cache.clear()];
-  await Promise.allSettled([...steps, ...releaseDevice(device, features)]);
+  await Promise.allSettled([...steps, ...releaseDevice({ device, features, log })]);
   // On a full disk even deleting needs room, which the photos have now given back.
   if (!rowsWent) await deleteAllRows(database);
   await Promise.all(steps);

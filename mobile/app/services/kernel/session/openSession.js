@@ -12,11 +12,11 @@ import { reachChanged } from '../sync/slice.js';
 import { stayInStep } from '../sync/stayInStep.js';
 import { waitAtMost } from '../timing.js';
 
-function scopedStore(store, scope) {
+function scopedStore(store, scope, log) {
   return {
     getState: store.getState,
     dispatch: (action) => !scope.isClosed() && store.dispatch(action),
-    subscribe: (listener) => scope.onClose(store.subscribe(listener)),
+    subscribe: (listener) => scope.onClose(store.subscribe(log.shielded('store', listener))),
   };
 }
 
@@ -40,23 +40,24 @@ function scopedSend(send, scope) {
  */
 export async function openSession({ userId, scope, device, config, features, onEnded, ...shared }) {
   const { language } = device;
-  const store = scopedStore(shared.store, scope);
+  const { log } = shared;
+  const store = scopedStore(shared.store, scope, log);
   const db = scope.guard({ all: shared.database.all, transaction: shared.database.transaction });
   const files = scope.guard(device.files);
   const cache = scope.guard(device.cache);
-  const lanes = createLanes({ scope, timing: config.timing, now: device.now });
+  const lanes = createLanes({ scope, timing: config.timing, now: device.now, log });
 
   const onReach = (online) => store.dispatch(reachChanged(online));
   const send = scopedSend(createHttp({ config, language, onReach }), scope);
-  const tokens = createTokens({ secrets: scope.guard(device.secrets), send, onEnded });
+  const tokens = createTokens({ secrets: scope.guard(device.secrets), send, log, onEnded });
   const api = createApi({ send, tokens, now: device.now });
   const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   const onMissed = refreshers.requestAll;
-  const socket = createSocket({ config, language, tokens, lanes, scope, onMissed });
+  const socket = createSocket({ config, language, tokens, lanes, scope, log, onMissed });
 
   const records = await openRecords({ db, store });
-  const media = await openMedia({ device, config, db, store, api, files });
-  const outbox = await openOutbox({ device, db, store, media, lanes });
+  const media = await openMedia({ device, config, db, store, api, files, log });
+  const outbox = await openOutbox({ device, config, scope, db, store, media, lanes, log });
   refreshers.define('config', () => shared.loadConfig(send, cache));
 
   const commands = {
@@ -73,7 +74,7 @@ export async function openSession({ userId, scope, device, config, features, onE
 
   const session = {
     ...{ userId, device, config, scope, store, db, cache, api, socket },
-    ...{ records, media, outbox, lanes, refreshers },
+    ...{ records, media, outbox, lanes, refreshers, log },
     /** For when the server has already ended the session, as deleting the account does. */
     wipe: () => onEnded(null),
   };
@@ -82,7 +83,8 @@ export async function openSession({ userId, scope, device, config, features, onE
     commands[name] = await start({ ...session, needs: needed });
   }
 
+  outbox.start();
   stayInStep({ ...session, send });
-  media.sweep().catch(() => {});
+  media.sweep().catch(log.noting('media/sweep'));
   return commands;
 }

@@ -1,8 +1,11 @@
+import { isBug } from '../errors.js';
+
 /**
  * A lane calls `sendNext({isHurried})` until it returns false. When it throws, it tries again for
  * ever, with capped, jittered backoff. Lanes are independent, so a stuck one silences no other.
+ * A bug is logged under the lane's name, and its pauses grow far longer than an outage's.
  */
-function createLane(sendNext, { scope, timing, now }) {
+function createLane(name, sendNext, { scope, timing, now, log }) {
   let draining = null;
   let wasWoken = false;
   let wasHurried = false;
@@ -14,10 +17,10 @@ function createLane(sendNext, { scope, timing, now }) {
     pause = null;
   }
 
-  function retryLater(retryAfterMs = 0) {
+  function retryLater(retryAfterMs = 0, longestMs = timing.longestRetry) {
     endPause();
     if (scope.isClosed()) return;
-    const backoff = Math.min(timing.longestRetry, timing.firstRetry * 2 ** failures);
+    const backoff = Math.min(longestMs, timing.firstRetry * 2 ** failures);
     const ms = Math.max(retryAfterMs, backoff * (0.5 + Math.random() / 2));
     const timer = setTimeout(() => {
       endPause();
@@ -40,9 +43,11 @@ function createLane(sendNext, { scope, timing, now }) {
         if (await sendNext({ isHurried })) wasWoken = true;
         failures = 0;
       } catch (error) {
+        log.error(name, error);
         // A hurry during the attempt means that things have changed since it began.
-        if (wasHurried && !error.retryAfterMs) continue;
-        retryLater(error.retryAfterMs);
+        if (wasHurried && !error?.retryAfterMs) continue;
+        if (isBug(error)) retryLater(0, timing.longestRetryAfterBug);
+        else retryLater(error.retryAfterMs);
         break;
       }
     }
@@ -78,8 +83,8 @@ export function createLanes(surroundings) {
      * `countUnsent` tells sign-out how much of the user's work this lane still holds, and `hasWork`
      * whether any of it needs only a connection to go.
      */
-    open(sendNext, { countUnsent, hasWork } = {}) {
-      const lane = createLane(sendNext, surroundings);
+    open(name, sendNext, { countUnsent, hasWork } = {}) {
+      const lane = createLane(name, sendNext, surroundings);
       lanes.push(lane);
       if (countUnsent) unsentCounters.push(countUnsent);
       if (hasWork) workChecks.push(hasWork);

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { explain, Refusal } from '../errors.js';
 import { loadChanged } from './slice.js';
 
 /** Named fetches of server state. One that is asked for is retried until the server answers. */
@@ -9,7 +9,7 @@ export function createRefreshers({ lanes, dispatch }) {
     /** `fetchAndSave` runs on every connect and foreground, and on `request(name)`. */
     define(name, fetchAndSave) {
       let isStale = false;
-      const lane = lanes.open(async () => {
+      const lane = lanes.open(`refresh/${name}`, async () => {
         if (!isStale) return false;
         isStale = false;
         dispatch(loadChanged({ name, loading: true }));
@@ -17,8 +17,7 @@ export function createRefreshers({ lanes, dispatch }) {
           await fetchAndSave();
           dispatch(loadChanged({ name, loading: false, loaded: true, error: null }));
         } catch (error) {
-          const { code, message } = error;
-          dispatch(loadChanged({ name, loading: false, error: { code, message } }));
+          dispatch(loadChanged({ name, loading: false, error: explain(error) }));
           if (error instanceof Refusal) return false;
           isStale = true;
           throw error;

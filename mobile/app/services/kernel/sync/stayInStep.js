@@ -9,7 +9,7 @@ export function stayInStep({ device, config, scope, send, socket, lanes, refresh
   let isInDoubt = false;
 
   // In the background there is no banner to correct, and the lanes retry by themselves.
-  const probe = lanes.open(async () => {
+  const probe = lanes.open('probe', async () => {
     const isWorthAsking = isInDoubt || !selectOnline(store.getState());
     isInDoubt = false;
     if (isWorthAsking && device.appState.isActive()) await send({ url: '/health' });
