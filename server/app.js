@@ -10,10 +10,12 @@ import {
 } from './platform/http/conventions.js';
 import { pages } from './pages/pages.js';
 import { addApiHeaders, limitRates } from './platform/http/protection.js';
+import { declareReplies } from './platform/http/replies.js';
 import { installSwitches } from './platform/switches.js';
 import { ROUTES } from './routes.js';
 
 async function api(app, { context, routeTable }) {
+  declareReplies(app, context.onBreach);
   app.addHook('onRoute', (route) => {
     if (route.method !== 'HEAD') routeTable.push(route);
   });

@@ -15,7 +15,7 @@ import { createSwitches } from './platform/switches.js';
 const STOP_GRACE_MS = 8000;
 const UNUSABLE_FOLDER_CODES = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC'];
 
-async function createContext({ settings, database: { db, prepareStatement }, now, log }) {
+async function createContext({ settings, database: { db, prepareStatement }, now, log, onBreach }) {
   // Always partly the database's own, so that a token is worth nothing against another database,
   // a demo's included, even under the same SIGNING_KEY.
   const kept = await keepOnce(db, 'signing_key', randomBytes(32).toString('hex'));
@@ -25,7 +25,7 @@ async function createContext({ settings, database: { db, prepareStatement }, now
   await sessions.loadRevocations();
 
   const switches = settings.isDemo ? createSwitches() : undefined;
-  const realtime = createRealtime({ sessions, switches, now, log });
+  const realtime = createRealtime({ sessions, switches, now, log, onBreach });
   const photoStore = await openPhotoStore(settings);
   return {
     db,
@@ -34,6 +34,7 @@ async function createContext({ settings, database: { db, prepareStatement }, now
     now,
     settings,
     log,
+    onBreach,
     photoStore,
     realtime,
     sessions,
@@ -69,10 +70,12 @@ async function closeApp(app, realtime) {
 
 /**
  * Starts a server and gives `{url, app, context, stop}`. `prepare(context)` runs before it listens,
- * while no other server on the database is starting.
+ * while no other server on the database is starting. `onBreach(text)` hears of each reply or event
+ * that breaks the contract. Without it, a demo logs them, and production checks nothing.
  */
-export async function start(settings, { now = Date.now, prepare } = {}) {
+export async function start(settings, { now = Date.now, prepare, onBreach } = {}) {
   const log = createLog(settings);
+  if (settings.isDemo) onBreach ??= (breach) => log.error({ breach }, 'the contract was broken');
   const teardown = [];
   async function stop() {
     while (teardown.length > 0) await teardown.pop()();
@@ -84,7 +87,7 @@ export async function start(settings, { now = Date.now, prepare } = {}) {
     teardown.push(database.close);
     if (settings.dataDir) await markFolder(settings);
 
-    const context = await createContext({ settings, database, now, log });
+    const context = await createContext({ settings, database, now, log, onBreach });
     const app = await buildApp(context);
     teardown.push(() => closeApp(app, context.realtime));
 

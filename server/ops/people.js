@@ -1,3 +1,5 @@
+import { declaredIn } from '@freight/domain/contract/trim';
+import { Person } from '@freight/domain/contract/users';
 import { readPhone } from '@freight/domain/phone';
 import { readNationalId } from '@freight/domain/typed';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
@@ -5,19 +7,7 @@ import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { users } from '../db/schema/users.js';
 import { mentions } from './mentions.js';
 
-export const PERSON_COLUMNS = {
-  id: users.id,
-  fullName: users.fullName,
-  email: users.email,
-  phone: users.phone,
-  nationalId: users.nationalId,
-  roles: users.roles,
-  licenceNumber: users.licenceNumber,
-  licenceCategory: users.licenceCategory,
-  licenceExpiry: users.licenceExpiry,
-  licencePhotoId: users.licencePhotoId,
-  createdAt: users.createdAt,
-};
+export const PERSON_COLUMNS = declaredIn(Person, users);
 
 // Ten digits can be a phone or a national ID, so they are tried as both.
 function matches(search, region) {

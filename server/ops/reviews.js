@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { declaredIn } from '@freight/domain/contract/trim';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { users } from '../db/schema/users.js';
 import { TRAILERS, VEHICLES } from '../subjects/fleet/kinds.js';
@@ -9,10 +10,10 @@ export const REVIEWED_KINDS = [VEHICLES, TRAILERS];
 export const isWaiting = (table) =>
   and(sql`${table.status} = 'pending_review'`, isNull(table.deletedAt));
 
-async function oldestWaiting(db, { name, table }, { limit, after }) {
+async function oldestWaiting(db, { name, shape, table }, { limit, after }) {
   const { where, orderBy } = keyset(table.updatedAt, table.id, after);
   const rows = await db
-    .select(getTableColumns(table))
+    .select(declaredIn(shape, table))
     .from(table)
     .where(and(isWaiting(table), where))
     .orderBy(...orderBy)
@@ -49,7 +50,7 @@ export async function listReviews({ db }, { limit, cursor }) {
   return toPage(rows, {
     limit,
     sortedBy: 'updatedAt',
-    present: ({ deletedAt, ...row }) => ({
+    present: (row) => ({
       ...row,
       owner: personOf.get(row.ownerId),
       driver: personOf.get(row.driverId) ?? null,

@@ -1,3 +1,9 @@
+import { AgentBenefit } from '@freight/domain/contract/benefits';
+import { Submission } from '@freight/domain/contract/fleet';
+import { OfferRow } from '@freight/domain/contract/offers';
+import { ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
+import { pageOf } from '@freight/domain/contract/shapes';
+import { Person } from '@freight/domain/contract/users';
 import {
   choice,
   idParams,
@@ -19,33 +25,47 @@ import { groupTrucks } from './truckMap.js';
 
 /** What the console reads. Its writes are with their subjects. */
 export async function opsRoutes(app, { context }) {
-  const list = (url, summary, fields, read) =>
-    app.get(url, { schema: { summary, querystring: record(fields) } }, ({ query }) =>
+  const list = (url, summary, fields, read, reply) =>
+    app.get(url, { schema: { summary, querystring: record(fields), reply } }, ({ query }) =>
       read(context, query),
     );
-  const one = (url, summary, read) =>
-    app.get(url, { schema: { summary, params: idParams } }, ({ params }) =>
+  const one = (url, summary, read, reply) =>
+    app.get(url, { schema: { summary, params: idParams, reply } }, ({ params }) =>
       read(context, params.id),
     );
   const searchable = { ...pageFields, search: optional(line) };
 
-  list('/ops/summary', 'How many records, trucks and threads need an agent', {}, summarise);
+  list(
+    '/ops/summary',
+    'How many records, trucks and threads need an agent',
+    {},
+    summarise,
+    Summary,
+  );
 
   list(
     '/ops/offers',
     'Offers in any status, newest first; `search` is a town or a shipper',
     { ...searchable, status: optional(choice([...OFFER_STATUSES, 'expired'])) },
     listOffers,
+    pageOf(OfferRow),
   );
-  one('/ops/offers/:id', 'One offer, with its shipper and its service', readOffer);
+  one('/ops/offers/:id', 'One offer, with its shipper and its service', readOffer, OfferRow);
 
-  list('/ops/reviews', 'Vehicles and trailers waiting, oldest first', pageFields, listReviews);
+  list(
+    '/ops/reviews',
+    'Vehicles and trailers waiting, oldest first',
+    pageFields,
+    listReviews,
+    pageOf(Submission),
+  );
 
   list(
     '/ops/users',
     'Find users by phone, national ID or name',
     { ...pageFields, search: line },
     findPeople,
+    pageOf(Person),
   );
 
   list(
@@ -53,14 +73,21 @@ export async function opsRoutes(app, { context }) {
     'Services in brief, silent trucks first; `search` is a plate or a driver',
     { ...searchable, section: choice(SERVICE_SECTIONS).default('active') },
     listServiceRows,
+    pageOf(ServiceRow),
   );
-  one('/ops/services/:id', 'One service in brief, with its contacts and flags', readServiceRow);
+  one(
+    '/ops/services/:id',
+    'One service in brief, with its contacts and flags',
+    readServiceRow,
+    ServiceRow,
+  );
 
   list(
     '/ops/trucks',
     'Running trucks inside a map’s view, grouped',
     { south: latitude, north: latitude, west: longitude, east: longitude },
     groupTrucks,
+    TruckMap,
   );
 
   list(
@@ -68,5 +95,6 @@ export async function opsRoutes(app, { context }) {
     'Current or past benefits, newest first',
     { ...pageFields, section: choice(['current', 'past']).default('current') },
     listAllBenefits,
+    pageOf(AgentBenefit),
   );
 }

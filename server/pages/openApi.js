@@ -1,31 +1,57 @@
+import { CLIENT_EVENTS, SERVER_EVENTS } from '@freight/domain/contract/index';
+import { Failure, SocketFailure } from '@freight/domain/contract/shapes';
 import Fastify from 'fastify';
 import { z } from 'zod';
 import { description, version } from '../platform/about.js';
 import { isOpsRoute } from '../platform/http/routeKinds.js';
 
-const ERROR = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
+const BYTES = { schema: { type: 'string', format: 'binary' } };
+
+function override({ jsonSchema }) {
+  // The format says the same, readably.
+  if (jsonSchema.format) delete jsonSchema.pattern;
+  // A client that is generated from this must go on working when a later server adds a field.
+  if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+}
 
 const toJsonSchema = (schema) =>
-  z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any' });
+  z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any', override });
 
-function describe({ url, schema = {}, config = {} }) {
-  const { params, querystring, body = config.form, response, ...notes } = schema;
+const contentOf = (reply) =>
+  reply.mediaTypes
+    ? Object.fromEntries(reply.mediaTypes.map((mediaType) => [mediaType, BYTES]))
+    : { 'application/json': { schema: toJsonSchema(reply) } };
+
+function describe({ url, schema, config = {} }) {
+  const { params, querystring, body = config.form, reply, ...notes } = schema;
   const parts = Object.entries({ params, querystring, body }).filter(([, part]) => part);
-  const success = response?.[200] ? toJsonSchema(response[200]) : { type: 'object' };
   return {
     tags: [url.split('/')[1]],
     security: config.public ? [] : [{ [isOpsRoute(url) ? 'agent' : 'user']: [] }],
     ...notes,
     ...Object.fromEntries(parts.map(([name, part]) => [name, toJsonSchema(part)])),
     response: {
-      '2xx': { description: 'Done', ...success },
-      default: { description: 'Refused or failed', ...toJsonSchema(ERROR) },
+      '2xx': { description: 'Done', content: contentOf(reply) },
+      default: { description: 'Refused or failed', content: contentOf(Failure) },
     },
   };
+}
+
+// OpenAPI has no place for a socket, so its events are listed among the page's schemas.
+function describeEvents() {
+  const described = [
+    ...Object.entries(SERVER_EVENTS).map(([event, payload]) => [`Server emits ${event}`, payload]),
+    ...Object.entries(CLIENT_EVENTS).flatMap(([event, { input, acknowledgement }]) => [
+      [`Client emits ${event}`, input],
+      ...(acknowledgement ? [[`Server answers ${event}`, acknowledgement.or(SocketFailure)]] : []),
+    ]),
+  ];
+  return Object.fromEntries(
+    described.map(([title, schema]) => [
+      title.replace(/\W/g, '-'),
+      { title, ...toJsonSchema(schema) },
+    ]),
+  );
 }
 
 async function buildReference(routeTable) {
@@ -35,6 +61,7 @@ async function buildReference(routeTable) {
     openapi: {
       info: { title: 'Freight Driver API', description, version },
       components: {
+        schemas: describeEvents(),
         securitySchemes: {
           user: bearer('The accessToken from POST /auth/google'),
           agent: bearer('The accessToken of an operations agent'),

@@ -1,14 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { z } from 'zod';
+import { Switches } from '@freight/domain/contract/status';
 import { isOpsRoute, isWrite } from './http/routeKinds.js';
 import { Refusal } from './errors.js';
 
 const SWITCHES_ROUTE = '/stand-in/switches';
 const SIGN_IN_ROUTES = ['/auth/google', '/auth/refresh'];
-
-const changes = z
-  .strictObject({ slow: z.int().min(0).max(600_000), offline: z.boolean(), refuse: z.boolean() })
-  .partial();
 
 /** The faults that the demo and the stand-in can act out. */
 export function createSwitches() {
@@ -53,7 +49,11 @@ export function installSwitches(app, switches) {
     SWITCHES_ROUTE,
     {
       config: { public: true },
-      schema: { summary: 'Act slow, offline or refusing', body: changes },
+      schema: {
+        summary: 'Act slow, offline or refusing',
+        body: Switches.partial(),
+        reply: Switches,
+      },
     },
     async ({ body }) => switches.set(body),
   );

@@ -22,8 +22,13 @@ async function follow(user) {
 }
 
 const kindsOf = (feed) => feed.items.map((item) => item.kind);
-const record = (tx, user, kind) =>
-  recordNotification(tx, server.context, { userIds: [user.id], kind, data: {} });
+const textsOf = (feed) => feed.items.map((item) => item.data.text);
+const record = (tx, user, text) =>
+  recordNotification(tx, server.context, {
+    userIds: [user.id],
+    kind: 'support_reply',
+    data: { seq: 1, senderName: null, text },
+  });
 const reply = (user, text) =>
   agent.ok.post(`/ops/threads/${user.id}/messages`, { id: randomUUID(), text });
 
@@ -84,17 +89,17 @@ test('only the latest reply is news, and not once it has been read', async () =>
 
 test('the pages of one reading stop at its checkpoint, and the next reading goes on from there', async () => {
   const ana = await make.person();
-  async function add(kind) {
+  async function add(text) {
     server.clock.advance(1000);
-    await transact(server.context, (tx) => record(tx, ana, kind));
+    await transact(server.context, (tx) => record(tx, ana, text));
   }
-  for (const kind of 'abc') await add(kind);
+  for (const text of 'abc') await add(text);
   const { checkpoint, nextCursor, items } = await ana.ok.get('/notifications?limit=2');
   await add('d');
 
   const rest = await ana.ok.get(`/notifications?limit=2&until=${checkpoint}&cursor=${nextCursor}`);
   const next = await ana.ok.get(`/notifications?since=${checkpoint}`);
-  assert.deepEqual([{ items }, rest, next].map(kindsOf), [['a', 'b'], ['c'], ['d']]);
+  assert.deepEqual([{ items }, rest, next].map(textsOf), [['a', 'b'], ['c'], ['d']]);
 });
 
 test('a checkpoint that is not one is refused', async () => {
@@ -115,11 +120,11 @@ test('a notification or an offer that commits late is not skipped', needsPostgre
     await transact(server.context, (other) => record(other, ana, 'quick'));
     await make.offer();
     const meanwhile = await news();
-    assert.deepEqual([kindsOf(meanwhile), meanwhile.newOffers.count], [['quick'], 1]);
+    assert.deepEqual([textsOf(meanwhile), meanwhile.newOffers.count], [['quick'], 1]);
   });
 
   const { newOffers, ...late } = await news();
-  assert.deepEqual([kindsOf(late), newOffers.count, newOffers.destCity], [['slow'], 1, 'Pasto']);
+  assert.deepEqual([textsOf(late), newOffers.count, newOffers.destCity], [['slow'], 1, 'Pasto']);
 });
 
 async function copyOfOffer(tx, id) {

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 import { MESSAGES } from '@freight/domain/messages/index';
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { connectSocket } from '../support/client.js';
 import { startServer } from '../support/server.js';
 import { waitFor } from '../support/waitFor.js';
@@ -141,10 +140,12 @@ describe('every request', () => {
   test('logs hold routes and causes, and no token, query string or value', async () => {
     const { db, realtime } = server.context;
     const phone = '3001234567';
-    realtime.onRequest('fail', z.string(), (text) => db.execute(sql`select ${text}, 1 from gone`));
+    realtime.onRequest('message:send', ({ text }) => db.execute(sql`select ${text}, 1 from gone`));
     await ana.get(`/drivers/lookup?phone=${phone}`);
     await ana.get(`/nowhere/${phone}`);
-    const { error } = await (await ana.connect()).emitWithAck('fail', phone);
+    const { error } = await (
+      await ana.connect()
+    ).emitWithAck('message:send', { id: '1', text: phone });
 
     assert.deepEqual([error.status, error.code], [500, 'server_error']);
     const lines = logged.map((line) => JSON.parse(line));

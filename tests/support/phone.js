@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createCore } from '../../mobile/app/services/core.js';
 import { defineTasks } from '../../mobile/app/services/tasks.js';
+import { checkOutbox, collectBreaches } from './contract.js';
 import { startLink } from './link.js';
 import { createDevice, createHardware } from './phoneHardware.js';
 import { waitFor } from './waitFor.js';
@@ -13,6 +14,7 @@ export async function startPhone(serverUrl, { timing } = {}) {
   const hardware = createHardware();
   const link = await startLink(serverUrl);
   const config = { apiUrl: link.url, timing: { ...QUICK_RETRIES, ...timing } };
+  const breaches = collectBreaches();
   let run = null;
 
   const phone = {
@@ -50,6 +52,7 @@ export async function startPhone(serverUrl, { timing } = {}) {
       run = { isDead: false };
       phone.device = createDevice(hardware, run);
       phone.core = createCore({ device: phone.device, config });
+      checkOutbox(phone.core.store, breaches.report);
       defineTasks(phone);
       return phone.core.ready;
     },
@@ -67,6 +70,7 @@ export async function startPhone(serverUrl, { timing } = {}) {
       phone.kill();
       link.stop();
       hardware.database.close();
+      breaches.assertNone();
     },
   };
   await phone.launch();

@@ -1,6 +1,7 @@
 import { readSettings } from '../../server/platform/settings.js';
 import { start } from '../../server/start.js';
 import { createClient, signIn } from './client.js';
+import { collectBreaches } from './contract.js';
 import { createDatabase, emptySnapshot, POSTGRES_URL } from './database.js';
 
 function createClock(startAt) {
@@ -17,6 +18,7 @@ function createClock(startAt) {
  *
  * Options: `now` (the instant that its running clock starts at), `env` (settings as an operator
  * gives them), `settings` (laid over the parsed ones), `command`, and `prepare(context)`.
+ * `stop()` fails if any reply or event broke the contract.
  * Its clock moves with `clock.advance(ms)` and `clock.set(instant)`.
  */
 export async function startServer({ now, env, settings, command = 'stand-in', prepare } = {}) {
@@ -31,9 +33,10 @@ export async function startServer({ now, env, settings, command = 'stand-in', pr
   };
   const memorySnapshot = database || isPlaced ? undefined : await emptySnapshot();
   const clock = createClock(now);
+  const breaches = collectBreaches();
   const server = await start(
     { ...readSettings(command, variables), memorySnapshot, ...settings },
-    { now: clock.now, prepare },
+    { now: clock.now, prepare, onBreach: breaches.report },
   ).catch(async (error) => {
     await database?.drop();
     throw error;
@@ -51,6 +54,7 @@ export async function startServer({ now, env, settings, command = 'stand-in', pr
     async stop() {
       await server.stop();
       await database?.drop();
+      breaches.assertNone();
     },
   };
 }

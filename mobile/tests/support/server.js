@@ -18,9 +18,10 @@ export function serverForThisFile() {
     [server.url] = await once(child, 'message');
     server.make = fixturesFor(server);
   });
-  afterAll(() => {
+  afterAll(async () => {
     child.disconnect();
-    return once(child, 'exit');
+    // It fails to stop cleanly if it broke the contract.
+    expect(await once(child, 'exit')).toEqual([0, null]);
   });
   return server;
 }

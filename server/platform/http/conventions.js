@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
+import { compileSerializer } from './replies.js';
 
 const RETRY_AFTER_SECONDS = 5;
 
@@ -45,9 +46,7 @@ function compileValidator({ schema, httpPart, method }) {
 export const schemaController = {
   compilersFactory: {
     buildValidator: () => compileValidator,
-    // Response schemas only document. Replies are built field by field, so a second check would cost
-    // every request and hide nothing.
-    buildSerializer: () => () => (payload) => JSON.stringify(payload),
+    buildSerializer: () => compileSerializer,
   },
 };
 

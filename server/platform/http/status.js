@@ -1,3 +1,4 @@
+import { Config, Health } from '@freight/domain/contract/status';
 import { sql } from 'drizzle-orm';
 
 export async function statusRoutes(app, { context }) {
@@ -6,7 +7,7 @@ export async function statusRoutes(app, { context }) {
 
   app.get(
     '/health',
-    { config, schema: { summary: '200 while the database answers' } },
+    { config, schema: { summary: '200 while the database answers', reply: Health } },
     async () => {
       await db.execute(sql`select 1`);
       return { status: 'ok' };
@@ -15,7 +16,7 @@ export async function statusRoutes(app, { context }) {
 
   app.get(
     '/config',
-    { config, schema: { summary: 'The region and how to sign in' } },
+    { config, schema: { summary: 'The region and how to sign in', reply: Config } },
     async () => ({
       ...region,
       testSignIn: settings.isDemo,

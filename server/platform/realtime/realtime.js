@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 import { endWithToken } from './expiry.js';
+import { createWire } from './wire.js';
 
 const AGENTS = 'agents';
 export const userRoom = (id) => `user:${id}`;
@@ -12,7 +13,8 @@ const sessionRoom = (id) => `session:${id}`;
  * The signed-in socket. Its events are hints: whatever they say can also be fetched.
  * `switches` is the stand-in's, and absent in production.
  */
-export function createRealtime({ sessions, switches, now, log }) {
+export function createRealtime({ sessions, switches, now, log, onBreach }) {
+  const wire = createWire(onBreach);
   const handlers = new Map();
   const io = new Server({
     serveClient: false,
@@ -37,17 +39,18 @@ export function createRealtime({ sessions, switches, now, log }) {
     }
   });
 
-  async function answer(socket, { schema, handle }, payload) {
+  async function answer(socket, { input, handle, write }, payload) {
     const { user, language } = socket.data;
     try {
       await switches?.beforeWrite();
       sessions.authenticate(socket.handshake.auth.token);
       if (await isOverLimit(user)) throw new Refusal(429, 'rate_limited');
-      return await handle(parseInput(schema, payload), user, socket);
+      return write(await handle(parseInput(input, payload), user, socket));
     } catch (err) {
       const refusal = toRefusal(err);
       if (refusal.statusCode >= 500) log.error({ err }, 'a socket request failed');
-      return { error: { ...errorBody(refusal, language), status: refusal.statusCode } };
+      const error = { ...errorBody(refusal, language), status: refusal.statusCode };
+      return wire.failure({ error });
     }
   }
 
@@ -85,7 +88,7 @@ export function createRealtime({ sessions, switches, now, log }) {
   }
 
   function toRooms(rooms, event, payload) {
-    const hint = { rooms, event, payload };
+    const hint = { rooms, event, payload: wire.event(event, payload) };
     deliver(hint);
     forward?.(hint);
   }
@@ -106,7 +109,9 @@ export function createRealtime({ sessions, switches, now, log }) {
      * Answers a client's event. `handle(input, user, socket)` returns the acknowledgement or throws a
      * Refusal, which is acknowledged as `{error: {code, message, fields?, status}}`.
      */
-    onRequest: (event, schema, handle) => void handlers.set(event, { schema, handle }),
+    onRequest(event, handle) {
+      handlers.set(event, { ...wire.request(event), handle });
+    },
 
     /** One copy to each of these users' sockets, and to the agents' too if asked. */
     toUsers(userIds, event, payload, { andAgents = false } = {}) {

@@ -1,3 +1,4 @@
+import { Refreshed, SignedIn, SignedOut } from '@freight/domain/contract/auth';
 import { z } from 'zod';
 import { presentUser } from '../users/present.js';
 import { createIdentifier } from './identity.js';
@@ -14,7 +15,11 @@ export async function authRoutes(app, { context }) {
     '/auth/google',
     {
       config,
-      schema: { summary: 'Sign in with a Google ID token', body: z.object({ idToken: token }) },
+      schema: {
+        summary: 'Sign in with a Google ID token',
+        body: z.object({ idToken: token }),
+        reply: SignedIn,
+      },
     },
     async ({ body }) => {
       const { user: row, ...tokens } = await sessions.open(await identify(body.idToken));
@@ -25,13 +30,19 @@ export async function authRoutes(app, { context }) {
 
   app.post(
     '/auth/refresh',
-    { config, schema: { summary: 'Get a new access token', body: withRefreshToken } },
+    {
+      config,
+      schema: { summary: 'Get a new access token', body: withRefreshToken, reply: Refreshed },
+    },
     async ({ body }) => ({ accessToken: await sessions.refresh(body.refreshToken) }),
   );
 
   app.post(
     '/auth/sign-out',
-    { config, schema: { summary: 'End this device’s session', body: withRefreshToken } },
+    {
+      config,
+      schema: { summary: 'End this device’s session', body: withRefreshToken, reply: SignedOut },
+    },
     async ({ body }) => {
       await sessions.close(body.refreshToken);
       return { signedOut: true };

@@ -1,3 +1,5 @@
+import { AgentBenefit, Benefit } from '@freight/domain/contract/benefits';
+import { declaredIn } from '@freight/domain/contract/trim';
 import { regionDate } from '@freight/domain/region';
 import { date } from '@freight/domain/schemas/fields';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
@@ -5,7 +7,8 @@ import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { benefits } from '../../db/schema/benefits.js';
 import { Refusal } from '../../platform/errors.js';
 
-const presentBenefit = ({ createdAt, endedAt, ...benefit }) => benefit;
+const presentBenefit = (row) => declaredIn(Benefit, row);
+export const presentBenefitToAgent = (row) => declaredIn(AgentBenefit, row);
 
 /** Those that can be used today, the first to expire first. */
 export async function listBenefits({ db, now, region }, { limit, cursor }) {
@@ -28,7 +31,7 @@ export async function saveBenefit({ db, now }, id, values) {
     .onConflictDoUpdate({ target: benefits.id, set: values, setWhere: isNull(benefits.endedAt) })
     .returning();
   if (!row) throw new Refusal(409, 'record_deleted');
-  return row;
+  return presentBenefitToAgent(row);
 }
 
 export async function endBenefit({ db, now }, id) {
@@ -38,5 +41,5 @@ export async function endBenefit({ db, now }, id) {
     .where(eq(benefits.id, id))
     .returning();
   if (!row) throw new Refusal(404, 'not_found');
-  return row;
+  return presentBenefitToAgent(row);
 }

@@ -1,3 +1,5 @@
+import { AgentBenefit, Benefit } from '@freight/domain/contract/benefits';
+import { pageOf } from '@freight/domain/contract/shapes';
 import { benefitSchema } from '@freight/domain/schemas/benefit';
 import { idParams, wholeListSchema } from '@freight/domain/schemas/fields';
 import { endBenefit, listBenefits, saveBenefit } from './benefits.js';
@@ -5,21 +7,32 @@ import { endBenefit, listBenefits, saveBenefit } from './benefits.js';
 export async function benefitRoutes(app, { context }) {
   app.get(
     '/benefits',
-    { schema: { summary: 'The benefits that are valid today', querystring: wholeListSchema } },
+    {
+      schema: {
+        summary: 'The benefits that are valid today',
+        querystring: wholeListSchema,
+        reply: pageOf(Benefit),
+      },
+    },
     ({ query }) => listBenefits(context, query),
   );
 
   app.put(
     '/ops/benefits/:id',
     {
-      schema: { summary: 'Add or edit a benefit', params: idParams, body: benefitSchema(context) },
+      schema: {
+        summary: 'Add or edit a benefit',
+        params: idParams,
+        body: benefitSchema(context),
+        reply: AgentBenefit,
+      },
     },
     ({ params, body }) => saveBenefit(context, params.id, body),
   );
 
   app.delete(
     '/ops/benefits/:id',
-    { schema: { summary: 'End a benefit now', params: idParams } },
+    { schema: { summary: 'End a benefit now', params: idParams, reply: AgentBenefit } },
     ({ params }) => endBenefit(context, params.id),
   );
 }

@@ -1,3 +1,5 @@
+import { ChatMessage } from '@freight/domain/contract/chat';
+import { declaredIn } from '@freight/domain/contract/trim';
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { chatMessages } from '../../db/schema/chat.js';
 import { trips } from '../../db/schema/trips.js';
@@ -10,7 +12,7 @@ const signatureOf = ({ givenName, fullName }) => givenName ?? fullName?.split(' 
 function presentMessage({ message, sender, originCity, destCity }) {
   const fromAgent = message.senderId !== message.threadId;
   return {
-    ...message,
+    ...declaredIn(ChatMessage, message),
     fromAgent,
     senderName: fromAgent ? signatureOf(sender) : sender.fullName,
     service: message.serviceId ? { originCity, destCity } : null,

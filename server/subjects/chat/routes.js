@@ -1,4 +1,6 @@
+import { ChatMessage, MessagePage, Thread, ThreadMarks } from '@freight/domain/contract/chat';
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { pageOf } from '@freight/domain/contract/shapes';
 import {
   agentMessageSchema,
   markSchema,
@@ -18,25 +20,43 @@ function addUserRoutes(app, context) {
     return postMessage(context, { threadId: user.id, senderId: user.id }, input);
   }
 
-  context.realtime.onRequest(EVENTS.messageSend, userMessageSchema, async (input, user) => ({
+  context.realtime.onRequest(EVENTS.messageSend, async (input, user) => ({
     message: await postAsUser(input, user),
   }));
 
   app.post(
     '/chat/messages',
-    { schema: { summary: 'Write to support without the socket', body: userMessageSchema } },
+    {
+      schema: {
+        summary: 'Write to support without the socket',
+        body: userMessageSchema,
+        reply: ChatMessage,
+      },
+    },
     ({ body, user }) => postAsUser(body, user),
   );
 
   app.get(
     '/chat/messages',
-    { schema: { summary: 'The user’s support messages', querystring: messagePageSchema } },
+    {
+      schema: {
+        summary: 'The user’s support messages',
+        querystring: messagePageSchema,
+        reply: MessagePage,
+      },
+    },
     ({ query, user }) => pageOfMessages(context, user.id, query),
   );
 
   app.post(
     '/chat/read',
-    { schema: { summary: 'Mark support’s replies as read, up to a number', body: markSchema } },
+    {
+      schema: {
+        summary: 'Mark support’s replies as read, up to a number',
+        body: markSchema,
+        reply: ThreadMarks,
+      },
+    },
     ({ body, user }) => markReadByUser(context, user.id, body.seq),
   );
 }
@@ -53,36 +73,65 @@ function addAgentRoutes(app, context) {
 
   app.get(
     '/ops/threads',
-    { schema: { summary: 'Threads, longest unanswered first', querystring: record(pageFields) } },
+    {
+      schema: {
+        summary: 'Threads, longest unanswered first',
+        querystring: record(pageFields),
+        reply: pageOf(Thread),
+      },
+    },
     ({ query }) => listThreads(context, query),
   );
 
-  app.get(url, { schema: { summary: 'One user’s thread', params } }, (request) =>
+  app.get(url, { schema: { summary: 'One user’s thread', params, reply: Thread } }, (request) =>
     loadThread(context, request.params.threadId),
   );
 
   app.get(
     `${url}/messages`,
-    { schema: { summary: 'A thread’s messages', params, querystring: messagePageSchema } },
+    {
+      schema: {
+        summary: 'A thread’s messages',
+        params,
+        querystring: messagePageSchema,
+        reply: MessagePage,
+      },
+    },
     inThread((threadId, { query }) => pageOfMessages(context, threadId, query)),
   );
 
   app.post(
     `${url}/messages`,
-    { schema: { summary: 'Write to a user', params, body: agentMessageSchema } },
+    {
+      schema: { summary: 'Write to a user', params, body: agentMessageSchema, reply: ChatMessage },
+    },
     ({ params: { threadId }, body, user }) =>
       postMessage(context, { threadId, senderId: user.id }, body),
   );
 
   app.post(
     `${url}/read`,
-    { schema: { summary: 'Mark a thread as read, up to a number', params, body: markSchema } },
+    {
+      schema: {
+        summary: 'Mark a thread as read, up to a number',
+        params,
+        body: markSchema,
+        reply: ThreadMarks,
+      },
+    },
     inThread((threadId, { body }) => markReadByAgent(context, threadId, body.seq)),
   );
 
   app.post(
     `${url}/resolve`,
-    { schema: { summary: 'Mark messages as needing no answer', params, body: markSchema } },
+    {
+      schema: {
+        summary: 'Mark messages as needing no answer',
+        params,
+        body: markSchema,
+        reply: ThreadMarks,
+      },
+    },
     inThread((threadId, { body }) => resolveThread(context, threadId, body.seq)),
   );
 }

@@ -1,3 +1,4 @@
+import { Trailer, Vehicle } from '@freight/domain/contract/fleet';
 import { NEWS } from '@freight/domain/contract/names/news';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
@@ -9,6 +10,7 @@ import { isActiveTrip } from '../../db/conditions.js';
 export const VEHICLES = {
   name: 'vehicle',
   reviewNews: NEWS.vehicleReviewed,
+  shape: Vehicle,
   table: vehicles,
   tripColumn: trips.vehicleId,
   documents: ['registrationPhotoId', 'insurancePhotoId'],
@@ -27,6 +29,7 @@ const employersOf = (userId) =>
 export const TRAILERS = {
   name: 'trailer',
   reviewNews: NEWS.trailerReviewed,
+  shape: Trailer,
   table: trailers,
   tripColumn: trips.trailerId,
   documents: ['registrationPhotoId'],

@@ -1,3 +1,4 @@
+import { declaredIn } from '@freight/domain/contract/trim';
 import { needsTrailer } from '@freight/domain/eligibility';
 import { and, arrayContains, eq, getTableColumns } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
@@ -34,10 +35,9 @@ function presentDriver({ driver, ownerId }, viewer, seesAll) {
 
 /** A Vehicle or a Trailer. Its documents are for its owner and for agents. */
 function presentRecord(kind, row, viewer) {
-  const { deletedAt, driver, ...record } = row;
   const seesAll = viewer.isAgent || viewer.id === row.ownerId;
   return {
-    ...record,
+    ...declaredIn(kind.shape, row),
     ...(!seesAll && withoutDocuments(kind)),
     ...(kind === VEHICLES && {
       needsTrailer: needsTrailer(row.bodyType),

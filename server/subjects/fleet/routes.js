@@ -1,3 +1,5 @@
+import { DriverName } from '@freight/domain/contract/fleet';
+import { pageOf, Reference } from '@freight/domain/contract/shapes';
 import { idParams, wholeListSchema } from '@freight/domain/schemas/fields';
 import { driverLookupSchema } from '@freight/domain/schemas/profile';
 import { reviewSchema } from '@freight/domain/schemas/review';
@@ -33,6 +35,7 @@ export async function fleetRoutes(app, { context }) {
         schema: {
           summary: `The ${name}s that the user owns or may drive`,
           querystring: wholeListSchema,
+          reply: pageOf(kind.shape),
         },
       },
       ({ user, query }) => listRecords(context.db, kind, user, query),
@@ -40,7 +43,14 @@ export async function fleetRoutes(app, { context }) {
 
     app.put(
       `/${name}s/:id`,
-      { schema: { summary: `Add or edit a ${name}, which sends it to review`, params, body } },
+      {
+        schema: {
+          summary: `Add or edit a ${name}, which sends it to review`,
+          params,
+          body,
+          reply: kind.shape,
+        },
+      },
       (request, reply) =>
         saveRecord(context, kind, {
           id: request.params.id,
@@ -52,7 +62,9 @@ export async function fleetRoutes(app, { context }) {
 
     app.delete(
       `/${name}s/:id`,
-      { schema: { summary: `Delete a ${name} that is not on a service`, params } },
+      {
+        schema: { summary: `Delete a ${name} that is not on a service`, params, reply: Reference },
+      },
       async ({ params: { id }, user }) => {
         await deleteRecord(context, kind, id, user.id);
         return { id };
@@ -61,7 +73,14 @@ export async function fleetRoutes(app, { context }) {
 
     app.post(
       `/ops/${name}s/:id/review`,
-      { schema: { summary: `Approve or reject a ${name}`, params, body: reviewSchema } },
+      {
+        schema: {
+          summary: `Approve or reject a ${name}`,
+          params,
+          body: reviewSchema,
+          reply: kind.shape,
+        },
+      },
       (request) => reviewRecord(context, kind, request.params.id, request.user, request.body),
     );
   }
@@ -71,7 +90,13 @@ export async function fleetRoutes(app, { context }) {
 
   app.post(
     '/vehicles/:id/leave',
-    { schema: { summary: 'Stop being the driver of an idle vehicle', params: idParams } },
+    {
+      schema: {
+        summary: 'Stop being the driver of an idle vehicle',
+        params: idParams,
+        reply: Reference,
+      },
+    },
     async ({ params: { id }, user }) => {
       await leaveVehicle(context, id, user.id);
       return { id };
@@ -84,6 +109,7 @@ export async function fleetRoutes(app, { context }) {
       schema: {
         summary: 'The shortened name of the driver who has a phone number',
         querystring: driverLookupSchema(context),
+        reply: DriverName,
       },
       preHandler: countLookup,
     },

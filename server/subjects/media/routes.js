@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import { Jpeg, Upload } from '@freight/domain/contract/media';
 import { LIMITS } from '@freight/domain/limits';
 import { id, idParams, record } from '@freight/domain/schemas/fields';
 import { and, eq } from 'drizzle-orm';
@@ -46,6 +47,7 @@ export async function mediaRoutes(app, { context }) {
         summary: 'Upload a JPEG',
         description: 'The client makes `id`. Sending the same photo again changes nothing.',
         consumes: ['multipart/form-data'],
+        reply: Upload,
       },
     },
     async (request) => {
@@ -57,7 +59,7 @@ export async function mediaRoutes(app, { context }) {
 
   app.get(
     '/media/:id',
-    { schema: { summary: 'Download a photo', params: idParams } },
+    { schema: { summary: 'Download a photo', params: idParams, reply: Jpeg } },
     async (request, reply) => {
       const [photo] = await context.db
         .select()

@@ -1,3 +1,4 @@
+import { Feed } from '@freight/domain/contract/notifications';
 import { optional, pageFields, record, says } from '@freight/domain/schemas/fields';
 import { z } from 'zod';
 import { adoptRestoredRows, readFeed } from './feed.js';
@@ -12,7 +13,7 @@ export async function newsRoutes(app, { context }) {
 
   app.get(
     '/notifications',
-    { schema: { summary: 'The user’s news since a checkpoint', querystring } },
+    { schema: { summary: 'The user’s news since a checkpoint', querystring, reply: Feed } },
     ({ user, query }) => readFeed(context, user.id, query),
   );
 }

@@ -1,13 +1,12 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { offerRefusal } from '@freight/domain/eligibility';
-import { offerHintsSchema } from '@freight/domain/schemas/offer';
 
 const MARKET = 'market';
 
 /** Every socket hears of offers until it asks not to, as a phone on a trip does to spare its data. */
 export function startOfferHints({ realtime }) {
   realtime.io.on('connection', (socket) => socket.join(MARKET));
-  realtime.onRequest(EVENTS.offerHints, offerHintsSchema, ({ enabled }, user, socket) => {
+  realtime.onRequest(EVENTS.offerHints, ({ enabled }, user, socket) => {
     if (enabled) socket.join(MARKET);
     else socket.leave(MARKET);
     return {};

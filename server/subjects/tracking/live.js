@@ -1,5 +1,4 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
-import { watchSchema } from '@freight/domain/schemas/ping';
 import { userRoom } from '../../platform/realtime/realtime.js';
 import { presentPosition } from './present.js';
 
@@ -29,7 +28,7 @@ export function startLivePositions({ realtime, now }) {
   realtime.io.on('connection', (socket) => {
     if (socket.data.user.isAgent) socket.join(EVERY_POSITION);
   });
-  realtime.onRequest(EVENTS.serviceWatch, watchSchema, ({ serviceId }, user, socket) => {
+  realtime.onRequest(EVENTS.serviceWatch, ({ serviceId }, user, socket) => {
     for (const room of [...socket.rooms]) if (room.startsWith(EVERY_POSITION)) socket.leave(room);
     if (serviceId && user.isAgent) socket.join(roomOf(serviceId));
     return {};

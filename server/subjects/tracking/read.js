@@ -1,3 +1,5 @@
+import { Ping } from '@freight/domain/contract/tracking';
+import { declaredIn } from '@freight/domain/contract/trim';
 import { CLOCK_SLACK_MS, isPossibleDate } from '@freight/domain/tracking/clock';
 import { buildTrack } from '@freight/domain/tracking/track';
 import { and, eq, sql } from 'drizzle-orm';
@@ -77,5 +79,5 @@ export async function listPings({ db }, viewer, trip, { limit, cursor }) {
     .where(and(visibleTo(viewer, trip), where))
     .orderBy(...orderBy)
     .limit(limit + 1);
-  return toPage(rows, { limit, sortedBy: 'recordedAt', present: (row) => row });
+  return toPage(rows, { limit, sortedBy: 'recordedAt', present: (row) => declaredIn(Ping, row) });
 }

@@ -1,3 +1,5 @@
+import { pageOf } from '@freight/domain/contract/shapes';
+import { LatestPosition, Ping, PingReceipt, Track } from '@freight/domain/contract/tracking';
 import { idParams } from '@freight/domain/schemas/fields';
 import { pingBatchSchema, pingListSchema } from '@freight/domain/schemas/ping';
 import { loadTrip } from '../trips/access.js';
@@ -17,6 +19,7 @@ export async function trackingRoutes(app, { context }) {
         summary: "Store the driver's pings. All but those listed as rejected are stored, once",
         params: idParams,
         body: pingBatchSchema,
+        reply: PingReceipt,
       },
     },
     ({ user, params, body }) => receive(user, params.id, body),
@@ -29,9 +32,21 @@ export async function trackingRoutes(app, { context }) {
 
   get(
     '/services/:id/pings',
-    { summary: 'Every stored ping, oldest first', querystring: pingListSchema },
+    {
+      summary: 'Every stored ping, oldest first',
+      querystring: pingListSchema,
+      reply: pageOf(Ping),
+    },
     listPings,
   );
-  get('/services/:id/track', { summary: 'Latest position, distance, path and stops' }, readTrack);
-  get('/services/:id/position', { summary: 'The latest position alone' }, readPosition);
+  get(
+    '/services/:id/track',
+    { summary: 'Latest position, distance, path and stops', reply: Track },
+    readTrack,
+  );
+  get(
+    '/services/:id/position',
+    { summary: 'The latest position alone', reply: LatestPosition },
+    readPosition,
+  );
 }

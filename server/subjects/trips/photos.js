@@ -1,3 +1,5 @@
+import { declaredIn } from '@freight/domain/contract/trim';
+import { ServicePhoto } from '@freight/domain/contract/trips';
 import { addPhotoRefusal, removePhotoRefusal } from '@freight/domain/tripFlow';
 import { and, eq } from 'drizzle-orm';
 import { removedTripPhotos, tripPhotos, trips } from '../../db/schema/trips.js';
@@ -32,7 +34,7 @@ export function addPhoto(context, user, serviceId, photo) {
     return announceService(tx, context, afterCommit, serviceId);
   }
   return transact(context, add, CONFLICTS).then((service) => ({
-    ...(photoOf(service, photo.id) ?? { ...photo, serviceId }),
+    ...(photoOf(service, photo.id) ?? declaredIn(ServicePhoto, { ...photo, serviceId })),
     service,
   }));
 }

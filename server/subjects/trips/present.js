@@ -1,3 +1,5 @@
+import { declaredIn } from '@freight/domain/contract/trim';
+import { Service, ServicePhoto } from '@freight/domain/contract/trips';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
@@ -21,7 +23,7 @@ const SERVICE_COLUMNS = {
   driverLastHeardAt,
   photos: childRows(
     tripPhotos,
-    Object.keys(getTableColumns(tripPhotos)),
+    Object.keys(declaredIn(ServicePhoto, tripPhotos)),
     sql`${tripPhotos.takenAt}, ${tripPhotos.id}`,
   ),
   // By state, not by time: a phone's clock can be wrong.
@@ -41,12 +43,12 @@ export const selectServices = (db) =>
   db.select(SERVICE_COLUMNS).from(trips).innerJoin(users, eq(users.id, trips.driverId));
 
 /** A Service. Once it has ended, only agents still get the shipper's phone. */
-export function presentService({ terms, ...trip }, { isAgent = false } = {}) {
+export function presentService(trip, { isAgent = false } = {}) {
   const ofItsPeople = isActive(trip.status) ? 'activeService' : 'service';
   const access = isAgent ? 'agent' : ofItsPeople;
   return {
-    ...trip,
-    offer: { id: trip.offerId, ...termsSeenWith(access, terms) },
+    ...declaredIn(Service, trip),
+    offer: { id: trip.offerId, ...termsSeenWith(access, trip.terms) },
     changes: changesSeenWith(access, trip.changes),
   };
 }

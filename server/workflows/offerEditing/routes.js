@@ -1,3 +1,4 @@
+import { AgentOffer } from '@freight/domain/contract/offers';
 import { idParams } from '@freight/domain/schemas/fields';
 import { offerPatchSchema } from '@freight/domain/schemas/offer';
 import { presentOfferToAgent } from '../../subjects/offers/present.js';
@@ -11,6 +12,7 @@ export async function offerEditingRoutes(app, { context }) {
         summary: 'Change an offer’s terms, or withdraw it',
         params: idParams,
         body: offerPatchSchema(context),
+        reply: AgentOffer,
       },
     },
     async ({ params, body }) => presentOfferToAgent(await editOffer(context, params.id, body)),

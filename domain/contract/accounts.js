@@ -1,0 +1,35 @@
+// What a phone queues about its profile, vehicles and trailers. An entry's subject is the record's id.
+import { BODY_TYPES, ROLES } from '../vocabulary.js';
+import { ENTRIES } from './names/entries.js';
+import { date, id, integer, listOf, oneOf, shape, text, variants } from './shapes.js';
+
+const form = (fields) => shape({ values: shape(fields) });
+
+export const entries = {
+  [ENTRIES.save]: variants('kind', {
+    profile: form({
+      fullName: text,
+      nationalId: text,
+      phone: text,
+      roles: listOf(oneOf(ROLES)),
+      licenceNumber: text.nullish(),
+      licenceCategory: text.nullish(),
+      licenceExpiry: date.nullish(),
+      licencePhotoId: id.nullish(),
+    }),
+    vehicle: form({
+      plate: text,
+      bodyType: oneOf(BODY_TYPES),
+      brand: text,
+      modelYear: integer,
+      capacityKg: integer,
+      driverPhone: text.nullish(),
+      registrationPhotoId: id,
+      insuranceExpiry: date,
+      insurancePhotoId: id,
+    }),
+    trailer: form({ plate: text, trailerType: text, capacityKg: integer, registrationPhotoId: id }),
+  }),
+  [ENTRIES.delete]: shape({ kind: oneOf(['vehicle', 'trailer']) }),
+  [ENTRIES.leave]: shape({ kind: oneOf(['vehicle']) }),
+};

@@ -1,0 +1,15 @@
+import { EVENTS } from './names/events.js';
+import { flag, Nothing, shape, text } from './shapes.js';
+import { User } from './users.js';
+
+export const Refreshed = shape({ accessToken: text });
+export const SignedIn = Refreshed.extend({ refreshToken: text, isNew: flag, user: User });
+export const SignedOut = shape({ signedOut: flag });
+
+export const events = {
+  [EVENTS.sessionExpiring]: Nothing.optional().describe('The socket’s token ends in a minute'),
+};
+
+export const requests = {
+  [EVENTS.sessionRenew]: { input: text.describe('A new access token of the same session') },
+};

@@ -1,0 +1,15 @@
+import { flag, integer, oneOf, shape, text } from './shapes.js';
+
+export const Health = shape({ status: oneOf(['ok']) });
+
+export const Config = shape({
+  country: text,
+  timeZone: text,
+  currency: text,
+  trailerPlatePattern: text,
+  supportPhone: text.nullable(),
+  testSignIn: flag,
+  googleClientId: text.nullable(),
+});
+
+export const Switches = shape({ slow: integer.min(0).max(600_000), offline: flag, refuse: flag });

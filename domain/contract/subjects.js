@@ -1,0 +1,30 @@
+import * as accounts from './accounts.js';
+import * as auth from './auth.js';
+import * as benefits from './benefits.js';
+import * as chat from './chat.js';
+import * as fleet from './fleet.js';
+import * as media from './media.js';
+import * as offers from './offers.js';
+import * as ops from './ops.js';
+import * as status from './status.js';
+import * as tracking from './tracking.js';
+import * as trips from './trips.js';
+import * as users from './users.js';
+
+const SUBJECTS = [
+  accounts,
+  auth,
+  benefits,
+  chat,
+  fleet,
+  media,
+  offers,
+  ops,
+  status,
+  tracking,
+  trips,
+  users,
+];
+
+/** The `events`, `requests`, `news` or `entries` that the subjects export, as one table. */
+export const gather = (part) => Object.assign({}, ...SUBJECTS.map((subject) => subject[part]));

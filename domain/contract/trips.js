@@ -1,0 +1,88 @@
+import { CANCEL_REASONS, PHOTO_KINDS, TRIP_STATUSES } from '../vocabulary.js';
+import { Trailer, Vehicle } from './fleet.js';
+import { ENTRIES } from './names/entries.js';
+import { EVENTS } from './names/events.js';
+import { NEWS } from './names/news.js';
+import { Towns } from './offers.js';
+import { id, instant, integer, listOf, number, oneOf, shape, text } from './shapes.js';
+import { changesTo, termFields } from './terms.js';
+
+const status = oneOf(TRIP_STATUSES);
+const canceller = oneOf(['driver', 'owner', 'operations']);
+const terms = termFields('service', 'agent');
+
+const takenPhoto = { kind: oneOf(PHOTO_KINDS), mediaId: id, takenAt: instant };
+
+export const ServicePhoto = shape({
+  id,
+  serviceId: id,
+  ...takenPhoto,
+  lat: number.nullable(),
+  lng: number.nullable(),
+  receivedAt: instant,
+});
+
+export const ServiceEvent = shape({
+  id,
+  status,
+  occurredAt: instant.describe('The tap, by the phone’s clock'),
+  receivedAt: instant,
+});
+
+export const TermsChange = shape({ id, occurredAt: instant, fields: changesTo(terms) });
+
+export const Service = shape({
+  id,
+  offerId: id,
+  driverId: id,
+  driverName: text.nullable(),
+  ownerId: id,
+  vehicleId: id,
+  trailerId: id.nullable(),
+  status,
+  acceptedAt: instant,
+  statusChangedAt: instant,
+  endedAt: instant.nullable(),
+  cancelReason: oneOf(CANCEL_REASONS).nullable(),
+  cancelNote: text.nullable(),
+  cancelledBy: canceller.nullable(),
+  driverLastHeardAt: instant.nullable(),
+  version: integer,
+  offer: shape({ id, ...terms }).describe(
+    'The agreed terms. After the end, only agents get phones',
+  ),
+  vehicle: Vehicle.pick({ plate: true, bodyType: true, brand: true, capacityKg: true }),
+  trailer: Trailer.pick({ plate: true, trailerType: true, capacityKg: true }).nullable(),
+  photos: listOf(ServicePhoto),
+  events: listOf(ServiceEvent),
+  changes: listOf(TermsChange),
+});
+
+export const AddedPhoto = ServicePhoto.extend({
+  receivedAt: instant.optional().describe('Absent if the driver has since removed the photo'),
+  service: Service,
+});
+
+export const events = {
+  [EVENTS.serviceChanged]: Service,
+};
+
+export const ServiceNews = Towns.extend({ serviceId: id });
+
+export const news = {
+  [NEWS.serviceAssigned]: ServiceNews,
+  [NEWS.serviceChanged]: ServiceNews.extend({ fields: listOf(text) }),
+  [NEWS.serviceCancelled]: ServiceNews.extend({ cancelledBy: canceller }),
+};
+
+// An entry's subject is the service's id.
+export const entries = {
+  [ENTRIES.step]: shape({ status, occurredAt: instant }),
+  [ENTRIES.cancel]: shape({
+    reason: oneOf(CANCEL_REASONS),
+    note: text.optional(),
+    occurredAt: instant,
+  }),
+  [ENTRIES.addPhoto]: shape({ ...takenPhoto, lat: number.nullish(), lng: number.nullish() }),
+  [ENTRIES.removePhoto]: shape({ photoId: id }),
+};
