@@ -10,5 +10,7 @@ export function metresBetween(from, to) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
+export const kmBetween = (from, to) => metresBetween(from, to) / 1000;
+
 export const originOf = (offer) => ({ lat: offer.originLat, lng: offer.originLng });
 export const destinationOf = (offer) => ({ lat: offer.destLat, lng: offer.destLng });

@@ -1,51 +1,40 @@
 import { foldText } from '../foldText.js';
 import { DEPARTMENTS, TOWN_ROWS } from './data/towns.js';
 
-const foldedNames = TOWN_ROWS.map(([name]) => foldText(name));
 const usesOfName = new Map();
-for (const name of foldedNames) usesOfName.set(name, (usesOfName.get(name) ?? 0) + 1);
-
-/**
- * Every town, largest first. `needsDepartment` is true when another town has the same name;
- * `label` is the name, followed by the department in that case.
- */
-export const TOWNS = TOWN_ROWS.map(([name, departmentCode, lat, lng, population], index) => {
-  const department = DEPARTMENTS[departmentCode];
-  const needsDepartment = usesOfName.get(foldedNames[index]) > 1;
-  const label = needsDepartment ? `${name}, ${department}` : name;
-  return { name, department, label, needsDepartment, lat, lng, population };
-});
-
-const foldedFullNames = TOWNS.map((town) => foldText(`${town.name} ${town.department}`));
-
-const NO_MATCH = Infinity;
-
-function rankOf(wanted, name, fullName) {
-  if (name === wanted || fullName === wanted) return 0;
-  if (fullName.startsWith(wanted)) return 1;
-  if (name.includes(` ${wanted}`)) return 2;
-  // "ubate cundinamarca" finds Villa de San Diego de Ubaté; a department alone finds nothing.
-  const words = wanted.split(' ');
-  const hasEveryWord = words.every((word) => ` ${fullName}`.includes(` ${word}`));
-  return hasEveryWord && ` ${name}`.includes(` ${words[0]}`) ? 3 : NO_MATCH;
-}
-
-/** Towns for typed text, which may end with a department: closest match first, then largest. */
-export function findTowns(text, limit = 8) {
-  const wanted = foldText(text);
-  if (!wanted) return [];
-  return TOWNS.map((town, index) => ({
-    town,
-    index,
-    rank: rankOf(wanted, foldedNames[index], foldedFullNames[index]),
-  }))
-    .filter(({ rank }) => rank !== NO_MATCH)
-    .sort((a, b) => a.rank - b.rank || a.index - b.index)
-    .slice(0, limit)
-    .map(({ town }) => town);
+for (const name of TOWN_ROWS.flatMap((row) => row.slice(4)).map(foldText)) {
+  usesOfName.set(name, (usesOfName.get(name) ?? 0) + 1);
 }
 
 /** A town as it is shown: with its department only when the name alone could be another town. */
 export function townLabel(name, department) {
   return department && usesOfName.get(foldText(name)) > 1 ? `${name}, ${department}` : name;
 }
+
+/**
+ * Every municipality and a few villages, largest first. `code` is DANE's, and null for a village.
+ * `names` starts with `name`, and `departmentNames` with `department`.
+ */
+export const TOWNS = TOWN_ROWS.map(([code, lat, lng, population, ...names]) => {
+  const departmentNames = DEPARTMENTS[code.slice(0, 2)];
+  const [name] = names;
+  const [department] = departmentNames;
+  const label = townLabel(name, department);
+  return {
+    code: code.length === 5 ? code : null,
+    name,
+    names,
+    department,
+    departmentNames,
+    label,
+    needsDepartment: label !== name,
+    lat,
+    lng,
+    population,
+  };
+});
+
+const byCode = new Map(TOWNS.filter(({ code }) => code).map((town) => [town.code, town]));
+
+/** A number does too: a spreadsheet drops the zero that starts Antioquia's codes. */
+export const townWithCode = (code) => byCode.get(String(code).padStart(5, '0'));

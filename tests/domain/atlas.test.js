@@ -1,9 +1,60 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TOWNS, findTowns, townLabel } from '@freight/domain/atlas/towns';
+import { whereabouts } from '@freight/domain/atlas/nearest';
+import { findTowns, townsNamed } from '@freight/domain/atlas/search';
+import { TOWNS, townLabel } from '@freight/domain/atlas/towns';
 import { metresBetween } from '@freight/domain/distance';
 
 const best = (text) => findTowns(text)[0];
+const codesOf = (...typed) => townsNamed(...typed).map((town) => town.code);
+
+test('each of the 1,121 municipalities is found by its code and by each of its names', () => {
+  const municipalities = TOWNS.filter((town) => town.code);
+  assert.equal(new Set(municipalities.map((town) => town.code)).size, 1121);
+  for (const { code, names, department, label } of municipalities) {
+    assert.deepEqual(codesOf(code), [code]);
+    assert.deepEqual(codesOf(label), [code], label);
+    for (const name of names) {
+      assert.deepEqual(codesOf(name, department), [code], name);
+      assert.deepEqual(codesOf(name.replaceAll(' ', '').toUpperCase(), department), [code], name);
+    }
+  }
+});
+
+test('official and common names, with any spaces and articles, mean the same town', () => {
+  const meanings = {
+    Cartagena: ['Cartagena de Indias', '13001', '13001000'],
+    Cali: ['Santiago de Cali', 'Cali (Valle)', 'cali - valle del cauca'],
+    Espinal: ['El Espinal', 'El Espinal/Tolima'],
+    'Guadalajara de Buga': ['Buga'],
+    Medellín: ['05001', '5001'],
+    Donmatías: ['Don Matías'],
+    'El Carmen de Bolívar': ['carmen de bolivar'],
+    Bogotá: ['Santafé de Bogotá', 'Bogotá, Cundinamarca', 'Bogotá DC'],
+    Patía: ['Patía (El Bordo)'],
+  };
+  for (const [name, spellings] of Object.entries(meanings)) {
+    for (const typed of spellings) {
+      assert.deepEqual(townsNamed(typed), [best(typed)], typed);
+      assert.equal(best(typed).name, name, typed);
+    }
+  }
+});
+
+test('an exact official name wins over a common name and a loose match', () => {
+  assert.deepEqual(codesOf('Santuario'), ['66687']);
+  assert.deepEqual(codesOf('El Santuario'), ['05697']);
+  assert.deepEqual(codesOf('Santuario', 'Antioquia'), ['05697']);
+  assert.deepEqual(codesOf('Cartago'), ['76147']);
+  assert.deepEqual(codesOf('La Dorada'), ['17380']);
+  assert.deepEqual(codesOf('Armenia'), ['63001', '05059']);
+  assert.deepEqual([...codesOf('Bugala'), ...codesOf('La'), ...codesOf('Cali', 'Meta')], []);
+});
+
+test('a position is told by its nearest town', () => {
+  assert.deepEqual(whereabouts({ lat: 4.42, lng: -75.16 }), { town: 'Ibagué', km: 8 });
+  assert.deepEqual(whereabouts(best('Armenia')), { town: 'Armenia, Quindío', km: 0 });
+});
 
 test('a town is found whatever the accents, case, spaces and punctuation', () => {
   for (const typed of ['bogota', ' BOGOTÁ ', 'Bogota\u0301', 'Bogotá, D.C.', 'bogo']) {

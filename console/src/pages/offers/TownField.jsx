@@ -1,4 +1,4 @@
-import { findTowns } from '@freight/domain/atlas/towns';
+import { findTowns } from '@freight/domain/atlas/search';
 import { foldText } from '@freight/domain/foldText';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';

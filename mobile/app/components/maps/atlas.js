@@ -1,3 +1,4 @@
 // The app's one lazy way into the atlas: what two lazy files share is loaded at the start.
-export { findTowns, TOWNS } from '@freight/domain/atlas/towns';
+export { findTowns } from '@freight/domain/atlas/search';
+export { TOWNS } from '@freight/domain/atlas/towns';
 export { OutlineMap } from './OutlineMap';

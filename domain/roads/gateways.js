@@ -1,0 +1,27 @@
+import { nearestTowns } from '../atlas/nearest.js';
+import { hasRoad } from './roadless.js';
+import { ROAD_TOWNS } from './shortestPaths.js';
+import { unmappedDrive } from './unmapped.js';
+
+const PEOPLE_PER_KM2 = 15_000;
+const SMALLEST_TOWN_KM = 2;
+// Further than this from every town is abroad, where nothing is known of the roads.
+const HINTERLAND_KM = 150;
+
+const radiusKmOf = ({ population }) =>
+  Math.max(SMALLEST_TOWN_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
+
+/**
+ * Where a point joins the roads, nearest first, as `{town, km, minutes}`: the town that it is in,
+ * or the one or two nearby with the drive to each. None where there is no road.
+ */
+export function gatewaysOf(point) {
+  const [neighbour] = nearestTowns(point, 1);
+  if (!hasRoad(neighbour.town) && neighbour.km < HINTERLAND_KM) return [];
+  const nearby = nearestTowns(point, 2, ROAD_TOWNS);
+  const around = nearby.find(({ town, km }) => km <= radiusKmOf(town));
+  if (around) return [{ town: around.town, km: 0, minutes: 0 }];
+  return nearby
+    .filter(({ km }) => km <= 3 * nearby[0].km)
+    .map(({ town, km }) => ({ town, ...unmappedDrive(km) }));
+}
