@@ -1,4 +1,7 @@
 export const ROLES = ['driver', 'owner'];
+/** A user's roles as one word. */
+export const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
+
 export const BODY_TYPES = ['box', 'flatbed', 'tanker', 'refrigerated', 'tractor', 'van', 'dump'];
 export const SHIPPER_TYPES = ['person', 'company'];
 export const OFFER_STATUSES = ['open', 'taken', 'withdrawn'];

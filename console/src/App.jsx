@@ -1,3 +1,4 @@
+import { createFormat } from '@freight/domain/text/format';
 import { useMemo, useSyncExternalStore } from 'react';
 import { SWRConfig } from 'swr';
 import useSWRImmutable from 'swr/immutable';
@@ -5,17 +6,19 @@ import { Router } from 'wouter';
 import { request } from './api/request';
 import { getSessionState, subscribeToSession } from './api/session';
 import { Loadable } from './components/Loadable';
-import { createFormat } from './format';
 import { ConsoleContext } from './hooks/useConsole';
+import { useToday } from './hooks/useNow';
+import { useLanguage } from './hooks/useTexts';
 import { Layout } from './Layout';
-import { SignInPage } from './pages/SignInPage';
+import { SignInPage } from './pages/signIn/SignInPage';
 
 const BASE = import.meta.env.BASE_URL.slice(0, -1);
 
-function SignedIn({ session, region }) {
+function SignedIn({ session, region, language }) {
+  const today = useToday(region);
   const shared = useMemo(
-    () => ({ session, region, format: createFormat(region) }),
-    [session, region],
+    () => ({ session, region, today, format: createFormat({ language, region, now: Date.now }) }),
+    [session, region, today, language],
   );
   const fetching = useMemo(
     () => ({ provider: () => new Map(), fetcher: (url) => session.get(url), dedupingInterval: 0 }),
@@ -33,16 +36,17 @@ function SignedIn({ session, region }) {
 }
 
 export function App() {
-  const { status, session, notice } = useSyncExternalStore(subscribeToSession, getSessionState);
+  const { status, session, problem } = useSyncExternalStore(subscribeToSession, getSessionState);
+  const language = useLanguage();
   const config = useSWRImmutable('/config', (url) => request({ url }));
   return (
     <Loadable query={config}>
       {(region) =>
         status === 'signedIn' ? (
           // The key gives each agent a cache of their own.
-          <SignedIn key={session.agent.id} session={session} region={region} />
+          <SignedIn key={session.agent.id} session={session} region={region} language={language} />
         ) : (
-          <SignInPage config={region} notice={notice} isBusy={status === 'starting'} />
+          <SignInPage config={region} problem={problem} isBusy={status === 'starting'} />
         )
       }
     </Loadable>

@@ -4,8 +4,10 @@ import { Link, Redirect, Route, Switch, useLocation, useRoute } from 'wouter';
 import { Brand } from './components/Brand';
 import { Button } from './components/Button';
 import { Empty } from './components/Empty';
+import { LanguageSwitch } from './components/LanguageSwitch';
 import { useConsole } from './hooks/useConsole';
 import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
+import { useTexts } from './hooks/useTexts';
 import { BenefitsPage } from './pages/benefits/BenefitsPage';
 import { InboxPage } from './pages/inbox/InboxPage';
 import { EditOfferPage } from './pages/offers/EditOfferPage';
@@ -15,35 +17,41 @@ import { PeoplePage } from './pages/people/PeoplePage';
 import { ReviewPage } from './pages/review/ReviewPage';
 import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
+import { texts } from './texts';
 
-// `count` names a figure of /ops/summary, and the word that a screen reader adds to it.
+// `count` names a figure of /ops/summary.
 const SECTIONS = [
-  { href: '/offers', label: 'Offers', icon: Package },
-  { href: '/review', label: 'Review', icon: ClipboardCheck, count: 'waiting' },
-  { href: '/trips', label: 'Trips', icon: Truck, count: 'silent' },
-  { href: '/inbox', label: 'Inbox', icon: Inbox, count: 'unanswered' },
-  { href: '/people', label: 'People', icon: Users },
-  { href: '/benefits', label: 'Benefits', icon: BadgePercent },
+  { name: 'offers', icon: Package },
+  { name: 'review', icon: ClipboardCheck, count: 'waiting' },
+  { name: 'trips', icon: Truck, count: 'silent' },
+  { name: 'inbox', icon: Inbox, count: 'unanswered' },
+  { name: 'people', icon: Users },
+  { name: 'benefits', icon: BadgePercent },
 ];
 
 function Sidebar() {
+  const t = useTexts(texts);
   const { session } = useConsole();
   const [location] = useLocation();
   const { data: summary } = useSWR('/ops/summary', POLLED);
   return (
     <aside className="sidebar">
       <Brand />
-      <nav aria-label="Sections">
-        {SECTIONS.map(({ href, label, icon: Icon, count }) => (
+      <nav aria-label={t('menu')}>
+        {SECTIONS.map(({ name, icon: Icon, count }) => (
           <Link
-            key={href}
-            href={href}
-            aria-current={location.startsWith(href) ? 'page' : undefined}
+            key={name}
+            href={`/${name}`}
+            aria-current={location.startsWith(`/${name}`) ? 'page' : undefined}
           >
             <Icon size={20} />
-            {label}
+            {t(`sections.${name}`)}
             {summary?.[count] > 0 && (
-              <span className="count" role="img" aria-label={`${summary[count]} ${count}`}>
+              <span
+                className="count"
+                role="img"
+                aria-label={t(`counts.${count}`, { count: summary[count] })}
+              >
                 {summary[count]}
               </span>
             )}
@@ -51,14 +59,16 @@ function Sidebar() {
         ))}
       </nav>
       <footer>
+        <LanguageSwitch />
         <span className="muted small">{session.agent.email}</span>
-        <Button onClick={session.signOut}>Sign out</Button>
+        <Button onClick={session.signOut}>{t('signOut')}</Button>
       </footer>
     </aside>
   );
 }
 
 export function Layout() {
+  const t = useTexts(texts);
   const [, openTrip] = useRoute('/trips/:id');
   useLiveUpdates(openTrip?.id ?? null);
   return (
@@ -79,8 +89,8 @@ export function Layout() {
           <Route path="/people" component={PeoplePage} />
           <Route path="/benefits" component={BenefitsPage} />
           <Route>
-            <Empty icon={SearchX} title="There is no such page">
-              Choose a section from the menu.
+            <Empty icon={SearchX} title={t('noPage')}>
+              {t('noPageHelp')}
             </Empty>
           </Route>
         </Switch>

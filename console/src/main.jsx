@@ -11,9 +11,11 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { resumeSession } from './api/session';
 import { App } from './App';
+import { resumeLanguage } from './language';
 import { applyPalette } from './styles/applyPalette';
 
 applyPalette(document.documentElement);
+resumeLanguage();
 resumeSession();
 
 createRoot(document.getElementById('root')).render(

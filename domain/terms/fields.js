@@ -19,3 +19,5 @@ export const fieldsOf = (table) =>
   });
 
 export const TERM_FIELDS = fieldsOf(TERMS);
+
+export const termField = (name) => TERM_FIELDS.find((field) => field.name === name);

@@ -4,7 +4,7 @@
 //   show    the value in words, given a `createFormat` and the offer that holds it
 //   unit    what a form puts after the label, given the offer
 //   toText  the value as a form's text, where `String` would not read back the same
-//   input   the control that a form needs, where it is not a plain box
+//   input   the control that a form needs, where its type does not tell
 import { regionDateTime } from '../region.js';
 
 export const LINE = { type: 'text', schema: (fields) => fields.line, show: (text) => text };
@@ -59,7 +59,6 @@ export const TIME = {
   schema: (fields, region) => fields.regionTime(region),
   show: (instant, format) => format.dateTime(instant),
   toText: regionDateTime,
-  input: 'time',
 };
 
 const DEGREES = { type: 'number', show: (degrees) => degrees.toFixed(4), input: 'degrees' };

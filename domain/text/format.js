@@ -1,3 +1,4 @@
+import { TERMS } from '../terms/table.js';
 import { LABELS } from './labels.js';
 import { numberFormats } from './numbers.js';
 import { timeFormats } from './times.js';
@@ -16,6 +17,8 @@ export function createFormat({ language, region, now }) {
     ...timeFormats({ language, region, now }),
     /** A value from a newer server than these words is shown as it came. */
     label: (group, value) => LABELS[group][value]?.[language] ?? value,
+    term: (name) => TERMS[name].label[language],
+    point: ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
     /** "+57 300 123 4567". A number of another shape is left as it is. */
     phone: (phone) => phone.replace(GROUPED_PHONE, '$1 $2 $3 $4'),
     /** "1.020.304.050", as the card prints it, in either language. */

@@ -16,6 +16,7 @@ export const LABELS = {
     open: { en: 'Open', es: 'Abierta' },
     taken: { en: 'Taken', es: 'Tomada' },
     withdrawn: { en: 'Withdrawn', es: 'Retirada' },
+    expired: { en: 'Expired', es: 'Vencida' },
     assigned: { en: 'Assigned', es: 'Asignado' },
     en_route_pickup: { en: 'En route to pickup', es: 'Rumbo al cargue' },
     loading: { en: 'Loading', es: 'En cargue' },
@@ -34,6 +35,10 @@ export const LABELS = {
     personal: { en: 'Personal reasons', es: 'Motivos personales' },
     shipper_request: { en: 'Shipper request', es: 'Solicitud del remitente' },
     other: { en: 'Other', es: 'Otro' },
+  },
+  fleetKind: {
+    vehicle: { en: 'Vehicle', es: 'Vehículo' },
+    trailer: { en: 'Trailer', es: 'Remolque' },
   },
   shipperType: {
     person: { en: 'Person', es: 'Persona' },

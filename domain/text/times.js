@@ -45,7 +45,7 @@ export function timeFormats({ language, region, now: clock }) {
 
   /** "45 min", "5 h 30 min", "2 days 3 h". */
   function duration(totalMinutes) {
-    const whole = Math.round(totalMinutes);
+    const whole = Math.max(0, Math.round(totalMinutes));
     const days = Math.floor(whole / DAY_MINUTES);
     const hours = Math.floor((whole % DAY_MINUTES) / 60);
     const minutes = days ? 0 : whole % 60;

@@ -99,7 +99,7 @@ test('a new driver and an agent take a load from sign-up to proof, through their
     await expectProofReceived(phone);
 
     await expect(desk.region(agent, 'Timeline')).toContainText('Delivered');
-    for (const title of ['Delivery', 'Signed document']) {
+    for (const title of ['Delivery photo', 'Signed delivery document']) {
       await button(agent, `Open: ${title}`).click();
       await desk.expectPicture(dialog(agent).getByRole('img', { name: title }));
       await button(dialog(agent), 'Close').click();

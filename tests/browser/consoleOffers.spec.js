@@ -40,9 +40,7 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
   await fillIn(page, { 'Distance (km)': '418,5' });
   await button(page, 'Publish').click();
 
-  await expect(tableRows(page)).toContainText([
-    /Bogotá → Rionegro, Santander.*08:00.*2\.500\.000 COP/,
-  ]);
+  await expect(tableRows(page)).toContainText([/Bogotá → Rionegro, Santander.*08:00.*\$2,500,000/]);
   await expectAccessible(page);
   expect(await storedOffers(make)).toMatchObject([
     {
@@ -59,10 +57,10 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
 
   await tableRows(page).getByRole('link').click();
   await expect(field(page, 'Pickup from')).toHaveValue(`${day}T08:00`);
-  await expect(field(page, 'Pay (COP)')).toHaveAccessibleDescription('2.500.000 COP');
+  await expect(field(page, 'Pay (COP)')).toHaveAccessibleDescription('$2,500,000');
   await fillIn(page, { 'Pay (COP)': '2.700.000' });
   await button(page, 'Save changes').click();
-  await expect(tableRows(page)).toContainText(['2.700.000 COP']);
+  await expect(tableRows(page)).toContainText(['$2,700,000']);
 
   await tableRows(page).getByRole('link').click();
   await expect(field(page, 'Pay (COP)')).toHaveValue('2700000');

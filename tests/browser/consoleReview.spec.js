@@ -50,7 +50,7 @@ test('a version that the agent has not seen cannot be approved', async ({ page, 
   const { id, plate } = await make.vehicle(owner);
   const edit = await make.vehicleInput(owner, { plate, capacityKg: 30_000 });
   await openConsole(page, 'review');
-  await expect(region(page, plate)).toContainText('10.000 kg');
+  await expect(region(page, plate)).toContainText('10,000 kg');
 
   await page.route(
     '**/review',
@@ -62,7 +62,7 @@ test('a version that the agent has not seen cannot be approved', async ({ page, 
   await expect(button(page, 'Approve')).toBeDisabled();
 
   await button(page, 'Show the new version').click();
-  await expect(region(page, plate)).toContainText('30.000 kg');
+  await expect(region(page, plate)).toContainText('30,000 kg');
   await button(page, 'Approve').click();
   await expect(page.getByText(`${plate} is approved.`)).toBeVisible();
 });
@@ -74,7 +74,7 @@ test('a phone that was claimed falsely is released for its real holder', async (
   await button(page, 'Release phone').click();
   await expectAccessible(page);
   await button(dialog(page), 'Release').click();
-  await expect(page.getByText('Released +573001234567.')).toBeVisible();
+  await expect(page.getByText('Released +57 300 123 4567.')).toBeVisible();
 
   const holder = await make.person('holder', { phone: '+573001234567' });
   expect(holder.user.phone).toBe('+573001234567');

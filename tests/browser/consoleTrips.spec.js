@@ -65,7 +65,7 @@ test('a service shows its track, stops and photos, and follows the truck', async
     /In transit/,
   ]);
   await expect(page.getByRole('list', { name: 'Stops' })).toContainText('Stop 1: 29 min');
-  await expectPicture(button(page, 'Open: Loading').locator('img'));
+  await expectPicture(button(page, 'Open: Loading photo').locator('img'));
   await expectAccessible(page);
 
   await report(make, driver, service, { lat: 4.76, minutesAgo: 1 });
@@ -88,7 +88,7 @@ test('an agent changes the terms, cancels, and is shown the proof that came late
   await expect(field(page, 'Weight (kg)')).toHaveAttribute('aria-invalid', 'true');
   await fillIn(page, { 'Weight (kg)': '8000' });
   await button(page, 'Save changes').click();
-  await expect(region(page, 'Timeline')).toContainText('Pay: 2.500.000 COP → 2.800.000 COP');
+  await expect(region(page, 'Timeline')).toContainText('Pay: $2,500,000 → $2,800,000');
 
   await button(page, 'Cancel service').click();
   await fillIn(dialog(page), { Reason: 'Vía cerrada', 'What happens to the offer': 'Withdraw it' });

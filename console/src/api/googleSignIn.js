@@ -1,3 +1,6 @@
+import { Problem } from '../language';
+import { texts } from './texts';
+
 const AUTHORIZE_URL = 'https://accounts.google.com/o/oauth2/v2/auth';
 const ATTEMPT_KEY = 'console.signInAttempt';
 
@@ -39,8 +42,8 @@ export function takeGoogleAnswer() {
   sessionStorage.removeItem(ATTEMPT_KEY);
   history.replaceState(null, '', attempt?.returnTo ?? location.pathname);
 
-  if (answer.has('error')) return { problem: 'Google did not sign you in. Try again.' };
+  if (answer.has('error')) return { problem: new Problem(texts.googleRefused) };
   const idToken = answer.get('id_token');
   const isOurs = answer.get('state') === attempt?.state && nonceOf(idToken) === attempt.nonce;
-  return isOurs ? { idToken } : { problem: 'That sign-in was not started here. Try again.' };
+  return isOurs ? { idToken } : { problem: new Problem(texts.startedElsewhere) };
 }

@@ -1,28 +1,29 @@
+import { MESSAGES } from '@freight/domain/messages/index';
 import axios from 'axios';
+import { getLanguage, Problem } from '../language';
+import { texts } from './texts';
 
 const TIMEOUT_MS = 15_000;
-const NO_ANSWER = 'The server did not answer. Check your connection and try again.';
 
-/** A failed call. `status` is set only when the answer was the server's own refusal. */
-export class ApiError extends Error {
-  constructor({ message, status, code, fields }) {
-    super(message);
-    Object.assign(this, { status, code, fields });
-  }
+/** The server's own words, and for the other language what the console knows of its code. */
+function refusalOf({ code, message, fields }, status, language) {
+  const text = { en: message, es: message, ...MESSAGES[code], [language]: message };
+  return new Problem(text, { status, code, fields });
 }
 
-/** Calls the API and returns the body. Every failure is an ApiError fit to show. */
+/** Calls the API and returns the body. Every failure is a Problem; only a refusal has a `status`. */
 export async function request({ headers, ...options }) {
+  const language = getLanguage();
   try {
     const response = await axios({
       timeout: TIMEOUT_MS,
-      headers: { 'Accept-Language': 'en', ...headers },
+      headers: { 'Accept-Language': language, ...headers },
       ...options,
     });
     return response.data;
   } catch ({ response }) {
     const body = await readRefusal(response?.data);
-    throw new ApiError(body?.code ? { ...body, status: response.status } : { message: NO_ANSWER });
+    throw body?.code ? refusalOf(body, response.status, language) : new Problem(texts.noAnswer);
   }
 }
 

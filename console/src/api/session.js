@@ -1,10 +1,10 @@
+import { Problem } from '../language';
 import { clearDrafts } from './drafts';
 import { takeGoogleAnswer } from './googleSignIn';
-import { ApiError, request } from './request';
+import { request } from './request';
+import { texts } from './texts';
 
 const STORAGE_KEY = 'console.session';
-const NOT_AN_AGENT = 'This account is not an operations agent. Ask for its address to be added.';
-const ENDED = 'Your session has ended. Sign in again.';
 
 // Each tab keeps its own drafts, so each has to hear of a sign-out.
 const signOuts = new BroadcastChannel('console.signOut');
@@ -32,10 +32,10 @@ const revoke = (refreshToken) => post('/auth/sign-out', { refreshToken }).catch(
 function openSession({ agent, refreshToken, accessToken }) {
   let token = accessToken && Promise.resolve(accessToken);
 
-  function end(notice) {
+  function end(reason) {
     if (state.session !== session) return;
     localStorage.removeItem(STORAGE_KEY);
-    publish({ status: 'signedOut', notice });
+    publish({ status: 'signedOut', problem: reason && new Problem(reason) });
   }
 
   async function refresh() {
@@ -43,7 +43,7 @@ function openSession({ agent, refreshToken, accessToken }) {
       return (await post('/auth/refresh', { refreshToken })).accessToken;
     } catch (error) {
       token = null;
-      if (error.status === 401) end(ENDED);
+      if (error.status === 401) end(texts.sessionEnded);
       throw error;
     }
   }
@@ -67,7 +67,7 @@ function openSession({ agent, refreshToken, accessToken }) {
         request({ ...options, headers: { Authorization: `Bearer ${accessToken}` } }),
       );
     } catch (error) {
-      if (error.status === 403 && options.url.startsWith('/ops/')) end(NOT_AN_AGENT);
+      if (error.status === 403 && options.url.startsWith('/ops/')) end(texts.notAnAgent);
       throw error;
     }
   }
@@ -93,20 +93,20 @@ export async function signIn(idToken) {
     const { user, accessToken, refreshToken } = await post('/auth/google', { idToken });
     if (!user.isAgent) {
       revoke(refreshToken);
-      throw new ApiError({ message: NOT_AN_AGENT });
+      throw new Problem(texts.notAnAgent);
     }
     const agent = { id: user.id, email: user.email };
     localStorage.setItem(STORAGE_KEY, JSON.stringify({ agent, refreshToken }));
     openSession({ agent, refreshToken, accessToken });
   } catch (error) {
-    publish({ status: 'signedOut', notice: error.message });
+    publish({ status: 'signedOut', problem: error });
   }
 }
 
-function adoptStoredSession(notice) {
+function adoptStoredSession(problem) {
   const stored = JSON.parse(localStorage.getItem(STORAGE_KEY));
   if (stored) openSession(stored);
-  else publish({ status: 'signedOut', notice });
+  else publish({ status: 'signedOut', problem });
 }
 
 /** Called once, at start. From then on every tab follows a sign-in or sign-out in another. */

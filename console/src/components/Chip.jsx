@@ -1,5 +1,5 @@
 import { STATUS_TONES, tones } from '@freight/domain/palette';
-import { labelOf } from '../labels';
+import { useConsole } from '../hooks/useConsole';
 
 export const toneStyle = (tone) => ({ color: tones[tone].text, background: tones[tone].tint });
 
@@ -12,5 +12,6 @@ export function Chip({ tone, children }) {
 }
 
 export function StatusChip({ status }) {
-  return <Chip tone={STATUS_TONES[status] ?? 'neutral'}>{labelOf(status)}</Chip>;
+  const { format } = useConsole();
+  return <Chip tone={STATUS_TONES[status] ?? 'neutral'}>{format.label('status', status)}</Chip>;
 }

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useAction } from '../hooks/useAction';
+import { useTexts } from '../hooks/useTexts';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
+import { texts } from './texts';
 
 function Question({ title, confirmLabel, action, onClose, children }) {
+  const t = useTexts(texts);
   const { run, isBusy, problem } = useAction(() => action().then(onClose));
   return (
     <Dialog title={title} onClose={onClose}>
@@ -12,7 +15,7 @@ function Question({ title, confirmLabel, action, onClose, children }) {
         <p>{children}</p>
         {problem && <Notice tone="error">{problem}</Notice>}
         <div className="row end">
-          <Button onClick={onClose}>Back</Button>
+          <Button onClick={onClose}>{t('back')}</Button>
           <Button kind="danger" isBusy={isBusy} onClick={run}>
             {confirmLabel}
           </Button>

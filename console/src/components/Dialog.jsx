@@ -1,9 +1,12 @@
 import { X } from 'lucide-react';
 import { useEffect, useId, useRef } from 'react';
+import { useTexts } from '../hooks/useTexts';
 import { Button } from './Button';
+import { texts } from './texts';
 
 /** Modal for as long as it is mounted. Escape and the cross both call `onClose`. */
 export function Dialog({ title, onClose, isWide, children }) {
+  const t = useTexts(texts);
   const dialog = useRef(null);
   const titleId = useId();
   useEffect(() => {
@@ -28,7 +31,7 @@ export function Dialog({ title, onClose, isWide, children }) {
     >
       <header>
         <h2 id={titleId}>{title}</h2>
-        <Button kind="quiet" icon={X} aria-label="Close" onClick={onClose} />
+        <Button kind="quiet" icon={X} aria-label={t('close')} onClick={onClose} />
       </header>
       {children}
     </dialog>

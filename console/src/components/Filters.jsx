@@ -1,9 +1,10 @@
 import { Search } from 'lucide-react';
 import { useState } from 'react';
-import { labelOf } from '../labels';
+import { useTexts } from '../hooks/useTexts';
 import { Button } from './Button';
+import { texts } from './texts';
 
-export function Tabs({ label, options, value, onChange }) {
+export function Tabs({ label, options, nameOf, value, onChange }) {
   return (
     <div className="tabs" role="group" aria-label={label}>
       {options.map((option) => (
@@ -13,7 +14,7 @@ export function Tabs({ label, options, value, onChange }) {
           aria-pressed={option === value}
           onClick={() => onChange(option)}
         >
-          {labelOf(option)}
+          {nameOf(option)}
         </button>
       ))}
     </div>
@@ -22,6 +23,7 @@ export function Tabs({ label, options, value, onChange }) {
 
 /** Searches on Enter, and shows everything again when it is emptied. */
 export function SearchBox({ label, value, onSearch }) {
+  const t = useTexts(texts);
   const [text, setText] = useState(value);
   return (
     <form
@@ -43,7 +45,7 @@ export function SearchBox({ label, value, onSearch }) {
           if (target.value === '') onSearch('');
         }}
       />
-      <Button type="submit" icon={Search} aria-label="Search" />
+      <Button type="submit" icon={Search} aria-label={t('search')} />
     </form>
   );
 }

@@ -1,9 +1,10 @@
 import { MESSAGES } from '@freight/domain/messages/index';
 import { useId } from 'react';
-import { FormProvider, useFormContext, useFormState } from 'react-hook-form';
-import { labelOf } from '../labels';
+import { FormProvider, get, useFormContext, useFormState } from 'react-hook-form';
+import { useLanguage, useTexts } from '../hooks/useTexts';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { texts } from './texts';
 
 /** Lays out a `useServerForm`: its fields, a failed save's message, and its two buttons. */
 export function Form({
@@ -14,12 +15,13 @@ export function Form({
   onLeave,
   children,
 }) {
-  const { form, submit, discard, wasRestored } = serverForm;
-  const { errors, isSubmitting, isDirty } = useFormState({ control: form.control });
+  const t = useTexts(texts);
+  const { form, submit, failure, discard, wasRestored } = serverForm;
+  const { isSubmitting, isDirty } = useFormState({ control: form.control });
   const hasText = isDirty || wasRestored;
 
   function leave() {
-    if (hasText && !confirm('Discard what you typed?')) return;
+    if (hasText && !confirm(t('discardQuestion'))) return;
     discard();
     onLeave();
   }
@@ -27,13 +29,17 @@ export function Form({
   return (
     <FormProvider {...form}>
       <form className="stack" noValidate onSubmit={submit}>
-        {wasRestored && <Notice tone="neutral">What you typed earlier is still here.</Notice>}
+        {wasRestored && <Notice tone="neutral">{t('restored')}</Notice>}
         <fieldset className="stack" disabled={isReadOnly}>
           {children}
         </fieldset>
-        {errors.root && <Notice tone="error">{errors.root.message}</Notice>}
+        {failure && (
+          <Notice tone="error">
+            {failure.code === 'id_reused' ? t('savedEarlier') : failure.message}
+          </Notice>
+        )}
         <div className="row end">
-          <Button onClick={leave}>{hasText ? 'Discard' : 'Back'}</Button>
+          <Button onClick={leave}>{hasText ? t('discard') : t('back')}</Button>
           <Button type="submit" kind={submitKind} isBusy={isSubmitting} disabled={isReadOnly}>
             {submitLabel}
           </Button>
@@ -46,9 +52,11 @@ export function Form({
 /** A label, a hint and an error around `children(props)`, which draws the control. */
 export function FieldFrame({ name, label, hint, children }) {
   const id = useId();
+  const language = useLanguage();
   const { errors } = useFormState({ name });
+  const message = get(errors, name)?.message;
   // The schemas name a message by its key; the server sends it as text.
-  const problem = MESSAGES[errors[name]?.message]?.en ?? errors[name]?.message;
+  const problem = MESSAGES[message]?.[language] ?? message;
   const note = problem ?? hint;
   return (
     <div className="field">
@@ -80,13 +88,14 @@ export function TextField({ name, label, hint, onChange, ...rest }) {
   );
 }
 
-export function SelectField({ name, label, hint, options, nameOf = labelOf }) {
+export function SelectField({ name, label, hint, options, nameOf }) {
+  const t = useTexts(texts);
   const { register } = useFormContext();
   return (
     <FieldFrame name={name} label={label} hint={hint}>
       {(props) => (
         <select {...props} {...register(name)}>
-          <option value="">Choose…</option>
+          <option value="">{t('choose')}</option>
           {options.map((option) => (
             <option key={option} value={option}>
               {nameOf(option)}

@@ -1,9 +1,12 @@
+import { useTexts } from '../hooks/useTexts';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { texts } from './texts';
 
 export function Loading() {
+  const t = useTexts(texts);
   return (
-    <div className="loading" role="status" aria-label="Loading">
+    <div className="loading" role="status" aria-label={t('loading')}>
       <span />
       <span />
       <span />
@@ -13,11 +16,12 @@ export function Loading() {
 
 /** Draws an SWR query. When a refresh fails, what was loaded stays on screen under the error. */
 export function Loadable({ query: { data, error, mutate }, children }) {
+  const t = useTexts(texts);
   return (
     <>
       {error && (
-        <Notice tone="error" action={<Button onClick={() => mutate()}>Try again</Button>}>
-          {error.message} {data && 'What you see may be out of date.'}
+        <Notice tone="error" action={<Button onClick={() => mutate()}>{t('retry')}</Button>}>
+          {error.message} {data && t('outOfDate')}
         </Notice>
       )}
       {data ? children(data) : !error && <Loading />}

@@ -1,11 +1,15 @@
 import { ChevronLeft } from 'lucide-react';
 import { Link } from 'wouter';
+import { useConsole } from '../hooks/useConsole';
+import { useTexts } from '../hooks/useTexts';
+import { texts } from './texts';
 
 /** `back` is `{href, label}`. */
 export function Page({ title, badge, back, actions, children }) {
+  const t = useTexts(texts);
   return (
     <>
-      <title>{`${title} · Freight operations`}</title>
+      <title>{t('tabTitle', { title })}</title>
       <header className="page-header">
         <div>
           {back && (
@@ -51,4 +55,11 @@ export function Facts({ facts }) {
   );
 }
 
-export const PhoneLink = ({ phone }) => <a href={`tel:${phone}`}>{phone}</a>;
+export function PhoneLink({ phone }) {
+  const { format } = useConsole();
+  return (
+    <a href={`tel:${phone}`} className="unbroken">
+      {format.phone(phone)}
+    </a>
+  );
+}

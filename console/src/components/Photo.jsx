@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useConsole } from '../hooks/useConsole';
+import { useTexts } from '../hooks/useTexts';
 import { Dialog } from './Dialog';
+import { texts } from './texts';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
@@ -30,18 +32,19 @@ function usePhotoUrl(mediaId) {
 
 /** A thumbnail that opens at full size. */
 export function Photo({ mediaId, title, children }) {
+  const t = useTexts(texts);
   const { url, hasFailed, retry } = usePhotoUrl(mediaId);
   const [isOpen, setOpen] = useState(false);
   return (
     <figure className="photo">
       {hasFailed ? (
         <button type="button" onClick={retry}>
-          Not loaded. Try again
+          {t('photoFailed')}
         </button>
       ) : (
         <button
           type="button"
-          aria-label={`Open: ${title}`}
+          aria-label={t('openPhoto', { title })}
           disabled={!url}
           onClick={() => setOpen(true)}
         >
@@ -53,7 +56,7 @@ export function Photo({ mediaId, title, children }) {
         <Dialog title={title} isWide onClose={() => setOpen(false)}>
           <img src={url} alt={title} />
           <a href={url} download={`${mediaId}.jpg`}>
-            Download
+            {t('download')}
           </a>
         </Dialog>
       )}

@@ -2,5 +2,5 @@ import { createContext, useContext } from 'react';
 
 export const ConsoleContext = createContext(null);
 
-/** The signed-in `session`, the server's `region`, and `format` for that region. */
+/** The signed-in `session`, the server's `region`, its date `today`, and the `format` of domain/text. */
 export const useConsole = () => useContext(ConsoleContext);

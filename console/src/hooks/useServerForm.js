@@ -1,17 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { get, useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { draftOf } from '../api/drafts';
 import { useConsole } from './useConsole';
 
-const SAVED_EARLIER =
-  'An earlier try was saved, without your latest edits. Edit that one, or save again to make a second.';
+const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
 
 const changesFrom = (initial, typed) =>
-  Object.fromEntries(
-    Object.entries(typed).filter(([name, value]) => String(value) !== String(initial[name])),
-  );
+  Object.fromEntries(Object.entries(typed).filter(([name, value]) => differ(value, initial[name])));
 
 /**
  * A form checked by the server's own schema. What is typed is kept under `draftName` until it is
@@ -49,22 +46,33 @@ export function useServerForm({ schema, initialValues, draftName, save, onSaved 
     [form, draft, id],
   );
 
-  const submit = form.handleSubmit(async (values) => {
+  const [failure, setFailure] = useState(null);
+  const validateAndSave = form.handleSubmit(async (values) => {
     const edited = changesFrom(initial.current, form.getValues());
     const changed = Object.fromEntries(Object.entries(values).filter(([name]) => name in edited));
     try {
       const saved = await save(values, { changed, id });
       draft.remove();
       onSaved(saved);
-    } catch ({ code, message, fields = {} }) {
-      for (const [name, problem] of Object.entries(fields)) {
-        if (name in initialValues) form.setError(name, { message: problem });
+    } catch (error) {
+      for (const [name, problem] of Object.entries(error.fields ?? {})) {
+        if (get(initialValues, name) !== undefined) form.setError(name, { message: problem });
       }
-      const wasSaved = code === 'id_reused';
-      if (wasSaved) setId(uuid());
-      form.setError('root', { message: wasSaved ? SAVED_EARLIER : message });
+      if (error.code === 'id_reused') setId(uuid());
+      setFailure(error);
     }
   });
 
-  return { form, submit, discard: draft.remove, wasRestored: Object.keys(restored).length > 0 };
+  function submit(event) {
+    setFailure(null);
+    return validateAndSave(event);
+  }
+
+  return {
+    form,
+    submit,
+    failure,
+    discard: draft.remove,
+    wasRestored: Object.keys(restored).length > 0,
+  };
 }

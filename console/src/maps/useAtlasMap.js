@@ -4,6 +4,8 @@ import { ATLAS_CREDIT, mapColours } from '@freight/domain/atlas/mapColours';
 import { boxAround, placeTownLabels } from '@freight/domain/atlas/townLabels';
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
+import { useTexts } from '../hooks/useTexts';
+import { texts } from './texts';
 
 const PIXELS_PER_TOWN = 9000;
 const PIN_RADIUS = 16;
@@ -64,11 +66,13 @@ function keepTownsNamed(map) {
 
 /** A Leaflet map of the bundled outlines and towns, showing the country. Returns `[ref, map]`. */
 export function useAtlasMap() {
+  const t = useTexts(texts);
   const container = useRef(null);
   const [map, setMap] = useState(null);
 
   useEffect(() => {
     const created = L.map(container.current, {
+      zoomControl: false,
       minZoom: 2,
       maxZoom: 15,
       zoomSnap: 0.25,
@@ -87,6 +91,14 @@ export function useAtlasMap() {
     setMap(created);
     return () => created.remove();
   }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    const zoom = L.control
+      .zoom({ zoomInTitle: t('zoomIn'), zoomOutTitle: t('zoomOut') })
+      .addTo(map);
+    return () => zoom.remove();
+  }, [map, t]);
 
   return [container, map];
 }

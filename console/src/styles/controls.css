@@ -88,6 +88,12 @@ input[type='radio'] {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
   gap: 12px;
+  &:empty {
+    display: none;
+  }
+  > :has(textarea) {
+    grid-column: 1 / -1;
+  }
   &.times {
     grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
   }
@@ -167,6 +173,12 @@ legend {
     color: var(--link);
     box-shadow: 0 1px 3px rgb(59 59 59 / 12%);
   }
+}
+
+.languages button {
+  flex: 1;
+  padding: 0 8px;
+  white-space: nowrap;
 }
 
 .search {

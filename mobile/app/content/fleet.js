@@ -8,7 +8,6 @@ export const fleet = {
     addLabel: 'Add vehicle or trailer',
     addTitle: 'What are you adding?',
     vehicle: {
-      name: 'Vehicle',
       nameHelp: 'A truck, van or tractor',
       newTitle: 'New vehicle',
       plate: 'Plate',
@@ -16,7 +15,6 @@ export const fleet = {
       delete: 'Delete vehicle',
     },
     trailer: {
-      name: 'Trailer',
       nameHelp: 'Pulled by a tractor',
       newTitle: 'New trailer',
       plate: 'Trailer plate',
@@ -76,7 +74,6 @@ export const fleet = {
     addLabel: 'Agregar vehículo o remolque',
     addTitle: '¿Qué vas a agregar?',
     vehicle: {
-      name: 'Vehículo',
       nameHelp: 'Un camión, camioneta o tractocamión',
       newTitle: 'Nuevo vehículo',
       plate: 'Placa',
@@ -84,7 +81,6 @@ export const fleet = {
       delete: 'Eliminar vehículo',
     },
     trailer: {
-      name: 'Remolque',
       nameHelp: 'Lo hala un tractocamión',
       newTitle: 'Nuevo remolque',
       plate: 'Placa del remolque',

@@ -104,7 +104,7 @@ export async function tourApp(page, look) {
     await see('vehicles', 'fleet.title');
     for (const kind of ['vehicle', 'trailer']) {
       await tap('fleet.addLabel');
-      await answer(`fleet.${kind}.name`);
+      await answer(`labels.fleetKind.${kind}`);
       await tap('common.save');
       await see(`${kind} form`, page.getByRole('alert').first());
       await back();

@@ -4,10 +4,13 @@ import { Dialog } from '../../components/Dialog';
 import { Form, SelectField, TextField } from '../../components/Form';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
 /** Edits `benefit`, or adds one when it has no id. */
 export function BenefitDialog({ benefit, onSaved, onClose }) {
-  const { session, region } = useConsole();
+  const t = useTexts(texts);
+  const { session, region, format } = useConsole();
   const schema = benefitSchema({ region, now: Date.now });
   const serverForm = useServerForm({
     schema,
@@ -20,18 +23,23 @@ export function BenefitDialog({ benefit, onSaved, onClose }) {
   });
 
   return (
-    <Dialog title={benefit.id ? 'Edit benefit' : 'New benefit'} onClose={onClose}>
-      <Form serverForm={serverForm} submitLabel="Save" onLeave={onClose}>
+    <Dialog title={benefit.id ? t('editBenefit') : t('newBenefit')} onClose={onClose}>
+      <Form serverForm={serverForm} submitLabel={t('save')} onLeave={onClose}>
         <div className="fields">
-          <TextField name="partnerName" label="Partner" />
-          <SelectField name="category" label="Category" options={BENEFIT_CATEGORIES} />
+          <TextField name="partnerName" label={t('partner')} />
+          <SelectField
+            name="category"
+            label={t('category')}
+            options={BENEFIT_CATEGORIES}
+            nameOf={(category) => format.label('benefitCategory', category)}
+          />
         </div>
-        <TextField name="discountText" label="Discount" hint="As drivers will read it." />
+        <TextField name="discountText" label={t('discount')} hint={t('discountHint')} />
         <div className="fields">
-          <TextField name="code" label="Code" />
-          <TextField name="validUntil" label="Valid until" type="date" />
+          <TextField name="code" label={t('code')} />
+          <TextField name="validUntil" label={t('validUntil')} type="date" />
         </div>
-        <TextField name="instructions" label="Instructions" rows={3} />
+        <TextField name="instructions" label={t('instructions')} rows={3} />
       </Form>
     </Dialog>
   );

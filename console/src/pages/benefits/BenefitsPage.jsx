@@ -9,11 +9,13 @@ import { Paged } from '../../components/Paged';
 import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { labelOf } from '../../labels';
 import { BenefitDialog } from './BenefitDialog';
+import { texts } from './texts';
 
 export function BenefitsPage() {
+  const t = useTexts(texts);
   const { session, format } = useConsole();
   const [filters, setFilter] = useUrlFilters({ section: 'current' });
   const list = usePagedList('/ops/benefits', filters);
@@ -23,32 +25,34 @@ export function BenefitsPage() {
 
   const actionsFor = (benefit) =>
     benefit.endedAt ? (
-      <span className="muted">Ended {format.time(benefit.endedAt)}</span>
+      <span className="muted">{t('ended', { time: format.dateTime(benefit.endedAt) })}</span>
     ) : (
       <div className="row end">
-        <Button onClick={() => setEditing(benefit)}>Edit</Button>
+        <Button onClick={() => setEditing(benefit)}>{t('edit')}</Button>
         <ConfirmButton
-          label="End"
-          title={`End ${benefit.partnerName}’s benefit?`}
-          confirmLabel="End benefit"
+          label={t('end')}
+          title={t('endQuestion', { partner: benefit.partnerName })}
+          confirmLabel={t('endConfirm')}
           action={() => end(benefit)}
         >
-          Drivers will no longer see its code. This cannot be undone.
+          {t('endHelp')}
         </ConfirmButton>
       </div>
     );
 
   const columns = [
     {
-      title: 'Partner',
+      title: t('partner'),
       cell: (benefit) => (
-        <TwoLines detail={labelOf(benefit.category)}>{benefit.partnerName}</TwoLines>
+        <TwoLines detail={format.label('benefitCategory', benefit.category)}>
+          {benefit.partnerName}
+        </TwoLines>
       ),
     },
-    { title: 'Discount', cell: (benefit) => benefit.discountText },
-    { title: 'Code', cell: (benefit) => benefit.code },
-    { title: 'Valid until', cell: (benefit) => format.date(benefit.validUntil) },
-    { title: 'Actions', alignsRight: true, cell: actionsFor },
+    { title: t('discount'), cell: (benefit) => benefit.discountText },
+    { title: t('code'), cell: (benefit) => benefit.code },
+    { title: t('validUntil'), cell: (benefit) => format.date(benefit.validUntil) },
+    { title: t('actions'), alignsRight: true, cell: actionsFor },
   ];
 
   function showSaved() {
@@ -59,17 +63,18 @@ export function BenefitsPage() {
 
   return (
     <Page
-      title="Benefits"
+      title={t('title')}
       actions={
         <Button kind="main" icon={Plus} onClick={() => setEditing({})}>
-          New benefit
+          {t('newBenefit')}
         </Button>
       }
     >
       <div className="toolbar">
         <Tabs
-          label="Section"
+          label={t('section')}
           options={['current', 'past']}
+          nameOf={(section) => t(`tabs.${section}`)}
           value={filters.section}
           onChange={(section) => setFilter('section', section)}
         />
@@ -77,12 +82,12 @@ export function BenefitsPage() {
       <Paged
         list={list}
         empty={
-          <Empty icon={BadgePercent} title={`No ${filters.section} benefits`}>
-            Choose New benefit to add a partner’s discount.
+          <Empty icon={BadgePercent} title={t(`none.${filters.section}`)}>
+            {t('noneHelp')}
           </Empty>
         }
       >
-        {(benefits) => <Table label="Benefits" columns={columns} rows={benefits} />}
+        {(benefits) => <Table label={t('title')} columns={columns} rows={benefits} />}
       </Paged>
       {editing && (
         <BenefitDialog benefit={editing} onSaved={showSaved} onClose={() => setEditing(null)} />

@@ -1,16 +1,23 @@
+import { termField } from '@freight/domain/terms/fields';
 import useSWR from 'swr';
 import { Link } from 'wouter';
 import { StatusChip } from '../../components/Chip';
 import { Loadable } from '../../components/Loadable';
 import { Facts, PhoneLink } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
+import { useTexts } from '../../hooks/useTexts';
 import { routeOf } from '../offers/routeOf';
+import { termFacts } from '../offers/termFacts';
+import { texts } from './texts';
+
+const SUMMARY = ['cargoType', 'weightKg', 'deliveryBy', 'payAmount', 'shipperName'].map(termField);
 
 export function AttachedService({ id }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const query = useSWR(`/services/${id}`);
   return (
-    <section className="card stack attached" aria-label="Attached service">
+    <section className="card stack attached" aria-label={t('attached')}>
       <Loadable query={query}>
         {({ status, offer, vehicle }) => (
           <>
@@ -20,16 +27,15 @@ export function AttachedService({ id }) {
             <h2>{routeOf(offer)}</h2>
             <Facts
               facts={{
-                Truck: vehicle.plate,
-                Cargo: `${offer.cargoType}, ${format.kg(offer.weightKg)}`,
-                'Deliver by': format.time(offer.deliveryBy),
-                Pay: format.money(offer.payAmount, offer.currency),
-                Shipper: offer.shipperName,
-                'Shipper phone': offer.shipperPhone && <PhoneLink phone={offer.shipperPhone} />,
+                [t('truck')]: vehicle.plate,
+                ...termFacts(offer, format, { fields: SUMMARY }),
+                [format.term('shipperPhone')]: offer.shipperPhone && (
+                  <PhoneLink phone={offer.shipperPhone} />
+                ),
               }}
             />
             <Link href={`/trips/${id}`} className="button">
-              Open service
+              {t('openService')}
             </Link>
           </>
         )}

@@ -8,9 +8,11 @@ import { PhoneLink } from '../../components/Page';
 import { useAction } from '../../hooks/useAction';
 import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
+import { useTexts } from '../../hooks/useTexts';
 import { AttachedService } from './AttachedService';
 import { Messages } from './Messages';
 import { ReplyBox } from './ReplyBox';
+import { texts } from './texts';
 
 /** The driver is told that support has read a message, so a hidden tab marks nothing. */
 function useMarkRead({ id, lastSeq, agentReadSeq }) {
@@ -29,6 +31,7 @@ function useMarkRead({ id, lastSeq, agentReadSeq }) {
 }
 
 function Thread({ thread, onChange }) {
+  const t = useTexts(texts);
   const { session } = useConsole();
   const [params] = useSearchParams();
   // Set when the agent came from a service to write about it.
@@ -43,15 +46,15 @@ function Thread({ thread, onChange }) {
 
   return (
     <>
-      <section className="card conversation" aria-label="Conversation">
+      <section className="card conversation" aria-label={t('conversation')}>
         <header className="spread">
           <div>
-            <h2>{thread.userName ?? 'New user'}</h2>
+            <h2>{thread.userName ?? t('newUser')}</h2>
             {thread.userPhone && <PhoneLink phone={thread.userPhone} />}
           </div>
           {thread.unansweredSince && (
             <Button isBusy={resolving.isBusy} onClick={resolving.run}>
-              No reply needed
+              {t('resolve')}
             </Button>
           )}
         </header>

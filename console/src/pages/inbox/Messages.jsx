@@ -8,31 +8,32 @@ import { Loadable } from '../../components/Loadable';
 import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
 import { withQuery } from '../../hooks/usePagedList';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
 const NOTABLE_DELAY_MS = 5 * 60_000;
 
 function Message({ message, isSeen, isNewSubject }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const { fromAgent, sentAt, writtenAt, service } = message;
   const wasDelayed = Date.parse(sentAt) - Date.parse(writtenAt) > NOTABLE_DELAY_MS;
   const details = [
     fromAgent && message.senderName,
     wasDelayed
-      ? `Written ${format.time(writtenAt)}, arrived ${format.time(sentAt)}`
-      : format.time(sentAt),
-    fromAgent && isSeen && 'Seen',
+      ? t('delayed', { written: format.dateTime(writtenAt), arrived: format.dateTime(sentAt) })
+      : format.dateTime(sentAt),
+    fromAgent && isSeen && t('seen'),
   ];
   return (
     <>
       {service && isNewSubject && (
         <li className="subject small">
-          <Link href={`/trips/${message.serviceId}`}>
-            About {service.originCity} → {service.destCity}
-          </Link>
+          <Link href={`/trips/${message.serviceId}`}>{t('about', service)}</Link>
         </li>
       )}
       <li className={fromAgent ? 'bubble own' : 'bubble'}>
-        {message.mediaId && <Photo mediaId={message.mediaId} title="Chat photo" />}
+        {message.mediaId && <Photo mediaId={message.mediaId} title={t('chatPhoto')} />}
         <p className="typed">{message.text}</p>
         <small>{details.filter(Boolean).join(' · ')}</small>
       </li>
@@ -41,6 +42,7 @@ function Message({ message, isSeen, isNewSubject }) {
 }
 
 export function Messages({ thread }) {
+  const t = useTexts(texts);
   const query = useSWRInfinite((index, newer) =>
     newer?.nextCursor === null
       ? null
@@ -54,15 +56,15 @@ export function Messages({ thread }) {
 
   return (
     // The column is reversed in the style sheet, which keeps it scrolled to the newest message.
-    <div className="messages" role="log" aria-label="Messages" tabIndex={0}>
+    <div className="messages" role="log" aria-label={t('messages')} tabIndex={0}>
       <div className="stack">
         <Loadable query={query}>
           {(pages) => {
             const messages = pages.toReversed().flatMap(({ items }) => items);
             if (messages.length === 0) {
               return (
-                <Empty icon={MessageCircle} title="No messages yet">
-                  Write the first one below.
+                <Empty icon={MessageCircle} title={t('noMessages')}>
+                  {t('noMessagesHelp')}
                 </Empty>
               );
             }
@@ -73,7 +75,7 @@ export function Messages({ thread }) {
                     isBusy={size > pages.length && !query.error}
                     onClick={() => setSize(pages.length + 1)}
                   >
-                    Show earlier messages
+                    {t('showEarlier')}
                   </Button>
                 )}
                 <ol>

@@ -2,9 +2,12 @@ import { Paperclip, SendHorizontal, X } from 'lucide-react';
 import { useRef } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 import { useReply } from './useReply';
 
 export function ReplyBox(props) {
+  const t = useTexts(texts);
   const reply = useReply(props);
   const chooser = useRef(null);
 
@@ -32,10 +35,10 @@ export function ReplyBox(props) {
       {reply.problem && <Notice tone="error">{reply.problem}</Notice>}
       {reply.photo && (
         <div className="row">
-          <img src={reply.photo.url} alt="Photo to send" />
+          <img src={reply.photo.url} alt={t('reply.photo')} />
           <Button
             icon={X}
-            aria-label="Remove photo"
+            aria-label={t('reply.removePhoto')}
             disabled={reply.isBusy}
             onClick={reply.removePhoto}
           />
@@ -45,13 +48,13 @@ export function ReplyBox(props) {
         <input ref={chooser} type="file" accept="image/*" hidden onChange={handleChoice} />
         <Button
           icon={Paperclip}
-          aria-label="Attach a photo"
+          aria-label={t('reply.attach')}
           disabled={reply.isBusy}
           onClick={() => chooser.current.click()}
         />
         <textarea
-          aria-label="Reply"
-          placeholder="Write a reply, or paste a screenshot"
+          aria-label={t('reply.label')}
+          placeholder={t('reply.placeholder')}
           rows={1}
           value={reply.text}
           readOnly={reply.isBusy}
@@ -63,7 +66,7 @@ export function ReplyBox(props) {
           type="submit"
           kind="main"
           icon={SendHorizontal}
-          aria-label="Send"
+          aria-label={t('reply.send')}
           disabled={!reply.canSend}
         />
       </div>

@@ -1,11 +1,13 @@
 import { LIMITS } from '@freight/domain/limits';
+import { Problem } from '../../language';
+import { texts } from './texts';
 
 const QUALITIES = [0.9, 0.75, 0.6, 0.4];
 
 /** Any picture that the browser can read, as a JPEG of the size that the app sends. */
 export async function toJpeg(file) {
   const picture = await createImageBitmap(file).catch(() => {
-    throw new Error('That file is not a picture that can be read. Choose a PNG or a JPEG.');
+    throw new Problem(texts.reply.notAPicture);
   });
   const scale = Math.min(1, LIMITS.photoLongEdge / Math.max(picture.width, picture.height));
   const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));

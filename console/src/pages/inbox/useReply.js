@@ -4,6 +4,8 @@ import { v4 as uuid } from 'uuid';
 import { draftOf } from '../../api/drafts';
 import { useAction } from '../../hooks/useAction';
 import { useConsole } from '../../hooks/useConsole';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 import { toJpeg } from './toJpeg';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -13,6 +15,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
  * id, so a reply whose answer was lost does not reach the driver twice.
  */
 export function useReply({ threadId, serviceId, onSent }) {
+  const t = useTexts(texts);
   const { session } = useConsole();
   const draft = useMemo(() => draftOf(session.agent, `reply.${threadId}`), [session, threadId]);
   const [reply, setReply] = useState(() => draft.read() ?? { id: uuid(), text: '' });
@@ -60,7 +63,7 @@ export function useReply({ threadId, serviceId, onSent }) {
     photo,
     isBusy,
     canSend: !isBusy && Boolean(reply.text.trim() || photo),
-    problem: attaching.problem ?? (sending.problem && `Not sent. ${sending.problem}`),
+    problem: attaching.problem ?? (sending.problem && `${t('reply.notSent')} ${sending.problem}`),
     setText,
     attach: attaching.run,
     removePhoto: () => setPhoto(null),

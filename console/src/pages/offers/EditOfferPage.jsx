@@ -10,16 +10,18 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
+import { useTexts } from '../../hooks/useTexts';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { routeOf } from './routeOf';
+import { texts } from './texts';
 
 function OfferEditor({ offer, reload }) {
+  const t = useTexts(texts);
   const { session, region } = useConsole();
   const [, navigate] = useLocation();
-  const schema = offerSchema({ region });
   const back = offer.serviceId
-    ? { href: `/trips/${offer.serviceId}`, label: 'Service' }
-    : { href: '/offers', label: 'Offers' };
+    ? { href: `/trips/${offer.serviceId}`, label: t('service') }
+    : { href: '/offers', label: t('title') };
 
   // After a refusal the page shows the offer as it is now, and a second try names that version.
   const patch = (fields) =>
@@ -28,17 +30,18 @@ function OfferEditor({ offer, reload }) {
       .finally(reload);
 
   const serverForm = useServerForm({
-    schema,
-    initialValues: formValuesOf(offer, schema, region),
+    schema: offerSchema({ region }),
+    initialValues: formValuesOf(offer, region),
     draftName: `offer.${offer.id}`,
     save: (terms, { changed }) => patch(changed),
-    onSaved: (saved) => navigate(back.href, { state: { done: `Saved: ${routeOf(saved)}.` } }),
+    onSaved: (saved) =>
+      navigate(back.href, { state: { done: t('saved', { route: routeOf(saved) }) } }),
   });
 
   async function withdraw() {
     await patch({ status: 'withdrawn' });
     serverForm.discard();
-    navigate('/offers', { state: { done: `Withdrawn: ${routeOf(offer)}.` } });
+    navigate('/offers', { state: { done: t('withdrawn', { route: routeOf(offer) }) } });
   }
 
   return (
@@ -49,35 +52,30 @@ function OfferEditor({ offer, reload }) {
       actions={
         offer.status === 'open' && (
           <ConfirmButton
-            label="Withdraw"
-            title="Withdraw this offer?"
-            confirmLabel="Withdraw offer"
+            label={t('withdraw')}
+            title={t('withdrawQuestion')}
+            confirmLabel={t('withdrawConfirm')}
             action={withdraw}
           >
-            Drivers will no longer see it. This cannot be undone.
+            {t('withdrawHelp')}
           </ConfirmButton>
         )
       }
     >
-      {offer.isExpired && (
-        <Notice tone="warning">
-          The pickup window has passed, so drivers do not see this offer. New times bring it back.
-        </Notice>
-      )}
-      {!offer.isEditable && <Notice tone="neutral">This offer can no longer be changed.</Notice>}
+      {offer.isExpired && <Notice tone="warning">{t('expired')}</Notice>}
+      {!offer.isEditable && <Notice tone="neutral">{t('locked')}</Notice>}
       {offer.isEditable && offer.serviceId && (
         <Notice tone="warning">
-          A driver has taken this offer. Saving changes the terms of{' '}
-          <Link href={back.href}>their service</Link>, and tells them what changed.
+          {t('taken')} <Link href={back.href}>{t('openService')}</Link>
         </Notice>
       )}
       <Form
         serverForm={serverForm}
-        submitLabel="Save changes"
+        submitLabel={t('save')}
         isReadOnly={!offer.isEditable}
         onLeave={() => navigate(back.href)}
       >
-        <OfferFields currency={offer.currency} />
+        <OfferFields />
       </Form>
     </Page>
   );

@@ -4,25 +4,28 @@ import { Form } from '../../components/Form';
 import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
+import { useTexts } from '../../hooks/useTexts';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { routeOf } from './routeOf';
+import { texts } from './texts';
 
 export function NewOfferPage() {
+  const t = useTexts(texts);
   const { session, region } = useConsole();
   const [, navigate] = useLocation();
-  const schema = offerSchema({ region });
   const serverForm = useServerForm({
-    schema,
-    initialValues: formValuesOf(null, schema, region),
+    schema: offerSchema({ region }),
+    initialValues: formValuesOf(null, region),
     draftName: 'offer.new',
     save: (terms, { id }) => session.send('POST', '/ops/offers', { ...terms, id }),
-    onSaved: (offer) => navigate('/offers', { state: { done: `Published: ${routeOf(offer)}.` } }),
+    onSaved: (offer) =>
+      navigate('/offers', { state: { done: t('published', { route: routeOf(offer) }) } }),
   });
 
   return (
-    <Page title="New offer" back={{ href: '/offers', label: 'Offers' }}>
-      <Form serverForm={serverForm} submitLabel="Publish" onLeave={() => navigate('/offers')}>
-        <OfferFields currency={region.currency} />
+    <Page title={t('newOffer')} back={{ href: '/offers', label: t('title') }}>
+      <Form serverForm={serverForm} submitLabel={t('publish')} onLeave={() => navigate('/offers')}>
+        <OfferFields />
       </Form>
     </Page>
   );

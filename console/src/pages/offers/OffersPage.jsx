@@ -11,53 +11,61 @@ import { Paged } from '../../components/Paged';
 import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { labelOf } from '../../labels';
 import { routeOf } from './routeOf';
+import { texts } from './texts';
 
-const columnsFor = (format) => [
+const columnsFor = (t, format) => [
   {
-    title: 'Route',
+    title: t('groups.route'),
     cell: (offer) => (
-      <TwoLines detail={format.km(offer.distanceKm)}>
+      <TwoLines detail={format.distance(offer.distanceKm)}>
         <Link href={`/offers/${offer.id}`}>{routeOf(offer)}</Link>
       </TwoLines>
     ),
   },
   {
-    title: 'Cargo',
+    title: format.term('cargoType'),
     cell: (offer) => (
-      <TwoLines detail={`${format.kg(offer.weightKg)} · ${labelOf(offer.requiredBodyType)}`}>
+      <TwoLines
+        detail={`${format.weight(offer.weightKg)} · ${format.label('bodyType', offer.requiredBodyType)}`}
+      >
         {offer.cargoType}
       </TwoLines>
     ),
   },
   {
-    title: 'Pickup',
+    title: t('pickup'),
     cell: (offer) => (
-      <TwoLines detail={<span className="unbroken">until {format.time(offer.pickupTo)}</span>}>
-        {format.time(offer.pickupFrom)}
+      <TwoLines
+        detail={
+          <span className="unbroken">{t('until', { time: format.dateTime(offer.pickupTo) })}</span>
+        }
+      >
+        {format.dateTime(offer.pickupFrom)}
       </TwoLines>
     ),
   },
-  { title: 'Shipper', cell: (offer) => offer.shipperName },
+  { title: format.term('shipperName'), cell: (offer) => offer.shipperName },
   {
-    title: 'Pay',
+    title: format.term('payAmount'),
     alignsRight: true,
     cell: (offer) => format.money(offer.payAmount, offer.currency),
   },
   {
-    title: 'Status',
+    title: t('status'),
     cell: (offer) => (
       <div className="row">
         <StatusChip status={offer.isExpired ? 'expired' : offer.status} />
-        {offer.serviceId && <Link href={`/trips/${offer.serviceId}`}>Service</Link>}
+        {offer.serviceId && <Link href={`/trips/${offer.serviceId}`}>{t('service')}</Link>}
       </div>
     ),
   },
 ];
 
 export function OffersPage() {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const [filters, setFilter] = useUrlFilters({ status: 'open', search: '' });
   const list = usePagedList('/ops/offers', filters);
@@ -65,24 +73,25 @@ export function OffersPage() {
 
   return (
     <Page
-      title="Offers"
+      title={t('title')}
       actions={
         <Link href="/offers/new" className="button main">
           <Plus size={18} />
-          New offer
+          {t('newOffer')}
         </Link>
       }
     >
       {done && <Notice tone="success">{done}</Notice>}
       <div className="toolbar">
         <Tabs
-          label="Status"
+          label={t('status')}
           options={[...OFFER_STATUSES, 'expired']}
+          nameOf={(status) => t(`tabs.${status}`)}
           value={filters.status}
           onChange={(status) => setFilter('status', status)}
         />
         <SearchBox
-          label="Town or shipper"
+          label={t('search')}
           value={filters.search}
           onSearch={(search) => setFilter('search', search)}
         />
@@ -90,14 +99,12 @@ export function OffersPage() {
       <Paged
         list={list}
         empty={
-          <Empty icon={Package} title={`No ${filters.status} offers`}>
-            {filters.search
-              ? 'Try another name, or empty the search box.'
-              : 'Choose New offer to publish a shipper’s request.'}
+          <Empty icon={Package} title={t(`none.${filters.status}`)}>
+            {filters.search ? t('noMatchHelp') : t('noneHelp')}
           </Empty>
         }
       >
-        {(offers) => <Table label="Offers" columns={columnsFor(format)} rows={offers} />}
+        {(offers) => <Table label={t('title')} columns={columnsFor(t, format)} rows={offers} />}
       </Paged>
     </Page>
   );

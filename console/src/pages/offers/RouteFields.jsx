@@ -1,10 +1,19 @@
 import { destinationOf, metresBetween, originOf } from '@freight/domain/distance';
+import { termField } from '@freight/domain/terms/fields';
 import { readDegrees } from '@freight/domain/typed';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { TextField } from '../../components/Form';
+import { useTexts } from '../../hooks/useTexts';
+import { TermField } from './TermField';
+import { texts } from './texts';
 import { TownField } from './TownField';
 
-const ENDS = { origin: 'Origin', dest: 'Destination' };
+const ENDS = ['origin', 'dest'];
+
+/** The terms that `RouteFields` fills. */
+export const ROUTE_TERMS = [
+  ...ENDS.flatMap((end) => ['City', 'Department', 'Lat', 'Lng'].map((part) => end + part)),
+  'distanceKm',
+];
 
 /** Whole kilometres between the typed points, as text; empty until there are two. */
 function straightLineOf(values) {
@@ -16,6 +25,7 @@ function straightLineOf(values) {
 }
 
 export function RouteFields() {
+  const t = useTexts(texts);
   const { getValues, setValue } = useFormContext();
   const { isSubmitted } = useFormState();
   const values = useWatch();
@@ -45,27 +55,24 @@ export function RouteFields() {
 
   return (
     <>
-      {Object.entries(ENDS).map(([end, title]) => (
+      {ENDS.map((end) => (
         <div key={end} className="fields">
           <TownField
-            name={`${end}City`}
-            label={`${title} town`}
-            hint={values[`${end}Department`] || 'Or enter coordinates.'}
+            term={termField(`${end}City`)}
+            hint={values[`${end}Department`] || t('orCoordinates')}
             onType={() => forgetTown(end)}
             onPick={(town) => place(end, town)}
           />
-          <TextField name={`${end}Lat`} label={`${title} latitude`} onChange={followPoint} />
-          <TextField name={`${end}Lng`} label={`${title} longitude`} onChange={followPoint} />
+          <TermField term={termField(`${end}Lat`)} onChange={followPoint} />
+          <TermField term={termField(`${end}Lng`)} onChange={followPoint} />
         </div>
       ))}
-      <TextField
-        name="distanceKm"
-        label="Distance (km)"
-        inputMode="decimal"
+      <TermField
+        term={termField('distanceKm')}
         hint={
           isStraightLine
-            ? 'This is the straight line. Enter the road distance if you know it.'
-            : straightLine && `The straight line is ${straightLine} km.`
+            ? t('isStraightLine')
+            : straightLine && t('straightLine', { km: straightLine })
         }
       />
     </>

@@ -3,6 +3,9 @@ import { foldText } from '@freight/domain/foldText';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '../../components/Form';
+import { useTexts } from '../../hooks/useTexts';
+import { useTermLabel } from './TermField';
+import { texts } from './texts';
 
 const fullNameOf = (town) => `${town.name}, ${town.department}`;
 
@@ -14,7 +17,10 @@ function townNamed(text, towns) {
 }
 
 /** A text box that suggests towns. A place that is not in the list can still be typed. */
-export function TownField({ name, label, hint, onType, onPick }) {
+export function TownField({ term, hint, onType, onPick }) {
+  const t = useTexts(texts);
+  const { name } = term;
+  const label = useTermLabel(term);
   const { field } = useController({ name });
   const [isOpen, setOpen] = useState(false);
   const [active, setActive] = useState(0);
@@ -69,7 +75,7 @@ export function TownField({ name, label, hint, onType, onPick }) {
           <ul
             id={`${props.id}-towns`}
             role="listbox"
-            aria-label="Towns"
+            aria-label={t('towns')}
             className="suggestions"
             hidden={towns.length === 0}
             // Keeps the focus in the box, so that the list is still there for the click.

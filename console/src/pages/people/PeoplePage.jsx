@@ -1,3 +1,4 @@
+import { roleOf } from '@freight/domain/vocabulary';
 import { UserSearch } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'wouter';
@@ -10,56 +11,60 @@ import { Paged } from '../../components/Paged';
 import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
 import { usePagedList } from '../../hooks/usePagedList';
-import { labelOf } from '../../labels';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
 const PAGE_ROWS = 10;
 
-function Claim({ person, field, name, onReleased }) {
-  const { session } = useConsole();
+function Claim({ person, field, onReleased }) {
+  const t = useTexts(texts);
+  const { session, format } = useConsole();
   const value = person[field];
-  if (!value) return <span className="muted">Released</span>;
+  if (!value) return <span className="muted">{t('isReleased')}</span>;
+  const shown = format[field](value);
   const release = () =>
     session
       .send('POST', `/ops/users/${person.id}/release`, { [field]: value })
-      .then(() => onReleased(value));
+      .then(() => onReleased(shown));
   return (
     <div className="spread">
-      {value}
+      {shown}
       <ConfirmButton
-        label={`Release ${name}`}
-        title={`Release ${value}?`}
-        confirmLabel="Release"
+        label={t(`release.${field}`)}
+        title={t('releaseQuestion', { value: shown })}
+        confirmLabel={t('releaseConfirm')}
         action={release}
       >
-        It is taken off {person.fullName}’s profile, so that its real holder can register with it.
+        {t('releaseHelp', { name: person.fullName })}
       </ConfirmButton>
     </div>
   );
 }
 
 function Person({ person, onReleased }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
-  const claim = (field, name) => <Claim {...{ person, field, name, onReleased }} />;
+  const claim = (field) => <Claim {...{ person, field, onReleased }} />;
   return (
     <Card title={person.fullName}>
       <div className="person">
         <Facts
           facts={{
-            Phone: claim('phone', 'phone'),
-            'National ID': claim('nationalId', 'ID'),
-            'Google account': person.email,
-            Role: person.roles.map(labelOf).join(', '),
-            Registered: format.time(person.createdAt),
+            [t('phone')]: claim('phone'),
+            [t('nationalId')]: claim('nationalId'),
+            [t('account')]: person.email,
+            [t('role')]: format.label('role', roleOf(person.roles)),
+            [t('registered')]: format.dateTime(person.createdAt),
           }}
         />
         <div className="stack">
           {person.licencePhotoId && (
-            <Photo mediaId={person.licencePhotoId} title="Driver’s licence">
-              Licence {person.licenceNumber}
+            <Photo mediaId={person.licencePhotoId} title={t('licence')}>
+              {t('licenceNumber', { number: person.licenceNumber })}
             </Photo>
           )}
           <Link href={`/inbox/${person.id}`} className="button">
-            Write to them
+            {t('write')}
           </Link>
         </div>
       </div>
@@ -68,6 +73,7 @@ function Person({ person, onReleased }) {
 }
 
 function Results({ search }) {
+  const t = useTexts(texts);
   const list = usePagedList('/ops/users', { search }, { pageRows: PAGE_ROWS });
   const [released, setReleased] = useState(null);
   function showReleased(value) {
@@ -76,12 +82,12 @@ function Results({ search }) {
   }
   return (
     <>
-      {released && <Notice tone="success">Released {released}.</Notice>}
+      {released && <Notice tone="success">{t('released', { value: released })}</Notice>}
       <Paged
         list={list}
         empty={
-          <Empty icon={UserSearch} title="Nobody matches">
-            A phone or national ID has to be typed in full. If nobody holds it, it is free to use.
+          <Empty icon={UserSearch} title={t('noMatch')}>
+            {t('noMatchHelp')}
           </Empty>
         }
       >
@@ -96,16 +102,17 @@ function Results({ search }) {
 }
 
 export function PeoplePage() {
+  const t = useTexts(texts);
   // Not in the address, which would leave people's numbers in the browser's history.
   const [search, setSearch] = useState('');
   return (
-    <Page title="People">
-      <SearchBox label="Phone, national ID or name" value={search} onSearch={setSearch} />
+    <Page title={t('title')}>
+      <SearchBox label={t('search')} value={search} onSearch={setSearch} />
       {search ? (
         <Results key={search} search={search} />
       ) : (
-        <Empty icon={UserSearch} title="Find a driver or an owner">
-          Write to them, or release a phone or national ID that they claimed falsely.
+        <Empty icon={UserSearch} title={t('start')}>
+          {t('startHelp')}
         </Empty>
       )}
     </Page>

@@ -8,17 +8,19 @@ import { Paged } from '../../components/Paged';
 import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { usePagedList } from '../../hooks/usePagedList';
-import { labelOf } from '../../labels';
+import { useTexts } from '../../hooks/useTexts';
 import { Submission } from './Submission';
+import { texts } from './texts';
 
 function Queue({ items, reload, onDone }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   // A copy, so that a refresh of the queue never swaps the documents that the agent is judging.
   const [shown, setShown] = useState(items[0]);
   const latest = items.find(({ id }) => id === shown.id);
 
   async function finish(status) {
-    onDone(`${shown.plate} is ${status}.`);
+    onDone({ status, plate: shown.plate });
     const others = items.filter(({ id }) => id !== shown.id);
     const next = others[items.indexOf(latest)] ?? others[0];
     await reload();
@@ -27,7 +29,7 @@ function Queue({ items, reload, onDone }) {
 
   return (
     <div className="master-detail">
-      <ul className="card picker" aria-label="Waiting for review">
+      <ul className="card picker" aria-label={t('queue')}>
         {items.map((item) => (
           <li key={item.id}>
             <button
@@ -37,10 +39,10 @@ function Queue({ items, reload, onDone }) {
             >
               <span className="spread">
                 <strong>{item.plate}</strong>
-                <span className="muted small">{format.time(item.updatedAt)}</span>
+                <span className="muted small">{format.dateTime(item.updatedAt)}</span>
               </span>
               <span className="muted small">
-                {labelOf(item.kind)} · {item.owner.fullName}
+                {format.label('fleetKind', item.kind)} · {item.owner.fullName}
               </span>
             </button>
           </li>
@@ -59,18 +61,22 @@ function Queue({ items, reload, onDone }) {
 }
 
 export function ReviewPage() {
+  const t = useTexts(texts);
   const { mutate } = useSWRConfig();
   const list = usePagedList('/ops/reviews', {}, POLLED);
   const [done, setDone] = useState(null);
   const reload = () => Promise.all([list.mutate(), mutate('/ops/summary')]);
 
   return (
-    <Page title="Review" badge={done && <Notice tone="success">{done}</Notice>}>
+    <Page
+      title={t('title')}
+      badge={done && <Notice tone="success">{t(`done.${done.status}`, done)}</Notice>}
+    >
       <Paged
         list={list}
         empty={
-          <Empty icon={ClipboardCheck} title="Nothing is waiting for review">
-            New and edited vehicles and trailers appear here, oldest first.
+          <Empty icon={ClipboardCheck} title={t('none')}>
+            {t('noneHelp')}
           </Empty>
         }
       >

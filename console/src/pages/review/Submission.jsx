@@ -11,35 +11,42 @@ import { Photo } from '../../components/Photo';
 import { useAction } from '../../hooks/useAction';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
-import { labelOf } from '../../labels';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
 function Expiry({ date }) {
-  const { format } = useConsole();
+  const t = useTexts(texts);
+  const { format, today } = useConsole();
   return (
     <>
-      {format.date(date)} {date < format.today() && <Chip tone="error">Expired</Chip>}
+      {format.date(date)} {date < today && <Chip tone="error">{t('expired')}</Chip>}
     </>
   );
 }
 
 function Person({ person }) {
+  const t = useTexts(texts);
+  const { format } = useConsole();
+  const { nationalId } = person;
   return (
     <>
-      <Link href={`/inbox/${person.id}`} title="Write to them">
+      <Link href={`/inbox/${person.id}`} title={t('write')}>
         {person.fullName}
       </Link>
       <div className="muted small">
-        ID {person.nationalId ?? 'released'} {person.phone && <PhoneLink phone={person.phone} />}
+        {nationalId ? t('nationalId', { number: format.nationalId(nationalId) }) : t('idReleased')}
       </div>
+      <div className="small">{person.phone && <PhoneLink phone={person.phone} />}</div>
     </>
   );
 }
 
 function Documents({ item }) {
+  const t = useTexts(texts);
   const documents = Object.entries({
-    'Registration card': item.registrationPhotoId,
-    Insurance: item.insurancePhotoId,
-    'Driver’s licence': item.driver?.licencePhotoId,
+    [t('documents.registration')]: item.registrationPhotoId,
+    [t('documents.insurance')]: item.insurancePhotoId,
+    [t('documents.licence')]: item.driver?.licencePhotoId,
   }).filter(([, mediaId]) => mediaId);
   return (
     <div className="photos large">
@@ -53,26 +60,28 @@ function Documents({ item }) {
 }
 
 function Details({ item }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const { driver } = item;
   const isVehicle = item.kind === 'vehicle';
-  const missingDriver = isVehicle && <Chip tone="warning">No driver</Chip>;
+  const missingDriver = isVehicle && <Chip tone="warning">{t('noDriver')}</Chip>;
   return (
     <div className="halves">
       <Facts
         facts={{
-          Type: isVehicle ? labelOf(item.bodyType) : item.trailerType,
-          Model: isVehicle && `${item.brand} ${item.modelYear}`,
-          Capacity: format.kg(item.capacityKg),
-          'Insured until': isVehicle && <Expiry date={item.insuranceExpiry} />,
+          [t('type')]: isVehicle ? format.label('bodyType', item.bodyType) : item.trailerType,
+          [t('model')]: isVehicle && `${item.brand} ${item.modelYear}`,
+          [t('capacity')]: format.weight(item.capacityKg),
+          [t('insuredUntil')]: isVehicle && <Expiry date={item.insuranceExpiry} />,
         }}
       />
       <Facts
         facts={{
-          Owner: <Person person={item.owner} />,
-          Driver: driver ? <Person person={driver} /> : missingDriver,
-          Licence: driver?.licenceNumber && `${driver.licenceNumber} · ${driver.licenceCategory}`,
-          'Licence until': driver?.licenceExpiry && <Expiry date={driver.licenceExpiry} />,
+          [format.label('role', 'owner')]: <Person person={item.owner} />,
+          [format.label('role', 'driver')]: driver ? <Person person={driver} /> : missingDriver,
+          [t('licence')]:
+            driver?.licenceNumber && `${driver.licenceNumber} · ${driver.licenceCategory}`,
+          [t('licenceUntil')]: driver?.licenceExpiry && <Expiry date={driver.licenceExpiry} />,
         }}
       />
     </div>
@@ -80,6 +89,7 @@ function Details({ item }) {
 }
 
 function RejectDialog({ item, send, onRejected, onClose }) {
+  const t = useTexts(texts);
   const serverForm = useServerForm({
     schema: reviewSchema,
     initialValues: { status: 'rejected', rejectReason: '', version: item.version },
@@ -88,14 +98,9 @@ function RejectDialog({ item, send, onRejected, onClose }) {
     onSaved: onRejected,
   });
   return (
-    <Dialog title={`Reject ${item.plate}`} onClose={onClose}>
-      <Form serverForm={serverForm} submitLabel="Reject" submitKind="danger" onLeave={onClose}>
-        <TextField
-          name="rejectReason"
-          label="Reason"
-          hint="The owner reads this, so say what to correct."
-          rows={3}
-        />
+    <Dialog title={t('rejectTitle', { plate: item.plate })} onClose={onClose}>
+      <Form serverForm={serverForm} submitLabel={t('reject')} submitKind="danger" onLeave={onClose}>
+        <TextField name="rejectReason" label={t('reason')} hint={t('reasonHint')} rows={3} />
       </Form>
     </Dialog>
   );
@@ -103,7 +108,8 @@ function RejectDialog({ item, send, onRejected, onClose }) {
 
 /** One vehicle or trailer as the agent opened it. `latest` is what the queue holds for it now. */
 export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }) {
-  const { session } = useConsole();
+  const t = useTexts(texts);
+  const { session, format } = useConsole();
   const [isRejecting, setRejecting] = useState(false);
   const send = (verdict) =>
     session.send('POST', `/ops/${item.kind}s/${item.id}/review`, verdict).catch((error) => {
@@ -120,32 +126,28 @@ export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }
     <section className="card stack" aria-label={item.plate}>
       <div className="spread">
         <h2>
-          {labelOf(item.kind)} {item.plate}
+          {format.label('fleetKind', item.kind)} {item.plate}
         </h2>
         <div className="row">
           <Button kind="danger" disabled={isStale} onClick={() => setRejecting(true)}>
-            Reject
+            {t('reject')}
           </Button>
           <Button kind="main" disabled={isStale} isBusy={approval.isBusy} onClick={approval.run}>
-            Approve
+            {t('approve')}
           </Button>
         </div>
       </div>
       {isStale && (
         <Notice
           tone="warning"
-          action={
-            <Button onClick={onShowLatest}>{latest ? 'Show the new version' : 'Next'}</Button>
-          }
+          action={<Button onClick={onShowLatest}>{latest ? t('showNew') : t('next')}</Button>}
         >
-          {latest
-            ? 'The owner has changed this since you opened it.'
-            : 'This is no longer waiting.'}
+          {latest ? t('changed') : t('gone')}
         </Notice>
       )}
       {approval.problem && !isStale && <Notice tone="error">{approval.problem}</Notice>}
       {item.plateHolder && (
-        <Notice tone="warning">This plate is already approved for {item.plateHolder}.</Notice>
+        <Notice tone="warning">{t('plateHeld', { name: item.plateHolder })}</Notice>
       )}
       <Documents item={item} />
       <Details item={item} />

@@ -4,14 +4,15 @@ import { Dialog } from '../../components/Dialog';
 import { Form, SelectField, TextField } from '../../components/Form';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
-const OUTCOMES = { reopen: 'Reopen it for other drivers', withdraw: 'Withdraw it' };
+const OUTCOMES = ['reopen', 'withdraw'];
 
-const schema = opsCancelSchema
-  .pick({ note: true })
-  .extend({ outcome: choice(Object.keys(OUTCOMES)) });
+const schema = opsCancelSchema.pick({ note: true }).extend({ outcome: choice(OUTCOMES) });
 
 export function CancelDialog({ service, onCancelled, onClose }) {
+  const t = useTexts(texts);
   const { session, format } = useConsole();
   const serverForm = useServerForm({
     schema,
@@ -27,7 +28,7 @@ export function CancelDialog({ service, onCancelled, onClose }) {
   });
 
   return (
-    <Dialog title={`Cancel the service of ${service.vehicle.plate}?`} onClose={onClose}>
+    <Dialog title={t('cancel.question', { plate: service.vehicle.plate })} onClose={onClose}>
       <Form
         serverForm={serverForm}
         submitLabel="Cancel service"
@@ -35,17 +36,16 @@ export function CancelDialog({ service, onCancelled, onClose }) {
         onLeave={onClose}
       >
         <p>
-          This cannot be undone. A driver without signal may be further along than you see, so call
-          first.
+          {t('cancel.warning')}{' '}
           {service.driverLastHeardAt &&
-            ` Their phone was last heard from on ${format.time(service.driverLastHeardAt)}.`}
+            t('cancel.lastHeard', { time: format.dateTime(service.driverLastHeardAt) })}
         </p>
-        <TextField name="note" label="Reason" hint="The driver and the owner read this." rows={3} />
+        <TextField name="note" label={t('cancel.reason')} hint={t('cancel.reasonHint')} rows={3} />
         <SelectField
           name="outcome"
-          label="What happens to the offer"
-          options={Object.keys(OUTCOMES)}
-          nameOf={(outcome) => OUTCOMES[outcome]}
+          label={t('cancel.outcome')}
+          options={OUTCOMES}
+          nameOf={(outcome) => t(`cancel.outcomes.${outcome}`)}
         />
       </Form>
     </Dialog>

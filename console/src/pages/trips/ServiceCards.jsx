@@ -3,17 +3,23 @@ import { Chip } from '../../components/Chip';
 import { Card, Facts, PhoneLink } from '../../components/Page';
 import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
-import { labelOf } from '../../labels';
+import { useTexts } from '../../hooks/useTexts';
+import { termFacts } from '../offers/termFacts';
+import { texts } from './texts';
+
+// The page's title and the People card show these.
+const PLACED = ['originCity', 'destCity', 'shipperName', 'shipperPhone'];
 
 function Contact({ name, phone, chatHref }) {
+  const t = useTexts(texts);
   return (
     <>
-      {name ?? 'Deleted account'}
+      {name ?? t('people.deleted')}
       <div className="row">
         {phone && <PhoneLink phone={phone} />}
         {name && chatHref && (
-          <Link href={chatHref} aria-label={`Write to ${name}`}>
-            Write
+          <Link href={chatHref} aria-label={t('people.writeTo', { name })}>
+            {t('people.write')}
           </Link>
         )}
       </div>
@@ -22,16 +28,20 @@ function Contact({ name, phone, chatHref }) {
 }
 
 export function People({ service: { id, offer }, row: { driver, owner } }) {
+  const t = useTexts(texts);
+  const { format } = useConsole();
   const contact = (user) => (
     <Contact name={user.fullName} phone={user.phone} chatHref={`/inbox/${user.id}?service=${id}`} />
   );
   return (
-    <Card title="People">
+    <Card title={t('people.title')}>
       <Facts
         facts={{
-          Driver: contact(driver),
-          Owner: owner.id !== driver.id && contact(owner),
-          Shipper: <Contact name={offer.shipperName} phone={offer.shipperPhone} />,
+          [format.label('role', 'driver')]: contact(driver),
+          [format.label('role', 'owner')]: owner.id !== driver.id && contact(owner),
+          [format.term('shipperName')]: (
+            <Contact name={offer.shipperName} phone={offer.shipperPhone} />
+          ),
         }}
       />
     </Card>
@@ -39,19 +49,17 @@ export function People({ service: { id, offer }, row: { driver, owner } }) {
 }
 
 export function Terms({ service: { offer, vehicle, trailer } }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   return (
-    <Card title="Terms">
+    <Card title={t('terms')}>
       <Facts
         facts={{
-          Truck: `${vehicle.plate} · ${vehicle.brand} · ${labelOf(vehicle.bodyType)}`,
-          Trailer: trailer && `${trailer.plate} · ${trailer.trailerType}`,
-          Cargo: `${offer.cargoType}, ${format.kg(offer.weightKg)}`,
-          Description: offer.cargoDescription,
-          Pickup: `${format.time(offer.pickupFrom)} to ${format.time(offer.pickupTo)}`,
-          'Deliver by': format.time(offer.deliveryBy),
-          Distance: format.km(offer.distanceKm),
-          Pay: format.money(offer.payAmount, offer.currency),
+          [t('truck')]:
+            `${vehicle.plate} · ${vehicle.brand} · ${format.label('bodyType', vehicle.bodyType)}`,
+          [format.label('fleetKind', 'trailer')]:
+            trailer && `${trailer.plate} · ${trailer.trailerType}`,
+          ...termFacts(offer, format, { except: PLACED }),
         }}
       />
     </Card>
@@ -59,22 +67,27 @@ export function Terms({ service: { offer, vehicle, trailer } }) {
 }
 
 export function Photos({ service: { photos, status, endedAt } }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const cameLate = (photo) => status === 'cancelled' && photo.receivedAt > endedAt;
   return (
-    <Card title="Photos">
-      {photos.length === 0 && <p className="muted">No photos have arrived.</p>}
+    <Card title={t('photos.title')}>
+      {photos.length === 0 && <p className="muted">{t('photos.none')}</p>}
       <div className="photos">
         {photos.map((photo) => (
-          <Photo key={photo.id} mediaId={photo.mediaId} title={labelOf(photo.kind)}>
-            <strong>{labelOf(photo.kind)}</strong>
-            <div className="muted">Taken {format.time(photo.takenAt)}</div>
+          <Photo
+            key={photo.id}
+            mediaId={photo.mediaId}
+            title={format.label('photoKind', photo.kind)}
+          >
+            <strong>{format.label('photoKind', photo.kind)}</strong>
+            <div className="muted">
+              {t('photos.taken', { time: format.dateTime(photo.takenAt) })}
+            </div>
             {photo.lat !== null && photo.lng !== null && (
-              <div className="muted">
-                At {photo.lat.toFixed(4)}, {photo.lng.toFixed(4)}
-              </div>
+              <div className="muted">{t('photos.at', { point: format.point(photo) })}</div>
             )}
-            {cameLate(photo) && <Chip tone="warning">After cancellation</Chip>}
+            {cameLate(photo) && <Chip tone="warning">{t('photos.late')}</Chip>}
           </Photo>
         ))}
       </div>

@@ -1,27 +1,13 @@
+import { describeChange } from '@freight/domain/terms/describe';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
-import { labelOf } from '../../labels';
+import { useTexts } from '../../hooks/useTexts';
+import { texts } from './texts';
 
 const NOTABLE_DELAY_MS = 5 * 60_000;
 
-// Coordinates and departments change with their town, so they are not listed.
-const termsFor = (format, currency) => ({
-  originCity: ['Origin'],
-  destCity: ['Destination'],
-  distanceKm: ['Distance', format.km],
-  pickupFrom: ['Pickup from', format.time],
-  pickupTo: ['Pickup until', format.time],
-  deliveryBy: ['Deliver by', format.time],
-  cargoType: ['Cargo type'],
-  cargoDescription: ['Cargo description'],
-  weightKg: ['Weight', format.kg],
-  payAmount: ['Pay', (amount) => format.money(amount, currency)],
-  shipperName: ['Shipper'],
-  shipperType: ['Shipper type', labelOf],
-  shipperPhone: ['Shipper phone'],
-});
-
 function Step({ event: { status, occurredAt, receivedAt }, service }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const cameLate = Math.abs(Date.parse(receivedAt) - Date.parse(occurredAt)) > NOTABLE_DELAY_MS;
   const { cancelledBy, cancelReason, cancelNote } = service;
@@ -29,41 +15,37 @@ function Step({ event: { status, occurredAt, receivedAt }, service }) {
   return (
     <li>
       <strong>
-        {labelOf(status)}
-        {isCancellation && ` by ${cancelledBy}`}
+        {isCancellation ? format.label('cancelledBy', cancelledBy) : format.label('status', status)}
       </strong>
       <div className="muted small">
-        {format.time(occurredAt)}
-        {cameLate && `, received ${format.time(receivedAt)}`}
+        {format.dateTime(occurredAt)}
+        {cameLate && ` · ${t('timeline.received', { time: format.dateTime(receivedAt) })}`}
       </div>
       {isCancellation && (
         <p className="typed">
-          {[cancelReason && labelOf(cancelReason), cancelNote].filter(Boolean).join(': ')}
+          {[cancelReason && format.label('cancelReason', cancelReason), cancelNote]
+            .filter(Boolean)
+            .join(': ')}
         </p>
       )}
     </li>
   );
 }
 
-function Change({ change: { occurredAt, fields }, currency }) {
+function Change({ change, service }) {
   const { format } = useConsole();
-  const lines = Object.entries(termsFor(format, currency))
-    .filter(([name]) => name in fields)
-    .map(
-      ([name, [label, show = String]]) =>
-        `${label}: ${show(fields[name].from)} → ${show(fields[name].to)}`,
-    );
   return (
     <li>
-      <span className="muted small">{format.time(occurredAt)}</span>
-      <p className="typed">{lines.join('\n') || 'The pickup or delivery point moved.'}</p>
+      <span className="muted small">{format.dateTime(change.occurredAt)}</span>
+      <p className="typed">{describeChange(service, change, format).join('\n')}</p>
     </li>
   );
 }
 
 export function Timeline({ service }) {
+  const t = useTexts(texts);
   return (
-    <Card title="Timeline">
+    <Card title={t('timeline.title')}>
       <ol className="timeline">
         {service.events.map((event) => (
           <Step key={event.status} event={event} service={service} />
@@ -71,10 +53,10 @@ export function Timeline({ service }) {
       </ol>
       {service.changes.length > 0 && (
         <>
-          <h3>Changed terms</h3>
+          <h3>{t('timeline.changes')}</h3>
           <ol className="stack">
             {service.changes.map((change) => (
-              <Change key={change.id} change={change} currency={service.offer.currency} />
+              <Change key={change.id} change={change} service={service} />
             ))}
           </ol>
         </>

@@ -1,34 +1,36 @@
 import useSWR from 'swr';
 import { Loadable } from '../../components/Loadable';
 import { Card } from '../../components/Page';
-import { formatDuration } from '../../format';
 import { useConsole } from '../../hooks/useConsole';
+import { useTexts } from '../../hooks/useTexts';
 import { PositionAge } from './PositionAge';
+import { texts } from './texts';
 import { TrackMap } from './TrackMap';
 
 export function Track({ service, row }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const query = useSWR(`/services/${service.id}/track`);
   return (
-    <Card title="Track">
+    <Card title={t('track.title')}>
       <Loadable query={query}>
         {(track) => (
           <>
             <TrackMap offer={service.offer} track={track} />
             <div className="spread">
               <span>
-                <strong>{format.km(track.distanceKm)}</strong> driven
-                {track.latest &&
-                  ` · last at ${track.latest.lat.toFixed(4)}, ${track.latest.lng.toFixed(4)}`}
+                <strong>{format.distance(track.distanceKm)}</strong> {t('track.driven')}
+                {track.latest && ` · ${t('track.lastAt', { point: format.point(track.latest) })}`}
               </span>
               <PositionAge row={row} />
             </div>
             {track.stops.length > 0 && (
-              <ol aria-label="Stops">
+              <ol aria-label={t('track.stops')}>
                 {track.stops.map(({ from, to }, index) => (
                   <li key={from}>
-                    Stop {index + 1}: {formatDuration(Date.parse(to) - Date.parse(from))}
-                    <span className="muted"> from {format.time(from)}</span>
+                    {t('track.stop', { number: index + 1 })}:{' '}
+                    {format.duration((Date.parse(to) - Date.parse(from)) / 60_000)}
+                    <span className="muted"> · {format.window(from, to)}</span>
                   </li>
                 ))}
               </ol>

@@ -3,9 +3,12 @@ import { destinationOf, originOf } from '@freight/domain/distance';
 import L from 'leaflet';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useConsole } from '../../hooks/useConsole';
+import { useTexts } from '../../hooks/useTexts';
 import { pin, useAtlasMap, useLayers } from '../../maps/useAtlasMap';
+import { texts } from './texts';
 
 export function TrackMap({ offer, track }) {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const [container, map] = useAtlasMap();
   const ends = [originOf(offer), destinationOf(offer)];
@@ -24,30 +27,35 @@ export function TrackMap({ offer, track }) {
     return [
       line([origin, destination], { color: mapColours.route, weight: 2, dashArray: '5 7' }),
       line(path, { color: mapColours.driven, weight: 4 }),
-      pin(origin, { kind: 'origin', size: 24, text: 'A', label: `Pickup: ${offer.originCity}` }),
+      pin(origin, {
+        kind: 'origin',
+        size: 24,
+        text: 'A',
+        label: t('track.pickup', { town: offer.originCity }),
+      }),
       pin(destination, {
         kind: 'destination',
         size: 24,
         text: 'B',
-        label: `Delivery: ${offer.destCity}`,
+        label: t('track.delivery', { town: offer.destCity }),
       }),
       ...stops.map((stop, index) =>
         pin(stop, {
           kind: 'stop',
           size: 20,
           text: index + 1,
-          label: `Stop ${index + 1}: ${format.time(stop.from)} to ${format.time(stop.to)}`,
+          label: `${t('track.stop', { number: index + 1 })}: ${format.window(stop.from, stop.to)}`,
         }),
       ),
       latest &&
         pin(latest, {
           kind: 'truck',
           size: 18,
-          label: `Truck at ${latest.lat.toFixed(4)}, ${latest.lng.toFixed(4)}`,
+          label: t('track.truckAt', { point: format.point(latest) }),
           zIndexOffset: 1000,
         }),
     ].filter(Boolean);
-  }, [offer, track, format]);
+  }, [offer, track, format, t]);
   useLayers(map, draw);
 
   return <div ref={container} className="map" />;

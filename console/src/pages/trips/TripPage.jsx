@@ -9,21 +9,24 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
+import { useTexts } from '../../hooks/useTexts';
 import { routeOf } from '../offers/routeOf';
 import { CancelDialog } from './CancelDialog';
 import { People, Photos, Terms } from './ServiceCards';
+import { texts } from './texts';
 import { Timeline } from './Timeline';
 import { Track } from './Track';
 
 function Trip({ service, row, reload }) {
+  const t = useTexts(texts);
   const [isCancelling, setCancelling] = useState(false);
   const actions = isActive(service.status) && (
     <>
       <Link href={`/offers/${service.offerId}`} className="button">
-        Change terms
+        {t('changeTerms')}
       </Link>
       <Button kind="danger" onClick={() => setCancelling(true)}>
-        Cancel service
+        {t('cancel.action')}
       </Button>
     </>
   );
@@ -37,20 +40,11 @@ function Trip({ service, row, reload }) {
     <Page
       title={`${row.plate} · ${routeOf(service.offer)}`}
       badge={<StatusChip status={service.status} />}
-      back={{ href: '/trips', label: 'Trips' }}
+      back={{ href: '/trips', label: t('title') }}
       actions={actions}
     >
-      {row.hasMockedPositions && (
-        <Notice tone="error">
-          Mocked positions: the phone marked some as made by an app, not by its GPS.
-        </Notice>
-      )}
-      {row.hasLateProof && (
-        <Notice tone="warning">
-          Proof after cancellation: photos or positions arrived after this service was cancelled.
-          The driver may have gone on without signal.
-        </Notice>
-      )}
+      {row.hasMockedPositions && <Notice tone="error">{t('mockedHelp')}</Notice>}
+      {row.hasLateProof && <Notice tone="warning">{t('lateProofHelp')}</Notice>}
       <div className="columns">
         <div className="stack">
           <Track service={service} row={row} />

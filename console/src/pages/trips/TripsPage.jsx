@@ -10,20 +10,18 @@ import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { routeOf } from '../offers/routeOf';
 import { PositionAge } from './PositionAge';
+import { texts } from './texts';
 import { TruckMap } from './TruckMap';
 
-const WHEN_EMPTY = {
-  active: 'A service appears here when a driver accepts an offer.',
-  flagged: 'Mocked positions, and proof that came after a cancellation, are listed here.',
-  history: 'Delivered and cancelled services are kept here.',
-};
+const SECTIONS = ['active', 'flagged', 'history'];
 
-const columnsFor = (format) => [
+const columnsFor = (t, format) => [
   {
-    title: 'Truck',
+    title: t('truck'),
     cell: (row) => (
       <TwoLines detail={row.driver.fullName}>
         <Link href={`/trips/${row.id}`}>{row.plate}</Link>
@@ -31,49 +29,51 @@ const columnsFor = (format) => [
     ),
   },
   {
-    title: 'Route',
+    title: t('route'),
     cell: ({ status, offer, endedAt }) => (
       <TwoLines
         detail={
           isActive(status)
-            ? `Deliver by ${format.time(offer.deliveryBy)}`
-            : `Ended ${format.time(endedAt)}`
+            ? t('deliverBy', { time: format.dateTime(offer.deliveryBy) })
+            : t('ended', { time: format.dateTime(endedAt) })
         }
       >
         {routeOf(offer)}
       </TwoLines>
     ),
   },
-  { title: 'Status', cell: (row) => <StatusChip status={row.status} /> },
+  { title: t('status'), cell: (row) => <StatusChip status={row.status} /> },
   {
-    title: 'Tracking',
+    title: t('tracking'),
     cell: (row) => (
       <div className="chips">
         <PositionAge row={row} />
-        {row.hasMockedPositions && <Chip tone="error">Mocked positions</Chip>}
-        {row.hasLateProof && <Chip tone="warning">Proof after cancellation</Chip>}
+        {row.hasMockedPositions && <Chip tone="error">{t('mocked')}</Chip>}
+        {row.hasLateProof && <Chip tone="warning">{t('lateProof')}</Chip>}
       </div>
     ),
   },
 ];
 
 export function TripsPage() {
+  const t = useTexts(texts);
   const { format } = useConsole();
   const [filters, setFilter] = useUrlFilters({ section: 'active', search: '' });
   const isLive = filters.section === 'active';
   const list = usePagedList('/ops/services', filters, isLive ? POLLED : {});
 
   return (
-    <Page title="Trips">
+    <Page title={t('title')}>
       <div className="toolbar">
         <Tabs
-          label="Section"
-          options={Object.keys(WHEN_EMPTY)}
+          label={t('section')}
+          options={SECTIONS}
+          nameOf={(section) => t(`tabs.${section}`)}
           value={filters.section}
           onChange={(section) => setFilter('section', section)}
         />
         <SearchBox
-          label="Plate or driver"
+          label={t('search')}
           value={filters.search}
           onSearch={(search) => setFilter('search', search)}
         />
@@ -83,14 +83,12 @@ export function TripsPage() {
           <Paged
             list={list}
             empty={
-              <Empty icon={Truck} title="No services">
-                {filters.search
-                  ? 'Try another plate or name, or another tab.'
-                  : WHEN_EMPTY[filters.section]}
+              <Empty icon={Truck} title={t('none')}>
+                {filters.search ? t('noMatchHelp') : t(`noneHelp.${filters.section}`)}
               </Empty>
             }
           >
-            {(rows) => <Table label="Services" columns={columnsFor(format)} rows={rows} />}
+            {(rows) => <Table label={t('services')} columns={columnsFor(t, format)} rows={rows} />}
           </Paged>
         </div>
         {isLive && <TruckMap />}

@@ -5,7 +5,9 @@ import { useLocation } from 'wouter';
 import { Notice } from '../../components/Notice';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { withQuery } from '../../hooks/usePagedList';
+import { useTexts } from '../../hooks/useTexts';
 import { pin, useAtlasMap, useLayers } from '../../maps/useAtlasMap';
+import { texts } from './texts';
 
 function useViewBounds(map) {
   const [bounds, setBounds] = useState(null);
@@ -28,13 +30,14 @@ function useViewBounds(map) {
   return bounds;
 }
 
-function describe({ count, silent, plates }) {
-  if (count === 1) return silent ? `${plates[0]}, silent` : plates[0];
+function describe({ count, silent, plates }, t) {
+  if (count === 1) return silent ? t('map.silentTruck', { plate: plates[0] }) : plates[0];
   const more = count > plates.length ? '…' : '';
-  return `${count} trucks, ${silent} silent\n${plates.join(', ')}${more}`;
+  return `${t('map.trucks', { count, silent })}\n${plates.join(', ')}${more}`;
 }
 
 export function TruckMap() {
+  const t = useTexts(texts);
   const [container, map] = useAtlasMap();
   const [, navigate] = useLocation();
   const bounds = useViewBounds(map);
@@ -61,25 +64,29 @@ export function TruckMap() {
         kind: group.silent > 0 ? 'silent' : 'reporting',
         size: group.count === 1 ? 20 : 22 + 3 * String(group.count).length,
         text: group.count === 1 ? '' : group.count,
-        label: describe(group),
+        label: describe(group, t),
         onOpen: () => open(group),
       }),
     );
-  }, [data, map, navigate]);
+  }, [data, map, navigate, t]);
   useLayers(map, draw);
 
   return (
-    <section className="trips-map stack" aria-label="Live map">
+    <section className="trips-map stack" aria-label={t('map.title')}>
       <div ref={container} className="map" />
       <ul className="legend">
         <li>
-          <span className="pin reporting" /> Reporting
+          <span className="pin reporting" /> {t('map.reporting')}
         </li>
         <li>
-          <span className="pin silent" /> Has a truck silent for {LIMITS.silentMinutes} min
+          <span className="pin silent" /> {t('map.silent', { minutes: LIMITS.silentMinutes })}
         </li>
       </ul>
-      {error && <Notice tone="error">The map is not up to date. {error.message}</Notice>}
+      {error && (
+        <Notice tone="error">
+          {t('map.outOfDate')} {error.message}
+        </Notice>
+      )}
     </section>
   );
 }

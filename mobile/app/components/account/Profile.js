@@ -1,3 +1,4 @@
+import { roleOf } from '@freight/domain/vocabulary';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,8 +12,6 @@ import { isTextLarge, space, Text } from '../../design-system';
 import { Button, Card, DetailRow, IconTile, RowsCard, WaitingChip } from '../base';
 import { Notice } from '../feedback';
 import { ExpiryLine } from './ExpiryLine';
-
-const roleOf = (roles) => (roles.length > 1 ? 'both' : roles[0]);
 
 export function ProfileSummary({ profile, today, onEdit }) {
   const { fullName, roles, licenceExpiry } = profile;

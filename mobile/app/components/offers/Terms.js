@@ -1,5 +1,4 @@
 import { describeTerms } from '@freight/domain/terms/describe';
-import { TERMS } from '@freight/domain/terms/table';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building-2';
 import Clock from 'lucide-react-native/icons/clock';
@@ -46,13 +45,12 @@ export const Schedule = ({ offer }) => (
 /** The shipper is named only once the offer has become a service. Children are further rows. */
 export function CargoCard({ offer, children }) {
   const format = currentFormat();
-  const labelOf = (term) => TERMS[term].label[format.language];
   const shipperType = format.label('shipperType', offer.shipperType);
   return (
     <RowsCard>
       <DetailRow
         icon={Package}
-        label={labelOf('cargoType')}
+        label={format.term('cargoType')}
         value={`${offer.cargoType} · ${format.weight(offer.weightKg)}`}
         note={offer.cargoDescription}
       />
@@ -61,7 +59,7 @@ export function CargoCard({ offer, children }) {
       ))}
       <DetailRow
         icon={offer.shipperType === 'company' ? Building : UserRound}
-        label={labelOf('shipperName')}
+        label={format.term('shipperName')}
         value={offer.shipperName ?? shipperType}
         note={offer.shipperName && shipperType}
       />

@@ -12,7 +12,7 @@ export function FleetFormScreen({ fleetForm: { kind, form, record, remove }, chi
     <FormScreen
       form={form}
       title={record?.plate ?? t(`fleet.${kind}.newTitle`)}
-      subtitle={record && t(`fleet.${kind}.name`)}
+      subtitle={record && t(`labels.fleetKind.${kind}`)}
       saveLabel={t(record?.status === 'rejected' ? 'fleet.resubmit' : 'common.save')}
       onBack={navigation.goBack}
     >

@@ -87,8 +87,8 @@ function AddSheet({ visible, onClose, onChoose }) {
           <MenuRow
             key={kind}
             icon={icon}
-            label={t(`fleet.${kind}.name`)}
-            title={t(`fleet.${kind}.name`)}
+            label={t(`labels.fleetKind.${kind}`)}
+            title={t(`labels.fleetKind.${kind}`)}
             subtitle={t(`fleet.${kind}.nameHelp`)}
             onPress={() => close(kind)}
           />

@@ -1,0 +1,32 @@
+export const texts = {
+  language: { en: 'Language', es: 'Idioma' },
+  ownName: { en: 'English', es: 'Español' },
+  back: { en: 'Back', es: 'Volver' },
+  close: { en: 'Close', es: 'Cerrar' },
+  search: { en: 'Search', es: 'Buscar' },
+  discard: { en: 'Discard', es: 'Descartar' },
+  discardQuestion: { en: 'Discard what you typed?', es: '¿Descartar lo que escribiste?' },
+  restored: {
+    en: 'What you typed earlier is still here.',
+    es: 'Lo que habías escrito sigue aquí.',
+  },
+  choose: { en: 'Choose…', es: 'Elige…' },
+  savedEarlier: {
+    en: 'An earlier try was saved, without your latest edits. Edit that one, or save again to make a second.',
+    es: 'Un intento anterior sí se guardó, sin tus últimos cambios. Edita ese registro, o guarda de nuevo para crear otro.',
+  },
+  loading: { en: 'Loading', es: 'Cargando' },
+  retry: { en: 'Try again', es: 'Reintentar' },
+  outOfDate: {
+    en: 'What you see may be out of date.',
+    es: 'Lo que ves puede estar desactualizado.',
+  },
+  tabTitle: { en: '%{title} · Freight operations', es: '%{title} · Operaciones de carga' },
+  pages: { en: 'Pages', es: 'Páginas' },
+  previous: { en: 'Previous', es: 'Anterior' },
+  next: { en: 'Next', es: 'Siguiente' },
+  page: { en: 'Page %{number}', es: 'Página %{number}' },
+  photoFailed: { en: 'Not loaded. Try again', es: 'No cargó. Reintentar' },
+  openPhoto: { en: 'Open: %{title}', es: 'Abrir: %{title}' },
+  download: { en: 'Download', es: 'Descargar' },
+};

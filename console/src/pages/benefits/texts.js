@@ -1,0 +1,36 @@
+export const texts = {
+  title: { en: 'Benefits', es: 'Beneficios' },
+  newBenefit: { en: 'New benefit', es: 'Nuevo beneficio' },
+  section: { en: 'Section', es: 'Sección' },
+  tabs: {
+    current: { en: 'Current', es: 'Vigentes' },
+    past: { en: 'Past', es: 'Anteriores' },
+  },
+  none: {
+    current: { en: 'No current benefits', es: 'No hay beneficios vigentes' },
+    past: { en: 'No past benefits', es: 'No hay beneficios anteriores' },
+  },
+  noneHelp: {
+    en: 'Choose New benefit to add a partner’s discount.',
+    es: 'Elige Nuevo beneficio para agregar el descuento de un aliado.',
+  },
+  partner: { en: 'Partner', es: 'Aliado' },
+  discount: { en: 'Discount', es: 'Descuento' },
+  code: { en: 'Code', es: 'Código' },
+  validUntil: { en: 'Valid until', es: 'Vigente hasta' },
+  actions: { en: 'Actions', es: 'Acciones' },
+  edit: { en: 'Edit', es: 'Editar' },
+  end: { en: 'End', es: 'Finalizar' },
+  endQuestion: { en: 'End %{partner}’s benefit?', es: '¿Finalizar el beneficio de %{partner}?' },
+  endConfirm: { en: 'End benefit', es: 'Finalizar beneficio' },
+  endHelp: {
+    en: 'Drivers will no longer see its code. This cannot be undone.',
+    es: 'Los conductores dejarán de ver su código. Esto no se puede deshacer.',
+  },
+  ended: { en: 'Ended: %{time}', es: 'Finalizó: %{time}' },
+  editBenefit: { en: 'Edit benefit', es: 'Editar beneficio' },
+  category: { en: 'Category', es: 'Categoría' },
+  discountHint: { en: 'As drivers will read it.', es: 'Tal como lo leerán los conductores.' },
+  instructions: { en: 'Instructions', es: 'Instrucciones' },
+  save: { en: 'Save', es: 'Guardar' },
+};

@@ -1,0 +1,73 @@
+export const texts = {
+  title: { en: 'Offers', es: 'Ofertas' },
+  newOffer: { en: 'New offer', es: 'Nueva oferta' },
+  groups: {
+    route: { en: 'Route', es: 'Ruta' },
+    times: { en: 'Times', es: 'Horarios' },
+    cargo: { en: 'Cargo', es: 'Carga' },
+    pay: { en: 'Pay', es: 'Pago' },
+    shipper: { en: 'Shipper', es: 'Remitente' },
+  },
+  pickup: { en: 'Pickup', es: 'Cargue' },
+  until: { en: 'until %{time}', es: 'hasta %{time}' },
+  status: { en: 'Status', es: 'Estado' },
+  service: { en: 'Service', es: 'Servicio' },
+  search: { en: 'Town or shipper', es: 'Municipio o remitente' },
+  noMatchHelp: {
+    en: 'Try another name, or empty the search box.',
+    es: 'Prueba con otro nombre o borra la búsqueda.',
+  },
+  noneHelp: {
+    en: 'Choose New offer to publish a shipper’s request.',
+    es: 'Elige Nueva oferta para publicar la solicitud de un remitente.',
+  },
+  tabs: {
+    open: { en: 'Open', es: 'Abiertas' },
+    taken: { en: 'Taken', es: 'Tomadas' },
+    withdrawn: { en: 'Withdrawn', es: 'Retiradas' },
+    expired: { en: 'Expired', es: 'Vencidas' },
+  },
+  none: {
+    open: { en: 'No open offers', es: 'No hay ofertas abiertas' },
+    taken: { en: 'No taken offers', es: 'No hay ofertas tomadas' },
+    withdrawn: { en: 'No withdrawn offers', es: 'No hay ofertas retiradas' },
+    expired: { en: 'No expired offers', es: 'No hay ofertas vencidas' },
+  },
+  publish: { en: 'Publish', es: 'Publicar' },
+  published: { en: 'Published: %{route}.', es: 'Publicada: %{route}.' },
+  save: { en: 'Save changes', es: 'Guardar cambios' },
+  saved: { en: 'Saved: %{route}.', es: 'Guardada: %{route}.' },
+  withdraw: { en: 'Withdraw', es: 'Retirar' },
+  withdrawQuestion: { en: 'Withdraw this offer?', es: '¿Retirar esta oferta?' },
+  withdrawConfirm: { en: 'Withdraw offer', es: 'Retirar oferta' },
+  withdrawHelp: {
+    en: 'Drivers will no longer see it. This cannot be undone.',
+    es: 'Los conductores dejarán de verla. Esto no se puede deshacer.',
+  },
+  withdrawn: { en: 'Withdrawn: %{route}.', es: 'Retirada: %{route}.' },
+  expired: {
+    en: 'The pickup window has passed, so drivers do not see this offer. New times bring it back.',
+    es: 'El horario de cargue ya pasó, así que los conductores no ven esta oferta. Con un horario nuevo vuelve a aparecer.',
+  },
+  locked: {
+    en: 'This offer can no longer be changed.',
+    es: 'Esta oferta ya no se puede modificar.',
+  },
+  taken: {
+    en: 'A driver has taken this offer. Saving changes the terms of their service, and tells them what changed.',
+    es: 'Un conductor ya tomó esta oferta. Al guardar cambian las condiciones de su servicio y se le avisa qué cambió.',
+  },
+  openService: { en: 'Open service', es: 'Abrir servicio' },
+  optional: { en: 'Optional', es: 'Opcional' },
+  timeZone: {
+    en: 'All times are %{zone} time, wherever this computer is.',
+    es: 'Todas las horas son de la zona %{zone}, sin importar dónde esté este computador.',
+  },
+  orCoordinates: { en: 'Or enter coordinates.', es: 'O escribe las coordenadas.' },
+  isStraightLine: {
+    en: 'This is the straight line. Enter the road distance if you know it.',
+    es: 'Es la línea recta. Escribe la distancia por carretera si la conoces.',
+  },
+  straightLine: { en: 'The straight line is %{km} km.', es: 'En línea recta son %{km} km.' },
+  towns: { en: 'Towns', es: 'Municipios' },
+};

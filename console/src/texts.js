@@ -1,0 +1,19 @@
+export const texts = {
+  menu: { en: 'Sections', es: 'Secciones' },
+  sections: {
+    offers: { en: 'Offers', es: 'Ofertas' },
+    review: { en: 'Review', es: 'Revisión' },
+    trips: { en: 'Trips', es: 'Viajes' },
+    inbox: { en: 'Inbox', es: 'Mensajes' },
+    people: { en: 'People', es: 'Personas' },
+    benefits: { en: 'Benefits', es: 'Beneficios' },
+  },
+  counts: {
+    waiting: { en: '%{count} waiting', es: '%{count} en espera' },
+    silent: { en: '%{count} silent', es: '%{count} sin reportar' },
+    unanswered: { en: '%{count} unanswered', es: '%{count} sin responder' },
+  },
+  signOut: { en: 'Sign out', es: 'Cerrar sesión' },
+  noPage: { en: 'There is no such page', es: 'Esta página no existe' },
+  noPageHelp: { en: 'Choose a section from the menu.', es: 'Elige una sección del menú.' },
+};
