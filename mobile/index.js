@@ -5,6 +5,7 @@ import { config } from './app/config';
 import { setLanguage } from './app/content';
 import { device } from './app/device';
 import { declareLanguage } from './app/device/declareLanguage';
+import { logErrorsTo } from './app/device/errorLog';
 import { finishGooglePopup } from './app/device/googleSignIn';
 import { createCore } from './app/services/core';
 import { defineTasks } from './app/services/tasks';
@@ -16,6 +17,7 @@ if (!finishGooglePopup()) {
   setLanguage(device.language);
   declareLanguage(device.language);
   const core = createCore({ device, config });
+  logErrorsTo(core.log);
   defineTasks({ core, device });
   registerRootComponent(() => <App core={core} />);
 }

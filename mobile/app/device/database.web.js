@@ -1,3 +1,4 @@
+import { Problem } from '../services/kernel/errors';
 import { connect } from './sqlite';
 
 const LOCK = 'freight.database';
@@ -5,7 +6,7 @@ const FROZEN_TAB_WAIT_MS = 15_000;
 const WORKER_EXIT_WAIT_MS = 500;
 const FILES_STILL_OPEN = /NoModificationAllowedError|Access Handle/i;
 
-const failure = (code) => Object.assign(new Error(code), { code });
+const failure = (code) => Object.assign(new Problem(code), { code });
 const never = () => new Promise(() => {});
 
 let holdsLock = false;

@@ -4,6 +4,7 @@ import { appState } from './appState';
 import { cache } from './cache';
 import { openDatabase } from './database';
 import { files } from './files';
+import { identify } from './identity';
 import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -28,6 +29,7 @@ export const device = {
   appState,
   notifications,
   wakeUps,
+  identify,
   uuid: () => randomUUID(),
   now: () => Date.now(),
   language: preferredLanguage(),

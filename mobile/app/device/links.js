@@ -1,11 +1,8 @@
 import { Linking, Platform } from 'react-native';
 import { dialLink } from './dialLink';
+import { noting } from './errorLog';
 
-const opened = (attempt) =>
-  attempt.then(
-    () => true,
-    () => false,
-  );
+const opened = (attempt) => attempt.then(() => true, noting('links', false));
 
 // On Android a geo: address lets the driver choose Waze, Google Maps or any other app.
 const directionsLink = ({ lat, lng }) =>
@@ -19,4 +16,6 @@ export const links = {
   call: (phone) => opened(Linking.openURL(dialLink(phone))),
   navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
   openSettings: () => opened(Linking.openSettings()),
+  /** The way to a newer app, or null if the operator has named no place to get it. */
+  updaterFor: (url) => (url ? () => opened(Linking.openURL(url)) : null),
 };

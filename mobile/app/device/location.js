@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { logError } from './errorLog';
 
 const TASK = 'trip-tracking';
 const PLACE_MAX_AGE_MS = 15 * 60_000;
@@ -79,6 +80,7 @@ export const location = {
 
   /** `{lat, lng}` or null, at once. It never asks for permission, and never throws. */
   async lastKnownPlace() {
+    // It rejects without permission, which is the user's choice and no fault.
     const reading = await Location.getLastKnownPositionAsync({ maxAge: PLACE_MAX_AGE_MS }).catch(
       () => null,
     );
@@ -93,7 +95,8 @@ export const location = {
         (await location.lastKnownPlace()) ??
         placeOf(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }))
       );
-    } catch {
+    } catch (error) {
+      logError('location/find', error);
       return null;
     }
   },

@@ -46,6 +46,7 @@ function deliver(position) {
 function watchAnew() {
   if (watch.id !== null) navigator.geolocation.clearWatch(watch.id);
   const options = { enableHighAccuracy: true, maximumAge: 0 };
+  // A missed position shows as the age of the last one.
   watch.id = navigator.geolocation.watchPosition(deliver, () => {}, options);
 }
 

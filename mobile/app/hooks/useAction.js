@@ -1,9 +1,17 @@
 import { useRef, useState } from 'react';
 import { toast } from '../components/feedback';
+import { logError } from '../device/errorLog';
+import { explain } from '../services/kernel/errors';
+
+/** What to tell the user of a failure. A bug is logged, and its own words are never shown. */
+export function messageFor(error) {
+  logError('action', error);
+  return explain(error).message;
+}
 
 export function showError(error) {
   // What failed because its account signed out is nothing to the next one.
-  if (error.code !== 'session_closed') toast(error.message, { tone: 'error' });
+  if (error.code !== 'session_closed') toast(messageFor(error), { tone: 'error' });
 }
 
 /** Returns `[run, busy]`. A second tap while it runs does nothing, and a failure is shown. */

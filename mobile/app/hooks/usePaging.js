@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { logError } from '../device/errorLog';
 import { useOnline } from './useCore';
 
 /** For a list that loads its next page at its end. What failed offline goes again with the signal. */
@@ -7,7 +8,10 @@ export function usePaging(loadNext) {
   const [failure, setFailure] = useState(null);
   const load = useCallback(() => {
     setFailure(null);
-    loadNext().catch(() => setFailure('new'));
+    loadNext().catch((error) => {
+      logError('paging', error);
+      setFailure('new');
+    });
   }, [loadNext]);
 
   useEffect(() => {

@@ -8,6 +8,7 @@ import { CommandsContext, useCore } from '../hooks/useCore';
 import { PhotoCaptureHost } from '../screens/photos/PhotoCaptureHost';
 import { TripNews } from '../screens/trips/TripNews';
 import { selectNeedsProfile } from '../services/features/accounts/selectors';
+import { AppBanners } from './AppBanners';
 import { BrowserBack } from './BrowserBack';
 import { navigationRef } from './navigationRef';
 import { Notifications } from './Notifications';
@@ -44,20 +45,22 @@ export function SignedIn() {
           theme={theme}
           documentTitle={documentTitle}
         >
-          <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
-            {needsProfile ? (
-              <Stack.Screen name="ProfileSetup" component={STACK_SCREENS.Profile} />
-            ) : (
-              <Stack.Screen
-                name="Tabs"
-                component={Tabs}
-                initialParams={beganAtSetup ? { screen: 'Vehicles' } : undefined}
-              />
-            )}
-            {Object.entries(STACK_SCREENS).map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
+          <AppBanners>
+            <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+              {needsProfile ? (
+                <Stack.Screen name="ProfileSetup" component={STACK_SCREENS.Profile} />
+              ) : (
+                <Stack.Screen
+                  name="Tabs"
+                  component={Tabs}
+                  initialParams={beganAtSetup ? { screen: 'Vehicles' } : undefined}
+                />
+              )}
+              {Object.entries(STACK_SCREENS).map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </AppBanners>
           <TripNews />
           <BrowserBack />
           {!needsProfile && <Notifications />}

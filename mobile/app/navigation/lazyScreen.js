@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Screen } from '../components/base';
 import { ErrorState, SkeletonCards } from '../components/feedback';
+import { noting } from '../device/errorLog';
 
 /** A screen whose code is loaded when it is first needed. `load` resolves to its component. */
 export function lazyScreen(load) {
@@ -14,10 +15,9 @@ export function lazyScreen(load) {
     const [state, setState] = useState(Loaded ? 'ready' : 'loading');
     useEffect(() => {
       if (state !== 'loading') return;
-      preload().then(
-        () => setState('ready'),
-        () => setState('failed'),
-      );
+      preload()
+        .then(() => 'ready', noting('screen/load', 'failed'))
+        .then(setState);
     }, [state]);
 
     if (state === 'ready') return <Loaded {...props} />;

@@ -129,6 +129,7 @@ export function createCore({ device, config: given }) {
   return {
     store,
     log,
+    version: config.version,
     ready: transitions.runExclusive(start),
     /** The signed-in session's commands, by feature; null when signed out. */
     commands: () => commands,

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../design-system';
+import { Banners } from '../feedback/Banners';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Header } from './Header';
 import { KeyboardFrame } from './KeyboardFrame';
@@ -22,7 +23,7 @@ export function pullToRefresh(refreshing, onRefresh) {
 }
 
 /**
- * Header, offline banner, content and a pinned `footer`, clear of the keyboard and system bars.
+ * Header, banners, content and a pinned `footer`, clear of the keyboard and system bars.
  * The content scrolls; pass `scroll={false}` when it is a FlatList.
  */
 export function Screen({
@@ -46,6 +47,7 @@ export function Screen({
       <KeyboardFrame>
         <Header title={title} subtitle={subtitle} onBack={onBack} action={action} />
         <OfflineBanner text={offlineText} />
+        <Banners />
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -39,7 +39,7 @@ export function Bubble({
   onRetry,
   onDelete,
 }) {
-  const { fromAgent, text, refusal } = message;
+  const { fromAgent, text, refusal, stuck } = message;
   const ownState = isRead ? 'read' : message.state;
   return (
     <View testID="message" style={[styles.row, fromAgent ? styles.left : styles.right]}>
@@ -69,14 +69,14 @@ export function Bubble({
           {t('chat.states.read')}
         </Text>
       )}
-      {refusal && (
+      {(refusal || stuck) && (
         <Text role="alert" variant="caption" color="errorText" align="right">
-          {t('chat.states.failed')}: {refusal.message}
+          {t('chat.states.failed')}: {refusal?.message ?? t('problems.stuck.reason')}
         </Text>
       )}
-      {onDelete && (
+      {(onDelete || onRetry) && (
         <View style={styles.actions}>
-          <Button variant="link" title={t('chat.delete')} onPress={onDelete} />
+          {onDelete && <Button variant="link" title={t('chat.delete')} onPress={onDelete} />}
           {onRetry && <Button variant="link" title={t('common.retry')} onPress={onRetry} />}
         </View>
       )}

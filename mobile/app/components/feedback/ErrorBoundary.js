@@ -3,6 +3,7 @@ import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { colors } from '../../design-system';
+import { logError } from '../../device/errorLog';
 import { Button } from '../base/Button';
 import { ErrorState } from './EmptyState';
 
@@ -12,6 +13,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    logError('screen', error, 'crash');
   }
 
   render() {

@@ -30,12 +30,13 @@ export function ProofNotice({ trip, online }) {
     );
   }
   if (trip.unsent > 0) {
+    const help = online ? 'trips.proof.sendingHelp' : 'trips.proof.waitingHelp';
     return (
       <Notice
         tone="warning"
         icon={Clock}
         title={t('trips.proof.waiting', { count: trip.unsent })}
-        message={t(online ? 'trips.proof.sendingHelp' : 'trips.proof.waitingHelp')}
+        message={t(trip.isStuck ? 'problems.stuck.tripHelp' : help)}
       />
     );
   }

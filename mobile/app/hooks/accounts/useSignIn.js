@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { config } from '../../config';
 import { t } from '../../content';
+import { logError, noting } from '../../device/errorLog';
 import { googleClientIdOf, signInWithGoogle } from '../../device/googleSignIn';
-import { useAction } from '../useAction';
+import { Problem } from '../../services/kernel/errors';
+import { messageFor, useAction } from '../useAction';
 import { useCore } from '../useCore';
 
 const CONFIG_RETRY_MS = 5000;
@@ -15,10 +17,7 @@ function useServerReached() {
     let timer;
     let isMounted = true;
     async function ask() {
-      const answered = await core.loadConfig().then(
-        () => true,
-        () => false,
-      );
+      const answered = await core.loadConfig().then(() => true, noting('config', false));
       if (!isMounted) return;
       setReached(answered);
       if (!answered) timer = setTimeout(ask, CONFIG_RETRY_MS);
@@ -36,13 +35,14 @@ async function googleIdToken(core) {
   const knownClientId = () => googleClientIdOf(config, core.store.getState().session.config);
   if (!knownClientId()) await core.loadConfig();
   const clientId = knownClientId();
-  if (!clientId) throw new Error(t('auth.notSetUp'));
+  if (!clientId) throw new Problem(t('auth.notSetUp'));
 
   const idToken = await signInWithGoogle(clientId).catch((cause) => {
+    logError('googleSignIn', cause);
     const blocked = cause.code === 'ERR_WEB_BROWSER_BLOCKED';
-    throw new Error(t(blocked ? 'auth.popupBlocked' : 'auth.failed'), { cause });
+    throw new Problem(t(blocked ? 'auth.popupBlocked' : 'auth.failed'), { cause });
   });
-  if (!idToken) throw new Error(t('auth.cancelled'));
+  if (!idToken) throw new Problem(t('auth.cancelled'));
   return idToken;
 }
 
@@ -56,7 +56,7 @@ export function useSignIn() {
       setProblem(null);
       await core.signIn(testToken ?? (await googleIdToken(core)));
     },
-    (error) => setProblem(error.message),
+    (error) => setProblem(messageFor(error)),
   );
 
   return { withGoogle: () => signIn(), withTestToken: signIn, busy, problem, reached };

@@ -8,6 +8,7 @@ import { t } from '../../content';
 import { formatPhone } from '../../content/format';
 import { selectProfile } from '../../services/features/accounts/selectors';
 import { formValuesOf } from '../forms/formValues';
+import { messageFor } from '../useAction';
 import { useCommands, useRegion } from '../useCore';
 import { useFleetForm } from './useFleetForm';
 
@@ -42,7 +43,7 @@ async function confirmDriver(accounts, phone) {
     const message =
       error.code === 'no_answer'
         ? t('fleet.driverNeedsConnection')
-        : (error.fields?.phone ?? error.message);
+        : (error.fields?.phone ?? messageFor(error));
     return { fields: { driverPhone: message } };
   }
   return confirm({

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { noting } from '../../device/errorLog';
 import { CHAT_DRAFT } from '../../services/features/chat/sending';
 import { showError } from '../useAction';
 import { useCommands } from '../useCore';
@@ -14,7 +15,7 @@ export function useChatDraft(serviceId) {
   const show = (value) => setDraft((latest.current = value));
 
   useEffect(() => {
-    const read = drafts.read(CHAT_DRAFT).catch(() => null);
+    const read = drafts.read(CHAT_DRAFT).catch(noting('chat/draft'));
     read.then((saved) => {
       const hasContent = Boolean(saved?.text || saved?.mediaIds.length);
       const kept = hasContent ? saved : { ...EMPTY, serviceId: null };
@@ -29,7 +30,7 @@ export function useChatDraft(serviceId) {
     for (let written; written !== latest.current;) {
       written = latest.current;
       // A full disk is reported on sending; the text stays on screen meanwhile.
-      await drafts.write(CHAT_DRAFT, written).catch(() => {});
+      await drafts.write(CHAT_DRAFT, written).catch(noting('chat/draft'));
     }
     isSaving.current = false;
   }
@@ -51,7 +52,7 @@ export function useChatDraft(serviceId) {
     async removePhoto(mediaId) {
       await change({ mediaIds: latest.current.mediaIds.filter((id) => id !== mediaId) });
       // What this leaves is swept at the next start.
-      await chat.discardPhoto(mediaId).catch(() => {});
+      await chat.discardPhoto(mediaId).catch(noting('chat/draft'));
     },
 
     /** Empties the field at once, so that a second tap has nothing to send. */

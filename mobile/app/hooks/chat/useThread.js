@@ -3,6 +3,7 @@ import { regionDate } from '@freight/domain/region';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { appState } from '../../device/appState';
+import { noting } from '../../device/errorLog';
 import { selectMessages, selectThread } from '../../services/features/chat/selectors';
 import { useCommands, useRegion } from '../useCore';
 
@@ -41,7 +42,7 @@ export function useThread() {
   useEffect(() => chat.open(), [chat]);
   useEffect(() => {
     // A mark that cannot be saved only leaves the badge up.
-    if (isReading) chat.markRead().catch(() => {});
+    if (isReading) chat.markRead().catch(noting('chat/markRead'));
   }, [chat, isReading, syncedSeq]);
 
   const rows = useMemo(() => {

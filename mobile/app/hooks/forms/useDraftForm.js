@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { noting } from '../../device/errorLog';
 import { showError, useAction } from '../useAction';
 import { useCommands } from '../useCore';
 
@@ -43,7 +44,7 @@ export function useDraftForm({ draftKey, schema, record, valuesOf, onSave }) {
   useEffect(() => {
     drafts
       .read(opened.draftKey)
-      .catch(() => null)
+      .catch(noting('forms/draft'))
       .then((draft) => {
         if (draft) reset({ ...opened.initial, ...draft });
         setState({ ready: true, restored: Boolean(draft) || opened.isRefusedEdit, problem: null });

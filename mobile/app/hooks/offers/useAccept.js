@@ -9,8 +9,10 @@ import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { currentFormat, formatMoney } from '../../content/format';
 import { pickupLine, platesOf, routeName } from '../../content/terms';
-import { useAction } from '../useAction';
+import { noting } from '../../device/errorLog';
+import { messageFor, useAction } from '../useAction';
 import { useCommands } from '../useCore';
+import { useUpdate } from '../useUpdate';
 
 // A lost reply has its own dialog, which follows the user from screen to screen.
 const TOLD_ELSEWHERE = ['no_answer', 'session_closed'];
@@ -45,7 +47,7 @@ const explainRefusal = (error) =>
   inform({
     icon: CircleAlert,
     tone: 'error',
-    title: error.message,
+    title: messageFor(error),
     message: t('offers.notAccepted'),
   });
 
@@ -53,6 +55,7 @@ const explainRefusal = (error) =>
 export function useAccept(offer, choice) {
   const navigation = useNavigation();
   const commands = useCommands();
+  const askToUpdate = useUpdate();
   const [isSending, setSending] = useState(false);
 
   async function explainNoVehicle() {
@@ -84,7 +87,7 @@ export function useAccept(offer, choice) {
       commands.refresh('fleet');
       const current =
         error.code === 'offer_changed' &&
-        (await commands.offers.reloadOffer(seen.id).catch(() => null));
+        (await commands.offers.reloadOffer(seen.id).catch(noting('offers/reload')));
       setSending(false);
       if (!current) await explainRefusal(error);
       else if (await askAgain(seen, current)) await send(current);
@@ -92,7 +95,8 @@ export function useAccept(offer, choice) {
   }
 
   const [accept] = useAction(async () => {
-    if (!choice.vehicle) await explainNoVehicle();
+    if (askToUpdate) await askToUpdate();
+    else if (!choice.vehicle) await explainNoVehicle();
     else if (await askToAccept(offer, choice)) await send(offer);
   });
   return [accept, isSending];

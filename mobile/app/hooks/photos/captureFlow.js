@@ -1,10 +1,12 @@
 import { sharedValue } from '../../components/feedback/sharedValue';
 import { t } from '../../content';
 import { device } from '../../device';
+import { logError, noting } from '../../device/errorLog';
 import { discard, stillExists } from '../../device/photos/bitmap';
 import { pickFromGallery, takeInterruptedPick } from '../../device/photos/gallery';
 import { PhotoProblem } from '../../device/photos/problems';
 import { finishPhoto, openPhoto } from '../../device/photos/processing';
+import { messageFor } from '../useAction';
 
 const DRAFT = 'photo-capture';
 
@@ -15,10 +17,16 @@ function stampNow() {
   return stamp;
 }
 
-const explain = (error) =>
-  error instanceof PhotoProblem
-    ? `${t(`photos.problems.${error.code}.title`)}. ${t(`photos.problems.${error.code}.help`)}`
-    : error.message;
+function logProblem(problem) {
+  const fault = problem instanceof PhotoProblem ? problem.cause : problem;
+  if (fault) logError('photos/capture', fault);
+}
+
+function explain(error) {
+  if (!(error instanceof PhotoProblem)) return messageFor(error);
+  logProblem(error);
+  return `${t(`photos.problems.${error.code}.title`)}. ${t(`photos.problems.${error.code}.help`)}`;
+}
 
 /**
  * One account's capture in progress. `state` is null, or has a `step`: source, then camera,
@@ -33,10 +41,12 @@ export function createCaptureFlow({ drafts, currentRoute, openRoute }) {
   const change = (changes) => state.update((now) => now && { ...now, ...changes });
 
   // The draft is only a safety net. If the disk is full, the save itself says so.
-  const forget = () => drafts.remove(DRAFT).catch(() => {});
+  const forget = () => drafts.remove(DRAFT).catch(noting('photos/draft'));
   function remember(shot) {
     const { purpose, route, signature } = state.get();
-    return drafts.write(DRAFT, { purpose, route, signature, ...shot }).catch(() => {});
+    return drafts
+      .write(DRAFT, { purpose, route, signature, ...shot })
+      .catch(noting('photos/draft'));
   }
 
   function enter(step, details) {
@@ -52,6 +62,7 @@ export function createCaptureFlow({ drafts, currentRoute, openRoute }) {
   }
 
   function askAgain(problem) {
+    logProblem(problem);
     if (!state.get()) return;
     enter('source', { problem: problem?.code });
     forget();

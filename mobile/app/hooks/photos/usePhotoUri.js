@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { noting } from '../../device/errorLog';
 import { useCommands, useOnline } from '../useCore';
 
 /**
@@ -15,7 +16,7 @@ export function usePhotoUri(mediaId, whereabouts) {
     let isCurrent = true;
     media
       .uriOf(mediaId)
-      .catch(() => null)
+      .catch(noting('photos/open', null))
       .then((uri) => isCurrent && setFound({ mediaId, uri }));
     return () => {
       isCurrent = false;

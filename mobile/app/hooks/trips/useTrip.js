@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { noting } from '../../device/errorLog';
 import { selectTrip } from '../../services/features/trips/selectors';
 import { useCommands, useOnline } from '../useCore';
 
@@ -12,10 +13,10 @@ export function useTrip(serviceId) {
 
   const reload = useCallback(
     () =>
-      trips.reloadTrip(serviceId).then(
-        (exists) => setFetch(exists ? 'found' : 'missing'),
-        () => setFetch('failed'),
-      ),
+      trips
+        .reloadTrip(serviceId)
+        .then((exists) => (exists ? 'found' : 'missing'), noting('trips/reload', 'failed'))
+        .then(setFetch),
     [trips, serviceId],
   );
   useFocusEffect(

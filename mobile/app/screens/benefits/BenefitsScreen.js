@@ -7,12 +7,13 @@ import { BenefitCard } from '../../components/benefits/BenefitCard';
 import { RedeemSheet } from '../../components/benefits/RedeemSheet';
 import { CardList, toast } from '../../components/feedback';
 import { t } from '../../content';
+import { noting } from '../../device/errorLog';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
 import { selectBenefits } from '../../services/features/accounts/selectors';
 
 async function copy(code) {
-  const copied = await setStringAsync(code).catch(() => false);
+  const copied = await setStringAsync(code).catch(noting('clipboard', false));
   if (copied) toast(t('benefits.copied'));
   else toast(t('benefits.notCopied'), { tone: 'error' });
 }

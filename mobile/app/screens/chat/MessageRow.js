@@ -34,7 +34,7 @@ export const MessageRow = memo(function MessageRow({ day, message, ...marks }) {
         {...marks}
         message={message}
         photo={photo}
-        onRetry={refusal ? () => chat.retry(id).catch(showError) : null}
+        onRetry={refusal || message.stuck ? () => chat.retry(id).catch(showError) : null}
         onDelete={refusal || isStuck ? () => chat.discard(id).catch(showError) : null}
       />
     </View>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSharedValue } from '../../components/feedback/sharedValue';
 import { SourceSheet } from '../../components/photos/SourceSheet';
+import { noting } from '../../device/errorLog';
 import { createCaptureFlow } from '../../hooks/photos/captureFlow';
 import { CaptureContext } from '../../hooks/photos/usePhotoCapture';
 import { useCommands } from '../../hooks/useCore';
@@ -53,7 +54,7 @@ export function PhotoCaptureHost({ navigation, children }) {
 
   useEffect(() => {
     // A picture that cannot be recovered was never shown as saved.
-    flow.recover().catch(() => {});
+    flow.recover().catch(noting('photos/recover'));
     return flow.end;
   }, [flow]);
 

@@ -6,6 +6,7 @@ import { MenuRow } from '../../components/base';
 import { inform } from '../../components/feedback';
 import { t } from '../../content';
 import { device } from '../../device';
+import { noting } from '../../device/errorLog';
 import { links } from '../../device/links';
 import { useCommands } from '../../hooks/useCore';
 import { adviceFor, useOwnTracking } from '../../hooks/useTracking';
@@ -18,7 +19,7 @@ export function LocationSharingRow() {
 
   useFocusEffect(
     useCallback(() => {
-      const check = () => tracking.checkAccess().catch(() => {});
+      const check = () => tracking.checkAccess().catch(noting('tracking/access'));
       check();
       return device.appState.subscribe((isActive) => isActive && check());
     }, [tracking]),

@@ -8,6 +8,7 @@ import { Button } from '../../components/base';
 import { Dialog } from '../../components/feedback';
 import { t } from '../../content';
 import { routeName } from '../../content/terms';
+import { noting } from '../../device/errorLog';
 import { useCommands } from '../../hooks/useCore';
 import { ADD_PHOTO, movesTrip } from '../../services/features/trips/entryTypes';
 import {
@@ -83,10 +84,12 @@ export function TripNews() {
     setLeaving(news);
     setTold((keys) => [...keys, news.key]);
     // What could not be dismissed on disk stays quiet until the next start.
-    news.dismiss?.().then(
-      () => setTold((keys) => keys.filter((key) => key !== news.key)),
-      () => {},
-    );
+    news
+      .dismiss?.()
+      .then(
+        () => setTold((keys) => keys.filter((key) => key !== news.key)),
+        noting('trips/dismiss'),
+      );
     if (link) navigation.navigate(...link.to);
   }
 

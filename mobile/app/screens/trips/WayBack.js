@@ -7,6 +7,7 @@ import { OfferCard } from '../../components/offers/OfferCard';
 import { t } from '../../content';
 import { formatDistance } from '../../content/format';
 import { Text } from '../../design-system';
+import { noting } from '../../device/errorLog';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { emptyKm } from '../../services/features/offers/figures';
 import { selectWayBack } from '../../services/features/offers/slice';
@@ -19,7 +20,7 @@ export function WayBack({ trip }) {
   const offers = useSelector((state) => selectWayBack(state, trip.id));
   useFocusEffect(
     useCallback(() => {
-      if (online) loadWayBack(trip.id).catch(() => {});
+      if (online) loadWayBack(trip.id).catch(noting('offers/wayBack'));
     }, [loadWayBack, online, trip.id]),
   );
   if (!offers) return null;

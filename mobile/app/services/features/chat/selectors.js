@@ -14,13 +14,14 @@ export const selectUnreadCount = (state) => state.chat.unreadCount;
 export const selectHasOlderMessages = (state) =>
   selectThread(state).syncedSeq !== null && state.chat.messages[0]?.seq > 1;
 
-const asMessage = ({ id, payload, createdAt, refusal }) => ({
+const asMessage = ({ id, payload, createdAt, refusal, stuck }) => ({
   id,
   ...payload,
   fromAgent: false,
   sentAt: createdAt,
   state: refusal ? 'failed' : 'queued',
   refusal,
+  stuck,
 });
 
 /** Oldest first: what the server has numbered, then what is `queued` or `failed` on this phone. */

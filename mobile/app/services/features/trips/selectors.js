@@ -36,7 +36,8 @@ function withEntry(trip, entry) {
 
 /**
  * Trips by id as the user sees them: what the server confirmed, plus what is queued. Queued events
- * and photos have `pending: true`, and `unsent` counts the trip's queued entries.
+ * and photos have `pending: true`, `unsent` counts the trip's queued entries, and `isStuck` says
+ * that a bug holds one of them back.
  */
 export const selectTripsById = createSelector(
   [(state) => selectRecords(state, 'trip'), selectOutbox],
@@ -46,7 +47,7 @@ export const selectTripsById = createSelector(
       const trip = trips[entry.subject];
       if (!trip || !isOfTrip(entry)) continue;
       const unsent = (trip.unsent ?? 0) + (entry.refusal ? 0 : 1);
-      trips[trip.id] = { ...withEntry(trip, entry), unsent };
+      trips[trip.id] = { ...withEntry(trip, entry), unsent, ...(entry.stuck && { isStuck: true }) };
     }
     return trips;
   },

@@ -1,3 +1,4 @@
+import { waitAtMost } from '../timing.js';
 import { createDelivery } from './delivery.js';
 import { entriesAdded, entryChanged, entryRemoved, selectOutbox } from './slice.js';
 
@@ -112,6 +113,11 @@ export async function openOutbox({ device, config, scope, db, store, media, lane
       });
       retryStuck();
       lanes.hurry();
+    },
+    /** Resolves when the try has ended, or has taken long enough to be on its way. */
+    retryStuck() {
+      retryStuck();
+      return waitAtMost(config.timing.request, lanes.hurry());
     },
     /** Drops a refused entry, and its photos with it. */
     dismiss: (id) => db.transaction((tx) => find(id)?.refusal && remove(tx, find(id))),

@@ -62,7 +62,7 @@ export async function openSession({ userId, scope, device, config, features, onE
 
   const commands = {
     media: { keep: (picture) => media.keep(picture), uriOf: media.uriOf },
-    outbox: { retry: outbox.retry, dismiss: outbox.dismiss },
+    outbox: { retry: outbox.retry, retryStuck: outbox.retryStuck, dismiss: outbox.dismiss },
     drafts: createDrafts(db),
     refresh: refreshers.request,
     /** Sends what it can in a few seconds, and returns how many saved things are still unsent. */

@@ -1,5 +1,6 @@
 import { DEFAULT_REGION } from '@freight/domain/region';
 import { createSlice } from '@reduxjs/toolkit';
+import { compare } from 'compare-versions';
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -29,3 +30,9 @@ export const { sessionOpening, signedIn, signedOut, storageFailed, configLoaded 
 
 export const selectUserId = (state) => state.session.userId;
 export const selectRegion = (state) => state.session.config;
+
+/** Whether that version of the app is below the operator's minimum. */
+export function selectIsOutdated(state, version) {
+  const { minAppVersion } = state.session.config;
+  return Boolean(minAppVersion) && compare(version, minAppVersion, '<');
+}

@@ -1,0 +1,29 @@
+import Download from 'lucide-react-native/icons/download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useSelector } from 'react-redux';
+import { BannersContext } from '../components/feedback/Banners';
+import { t } from '../content';
+import { useUpdate } from '../hooks/useUpdate';
+import { selectStuck } from '../services/features/diagnostics/selectors';
+import { navigationRef } from './navigationRef';
+
+/** Has every screen say that work is stuck, or that the app must be updated. */
+export function AppBanners({ children }) {
+  const count = useSelector((state) => selectStuck(state).length);
+  const askToUpdate = useUpdate();
+  const banners = [
+    count > 0 && {
+      tone: 'error',
+      icon: TriangleAlert,
+      text: t('problems.stuck.count', { count }),
+      onPress: () => navigationRef.navigate('Stuck', undefined, { pop: true }),
+    },
+    askToUpdate && {
+      tone: 'warning',
+      icon: Download,
+      text: t('problems.update.banner'),
+      onPress: askToUpdate,
+    },
+  ];
+  return <BannersContext value={banners.filter(Boolean)}>{children}</BannersContext>;
+}
