@@ -37,6 +37,10 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
     revokedAt: instant(),
+    // What the app said of itself at its sign-in or its last refresh.
+    appVersion: text(),
+    model: text(),
+    system: text(),
   },
   (table) => [
     index('sessions_by_user').on(table.userId),
