@@ -11,6 +11,14 @@ export function metresBetween(from, to) {
 }
 
 export const kmBetween = (from, to) => metresBetween(from, to) / 1000;
+/** Metres `east` and `north` from one point to another nearby, as on a flat map. */
+export function offsetBetween(from, to) {
+  const eastward = ((to.lng - from.lng + 540) % 360) - 180;
+  return {
+    east: EARTH_RADIUS_M * radians(eastward) * Math.cos(radians(from.lat)),
+    north: EARTH_RADIUS_M * radians(to.lat - from.lat),
+  };
+}
 
 export const originOf = (offer) => ({ lat: offer.originLat, lng: offer.originLng });
 export const destinationOf = (offer) => ({ lat: offer.destLat, lng: offer.destLng });

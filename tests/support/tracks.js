@@ -10,6 +10,12 @@ export const north = (metres, from = BOGOTA) => ({
   lng: from.lng,
 });
 
+/** `heading` is in radians, clockwise from north. */
+export const moved = ({ lat, lng }, metres, heading) => ({
+  lat: lat + (metres * Math.cos(heading)) / METRES_A_DEGREE,
+  lng: lng + (metres * Math.sin(heading)) / METRES_A_DEGREE / Math.cos((lat * Math.PI) / 180),
+});
+
 /** Fixes along a road that runs due north, as the device reports them. */
 export function northbound({ startAt, count, everyMs, kmh = 0, from = BOGOTA }) {
   return Array.from({ length: count }, (_, index) => ({

@@ -1,5 +1,6 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
 import { destinationOf, originOf } from '@freight/domain/distance';
+import { splitPath } from '@freight/domain/tracking/path';
 import L from 'leaflet';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useConsole } from '../../hooks/useConsole';
@@ -23,10 +24,14 @@ export function TrackMap({ offer, track }) {
   const draw = useCallback(() => {
     const [origin, destination] = [originOf(offer), destinationOf(offer)];
     const { path, stops, latest } = track;
+    const { roads, gaps } = splitPath(path);
     const line = (points, style) => L.polyline(points, { interactive: false, ...style });
     return [
       line([origin, destination], { color: mapColours.route, weight: 2, dashArray: '5 7' }),
-      line(path, { color: mapColours.driven, weight: 4 }),
+      line(roads, { color: mapColours.driven, weight: 4 }),
+      ...gaps.map((gap) =>
+        line(gap, { color: mapColours.driven, weight: 4, dashArray: '0.1 9', className: 'gap' }),
+      ),
       pin(origin, {
         kind: 'origin',
         size: 24,

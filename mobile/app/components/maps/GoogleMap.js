@@ -1,11 +1,14 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
+import { kmBetween } from '@freight/domain/distance';
 import { palette } from '@freight/domain/palette';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { splitPath } from '@freight/domain/tracking/path';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import { DestinationMark, OriginMark, TruckMark } from './marks';
 import { MAP_PADDING, visiblePoints } from './mapView';
 
 const DASHES = 16;
+const GAP_DASH_PIXELS = 10;
 const CENTRE = { x: 0.5, y: 0.5 };
 const STOP_RADIUS = 5;
 const MARK_DRAWN_MS = 1000;
@@ -13,15 +16,24 @@ const MARK_DRAWN_MS = 1000;
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 // Google's own dash pattern is in pixels on Android and in metres on iOS, so each dash is a line.
-function dashesBetween(from, to) {
+function dashesBetween(from, to, count = DASHES) {
   const along = (share) => ({
     latitude: from.lat + (to.lat - from.lat) * share,
     longitude: from.lng + (to.lng - from.lng) * share,
   });
-  return Array.from({ length: DASHES }, (_, index) => [
-    along((index + 0.2) / DASHES),
-    along((index + 0.8) / DASHES),
+  return Array.from({ length: count }, (_, index) => [
+    along((index + 0.2) / count),
+    along((index + 0.8) / count),
   ]);
+}
+
+function drivenLines(path, view) {
+  const { roads, gaps } = splitPath(path);
+  const dashesOf = ([from, to]) =>
+    dashesBetween(from, to, Math.ceil((kmBetween(from, to) * view.pixelsPerKm) / GAP_DASH_PIXELS));
+  // Finer than a pixel, to leave some detail for a pinch.
+  const seen = roads.map((road) => visiblePoints(road, view, 0.25).map(toCoordinate));
+  return [...seen.filter((line) => line.length > 1), ...gaps.flatMap(dashesOf)];
 }
 
 // For as long as it tracks a marker's view, iOS draws it again in every frame.
@@ -54,8 +66,7 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
     map.current.fitToCoordinates(corners, { edgePadding: MAP_PADDING, animated: false });
   }, [isReady, south, north, west, east]);
 
-  // Finer than a pixel, to leave some detail for a pinch.
-  const driven = useMemo(() => visiblePoints(path, view, 0.25).map(toCoordinate), [path, view]);
+  const driven = useMemo(() => drivenLines(path, view), [path, view]);
 
   return (
     <MapView
@@ -79,12 +90,6 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
       {dashesBetween(origin, destination).map((dash, index) => (
         <Polyline key={index} coordinates={dash} strokeColor={mapColours.route} strokeWidth={2} />
       ))}
-      <Polyline
-        coordinates={driven.length > 1 ? driven : [origin, origin].map(toCoordinate)}
-        strokeColor={mapColours.driven}
-        strokeWidth={4}
-        zIndex={1}
-      />
       <Pinned at={origin} title={origin.name} zIndex={1}>
         <OriginMark />
       </Pinned>
@@ -94,16 +99,28 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
       <Pinned at={position ?? origin} opacity={position ? 1 : 0} zIndex={2}>
         <TruckMark />
       </Pinned>
-      {stops.map((stop, index) => (
-        <Circle
-          key={index}
-          center={toCoordinate(stop)}
-          radius={(STOP_RADIUS / view.pixelsPerKm) * 1000}
-          fillColor={mapColours.stop}
-          strokeColor={palette.card}
-          zIndex={2}
-        />
-      ))}
+      <Fragment key={driven.length}>
+        {driven.map((line, index) => (
+          <Polyline
+            key={index}
+            coordinates={line}
+            strokeColor={mapColours.driven}
+            strokeWidth={4}
+            lineCap="butt"
+            zIndex={1}
+          />
+        ))}
+        {stops.map((stop, index) => (
+          <Circle
+            key={index}
+            center={toCoordinate(stop)}
+            radius={(STOP_RADIUS / view.pixelsPerKm) * 1000}
+            fillColor={mapColours.stop}
+            strokeColor={palette.card}
+            zIndex={2}
+          />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

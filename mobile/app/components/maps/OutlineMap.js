@@ -1,6 +1,7 @@
 import { ATLAS_CREDIT, mapColours } from '@freight/domain/atlas/mapColours';
 import { TOWN_FONT_SIZE } from '@freight/domain/atlas/townLabels';
 import { palette } from '@freight/domain/palette';
+import { splitPath } from '@freight/domain/tracking/path';
 import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
@@ -36,7 +37,10 @@ function Pinned({ at: { x, y }, children, testID }) {
 export function OutlineMap({ view, origin, destination, path, position, stops }) {
   const { width, height } = view.size;
   const { abroad, home, settlements } = useMemo(() => layOutLand(view), [view]);
-  const driven = useMemo(() => svgLine(path, view), [path, view]);
+  const [driven, unseen] = useMemo(() => {
+    const { roads, gaps } = splitPath(path);
+    return [roads, gaps].map((lines) => lines.map((line) => svgLine(line, view)).join(''));
+  }, [path, view]);
   const { ends, towns } = layOutNames(view, { origin, destination, path, position });
   const scale = scaleBarOf(view, width / 5);
 
@@ -57,6 +61,17 @@ export function OutlineMap({ view, origin, destination, path, position, stops })
         />
         {path.length > 1 && (
           <Path d={driven} fill="none" stroke={mapColours.driven} strokeWidth={3.5} {...ROUNDED} />
+        )}
+        {unseen !== '' && (
+          <Path
+            testID="map-gap"
+            d={unseen}
+            fill="none"
+            stroke={mapColours.driven}
+            strokeWidth={3.5}
+            strokeDasharray="0.1 8"
+            {...ROUNDED}
+          />
         )}
         {towns.map(({ town, x, y, textX }) => (
           <Fragment key={town.label}>

@@ -28,8 +28,9 @@ function useDrawing() {
 }
 
 /**
- * A route as a dashed line, with the driven `path`, the `stops` and the truck's `position`.
- * Points are `{lat, lng}`; the two ends also have a `name`. `label` is what a screen reader says.
+ * A route as a dashed line, with the driven `path` and its gaps, the `stops` and the truck's
+ * `position`. Points are `{lat, lng}`; the two ends also have a `name`.
+ * `label` is what a screen reader says.
  */
 export function RouteMap({
   origin,
