@@ -27,6 +27,7 @@ const SUITES = {
   server: () => runNodeTests('server'),
   core: () => runNodeTests('core'),
   faults: () => runNodeTests('faults'),
+  upgrade: () => runNodeTests('upgrade'),
   phone: () => runTool('jest', [], { workspace: 'mobile' }),
   browser: () => withPages(() => runTool('playwright', ['test'])),
   package: () => withPages(() => runNodeTests('package')),

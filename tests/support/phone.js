@@ -10,9 +10,12 @@ import { waitFor } from './waitFor.js';
 const QUICK_RETRIES = { firstRetry: 20, longestRetry: 200 };
 
 /** The app's real core on fake hardware, reaching the server through a link that tests can break. */
-export async function startPhone(serverUrl, { timing } = {}) {
-  const hardware = createHardware();
+export async function startPhone(
+  serverUrl,
+  { timing, hardware = createHardware(), isOffline = false } = {},
+) {
   const link = await startLink(serverUrl);
+  link.setOffline(isOffline);
   const config = { apiUrl: link.url, timing: { ...QUICK_RETRIES, ...timing } };
   const breaches = collectBreaches();
   let run = null;

@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { after, test } from 'node:test';
+import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
+import { MIGRATIONS } from '../../mobile/app/services/kernel/storage/migrations.js';
+import { linesOn } from '../support/chat.js';
+import { startPhone } from '../support/phone.js';
+import {
+  readRecordedJson,
+  RELEASED,
+  releasedHardware,
+  startUpgradedServer,
+} from '../support/release.js';
+import { storedPings } from '../support/tracks.js';
+import { waitFor } from '../support/waitFor.js';
+
+const { answers, pings, photos } = readRecordedJson('contents.json');
+const { deliveredOnPhone, cancelledOnPhone, startedOnPhone } = RELEASED.services;
+
+const server = await startUpgradedServer();
+after(() => server.stop());
+const agent = await server.signIn('agent');
+
+const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+const describePing = ({ recordedAt, lat, lng }) => `${recordedAt} ${lat} ${lng}`;
+const pingsOf = async (serviceId) => (await storedPings(agent, serviceId)).map(describePing);
+
+/** `value` without the fields that `model` lacks, since later releases add their own. */
+function cutTo(model, value) {
+  if (!(model instanceof Object && value instanceof Object)) return value;
+  if (Array.isArray(value)) return value.map((item, index) => cutTo(model[index], item));
+  return Object.fromEntries(Object.keys(model).map((key) => [key, cutTo(model[key], value[key])]));
+}
+
+test('the released migrations never change', () => {
+  const read = (name) =>
+    readFileSync(new URL(`../../server/db/migrations/${name}`, import.meta.url));
+  const released = readRecordedJson('migrations.json');
+  const entries = JSON.parse(read('meta/_journal.json')).entries.slice(0, released.server.length);
+
+  assert.deepEqual(
+    entries.map(({ tag, when }) => ({ tag, when, sha256: sha256(read(`${tag}.sql`)) })),
+    released.server,
+  );
+  assert.deepEqual(MIGRATIONS.slice(0, released.phone.length).map(sha256), released.phone);
+});
+
+test('the server still has every record that the release stored', async () => {
+  for (const [name, replies] of Object.entries(answers)) {
+    const client = await server.signIn(name);
+    for (const [path, recorded] of Object.entries(replies)) {
+      const reply = cutTo(recorded, await client.ok.get(path));
+      assert.deepEqual({ name, path, reply }, { name, path, reply: recorded });
+    }
+  }
+});
+
+test('the server still has every ping and photo that the release stored', async () => {
+  for (const [id, recorded] of Object.entries(pings)) assert.deepEqual(await pingsOf(id), recorded);
+  for (const [id, hash] of Object.entries(photos)) {
+    assert.equal(sha256(await agent.ok.get(`/media/${id}`)), hash);
+  }
+});
+
+test('a phone that is updated with its queue full', async (t) => {
+  const hardware = releasedHardware(server.clock.now);
+  const bodiesOf = (...query) => hardware.database.all(...query).map((row) => JSON.parse(row.body));
+  const queue = bodiesOf('SELECT body FROM outbox ORDER BY seq');
+  const queuedPings = [deliveredOnPhone, startedOnPhone].map((id) => [
+    id,
+    bodiesOf('SELECT body FROM pings WHERE serviceId = ? ORDER BY seq', id).map(describePing),
+  ]);
+  const files = new Map(hardware.keptFiles);
+  const phone = await startPhone(server.url, { hardware, isOffline: true });
+  t.after(phone.stop);
+  const luis = await server.signIn('luis');
+  const trips = [deliveredOnPhone, cancelledOnPhone, startedOnPhone];
+  const statuses = ['delivered', 'cancelled', 'en_route_pickup'];
+  const written = ['Hay un derrumbe antes de Paipa, voy despacio.', 'Así está la vía'];
+
+  await t.test('shows offline what it showed before', async () => {
+    assert.deepEqual(
+      trips.map((id) => selectTrip(phone.state, id).status),
+      statuses,
+    );
+    assert.deepEqual(linesOn(phone), [
+      'Buenos días, ¿hay báscula en la planta?: sent',
+      'Sí, junto a la portería 2.: sent',
+      'Gracias 👍: sent',
+      ...written.map((text) => `${text}: queued`),
+    ]);
+    const cachedIds = phone.state.offers.lists.flatMap(({ offers }) => offers.map(({ id }) => id));
+    assert.ok(cachedIds.includes(RELEASED.offers.straightLine));
+    assert.equal((await phone.commands.drafts.read('vehicle:new')).brand, 'Hino');
+  });
+
+  await t.test('sends everything without a refusal or a new sign-in', async () => {
+    phone.setOffline(false);
+    await phone.untilSent();
+    await waitFor(() => !hardware.database.get('SELECT 1 FROM pings'));
+    assert.deepEqual(phone.state.outbox, []);
+  });
+
+  await t.test('gives the server each step, photo and ping with its own time', async () => {
+    const services = await Promise.all(trips.map((id) => luis.ok.get(`/services/${id}`)));
+    assert.deepEqual(
+      services.map(({ status }) => status),
+      statuses,
+    );
+    for (const service of services) {
+      const payloads = queue.filter(({ subject }) => subject === service.id).map((e) => e.payload);
+      const taps = payloads.flatMap(({ occurredAt }) => occurredAt ?? []);
+      const taken = payloads.filter(({ takenAt }) => takenAt);
+      assert.deepEqual(
+        service.events.map(({ occurredAt }) => occurredAt).slice(-taps.length),
+        taps,
+      );
+      assert.deepEqual(cutTo(taken, service.photos), taken);
+    }
+    for (const [id, queued] of queuedPings) {
+      assert.deepEqual(await pingsOf(id), [...pings[id], ...queued]);
+    }
+    for (const id of queue.flatMap(({ mediaIds }) => mediaIds)) {
+      assert.equal(sha256(await agent.ok.get(`/media/${id}`)), photos[id] ?? sha256(files.get(id)));
+    }
+  });
+
+  await t.test('gives the server its forms and messages', async () => {
+    const listed = async (path, field) => (await luis.ok.get(path)).items.map((row) => row[field]);
+    assert.equal((await luis.ok.get('/me')).phone, '+573155550142');
+    // He has added the box truck, and left the van.
+    assert.deepEqual((await listed('/vehicles', 'bodyType')).sort(), [
+      'box',
+      'flatbed',
+      'flatbed',
+      'flatbed',
+    ]);
+    // His new trailer and Marta's, without the one that he deleted.
+    assert.deepEqual((await listed('/trailers', 'plate')).sort(), ['R48215', 'R70777']);
+    assert.deepEqual(await listed('/chat/messages?after=4', 'text'), written);
+  });
+
+  await t.test('keeps the message that was being written, with its photo', async () => {
+    const { text, mediaIds } = await phone.commands.drafts.read('chat');
+    assert.equal(text, 'Ya voy para Sogam');
+    await waitFor(() => hardware.keptFiles.size <= 1);
+    assert.deepEqual([...hardware.keptFiles.keys()], mediaIds);
+  });
+});
