@@ -5,6 +5,7 @@ export const LIMITS = {
   photoLongEdge: 1600,
   photosPerTrip: 10,
   pingsPerBatch: 50,
+  trackingTurns: 50,
   chatCharacters: 4000,
   noteCharacters: 1000,
   lineCharacters: 120,

@@ -1,4 +1,5 @@
 import { LIMITS } from './limits.js';
+import { atOf } from './time/trueTime.js';
 import { ACTIVE_STATUSES, RUNNING_STATUSES, TRIP_ORDER } from './vocabulary.js';
 
 // The status that a photo kind unlocks. The loading photo gates leaving `loading`.
@@ -12,6 +13,10 @@ export const isRequiredKind = (kind) => REQUIRED_KINDS.includes(kind);
 export function nextStatus(status) {
   return isActive(status) ? TRIP_ORDER[TRIP_ORDER.indexOf(status) + 1] : null;
 }
+
+/** Whether the step has been taken, on whichever phone. Tapped again, it counts as done. */
+export const isStepTaken = ({ events }, status) =>
+  TRIP_ORDER.indexOf(status) > 0 && events.some((event) => event.status === status);
 
 const hasKind = (photos, kind) => photos.some((photo) => photo.kind === kind);
 
@@ -54,11 +59,11 @@ export function removePhotoRefusal(trip, photo) {
   return locked ? 'photo_locked' : null;
 }
 
-/** Time at the dock by the driver's taps, still counting while loading; null before arrival. */
+/** Time at the dock, still counting while loading. Null before arrival, or if a tap is doubtful. */
 export function loadingMinutes(events, now) {
-  const arrival = events.findIndex((event) => event.status === 'loading');
-  if (arrival < 0) return null;
-  const departure = events[arrival + 1];
-  const until = departure ? Date.parse(departure.occurredAt) : now;
-  return Math.max(0, Math.round((until - Date.parse(events[arrival].occurredAt)) / 60_000));
+  const place = events.findIndex((event) => event.status === 'loading');
+  const [arrival, departure] = [events[place], events[place + 1]];
+  if (!arrival || arrival.isDoubtful || departure?.isDoubtful) return null;
+  const until = departure ? Date.parse(atOf(departure)) : now;
+  return Math.max(0, Math.round((until - Date.parse(atOf(arrival))) / 60_000));
 }

@@ -19,7 +19,7 @@ async function api(app, { context, routeTable }) {
   app.addHook('onRoute', (route) => {
     if (route.method !== 'HEAD') routeTable.push(route);
   });
-  addApiHeaders(app);
+  addApiHeaders(app, context.now);
   if (context.switches) installSwitches(app, context.switches);
   guardRoutes(app, context);
   context.realtime.attach(app.server, await limitRates(app, context.settings));

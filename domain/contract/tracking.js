@@ -14,6 +14,7 @@ import {
   shape,
   text,
 } from './shapes.js';
+import { trueTime } from './trips.js';
 
 export const Ping = Point.extend({
   id,
@@ -24,11 +25,14 @@ export const Ping = Point.extend({
   afterCancellation: flag,
   recordedAt: instant,
   receivedAt: instant,
+  ...trueTime,
+  counts: flag.describe('False for another phone’s ping, and for an impossible date'),
 });
 
 export const PingReceipt = shape({
   rejected: listOf(shape({ id: text.nullable(), code: text })),
   serviceStatus: oneOf(TRIP_STATUSES),
+  isTrackedElsewhere: flag.optional().describe('Present when another phone tracks the trip'),
 });
 
 const Position = Point.extend({
@@ -43,6 +47,7 @@ const countForAgents = integer.optional().describe('For agents only');
 
 export const Track = LatestPosition.extend({
   distanceKm: number,
+  isDoubtful: flag.describe('Whether the time of some ping could not be established'),
   path: listOf(Point),
   stops: listOf(Point.extend({ from: instant, to: instant })),
   mockedPings: countForAgents,

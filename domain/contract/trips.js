@@ -4,7 +4,7 @@ import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
 import { NEWS } from './names/news.js';
 import { Towns } from './offers.js';
-import { id, instant, integer, listOf, number, oneOf, shape, text } from './shapes.js';
+import { flag, id, instant, integer, listOf, number, oneOf, shape, text } from './shapes.js';
 import { changesTo, termFields } from './terms.js';
 
 const status = oneOf(TRIP_STATUSES);
@@ -13,6 +13,11 @@ const terms = termFields('service', 'agent');
 
 const takenPhoto = { kind: oneOf(PHOTO_KINDS), mediaId: id, takenAt: instant };
 
+export const trueTime = {
+  at: instant.describe('The true time: the phone’s, corrected for its clock'),
+  isDoubtful: flag.describe('Whether `at` is only a best guess'),
+};
+
 export const ServicePhoto = shape({
   id,
   serviceId: id,
@@ -20,6 +25,7 @@ export const ServicePhoto = shape({
   lat: number.nullable(),
   lng: number.nullable(),
   receivedAt: instant,
+  ...trueTime,
 });
 
 export const ServiceEvent = shape({
@@ -27,6 +33,7 @@ export const ServiceEvent = shape({
   status,
   occurredAt: instant.describe('The tap, by the phone’s clock'),
   receivedAt: instant,
+  ...trueTime,
 });
 
 export const TermsChange = shape({ id, occurredAt: instant, fields: changesTo(terms) });
@@ -47,6 +54,9 @@ export const Service = shape({
   cancelNote: text.nullable(),
   cancelledBy: canceller.nullable(),
   driverLastHeardAt: instant.nullable(),
+  tracker: shape({ sessionId: id, phoneModel: text.nullable() })
+    .nullable()
+    .describe('The signed-in phone that tracks the trip. `sessionId` is its access token’s `sid`'),
   version: integer,
   offer: shape({ id, ...terms }).describe(
     'The agreed terms. After the end, only agents get phones',
@@ -58,7 +68,7 @@ export const Service = shape({
   changes: listOf(TermsChange),
 });
 
-export const AddedPhoto = ServicePhoto.extend({
+export const AddedPhoto = ServicePhoto.partial({ at: true, isDoubtful: true }).extend({
   receivedAt: instant.optional().describe('Absent if the driver has since removed the photo'),
   service: Service,
 });

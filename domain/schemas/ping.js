@@ -7,6 +7,8 @@ const LARGEST_MEASURE = 10_000_000;
 // A position is worth keeping even when the phone's word on its speed or accuracy is nonsense.
 const measure = z.number().min(0).max(LARGEST_MEASURE).nullish().catch(null);
 
+const flag = z.boolean().optional().catch(false);
+
 const ping = z.object({
   id,
   lat: z.number().min(-90).max(90),
@@ -14,7 +16,9 @@ const ping = z.object({
   recordedAt: instant,
   speedKmh: measure,
   accuracyM: measure,
-  mocked: z.boolean().optional().catch(false),
+  mocked: flag,
+  at: instant.optional().catch(undefined),
+  isDoubtful: flag,
 });
 
 const FIELD_CODES = {
@@ -36,6 +40,7 @@ export const pingBatchSchema = record({
     .pipe(z.array(z.union([ping, rejection])))
     .meta({ items: z.toJSONSchema(ping, { io: 'input', target: 'openapi-3.0' }) }),
   sentAt: optional(instant).catch(null),
+  isTimed: flag.describe('Each ping without `at` has its true time in `recordedAt`'),
   endTappedAt: optional(instant).catch(null),
 });
 

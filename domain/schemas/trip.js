@@ -5,6 +5,7 @@ import {
   id,
   instant,
   latitude,
+  line,
   longitude,
   note,
   optional,
@@ -21,13 +22,26 @@ export const acceptSchema = record({
   offerVersion: version,
 });
 
-export const stepSchema = record({ id, status: choice(TRIP_STATUSES), occurredAt: instant });
+/** A tap's true time, from a phone that has worked it out. Otherwise the server does its best. */
+const trueTimeFields = {
+  at: optional(instant),
+  isDoubtful: z.boolean('choice_invalid').optional(),
+};
+
+export const tapFields = { occurredAt: instant, ...trueTimeFields };
+
+// Only ever shown, so it is no reason to refuse a step.
+const phoneModel = line.optional().catch(undefined);
+
+export const stepSchema = record({ id, status: choice(TRIP_STATUSES), ...tapFields, phoneModel });
+
+export const takeOverSchema = record({ id, ...tapFields, phoneModel });
 
 export const cancelSchema = record({
   id,
   reason: choice(CANCEL_REASONS),
   note: optional(note),
-  occurredAt: instant,
+  ...tapFields,
 });
 
 export const opsCancelSchema = record({ id, note, reopen: z.boolean('choice_required') });
@@ -37,6 +51,7 @@ export const tripPhotoSchema = record({
   kind: choice(PHOTO_KINDS),
   mediaId: photoId,
   takenAt: instant,
+  ...trueTimeFields,
   lat: optional(latitude),
   lng: optional(longitude),
 });

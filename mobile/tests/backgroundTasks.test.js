@@ -28,6 +28,7 @@ async function boot(appState) {
 async function startTracking(name) {
   const driver = await server.make.driverWithTruck(name);
   const { id } = await server.make.service(driver, 'in_transit');
+  await driver.signInAgain();
   link = await startLink(server.url);
   await boot('active');
   await core.signIn(`test:${name}`);

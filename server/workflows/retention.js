@@ -1,4 +1,4 @@
-import { lt, or, sql } from 'drizzle-orm';
+import { and, lt, not, or, sql } from 'drizzle-orm';
 import { media } from '../db/schema/media.js';
 import { pings, positions } from '../db/schema/pings.js';
 import { eraseUnusedMedia } from '../subjects/media/store.js';
@@ -9,8 +9,8 @@ const UNATTACHED_UPLOAD_DAYS = 90;
 const PINGS_PER_STATEMENT = 20_000;
 
 async function deletePingsBefore(db, cutoff, signal) {
-  // By arrival too, or a ping from a phone whose clock is years ahead would outlive the period.
-  const isOld = or(lt(pings.recordedAt, cutoff), lt(pings.receivedAt, cutoff));
+  // A doubtful time may be years off either way, so then only the arrival counts.
+  const isOld = or(and(lt(pings.at, cutoff), not(pings.isDoubtful)), lt(pings.receivedAt, cutoff));
   let total = 0;
   while (!signal?.aborted) {
     const { rows } = await db.execute(sql`

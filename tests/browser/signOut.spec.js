@@ -11,6 +11,7 @@ async function useAsRosa(page, server) {
   const rosa = await make.person('rosa', { fullName: 'Rosa Quintero' });
   rosa.vehicle = await make.approvedVehicle(rosa, { plate: 'ROS777' });
   const service = await make.service(rosa, 'in_transit', { destCity: 'Sogamoso' });
+  await rosa.signInAgain();
   const reply = { id: randomUUID(), text: 'Your advance is paid' };
   await (await make.agent()).ok.post(`/ops/threads/${rosa.id}/messages`, reply);
   await make.offer({ destCity: 'Tumaco' });

@@ -17,6 +17,7 @@ test.describe('with location allowed', () => {
     const make = fixturesFor(server);
     const driver = await make.driverWithTruck('ana');
     const { id } = await make.service(driver, 'in_transit');
+    await driver.signInAgain();
     await page.clock.install();
     await signIn(page, 'ana');
     await expect.poll(async () => (await storedPings(driver, id)).length).toBe(1);

@@ -25,18 +25,19 @@ async function deliver(phone, service) {
 }
 
 test('a trip run offline, through restarts, arrives in order with its tap times', async (t) => {
-  const { phone, service, onServer } = await onTrip(t, 'assigned');
-  const arrivedAt = Date.now() - 8 * HOUR;
+  server.clock.advance(-8 * HOUR);
+  const { phone, service, onServer } = await driverOnTrip(t, make, 'assigned', {
+    now: server.clock.now,
+  });
   phone.setOffline(true);
 
-  phone.hardware.now = () => arrivedAt;
   await phone.tap(service, 'en_route_pickup');
   await phone.tap(service, 'loading');
   await phone.photograph(service, 'loading');
   await phone.restart();
-  phone.hardware.now = () => arrivedAt + 5.5 * HOUR;
+  server.clock.advance(5.5 * HOUR);
   await phone.tap(service, 'in_transit');
-  phone.hardware.now = Date.now;
+  server.clock.advance(2.5 * HOUR);
   await deliver(phone, service);
   await phone.restart();
   assert.equal(phone.trip(service).status, 'delivered');

@@ -74,7 +74,7 @@ for (const when of ['queued', 'on its way']) {
     assert.deepEqual(timesOf(await trip.stored()), [time]);
 
     const ofAnotherPhone = {
-      pings: [pingOf({ ...BOGOTA, time })],
+      pings: [pingOf({ ...BOGOTA, time: time + HOUR / 6 })],
       endTappedAt: make.timeIn(HOUR),
     };
     const { rejected } = await driver.ok.post(`/services/${id}/pings`, ofAnotherPhone);

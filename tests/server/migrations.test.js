@@ -11,6 +11,8 @@ import { offers } from '../../server/db/schema/offers.js';
 import { users } from '../../server/db/schema/users.js';
 import { mentions } from '../../server/ops/mentions.js';
 import { searchedText } from '../../server/ops/offers.js';
+import { pings } from '../../server/db/schema/pings.js';
+import { applyRetention } from '../../server/workflows/retention.js';
 import { emptySnapshot, needsEmbedded } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { temporaryFolder } from '../support/process.js';
@@ -50,6 +52,55 @@ test('a database of the first release opens whole', needsEmbedded, async (t) => 
     items.map(({ fullName }) => fullName),
     ['Íñigo Muñoz'],
   );
+});
+
+// Trip 1's clock was 40 min slow for its first 60 km, and 5 h slow at Delivered. Trip 2's was two
+// years slow throughout.
+const TRIPS_WITH_WRONG_CLOCKS = `
+  set session_replication_role = replica;
+  create temporary table story as
+    select n, lpad(n::text, 32, '0')::uuid as id, now() - interval '3 hours' as began from generate_series(1, 2) n;
+  insert into trips (id, offer_id, driver_id, owner_id, vehicle_id, status, accepted_at,
+    status_changed_at, ended_at, terms, vehicle)
+  select story.id, story.id, users.id, users.id, story.id, 'delivered', began,
+    now() - interval '5 hours', now(), '{}', '{}' from story, users;
+  insert into trip_events (id, service_id, status, occurred_at, received_at)
+  select id, id, 'assigned', began, began from story union all
+  select id, id, 'delivered', now() - ('{5 hours,730 days}'::interval[])[n], now() from story;
+  insert into pings (id, service_id, lat, lng, recorded_at, received_at)
+  select gen_random_uuid(), id, 4 + km / 111.195, -74,
+    at - (case when n = 2 then '730 days' when km < 60 then '40 minutes' else '0' end)::interval, at
+  from story, generate_series(0, 120) km, lateral (select began + km * interval '1 minute' as at) t;
+  insert into positions (service_id, lat, lng, recorded_at, seen_at, heard_at, revision, any_mocked,
+    any_after_cancellation)
+  select service_id, max(lat), -74, max(recorded_at), max(received_at), max(received_at), 1, false, false
+  from pings group by 1`;
+
+test('trips stored under wrong clocks get their true times', needsEmbedded, async (t) => {
+  const earlier = await databaseOf(t, firstMigrationOnly());
+  await earlier.$client.exec(TRIPS_WITH_WRONG_CLOCKS);
+  const memorySnapshot = await earlier.$client.dumpDataDir('none');
+  const server = await startServer({ settings: { memorySnapshot } });
+  t.after(() => server.stop());
+  const { db } = server.context;
+
+  await applyRetention(server.context);
+  assert.equal(await db.$count(pings), 242);
+  const { rows } = await db.execute(sql`
+    select trips.id, is_doubtful, status_changed_at = ended_at as is_true
+    from trips join trip_events on (service_id, trip_events.status) = (trips.id, trips.status) order by 1`);
+  assert.deepEqual(
+    rows.map((row) => [row.is_true, row.is_doubtful]),
+    [
+      [true, true],
+      [true, false],
+    ],
+  );
+  const agent = await server.signIn('agent');
+  for (const { id } of rows) {
+    const { distanceKm, stops, isDoubtful } = await agent.ok.get(`/services/${id}/track`);
+    assert.deepEqual([distanceKm, stops, isDoubtful], [120, [], false]);
+  }
 });
 
 test('a database that lacks pg_trgm still migrates and searches', needsEmbedded, async (t) => {

@@ -27,6 +27,7 @@ test('old positions and abandoned uploads are deleted, and proof is not', async 
       lat: 4.6,
       lng: -74.1,
       recordedAt: new Date(recordedAt),
+      at: new Date(recordedAt),
       receivedAt: new Date(clock.now()),
     });
   const ping = { id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() };

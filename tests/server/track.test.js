@@ -39,7 +39,13 @@ async function startTrip() {
 
 test('a trip without pings has an empty track', async () => {
   const trip = await startTrip();
-  assert.deepEqual(await trip.track(), { latest: null, distanceKm: 0, path: [], stops: [] });
+  assert.deepEqual(await trip.track(), {
+    latest: null,
+    distanceKm: 0,
+    isDoubtful: false,
+    path: [],
+    stops: [],
+  });
 });
 
 test('a backlog that comes after the newest ping never moves the marker back', async () => {

@@ -92,6 +92,13 @@ export function createClient(url, session = {}) {
     return body.id;
   };
 
+  /** Ends the sign-in that started the client's trips, which leaves them for a phone to track. */
+  client.signInAgain = async () => {
+    await client.ok.post('/auth/sign-out', { refreshToken: client.refreshToken });
+    const { accessToken, refreshToken } = await signIn(client.url, client.user.authSubject);
+    Object.assign(client, { accessToken, refreshToken });
+  };
+
   client.connect = async (options) => {
     if (client.refreshToken) await refresh();
     return connectSocket(client.url, client.accessToken, options);

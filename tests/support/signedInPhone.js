@@ -30,6 +30,7 @@ export async function driverOnTrip(t, make, status, options) {
   const name = crypto.randomUUID();
   const driver = await make.driverWithTruck(name);
   const service = await make.service(driver, status);
+  await driver.signInAgain();
   const phone = await phoneOf(t, driver, options);
   const onServer = () => driver.ok.get(`/services/${service.id}`);
   return { name, driver, service, phone, onServer };

@@ -1,8 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { customType, integer, timestamp } from 'drizzle-orm/pg-core';
+import { boolean, customType, integer, timestamp } from 'drizzle-orm/pg-core';
 
 /** Milliseconds, like JavaScript's dates, so that a value survives the trip through a cursor. */
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+/** When a tap was really made, whatever its phone's clock showed. */
+export const trueTime = () => ({
+  at: instant().notNull(),
+  isDoubtful: boolean().notNull().default(false),
+});
 
 export const version = () => integer().notNull().default(1);
 

@@ -1,4 +1,5 @@
 import {
+  bigint,
   boolean,
   doublePrecision,
   index,
@@ -10,6 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns.js';
+
+const milliseconds = () => bigint({ mode: 'number' });
 
 /** The hot insert: no foreign key, one index to drop resent pings and one to read a track. */
 export const pings = pgTable(
@@ -24,18 +27,27 @@ export const pings = pgTable(
     mocked: boolean().notNull().default(false),
     // Recorded after someone else cancelled the trip, and so for operations' eyes only.
     afterCancellation: boolean().notNull().default(false),
+    // `recordedAt` is as sent, and `at` the true time.
     recordedAt: instant().notNull(),
     receivedAt: instant().notNull(),
+    at: instant().notNull(),
+    // How far behind the phone's clock was as it sent the ping. Null if the phone gave `at` itself.
+    clockOffset: milliseconds(),
+    sessionId: uuid(),
+    isDoubtful: boolean().notNull().default(false),
+    // False for another phone's ping, and for an impossible date.
+    counts: boolean().notNull().default(true),
   },
   (table) => [
     primaryKey({ columns: [table.serviceId, table.id] }),
-    index('pings_in_order').on(table.serviceId, table.recordedAt),
+    index('pings_in_order').on(table.serviceId, table.at),
   ],
 );
 
 /**
  * One row for each trip that has sent pings. The fix is the latest believed, and null until there
- * is one. `seenAt` is its time by the server's clock, and `heardAt` when the last batch came.
+ * is one. `seenAt` is its true time, `at`, but never after it came. `heardAt` is when the tracking
+ * phone's last batch came.
  */
 export const positions = pgTable('positions', {
   serviceId: uuid().primaryKey(),
@@ -43,10 +55,16 @@ export const positions = pgTable('positions', {
   lng: doublePrecision(),
   accuracyM: real(),
   recordedAt: instant(),
+  at: instant(),
   seenAt: instant(),
   rival: jsonb(),
   revision: integer().notNull(),
   heardAt: instant().notNull(),
   anyMocked: boolean().notNull(),
   anyAfterCancellation: boolean().notNull(),
+  anyDoubtful: boolean().notNull().default(false),
+  // The tracking phone's latest. Null while its clock has never been wrong.
+  clockOffset: milliseconds(),
+  // Below the trip's `trackingVersion`, its pings are due to be judged again.
+  judgedVersion: integer().notNull().default(0),
 });

@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, isOneOf, version } from './columns.js';
+import { instant, isOneOf, trueTime, version } from './columns.js';
 import { trailers, vehicles } from './fleet.js';
 import { media } from './media.js';
 import { offers } from './offers.js';
@@ -31,7 +31,7 @@ export const trips = pgTable(
     trailerId: uuid().references(() => trailers.id),
     status: text().notNull(),
     acceptedAt: instant().notNull(),
-    // The time of the tap, by the phone's clock. `endedAt` is by the server's.
+    // The true time of the tap. `endedAt` is when the server learnt of the end.
     statusChangedAt: instant().notNull(),
     endedAt: instant(),
     cancelReason: text(),
@@ -39,6 +39,10 @@ export const trips = pgTable(
     cancelledBy: text(),
     driverLastHeardAt: instant(),
     version: version(),
+    // Which phone tracks the trip from when: see domain/tracking/turns.js.
+    turns: jsonb().notNull().default([]),
+    // Raised by whatever can change the verdict on pings that are already stored.
+    trackingVersion: version(),
 
     // Copies, since the offer can reopen with other terms and the owner can edit the truck.
     terms: jsonb().notNull(),
@@ -81,6 +85,9 @@ export const tripEvents = pgTable(
     status: text().notNull(),
     occurredAt: instant().notNull(),
     receivedAt: instant().notNull(),
+    ...trueTime(),
+    // The sign-in that sent the tap without its true time, which the server then works out.
+    untimedBy: uuid(),
   },
   (table) => [primaryKey({ columns: [table.serviceId, table.status] })],
 );
@@ -98,6 +105,7 @@ export const tripPhotos = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     receivedAt: instant().notNull(),
+    ...trueTime(),
   },
   (table) => [
     index('trip_photos_by_trip').on(table.serviceId),

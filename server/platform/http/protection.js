@@ -11,9 +11,16 @@ const API_HEADERS = Object.entries({
   'x-content-type-options': 'nosniff',
 });
 
-export function addApiHeaders(app) {
+export function addApiHeaders(app, now) {
+  const date = { second: 0, text: '' };
+
   app.addHook('onRequest', (request, reply, done) => {
     for (const [name, value] of API_HEADERS) reply.header(name, value);
+    // Phones set their times by this, so it is the clock that everything else here goes by.
+    const second = Math.floor(now() / 1000);
+    if (second !== date.second)
+      Object.assign(date, { second, text: new Date(now()).toUTCString() });
+    reply.header('date', date.text);
     done();
   });
 }

@@ -1,11 +1,11 @@
 import { Ping } from '@freight/domain/contract/tracking';
 import { declaredIn } from '@freight/domain/contract/trim';
-import { CLOCK_SLACK_MS, isPossibleDate } from '@freight/domain/tracking/clock';
 import { buildTrack } from '@freight/domain/tracking/track';
 import { and, eq, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
-import { pings, positions } from '../../db/schema/pings.js';
+import { pings } from '../../db/schema/pings.js';
 import { presentPosition } from './present.js';
+import { loadReviewedPosition, milliseconds } from './review.js';
 
 const visibleTo = (viewer, trip) =>
   and(
@@ -14,48 +14,34 @@ const visibleTo = (viewer, trip) =>
   );
 
 const countWhere = (flag) => sql`count(*) filter (where ${flag})`.mapWith(Number);
-const milliseconds = (column) => sql`round(date_part('epoch', ${column}) * 1000)`;
-
-async function loadMarker(db, trip) {
-  const [marker] = await db.select().from(positions).where(eq(positions.serviceId, trip.id));
-  return marker?.recordedAt ? { ...marker, time: marker.recordedAt.getTime() } : null;
-}
 
 // As one JSON value, since tens of thousands of rows are slow to pass through the driver.
 async function loadPoints(db, viewer, trip) {
   const row = sql`array[${pings.lat}, ${pings.lng}, ${pings.accuracyM},
-    ${milliseconds(pings.recordedAt)}, ${milliseconds(pings.receivedAt)}]`;
+    ${milliseconds(pings.at)}, ${milliseconds(pings.recordedAt)}, ${milliseconds(pings.receivedAt)}]`;
   const [{ rows, ...flagged }] = await db
     .select({
-      rows: sql`coalesce(json_agg(${row} order by ${pings.recordedAt}, ${pings.id}), '[]')`,
+      rows: sql`coalesce(json_agg(${row} order by ${pings.at}, ${pings.id})
+        filter (where ${pings.counts}), '[]')`,
       mockedPings: countWhere(pings.mocked),
       pingsAfterCancellation: countWhere(pings.afterCancellation),
     })
     .from(pings)
     .where(visibleTo(viewer, trip));
-  const points = rows.map(([lat, lng, accuracyM, time, receivedAt]) => {
-    return { lat, lng, accuracyM, time, receivedAt };
+  const points = rows.map(([lat, lng, accuracyM, time, recordedAt, receivedAt]) => {
+    return { lat, lng, accuracyM, time, recordedAt, seenAt: Math.min(time, receivedAt) };
   });
   return { points, flagged };
 }
 
-export async function readTrack({ db, now }, viewer, trip) {
-  const marker = await loadMarker(db, trip);
-  const { points, flagged } = await loadPoints(db, viewer, trip);
-  const acceptedAt = trip.acceptedAt.getTime();
-  // A ping that is still in the future, and that the marker has left behind, was misdated.
-  const horizon = Math.max(now() + CLOCK_SLACK_MS, marker?.time ?? 0);
-  const { latest, distanceKm, path, stops } = buildTrack(
-    points.filter(
-      ({ time, receivedAt }) => time <= horizon && isPossibleDate(time, { acceptedAt, receivedAt }),
-    ),
-  );
-
-  const offset = marker ? marker.seenAt - marker.time : 0;
-  const seenAt = latest && Math.min(latest.time + offset, latest.receivedAt);
+export async function readTrack(context, viewer, trip) {
+  const position = await loadReviewedPosition(context, trip);
+  const { points, flagged } = await loadPoints(context.db, viewer, trip);
+  const { latest, distanceKm, path, stops } = buildTrack(points);
   return {
-    latest: latest && presentPosition(latest, seenAt, now()),
+    latest: latest && presentPosition(latest, latest.seenAt, context.now()),
     distanceKm,
+    isDoubtful: position?.anyDoubtful ?? false,
     path,
     stops: stops.map((stop) => ({ ...stop, from: new Date(stop.from), to: new Date(stop.to) })),
     ...(viewer.isAgent && flagged),
@@ -64,20 +50,21 @@ export async function readTrack({ db, now }, viewer, trip) {
 
 /** The latest position alone, from one row. */
 export async function readPosition(context, viewer, trip) {
-  const marker = await loadMarker(context.db, trip);
+  const marker = await loadReviewedPosition(context, trip);
   if (marker?.anyAfterCancellation && !viewer.isAgent) {
     return { latest: (await readTrack(context, viewer, trip)).latest };
   }
-  return { latest: marker && presentPosition(marker, marker.seenAt, context.now()) };
+  return { latest: marker?.at ? presentPosition(marker, marker.seenAt, context.now()) : null };
 }
 
-export async function listPings({ db }, viewer, trip, { limit, cursor }) {
-  const { where, orderBy } = keyset(pings.recordedAt, pings.id, readCursor(cursor));
-  const rows = await db
+export async function listPings(context, viewer, trip, { limit, cursor }) {
+  await loadReviewedPosition(context, trip);
+  const { where, orderBy } = keyset(pings.at, pings.id, readCursor(cursor));
+  const rows = await context.db
     .select()
     .from(pings)
     .where(and(visibleTo(viewer, trip), where))
     .orderBy(...orderBy)
     .limit(limit + 1);
-  return toPage(rows, { limit, sortedBy: 'recordedAt', present: (row) => declaredIn(Ping, row) });
+  return toPage(rows, { limit, sortedBy: 'at', present: (row) => declaredIn(Ping, row) });
 }

@@ -57,7 +57,7 @@ async function insertTrip(tx, { id, offer, vehicle, trailer, user, at }) {
     .returning();
   await tx
     .insert(tripEvents)
-    .values({ id, serviceId: id, status: 'assigned', occurredAt: at, receivedAt: at });
+    .values({ id, serviceId: id, status: 'assigned', occurredAt: at, receivedAt: at, at });
   return trip;
 }
 

@@ -8,7 +8,7 @@ import { lockOffer } from '../offers/records.js';
 import { loadTrip, lockTrip, refuseIf } from './access.js';
 import { notifyAboutTrip } from './notify.js';
 import { announceService, loadService } from './read.js';
-import { enterStatus, hasEvent } from './steps.js';
+import { enterStatus, hasEvent, recordEvent } from './steps.js';
 
 function roleOn(trip, user) {
   if (user.id === trip.driverId) return 'driver';
@@ -16,7 +16,7 @@ function roleOn(trip, user) {
   throw new Refusal(403, 'driver_only');
 }
 
-function cancel(context, user, serviceId, { asAgent, id, reason, note, occurredAt, reopen }) {
+function cancel(context, user, serviceId, { asAgent, id, reason, note, reopen, ...tap }) {
   return transact(context, async (tx, afterCommit) => {
     const offer = await lockOffer(tx, (await loadTrip(tx, user, serviceId)).offerId);
     const trip = await lockTrip(tx, user, serviceId);
@@ -25,12 +25,11 @@ function cancel(context, user, serviceId, { asAgent, id, reason, note, occurredA
     if (hasEvent(before, { id, status: 'cancelled' })) return before;
     if (!(asAgent && isActive(trip.status))) refuseIf(cancelRefusal(trip));
 
-    await enterStatus(tx, context, trip, {
-      id,
-      status: 'cancelled',
-      occurredAt,
-      userId: user.id,
-      values: { cancelledBy, cancelReason: reason, cancelNote: note },
+    const event = await recordEvent(tx, context, user, before, { ...tap, id, status: 'cancelled' });
+    await enterStatus(tx, user, trip, event, {
+      cancelledBy,
+      cancelReason: reason,
+      cancelNote: note,
     });
     const freed = await revise(tx, offers, offer, { status: reopen ? 'open' : 'withdrawn' });
     await announceService(tx, context, afterCommit, serviceId);

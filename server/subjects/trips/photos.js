@@ -7,6 +7,7 @@ import { revise, transact } from '../../platform/database/transact.js';
 import { requireOwnMedia } from '../media/store.js';
 import { lockTripAsDriver, refuseIf } from './access.js';
 import { announceService, loadService } from './read.js';
+import { timeLoneTap } from './times.js';
 
 const CONFLICTS = { trip_photos_pkey: ['id_reused'] };
 
@@ -27,14 +28,19 @@ export function addPhoto(context, user, serviceId, photo) {
     await requireOwnMedia(tx, user.id, [photo.mediaId]);
 
     const receivedAt = new Date(context.now());
+    const time = await timeLoneTap(tx, context, user, trip, {
+      ...photo,
+      occurredAt: photo.takenAt,
+    });
     await tx
       .insert(tripPhotos)
-      .values({ ...photo, serviceId, takenAt: new Date(photo.takenAt), receivedAt });
+      .values({ ...photo, ...time, serviceId, takenAt: new Date(photo.takenAt), receivedAt });
     await revise(tx, trips, trip, { driverLastHeardAt: receivedAt });
     return announceService(tx, context, afterCommit, serviceId);
   }
   return transact(context, add, CONFLICTS).then((service) => ({
-    ...(photoOf(service, photo.id) ?? declaredIn(ServicePhoto, { ...photo, serviceId })),
+    ...(photoOf(service, photo.id) ??
+      declaredIn(ServicePhoto, { ...photo, serviceId, at: undefined })),
     service,
   }));
 }

@@ -6,7 +6,7 @@ import { TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../../platform/database/json.js';
 import { tripChanges, tripEvents, tripPhotos, trips } from '../../db/schema/trips.js';
-import { users } from '../../db/schema/users.js';
+import { sessions, users } from '../../db/schema/users.js';
 import { driverLastHeardAt } from './lastHeard.js';
 
 /** A trip's rows in another table, as a JSON array. */
@@ -17,19 +17,28 @@ function childRows(table, names, order) {
     from ${table} where ${table.serviceId} = ${trips.id})`;
 }
 
+const lastTurn = sql`${trips.turns} -> -1`;
+
+const tracker = sql`(
+  select json_build_object('sessionId', ${sessions.id}, 'phoneModel', ${lastTurn} -> 'phoneModel')
+  from ${sessions}
+  where ${sessions.id} = (${lastTurn} ->> 'sessionId')::uuid and ${sessions.revokedAt} is null
+    and ${trips.endedAt} is null)`;
+
 const SERVICE_COLUMNS = {
   ...getTableColumns(trips),
   driverName: users.fullName,
   driverLastHeardAt,
+  tracker,
   photos: childRows(
     tripPhotos,
     Object.keys(declaredIn(ServicePhoto, tripPhotos)),
-    sql`${tripPhotos.takenAt}, ${tripPhotos.id}`,
+    sql`${tripPhotos.at}, ${tripPhotos.id}`,
   ),
-  // By state, not by time: a phone's clock can be wrong.
+  // By state, since steps can share a time.
   events: childRows(
     tripEvents,
-    ['id', 'status', 'occurredAt', 'receivedAt'],
+    ['id', 'status', 'occurredAt', 'receivedAt', 'at', 'isDoubtful'],
     sql`array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
   ),
   changes: childRows(tripChanges, ['id', 'occurredAt', 'fields'], tripChanges.version),

@@ -6,6 +6,7 @@ import {
   cancelSchema,
   opsCancelSchema,
   stepSchema,
+  takeOverSchema,
   tripListSchema,
   tripPhotoSchema,
 } from '@freight/domain/schemas/trip';
@@ -14,8 +15,13 @@ import { cancelTrip, cancelTripAsAgent } from './cancel.js';
 import { addPhoto, removePhoto } from './photos.js';
 import { listServices, loadService } from './read.js';
 import { advanceTrip } from './steps.js';
+import { announceEndedTrackers, takeOverTracking } from './tracker.js';
 
 export async function tripRoutes(app, { context }) {
+  context.sessions.onRevoked((sessionIds) =>
+    announceEndedTrackers(context, sessionIds).catch((error) => context.log.warn(error)),
+  );
+
   app.get(
     '/services',
     {
@@ -43,6 +49,7 @@ export async function tripRoutes(app, { context }) {
 
   post('/offers/:id/accept', 'Accept an offer', acceptSchema, acceptOffer);
   post('/services/:id/status', 'Enter the next state', stepSchema, advanceTrip);
+  post('/services/:id/tracker', 'Track the trip on this phone', takeOverSchema, takeOverTracking);
   post('/services/:id/cancel', 'Cancel before loading', cancelSchema, cancelTrip);
   post('/services/:id/photos', 'Attach an uploaded photo', tripPhotoSchema, addPhoto, AddedPhoto);
   post(

@@ -1,9 +1,11 @@
-import { isActive, stepRefusal } from '@freight/domain/tripFlow';
+import { isActive, isStepTaken, stepRefusal } from '@freight/domain/tripFlow';
 import { tripEvents, trips } from '../../db/schema/trips.js';
 import { revise, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
 import { lockTripAsDriver, refuseIf } from './access.js';
 import { announceService, loadService } from './read.js';
+import { arrivingTap, timeEvent } from './times.js';
+import { turnOfStep } from './tracker.js';
 
 // The index, not a look-up, decides this, since two starts lock two different trips.
 const CONFLICTS = { one_running_trip_per_driver: ['driver_busy'] };
@@ -15,29 +17,32 @@ export function hasEvent(service, { id, status }) {
   return event !== undefined;
 }
 
-/** Moves a locked trip into a state, keeping both the time of the tap and the time it arrived. */
-export async function enterStatus(tx, context, trip, { id, status, occurredAt, userId, values }) {
-  const receivedAt = new Date(context.now());
-  const tappedAt = occurredAt ? new Date(occurredAt) : receivedAt;
-  await tx
-    .insert(tripEvents)
-    .values({ id, serviceId: trip.id, status, occurredAt: tappedAt, receivedAt });
-  await revise(tx, trips, trip, {
+/** Stores a tap on a locked trip with its phone's time, its arrival and its true time. */
+export async function recordEvent(tx, context, user, service, { id, status, ...tap }) {
+  const arriving = { id, serviceId: service.id, status, ...arrivingTap(context, user, tap) };
+  const event = await timeEvent(tx, service, arriving);
+  await tx.insert(tripEvents).values(event);
+  return event;
+}
+
+/** Moves a locked trip into a recorded event's state. */
+export const enterStatus = (tx, user, trip, { status, at, receivedAt }, values) =>
+  revise(tx, trips, trip, {
     ...values,
     status,
-    statusChangedAt: tappedAt,
+    statusChangedAt: at,
     endedAt: isActive(status) ? null : receivedAt,
-    ...(userId === trip.driverId && { driverLastHeardAt: receivedAt }),
+    ...(user.id === trip.driverId && { driverLastHeardAt: receivedAt }),
   });
-}
 
 export function advanceTrip(context, user, serviceId, step) {
   async function advance(tx, afterCommit) {
     const trip = await lockTripAsDriver(tx, user, serviceId);
     const service = await loadService(tx, user, serviceId);
-    if (hasEvent(service, step)) return service;
+    if (hasEvent(service, step) || isStepTaken(service, step.status)) return service;
     refuseIf(stepRefusal(service, step.status));
-    await enterStatus(tx, context, trip, { ...step, userId: user.id });
+    const event = await recordEvent(tx, context, user, service, step);
+    await enterStatus(tx, user, trip, event, turnOfStep(trip, user, { ...step, ...event }));
     return announceService(tx, context, afterCommit, serviceId);
   }
   return transact(context, advance, CONFLICTS);

@@ -1,0 +1,84 @@
+import { timeTap, timeTapsInOrder } from '@freight/domain/time/taps';
+import { isActive } from '@freight/domain/tripFlow';
+import { TRIP_STATUSES } from '@freight/domain/vocabulary';
+import { and, eq, isNotNull, max } from 'drizzle-orm';
+import { pings } from '../../db/schema/pings.js';
+import { tripEvents } from '../../db/schema/trips.js';
+
+/** What a phone's batches of pings have shown of its clock. */
+async function loadContacts(tx, serviceId, sessionId) {
+  const { receivedAt, clockOffset } = pings;
+  const batches = await tx
+    .select({ receivedAt, clockOffset, newestAt: max(pings.at) })
+    .from(pings)
+    .where(
+      and(eq(pings.serviceId, serviceId), eq(pings.sessionId, sessionId), isNotNull(clockOffset)),
+    )
+    .groupBy(receivedAt, clockOffset);
+  return batches.map((batch) => ({
+    ...batch,
+    receivedAt: batch.receivedAt.getTime(),
+    newestAt: Math.min(batch.newestAt, batch.receivedAt),
+  }));
+}
+
+/** The time columns of a tap as it comes. One with no `occurredAt` is made on the server, now. */
+export function arrivingTap(context, user, { occurredAt, at, isDoubtful = false }) {
+  const receivedAt = new Date(context.now());
+  return {
+    occurredAt: new Date(occurredAt ?? receivedAt),
+    receivedAt,
+    at: new Date(at ?? receivedAt),
+    isDoubtful,
+    untimedBy: occurredAt && !at ? user.sessionId : null,
+  };
+}
+
+const tapOf = ({ occurredAt, receivedAt, at, isDoubtful }, more) => ({
+  ...{ shown: occurredAt.getTime(), receivedAt: receivedAt.getTime(), at: at.getTime() },
+  ...{ isDoubtful, ...more },
+});
+
+/** `{at, isDoubtful}` of a photo or other tap that is no step, and came after `notBefore`. */
+export async function timeLoneTap(tx, context, user, trip, request, notBefore = trip.acceptedAt) {
+  const row = arrivingTap(context, user, request);
+  const contacts = row.untimedBy && (await loadContacts(tx, trip.id, row.untimedBy));
+  const tap = tapOf(row, { contacts, queuedUntil: Infinity });
+  const { at, isDoubtful } = timeTap(tap, new Date(notBefore).getTime());
+  return { at: new Date(at), isDoubtful };
+}
+
+/**
+ * Gives a new event its true time. The earlier ones that their phone did not time are put right
+ * with it, since more is known of that phone's clock by now.
+ */
+export async function timeEvent(tx, service, event) {
+  const isOfTrip = eq(tripEvents.serviceId, service.id);
+  const place = ({ status }) => TRIP_STATUSES.indexOf(status);
+  const earlier = await tx.select().from(tripEvents).where(isOfTrip);
+  const rows = [...earlier.sort((a, b) => place(a) - place(b)), event];
+
+  const contacts = new Map();
+  for (const sessionId of new Set(rows.map((row) => row.untimedBy).filter(Boolean))) {
+    contacts.set(sessionId, await loadContacts(tx, service.id, sessionId));
+  }
+  const arrivals = [...service.photos, ...service.events].map((one) => Date.parse(one.receivedAt));
+  const taps = rows.map((row) =>
+    tapOf(row, {
+      contacts: contacts.get(row.untimedBy),
+      queuedUntil: Math.max(...arrivals.filter((time) => time < row.receivedAt)),
+      endsTrip: !isActive(row.status),
+    }),
+  );
+  const times = timeTapsInOrder(taps).map((time) => ({ ...time, at: new Date(time.at) }));
+
+  for (const [index, { status, at, isDoubtful }] of earlier.entries()) {
+    const time = times[index];
+    if (time.at.getTime() === at.getTime() && time.isDoubtful === isDoubtful) continue;
+    await tx
+      .update(tripEvents)
+      .set(time)
+      .where(and(isOfTrip, eq(tripEvents.status, status)));
+  }
+  return { ...event, ...times.at(-1) };
+}
