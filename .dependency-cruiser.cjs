@@ -76,6 +76,11 @@ module.exports = {
       to: { dependencyTypes: ['core'] },
     },
     {
+      name: 'clients-bundle-no-reply-schemas',
+      from: { path: '^(mobile|console)/|^domain/contract/names/', pathNot: '^mobile/tests/' },
+      to: { path: '^domain/contract/', pathNot: '^domain/contract/names/' },
+    },
+    {
       name: 'platform-knows-no-subject',
       from: { path: '^server/platform/' },
       to: { path: '^server/db/', pathNot: '^server/db/schema/meta' },

@@ -7,7 +7,7 @@ export const SignedIn = Refreshed.extend({ refreshToken: text, isNew: flag, user
 export const SignedOut = shape({ signedOut: flag });
 
 export const events = {
-  [EVENTS.sessionExpiring]: Nothing.optional().describe('The socket’s token ends in a minute'),
+  [EVENTS.sessionExpiring]: Nothing.optional().describe('No payload. The token ends in a minute'),
 };
 
 export const requests = {

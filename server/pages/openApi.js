@@ -10,6 +10,10 @@ const BYTES = { schema: { type: 'string', format: 'binary' } };
 function override({ jsonSchema }) {
   // The format says the same, readably.
   if (jsonSchema.format) delete jsonSchema.pattern;
+  // The page would show these as example values.
+  for (const bound of ['minimum', 'maximum']) {
+    if (Math.abs(jsonSchema[bound]) === Number.MAX_SAFE_INTEGER) delete jsonSchema[bound];
+  }
   // A client that is generated from this must go on working when a later server adds a field.
   if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
 }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -32,7 +33,7 @@ export function runCommand(t, args, env) {
     child.kill(signal);
     return exited;
   }
-  t.after(() => kill());
+  t.after(async () => assert.doesNotMatch((await kill()).output, /the contract was broken/));
   return { child, exited, kill, output: () => output };
 }
 

@@ -18,10 +18,17 @@ function createClock(startAt) {
  *
  * Options: `now` (the instant that its running clock starts at), `env` (settings as an operator
  * gives them), `settings` (laid over the parsed ones), `command`, and `prepare(context)`.
- * `stop()` fails if any reply or event broke the contract.
+ * `stop()` fails if any reply or event broke the contract, unless `failsOnBreach` is false.
  * Its clock moves with `clock.advance(ms)` and `clock.set(instant)`.
  */
-export async function startServer({ now, env, settings, command = 'stand-in', prepare } = {}) {
+export async function startServer({
+  now,
+  env,
+  settings,
+  command = 'stand-in',
+  prepare,
+  failsOnBreach = true,
+} = {}) {
   const isPlaced = env?.DATABASE_URL || env?.DATA_DIR;
   const database = POSTGRES_URL && !isPlaced ? await createDatabase() : undefined;
   const variables = {
@@ -36,7 +43,7 @@ export async function startServer({ now, env, settings, command = 'stand-in', pr
   const breaches = collectBreaches();
   const server = await start(
     { ...readSettings(command, variables), memorySnapshot, ...settings },
-    { now: clock.now, prepare, onBreach: breaches.report },
+    { now: clock.now, prepare, onBreach: failsOnBreach ? breaches.report : undefined },
   ).catch(async (error) => {
     await database?.drop();
     throw error;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { checkOutbox, collectBreaches } from '../../../tests/support/contract';
 import { startLink } from '../../../tests/support/link';
 import App from '../../App';
 import { setLanguage } from '../../app/content';
@@ -12,6 +13,9 @@ import { hardware, resetHardware } from './hardware';
 const QUICK_RETRIES = { firstRetry: 20, longestRetry: 200, lastSendBeforeSignOut: 500 };
 
 let running = null;
+const breaches = collectBreaches();
+
+afterAll(breaches.assertNone);
 
 afterEach(async () => {
   await running?.core.stop();
@@ -52,6 +56,7 @@ export async function launchApp(server, { as, language = 'en', intercept } = {})
 
   async function start(name) {
     app.core = createCore({ device: { ...device, language }, config });
+    checkOutbox(app.core.store, breaches.report);
     defineTasks({ core: app.core, device });
     await app.core.ready;
     if (name) await app.core.signIn(`test:${name}`);

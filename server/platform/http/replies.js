@@ -2,9 +2,13 @@ import { breachOf } from '@freight/domain/contract/check';
 import { Failure } from '@freight/domain/contract/shapes';
 import { trimmerOf } from '@freight/domain/contract/trim';
 
+function refuseJson() {
+  throw new TypeError('A route that declares a file answered with JSON');
+}
+
 /** For Fastify: the JSON of a reply, which holds only what its schema declares. */
 export function compileSerializer({ schema }) {
-  const trim = trimmerOf(schema);
+  const trim = schema.mediaTypes ? refuseJson : trimmerOf(schema);
   return (payload) => JSON.stringify(trim(payload));
 }
 
@@ -36,7 +40,7 @@ export function declareReplies(app, onBreach) {
   app.addHook('onRoute', (route) => {
     const { method, url, schema } = route;
     if (!schema?.reply) throw new TypeError(`${method} ${url} must declare its schema.reply`);
-    if (!schema.reply.mediaTypes) route.schema = { ...schema, response: { '2xx': schema.reply } };
+    route.schema = { ...schema, response: { '2xx': schema.reply } };
   });
   if (onBreach) checkReplies(app, onBreach);
 }
