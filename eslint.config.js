@@ -21,6 +21,13 @@ const notOnHermes = [
   ),
 ].map((use) => ({ ...use, message: 'It is missing or slow in Hermes, the engine on phones.' }));
 
+// Words written straight into a page would stay in one language.
+const untranslated = [
+  'JSXText[value=/[a-z]{2}/i]',
+  'JSXAttribute[name.name=/(label|title|hint|placeholder|alt)$/i] > Literal[value=/\\w/]',
+  'JSXExpressionContainer Literal[value=/^[A-Z][a-z]* [a-z]/]',
+].map((selector) => ({ selector, message: 'Put these words in the folder’s texts.js.' }));
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/'] },
   js.configs.recommended,
@@ -78,6 +85,11 @@ export default [
     // Browser tests and benchmarks hand functions to the page.
     files: ['console/**', '**/*.web.js', 'tests/browser/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['console/src/**/*.jsx'],
+    ignores: ['**/Brand.jsx', '**/hooks/**'],
+    rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
   {
     files: ['mobile/tests/**'],

@@ -31,7 +31,8 @@ export function describeDifferences(before, after, format, { fields = TERM_FIELD
   );
   const lines = changed.flatMap((field) => {
     const { label, changeNote, shownWith } = field;
-    if (!changeNote) return `${label[format.language]}: ${sides(field).join(' → ')}`;
+    const values = sides(field).slice(field.valueIn(before) === null ? 1 : 0);
+    if (!changeNote) return `${label[format.language]}: ${values.join(' → ')}`;
     return changed.some(({ name }) => name === shownWith) ? [] : changeNote[format.language];
   });
   return [...new Set(lines)];

@@ -123,8 +123,8 @@ test('a record stored before a term existed has no row for it, and gains one as 
   assert.deepEqual(describeTerms(stored, english, options), []);
   assert.equal(describeTerms(edited, english, { ...options, except: ['site'] }).length, 1);
   assert.deepEqual(plain(describeDifferences(stored, edited, english, options)), [
-    'Advance: — → USD 90',
-    'Address: — → Calle 13',
-    'Site phone: — → +57 300 123 4567',
+    'Advance: USD 90',
+    'Address: Calle 13',
+    'Site phone: +57 300 123 4567',
   ]);
 });

@@ -31,7 +31,7 @@ export function CancelDialog({ service, onCancelled, onClose }) {
     <Dialog title={t('cancel.question', { plate: service.vehicle.plate })} onClose={onClose}>
       <Form
         serverForm={serverForm}
-        submitLabel="Cancel service"
+        submitLabel={t('cancel.action')}
         submitKind="danger"
         onLeave={onClose}
       >
