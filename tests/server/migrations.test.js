@@ -13,10 +13,11 @@ import { mentions } from '../../server/ops/mentions.js';
 import { searchedText } from '../../server/ops/offers.js';
 import { pings } from '../../server/db/schema/pings.js';
 import { applyRetention } from '../../server/workflows/retention.js';
-import { emptySnapshot, needsEmbedded } from '../support/database.js';
+import { needsEmbedded } from '../support/database.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { emptySnapshot } from '../support/templates.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../server/db/migrations', import.meta.url));
 

@@ -4,9 +4,18 @@ import jpeg from 'jpeg-js';
 import { io } from 'socket.io-client';
 import { waitFor } from './waitFor.js';
 
+const QUANTISATION_MARKER = Buffer.from([0xff, 0xdb]);
+const noiseBySize = {};
+
 /** A real JPEG of noise, different each time. */
-export const makeJpeg = (width = 16, height = 12) =>
-  jpeg.encode({ width, height, data: randomBytes(width * height * 4) }, 80).data;
+export function makeJpeg(width = 16, height = 12) {
+  const encode = () => jpeg.encode({ width, height, data: randomBytes(width * height * 4) }, 80);
+  // Setting up the encoder costs more than an upload. Other quantisation steps make another picture.
+  const bytes = Buffer.from((noiseBySize[[width, height]] ??= encode().data));
+  const steps = randomBytes(64).map((byte) => 1 + (byte % 32));
+  bytes.set(steps, bytes.indexOf(QUANTISATION_MARKER) + 5);
+  return bytes;
+}
 
 /** A connected socket. `received(event)` lists payloads; `waitFor(event, test?)` finds one. */
 export function connectSocket(url, token, options) {

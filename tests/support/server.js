@@ -2,7 +2,8 @@ import { readSettings } from '../../server/platform/settings.js';
 import { start } from '../../server/start.js';
 import { createClient, signIn } from './client.js';
 import { collectBreaches } from './contract.js';
-import { createDatabase, emptySnapshot, POSTGRES_URL } from './database.js';
+import { POSTGRES_URL } from './database.js';
+import { createMigratedDatabase, migratedSnapshot } from './templates.js';
 
 function createClock(startAt) {
   let offset = startAt === undefined ? 0 : new Date(startAt) - Date.now();
@@ -30,7 +31,7 @@ export async function startServer({
   failsOnBreach = true,
 } = {}) {
   const isPlaced = env?.DATABASE_URL || env?.DATA_DIR;
-  const database = POSTGRES_URL && !isPlaced ? await createDatabase() : undefined;
+  const database = POSTGRES_URL && !isPlaced ? await createMigratedDatabase() : undefined;
   const variables = {
     HOST: '127.0.0.1',
     PORT: '0',
@@ -38,7 +39,7 @@ export async function startServer({
     DATABASE_URL: database?.url,
     ...env,
   };
-  const memorySnapshot = database || isPlaced ? undefined : await emptySnapshot();
+  const memorySnapshot = database || isPlaced ? undefined : await migratedSnapshot();
   const clock = createClock(now);
   const breaches = collectBreaches();
   const server = await start(
