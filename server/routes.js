@@ -12,6 +12,7 @@ import { tripRoutes } from './subjects/trips/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
 import { accountDeletionRoutes } from './workflows/accountDeletion/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
+import { wayBackRoutes } from './workflows/wayBack/routes.js';
 
 /** The API, as Fastify plugins that each take `{context}`. */
 export const ROUTES = [
@@ -28,5 +29,6 @@ export const ROUTES = [
   newsRoutes,
   opsRoutes,
   offerEditingRoutes,
+  wayBackRoutes,
   accountDeletionRoutes,
 ];

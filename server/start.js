@@ -7,6 +7,7 @@ import { openDatabase } from './platform/database/open.js';
 import { StartError } from './platform/errors.js';
 import { createLog } from './platform/log.js';
 import { openPhotoStore } from './subjects/media/photoStores.js';
+import { placeStoredOffers } from './subjects/offers/placeStored.js';
 import { createRealtime } from './platform/realtime/realtime.js';
 import { scheduleRetention } from './workflows/retention.js';
 import { createSwitches } from './platform/switches.js';
@@ -86,6 +87,7 @@ export async function start(settings, { now = Date.now, prepare, onBreach } = {}
     const database = await openDatabase(settings, log);
     teardown.push(database.close);
     if (settings.dataDir) await markFolder(settings);
+    await placeStoredOffers(database.db);
 
     const context = await createContext({ settings, database, now, log, onBreach });
     const app = await buildApp(context);

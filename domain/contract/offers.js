@@ -1,7 +1,22 @@
 import { offerHintsSchema } from '../schemas/offer.js';
 import { OFFER_STATUSES, TRIP_STATUSES } from '../vocabulary.js';
 import { EVENTS } from './names/events.js';
-import { flag, id, instant, integer, Nothing, oneOf, Reference, shape } from './shapes.js';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  mapOf,
+  Nothing,
+  number,
+  oneOf,
+  pageOf,
+  Point,
+  Reference,
+  shape,
+  text,
+} from './shapes.js';
 import { termFields } from './terms.js';
 
 /** As any user sees it, which names no shipper. */
@@ -14,6 +29,46 @@ export const Offer = shape({
 });
 
 export const AgentOffer = Offer.extend(termFields('agent'));
+
+export const ListedOffer = Offer.extend({
+  emptyKm: number
+    .nullish()
+    .describe('By road from `lat` and `lng` to the pickup, approximately. Null without a road'),
+});
+
+export const Road = shape({
+  drivingMinutes: integer.describe('A loaded truck’s, without rests'),
+  line: listOf(listOf(number)).describe('`[lat, lng, km, minutes]` of each town on the way'),
+});
+
+export const OfferWithRoad = Offer.extend({ road: Road.nullable() });
+
+export const SavedOffer = AgentOffer.extend({
+  warnings: mapOf(text).optional().describe('What is possible but doubtful, by field'),
+});
+
+const Place = Point.extend({ code: text.nullable(), name: text, department: text.nullable() });
+
+export const Route = shape({
+  origin: Place,
+  destination: Place,
+  source: oneOf(['listed', 'estimated', 'no_road']),
+  distanceKm: number.nullable(),
+  drivingMinutes: integer.nullable(),
+  path: listOf(Point),
+  message: text.optional().describe('Names the place that has no road'),
+});
+
+const Lane = shape({
+  id,
+  origin: text.nullable(),
+  originDepartment: text.nullable(),
+  originRadiusKm: number.nullable(),
+  destination: text.nullable(),
+  destDepartment: text.nullable(),
+});
+
+export const Lanes = pageOf(Lane).extend({ limitsNotifications: flag, version: integer });
 
 export const OfferRow = AgentOffer.extend({
   serviceId: id.nullable(),

@@ -3,7 +3,7 @@ import { Trailer, Vehicle } from './fleet.js';
 import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
 import { NEWS } from './names/news.js';
-import { Towns } from './offers.js';
+import { Road, Towns } from './offers.js';
 import { flag, id, instant, integer, listOf, number, oneOf, shape, text } from './shapes.js';
 import { changesTo, termFields } from './terms.js';
 
@@ -61,6 +61,7 @@ export const Service = shape({
   offer: shape({ id, ...terms }).describe(
     'The agreed terms. After the end, only agents get phones',
   ),
+  road: Road.nullable().describe('From the pickup to the delivery, while the service is active'),
   vehicle: Vehicle.pick({ plate: true, bodyType: true, brand: true, capacityKg: true }),
   trailer: Trailer.pick({ plate: true, trailerType: true, capacityKg: true }).nullable(),
   photos: listOf(ServicePhoto),

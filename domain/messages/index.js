@@ -1,7 +1,9 @@
+import { translator } from '../text/translate.js';
 import { accountMessages } from './accounts.js';
 import { chatMessages } from './chat.js';
 import { fieldMessages } from './fields.js';
 import { requestMessages } from './requests.js';
+import { roadMessages } from './roads.js';
 import { trackingMessages } from './tracking.js';
 import { tripMessages } from './trips.js';
 
@@ -11,8 +13,9 @@ export const MESSAGES = {
   ...fieldMessages,
   ...accountMessages,
   ...tripMessages,
+  ...roadMessages,
   ...trackingMessages,
   ...chatMessages,
 };
 
-export const messageFor = (code, language) => MESSAGES[code][language];
+export const messageFor = (code, language, values) => translator(MESSAGES, language)(code, values);

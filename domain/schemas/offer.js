@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import { TERMS } from '../terms/table.js';
 import { readDate, readSymbols } from '../typed.js';
-import { BODY_TYPES, OFFER_SORTS } from '../vocabulary.js';
+import { BODY_TYPES, OFFER_SORTS, SORTS_BY_POSITION } from '../vocabulary.js';
 import * as fields from './fields.js';
 import {
   across,
@@ -42,15 +42,21 @@ const regionTime = (region) => typed((value) => readRegionTime(value, region), '
 const BUILDERS = { ...fields, phoneNumber, regionTime };
 
 const eachTerm = (table, toField) =>
-  Object.fromEntries(Object.entries(table).map(([name, term]) => [name, toField(term)]));
+  Object.fromEntries(
+    Object.entries(table)
+      .filter(([, term]) => !term.isDerived)
+      .map(([name, term]) => [name, toField(term)]),
+  );
 
 // A form sends an object whose boxes were all left empty.
 const isLeftEmpty = (value, { parts }) =>
   isBlank(value) || (parts && typeof value === 'object' && Object.values(value).every(isBlank));
 
+const mayBeLeftOut = ({ isOptional, isFilledIn }) => isOptional || isFilledIn;
+
 function sentTerm(term, region) {
   const field = term.parts ? record(termFields(region, term.parts)) : term.schema(BUILDERS, region);
-  if (!term.isOptional) return field;
+  if (!mayBeLeftOut(term)) return field;
   return z.preprocess((value) => (isLeftEmpty(value, term) ? null : value), field.nullable());
 }
 
@@ -59,7 +65,7 @@ export const termFields = (region, table = TERMS) =>
   eachTerm(table, (term) => {
     const field = sentTerm(term, region);
     if (term.defaultIn) return field.default(term.defaultIn(region));
-    return term.isOptional ? field.default(null) : field;
+    return mayBeLeftOut(term) ? field.default(null) : field;
   });
 
 const notBeforePickup = (field, message) =>
@@ -84,16 +90,40 @@ export function offerPatchSchema({ region }) {
 const needsPosition = (field) =>
   across(
     [field, 'sort', 'withinKm'],
-    (search) => search[field] !== null || (search.sort !== 'nearest' && search.withinKm === null),
+    (search) =>
+      search[field] !== null ||
+      (!SORTS_BY_POSITION.includes(search.sort) && search.withinKm === null),
     'position_required',
   );
 
-export const offerSearchSchema = record({
-  ...pageFields,
+const laneFields = {
   origin: optional(line),
   originDepartment: optional(line),
+  originRadiusKm: optional(kilometres),
   destination: optional(line),
   destDepartment: optional(line),
+};
+
+export const laneSchema = record(laneFields).check(
+  across(['origin', 'destination'], (lane) => lane.origin || lane.destination, 'lane_needs_town'),
+);
+
+export const laneSettingsSchema = record({ limitsNotifications: z.boolean('choice_invalid') });
+
+export const routeQuerySchema = record({
+  origin: line,
+  originDepartment: optional(line),
+  originLat: optional(latitude),
+  originLng: optional(longitude),
+  destination: line,
+  destDepartment: optional(line),
+  destLat: optional(latitude),
+  destLng: optional(longitude),
+});
+
+export const offerSearchSchema = record({
+  ...pageFields,
+  ...laneFields,
   bodyType: optional(choice(BODY_TYPES)),
   date: optional(date),
   sort: choice(OFFER_SORTS).default('pickup'),

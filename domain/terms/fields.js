@@ -1,12 +1,13 @@
 import { TERMS } from './table.js';
 
 /**
- * A table's single values, with an object's parts in its place. Each is its row, with a `name`
+ * A table's single typed values, with an object's parts in its place. Each is its row, with a `name`
  * such as `weightKg` or `site.address`, and `valueIn(offer)`, which is null where there is none.
  */
 export const fieldsOf = (table) =>
   Object.entries(table).flatMap(([name, term]) => {
     const valueIn = (offer) => offer?.[name] ?? null;
+    if (term.isDerived) return [];
     if (!term.parts) return { ...term, name, valueIn };
     return fieldsOf(term.parts).map((part) => ({
       group: term.group,

@@ -1,5 +1,5 @@
 // What terms of one kind share:
-//   type    how the value is stored and sent: text, integer, number, decimal, instant or object
+//   type    how the value is stored and sent: text, integer, number, decimal, instant, flag or object
 //   schema  how typed input is read. It is handed the builders, so the table loads without zod
 //   show    the value in words, given a `createFormat` and the offer that holds it
 //   unit    what a form puts after the label, given the offer
@@ -48,7 +48,7 @@ export const WEIGHT = {
 export const DISTANCE = {
   type: 'number',
   schema: (fields) => fields.kilometres,
-  show: (km, format) => format.distance(km, 2),
+  show: (km, format, offer) => format.loadedDistance({ ...offer, distanceKm: km }, 2),
   unit: () => 'km',
   // Three decimals would be read back as thousands.
   toText: (km) => String(Number(km.toFixed(2))),
@@ -61,6 +61,11 @@ export const TIME = {
   toText: regionDateTime,
 };
 
-const DEGREES = { type: 'number', show: (degrees) => degrees.toFixed(4), input: 'degrees' };
+const DEGREES = {
+  type: 'number',
+  isFilledIn: true,
+  show: (degrees) => degrees.toFixed(4),
+  input: 'degrees',
+};
 export const LATITUDE = { ...DEGREES, schema: (fields) => fields.latitude };
 export const LONGITUDE = { ...DEGREES, schema: (fields) => fields.longitude };

@@ -17,6 +17,7 @@ const DELIVERY_MOVED = {
  *   seenWith    what a user needs to get it: the `offer`, its `service`, or an `activeService`
  *   label       its name beside a value; `formLabel` too, if an empty box needs a fuller one
  *   isOptional  it may be null; `defaultIn(region)` is what it takes when it is left out
+ *   isFilledIn  it may be left out, and is then worked out; one that `isDerived` is never typed
  *   shownWith   the term that stands for it in a detail, where it has no row of its own
  *   changeNote  said in place of its two values, unless the term that it is shown with changed too
  *   parts       the rows of an `object`, which have its `group` and `seenWith` unless they say
@@ -98,6 +99,15 @@ export const TERMS = {
     group: 'route',
     seenWith: 'offer',
     label: { en: 'Distance', es: 'Distancia' },
+    isFilledIn: true,
+  },
+  isDistanceApproximate: {
+    type: 'flag',
+    seenWith: 'offer',
+    label: { en: 'Distance', es: 'Distancia' },
+    isOptional: true,
+    isDerived: true,
+    shownWith: 'distanceKm',
   },
   pickupFrom: {
     ...kinds.TIME,

@@ -30,10 +30,16 @@ export function numberFormats({ language, region }) {
     );
   }
 
+  const distance = (km, decimals = km < 10 ? 1 : 0) => `${number(km, decimals)} km`;
+  const roughDistance = (km) => `≈\u00a0${distance(km, 0)}`;
+
   return {
     number,
     money,
     weight: (kg) => `${number(kg)} kg`,
-    distance: (km, decimals = km < 10 ? 1 : 0) => `${number(km, decimals)} km`,
+    distance,
+    roughDistance,
+    loadedDistance: ({ distanceKm, isDistanceApproximate }, decimals) =>
+      isDistanceApproximate ? roughDistance(distanceKm) : distance(distanceKm, decimals),
   };
 }

@@ -1,6 +1,9 @@
 import { MESSAGES, messageFor } from '@freight/domain/messages/index';
 
-/** A request that the server will not carry out. `code` and the values of `fields` are message keys. */
+/**
+ * A request that the server will not carry out. `code` is a message key, and each of `fields` is
+ * one too, or `{code, ...values}` for a message with blanks.
+ */
 export class Refusal extends Error {
   constructor(statusCode, code, fields) {
     super(code);
@@ -9,6 +12,9 @@ export class Refusal extends Error {
     this.fields = fields;
   }
 }
+
+/** A 400 for `{code, ...values}` by field, which says the first of them. */
+export const refusalOf = (problems) => new Refusal(400, Object.values(problems)[0].code, problems);
 
 /** Something the server depends on is out of reach, so the client should try again later. */
 export class Outage extends Error {}
@@ -72,11 +78,11 @@ export function toRefusal(error) {
 
 /** The one error shape, `{code, message, fields?}`, in the reader's language. */
 export function errorBody({ code, fields }, language) {
-  const body = { code, message: messageFor(code, language) };
-  if (fields) {
-    const entries = Object.entries(fields).map(([name, key]) => [name, messageFor(key, language)]);
-    body.fields = Object.fromEntries(entries);
-  }
+  const say = (problem) => messageFor(problem.code ?? problem, language, problem);
+  const problems = Object.entries(fields ?? {});
+  const [, chief = code] = problems.find(([, problem]) => problem.code === code) ?? [];
+  const body = { code, message: say(chief) };
+  if (fields) body.fields = Object.fromEntries(problems.map(([name, each]) => [name, say(each)]));
   return body;
 }
 

@@ -31,8 +31,14 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
   await expectAccessible(page);
 
   await fillIn(page, typedOffer(day));
-  await expect(field(page, 'Distance (km)')).toHaveValue('245');
-  await expect(field(page, 'Distance (km)')).toHaveAccessibleDescription(/is the straight line/);
+  await expect(field(page, 'Distance (km)')).toHaveValue('');
+  await expect(field(page, 'Distance (km)')).toHaveAccessibleDescription(/≈\s439 km, ≈\s13 h 30/);
+  const deadline = await field(page, 'Deliver by').inputValue();
+  await fillIn(page, { 'Deliver by': `${day}T12:00` });
+  await expect(page.getByText('No truck could deliver by then')).toBeVisible();
+  await fillIn(page, { 'Deliver by': `${day}T22:00` });
+  await expect(page.getByText('The deadline is tight')).toBeVisible();
+  await fillIn(page, { 'Deliver by': deadline });
 
   await field(page, 'Destination town').fill('rionegro');
   await expect(field(page, 'Destination latitude')).toHaveValue('');

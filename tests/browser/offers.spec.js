@@ -40,7 +40,7 @@ test('filters narrow the list, and sorts order it', async ({ page, server }) => 
       originLat: 7.26,
       originLng: -73.15,
     },
-    ...{ destCity: 'Bucaramanga', distanceKm: 20 },
+    ...{ destCity: 'Bucaramanga', destLat: null, destLng: null, distanceKm: 20 },
   });
   await signIn(page, 'ana');
   await expectCards(page, 'Sugar', 'Steel', 'Milk');

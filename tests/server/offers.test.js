@@ -24,6 +24,8 @@ function board() {
   };
 }
 
+const bothEndsAt = (lat, lng) => ({ originLat: lat, originLng: lng, destLat: lat, destLng: lng });
+
 test('an offer is read as typed, on the region’s clock, and names no shipper', async () => {
   const { publish, search } = board();
   const { shipperName, shipperPhone, ...offer } = await publish({
@@ -37,7 +39,8 @@ test('an offer is read as typed, on the region’s clock, and names no shipper',
     ['2500000.50', 8000, '2031-03-11T11:00:00.000Z'],
   );
   assert.deepEqual(await search(), [offer]);
-  assert.deepEqual(await driver.ok.get(`/offers/${offer.id}`), offer);
+  const { road, ...read } = await driver.ok.get(`/offers/${offer.id}`);
+  assert.deepEqual(read, offer);
 });
 
 test('publishing again changes nothing, even after an edit', async () => {
@@ -58,7 +61,7 @@ test('an edit changes only what it names, once, and keeps the dates in order', a
   await assertRefused(patch({ payAmount: '1', version: 1 }), 409, 'record_changed');
   await assertInvalid(patch({ pickupTo: make.timeIn(HOUR) }), 'pickupTo');
   await assertInvalid(patch({ status: 'taken' }), 'status');
-  assert.equal((await patch({ destCity: 'Cali' })).body.destDepartment, null);
+  assert.equal((await patch({ destCity: 'Cali' })).body.destDepartment, 'Valle del Cauca');
 });
 
 test('phones hear of an offer that is published or withdrawn, and it leaves the list', async () => {
@@ -151,7 +154,7 @@ test('every sort gives each offer once and in order, whatever the page size', as
   const offers = [];
   for (const { place, hours, ...rest } of fc.sample(terms, { numRuns: 30, seed: 7 })) {
     const pickupFrom = `2031-03-11 0${hours}:00`;
-    offers.push(await publish({ originLat: place[0], originLng: place[1], pickupFrom, ...rest }));
+    offers.push(await publish({ ...bothEndsAt(...place), pickupFrom, ...rest }));
   }
 
   const kmFrom = (lat, lng) => (offer) => metresBetween({ lat, lng }, originOf(offer)) / 1000;
@@ -188,7 +191,7 @@ test('nearest first, with no place named, pages through offers that share a pick
     [46, 0],
   ]) {
     for (const requiredBodyType of ['van', 'dump', 'van', 'van']) {
-      offers.push(await make.offer({ originLat, originLng, requiredBodyType }));
+      offers.push(await make.offer({ ...bothEndsAt(originLat, originLng), requiredBodyType }));
     }
   }
   await agent.ok.patch(`/ops/offers/${offers.shift().id}`, { status: 'withdrawn' });
@@ -222,6 +225,7 @@ test('a search that cannot be run names its field', async () => {
   await assertInvalid(driver.get('/offers?limit=201'), 'limit');
   await assertInvalid(driver.get('/offers?cursor=x'), 'cursor');
   await assertInvalid(driver.get('/offers?sort=nearest'), 'lat', 'lng');
+  await assertInvalid(driver.get('/offers?sort=netPerKm'), 'lat', 'lng');
   await assertInvalid(driver.get('/offers?date=0000-01-01'), 'date');
   await assertInvalid(driver.get('/offers?origin=a%00b'), 'origin');
   await assertInvalid(driver.get('/offers?origin=a&origin=b'), 'origin');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { completeTerms, warningsOf } from '@freight/domain/roads/offerRoute';
 import { offerSchema } from '@freight/domain/schemas/offer';
 import jpeg from 'jpeg-js';
 import { seedDemo } from '../../server/demo/index.js';
@@ -20,7 +21,9 @@ test('there are 60 valid offers, and the sample driver can take the first', asyn
   assert.equal(offers.length, 60);
   for (const { id } of offers) {
     const terms = termsOf(await loadOffer(server.context.db, id));
-    assert.deepEqual(offerSchema(server.context).parse(terms), terms);
+    const typed = offerSchema(server.context).parse({ ...terms, distanceKm: null });
+    assert.deepEqual(completeTerms(typed), { terms });
+    assert.deepEqual(warningsOf(terms), {});
   }
   [driver.vehicle] = await items(driver, '/vehicles');
   assert.equal((await make.tryAccept(driver, offers[0])).body.status, 'assigned');

@@ -5,6 +5,11 @@ import { startPhone } from './phone.js';
 import { startServer } from './server.js';
 
 export const from = (originCity, originLat, originLng) => ({ originCity, originLat, originLng });
+/** Offer fields that name two towns, and leave their points and the distance to the server. */
+export const between = (originCity, destCity) => ({
+  ...{ originCity, originLat: null, originLng: null },
+  ...{ destCity, destLat: null, destLng: null, distanceKm: null },
+});
 export const FROM_CALI = from('Cali', 3.4372, -76.5225);
 
 /** A server with no offers, Ana and her truck, and a phone not yet signed in. They stop with `t`. */

@@ -8,6 +8,9 @@ const REQUESTS = String(readRecorded('requests.jsonl'))
   .split('\n')
   .map((line) => JSON.parse(line));
 
+// The release also listed an offer between these towns' namesakes, which named no departments.
+const RIGHT_COUNTS = { 139: 1 };
+
 test('the released app’s requests get the answers and events that it expects', async (t) => {
   const server = await startUpgradedServer();
   const replay = createReplay(server.url);
@@ -20,6 +23,7 @@ test('the released app’s requests get the answers and events that it expects',
     const exchange = `Request ${request.n} gave ${status} ${JSON.stringify(body)}`;
     assert.equal(status, request.status, exchange);
     if (request.code) assert.equal(body.code, request.code, exchange);
+    else if (request.n in RIGHT_COUNTS) assert.equal(body.items.length, RIGHT_COUNTS[request.n]);
     else if (request.listsAtLeast) assert.ok(body.items.length >= request.listsAtLeast, exchange);
     else if (request.body?.pings) assert.deepEqual(body.rejected, [], exchange);
   }

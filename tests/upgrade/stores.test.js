@@ -56,6 +56,21 @@ test('the server still has every record that the release stored', async () => {
   }
 });
 
+test('stored offers have the road in place of a straight line, and are found by their towns', async () => {
+  const { straightLine, roadDistance, withdrawn, longNames, namesakesWithoutDepartment } =
+    RELEASED.offers;
+  const distanceOf = async (id) => (await agent.ok.get(`/offers/${id}`)).distanceKm;
+  assert.deepEqual(
+    await Promise.all([straightLine, roadDistance, withdrawn].map(distanceOf)),
+    [438.5, 462, 181],
+  );
+  const found = async (query) => (await agent.ok.get(`/offers?${query}`)).items.map(({ id }) => id);
+  assert.deepEqual(await found('origin=Cartagena&destination=Cucuta'), [longNames]);
+  assert.deepEqual(await found('origin=Barbosa&originDepartment=Antioquia'), [
+    namesakesWithoutDepartment,
+  ]);
+});
+
 test('the server still has every ping and photo that the release stored', async () => {
   for (const [id, recorded] of Object.entries(pings)) assert.deepEqual(await pingsOf(id), recorded);
   for (const [id, hash] of Object.entries(photos)) {

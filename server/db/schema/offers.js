@@ -1,6 +1,7 @@
 import { TERMS } from '@freight/domain/terms/table';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -11,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { insertedIn, instant, version } from './columns.js';
+import { userReference } from './users.js';
 
 const COLUMN_TYPES = {
   text,
@@ -18,6 +20,7 @@ const COLUMN_TYPES = {
   number: doublePrecision,
   decimal: numeric,
   instant,
+  flag: boolean,
   object: jsonb,
 };
 
@@ -25,6 +28,12 @@ function columnOf({ type, isOptional }) {
   const column = COLUMN_TYPES[type]();
   return isOptional ? column : column.notNull();
 }
+
+/** Offers further from a driver than this are ranked through one index, not town by town. */
+export const FAR_KM = 100;
+export const rateAfter = ({ rate, distanceKm }, emptyKm) =>
+  sql`(${rate} * ${distanceKm} / (${distanceKm} + ${emptyKm}))`;
+export const farRate = (table) => rateAfter(table, sql.raw(String(FAR_KM)));
 
 export const offers = pgTable(
   'offers',
@@ -44,6 +53,12 @@ export const offers = pgTable(
     destKey: text().notNull(),
     destDepartmentKey: text(),
     payPerKm: numeric().generatedAlwaysAs(sql`round(pay_amount / distance_km::numeric, 4)`),
+    // The same as a float, in which thousands of offers can be weighed for one page.
+    rate: doublePrecision().generatedAlwaysAs(sql`pay_amount::float8 / distance_km`),
+    // DANE codes of the towns where each end joins the roads, or 0, and the drive on to the pickup.
+    pickupTown: integer().notNull().default(0),
+    pickupLegKm: doublePrecision().notNull().default(0),
+    deliveryTown: integer().notNull().default(0),
   },
   (table) => {
     // An offer that nobody took stays `open`. With `pickupTo` in each index, a search steps over
@@ -52,6 +67,17 @@ export const offers = pgTable(
       index(`open_offers_by_${name}`)
         .on(...columns, table.pickupTo)
         .where(sql`${table.status} = 'open'`);
+    // All that ranking reads, so that it reads no rows either.
+    const weighed = [
+      table.rate,
+      table.distanceKm,
+      table.pickupLegKm,
+      table.originLat,
+      table.originLng,
+      table.requiredBodyType,
+      table.weightKg,
+      table.id,
+    ];
     return [
       searchIndex('pickup', table.pickupFrom, table.id),
       searchIndex('origin', table.originKey, table.pickupFrom, table.id),
@@ -62,7 +88,12 @@ export const offers = pgTable(
       searchIndex('pay', table.payAmount, table.id),
       searchIndex('pay_per_km', table.payPerKm, table.id),
       searchIndex('position', table.originLat, table.originLng, table.id),
+      searchIndex('town_and_rate', table.pickupTown, ...weighed, table.deliveryTown),
+      searchIndex('far_rate', farRate(table), table.pickupTown, ...weighed),
       searchIndex('insertion', table.insertedIn),
+      index('unplaced_offers')
+        .on(table.id)
+        .where(sql`${table.isDistanceApproximate} is null`),
       index('offers_by_age').on(table.createdAt, table.id),
       index('closed_offers_by_age')
         .on(table.status, table.createdAt, table.id)
@@ -70,3 +101,11 @@ export const offers = pgTable(
     ];
   },
 );
+
+/** A user's few lanes, which are always read together. */
+export const savedLanes = pgTable('saved_lanes', {
+  id: userReference().primaryKey(),
+  items: jsonb().notNull().default([]),
+  limitsNotifications: boolean().notNull().default(false),
+  version: version(),
+});

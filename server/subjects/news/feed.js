@@ -3,6 +3,7 @@ import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { offers } from '../../db/schema/offers.js';
 import { heaviestLoads } from '../offers/fit.js';
+import { isOnNotifiedLane } from '../offers/lanes.js';
 
 const OLDEST_NEWS_MS = 30 * 24 * 3_600_000;
 
@@ -36,7 +37,7 @@ function committedBetween({ insertedIn }, since, until) {
 }
 
 /** Counted for each reader, so that publishing an offer writes nothing for each user. */
-async function summariseNewOffers({ db, now }, { bodyTypes, since, until }) {
+async function summariseNewOffers({ db, now }, { bodyTypes, since, until }, isOnLane) {
   if (!since || bodyTypes.length === 0) return null;
   const { id: offerId, originCity, destCity, payAmount, currency, requiredBodyType } = offers;
   const [latest = null] = await db
@@ -56,11 +57,19 @@ async function summariseNewOffers({ db, now }, { bodyTypes, since, until }) {
         gt(offers.pickupTo, new Date(now())),
         inArray(offers.requiredBodyType, bodyTypes),
         committedBetween(offers, since, until),
+        isOnLane,
       ),
     )
     .orderBy(desc(offers.createdAt), offers.id)
     .limit(1);
   return latest;
+}
+
+// Most readings find no new offer, and so never read the lanes.
+async function newOffersFor(context, userId, wanted) {
+  const anywhere = await summariseNewOffers(context, wanted);
+  const isOnLane = anywhere && (await isOnNotifiedLane(context.db, userId));
+  return isOnLane ? summariseNewOffers(context, wanted, isOnLane) : anywhere;
 }
 
 const present = ({ id, kind, data, createdAt }) => ({ id, kind, data, createdAt });
@@ -90,7 +99,7 @@ export async function readFeed(context, userId, { since, limit, cursor, ...query
   const bodyTypes = Object.keys(await heaviestLoads(db, userId));
   return {
     ...toPage(rows, { limit, sortedBy: 'createdAt', present }),
-    newOffers: await summariseNewOffers(context, { bodyTypes, since, until }),
+    newOffers: await newOffersFor(context, userId, { bodyTypes, since, until }),
     bodyTypes,
     checkpoint: until,
   };

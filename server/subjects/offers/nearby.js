@@ -5,18 +5,27 @@ const EARTH_RADIUS_KM = 6371.0088;
 const DEGREES = 180 / Math.PI;
 export const ANYWHERE_KM = 20_100;
 
-const given = (name) => sql`${sql.placeholder(name)}::float8`;
+export const given = (name) => sql`${sql.placeholder(name)}::float8`;
+
+const kmFrom = (value) => sql`${sql.raw(String(2 * EARTH_RADIUS_KM))} * asin(least(1, sqrt(
+  sin(radians(${offers.originLat} - ${value('lat')}) / 2) ^ 2 +
+  sin(radians(${offers.originLng} - ${value('lng')}) / 2) ^ 2 *
+  cos(radians(${offers.originLat})) * cos(radians(${value('lat')})))))`;
 
 /** Great-circle kilometres from the placeholders `lat` and `lng` to an offer's pickup. */
-export const kmToPickup = sql`${sql.raw(String(2 * EARTH_RADIUS_KM))} * asin(least(1, sqrt(
-  sin(radians(${offers.originLat} - ${given('lat')}) / 2) ^ 2 +
-  sin(radians(${offers.originLng} - ${given('lng')}) / 2) ^ 2 *
-  cos(radians(${offers.originLat})) * cos(radians(${given('lat')})))))`;
+export const kmToPickup = kmFrom(given);
 
-/** The box lets an index discard most offers before any distance is worked out. */
-export const isInCircle = sql`${offers.originLat} between ${given('south')} and ${given('north')}
-  and ${offers.originLng} between ${given('west')} and ${given('east')}
-  and ${kmToPickup} <= ${given('radiusKm')}`;
+/**
+ * `value(name)` is the SQL for each part of a `circleAround`. The box lets an index discard most
+ * offers before any distance is worked out.
+ */
+export const startsWithin = (
+  value,
+) => sql`${offers.originLat} between ${value('south')} and ${value('north')}
+  and ${offers.originLng} between ${value('west')} and ${value('east')}
+  and ${kmFrom(value)} <= ${value('radiusKm')}`;
+
+export const isInCircle = startsWithin(given);
 
 // Steps through the index from each pickup point to the next, over the offers that share it.
 const PICKUP_POINTS = sql`with recursive found as (

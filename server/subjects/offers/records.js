@@ -1,4 +1,6 @@
-import { placeKey } from '@freight/domain/typed';
+import { identityOf } from '@freight/domain/atlas/places';
+import { gatewaysOf } from '@freight/domain/roads/gateways';
+import { placeAt } from '@freight/domain/roads/offerRoute';
 import { eq } from 'drizzle-orm';
 import { offers } from '../../db/schema/offers.js';
 import { lockRows } from '../../platform/database/transact.js';
@@ -14,16 +16,29 @@ export const loadOffer = async (db, id) =>
 
 export const lockOffer = async (tx, id) => found(await lockRows(tx, offers, eq(offers.id, id)));
 
-/** Validated terms as columns of `offers`. */
+/** The columns by which an offer's places are searched. */
+export function placeColumns(terms) {
+  const places = [placeAt(terms, 'origin'), placeAt(terms, 'dest')];
+  const [origin, dest] = places.map(identityOf);
+  const [[pickup], [delivery]] = places.map(gatewaysOf);
+  return {
+    originKey: origin.key,
+    originDepartmentKey: origin.departmentKey,
+    destKey: dest.key,
+    destDepartmentKey: dest.departmentKey,
+    pickupTown: Number(pickup?.town.code ?? 0),
+    pickupLegKm: pickup?.km ?? 0,
+    deliveryTown: Number(delivery?.town.code ?? 0),
+  };
+}
+
+/** Complete terms as columns of `offers`. */
 export function termColumns(terms) {
   return {
     ...terms,
     pickupFrom: new Date(terms.pickupFrom),
     pickupTo: new Date(terms.pickupTo),
     deliveryBy: new Date(terms.deliveryBy),
-    originKey: placeKey(terms.originCity),
-    originDepartmentKey: terms.originDepartment && placeKey(terms.originDepartment),
-    destKey: placeKey(terms.destCity),
-    destDepartmentKey: terms.destDepartment && placeKey(terms.destDepartment),
+    ...placeColumns(terms),
   };
 }

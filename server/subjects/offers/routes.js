@@ -1,9 +1,23 @@
-import { AgentOffer, Offer } from '@freight/domain/contract/offers';
+import {
+  Lanes,
+  ListedOffer,
+  OfferWithRoad,
+  Route,
+  SavedOffer,
+} from '@freight/domain/contract/offers';
 import { pageOf } from '@freight/domain/contract/shapes';
 import { idParams } from '@freight/domain/schemas/fields';
-import { offerSchema, offerSearchSchema } from '@freight/domain/schemas/offer';
+import {
+  laneSchema,
+  laneSettingsSchema,
+  offerSchema,
+  offerSearchSchema,
+  routeQuerySchema,
+} from '@freight/domain/schemas/offer';
 import { startOfferHints } from './hints.js';
-import { presentOffer, presentOfferToAgent } from './present.js';
+import { readLanes, removeLane, saveLane, setLaneSettings } from './lanes.js';
+import { lookUpRoute } from './lookUpRoute.js';
+import { presentOfferWithRoad, presentSavedOffer } from './present.js';
 import { publishOffer } from './publish.js';
 import { loadOffer } from './records.js';
 import { createOfferSearch } from './search.js';
@@ -18,7 +32,7 @@ export async function offerRoutes(app, { context }) {
       schema: {
         summary: 'Search the open offers',
         querystring: offerSearchSchema,
-        reply: pageOf(Offer),
+        reply: pageOf(ListedOffer),
       },
     },
     async ({ user, query }, reply) => {
@@ -33,15 +47,55 @@ export async function offerRoutes(app, { context }) {
       schema: {
         summary: 'One offer, also when it is no longer open',
         params: idParams,
-        reply: Offer,
+        reply: OfferWithRoad,
       },
     },
-    async ({ params }) => presentOffer(await loadOffer(context.db, params.id)),
+    async ({ params }) => presentOfferWithRoad(await loadOffer(context.db, params.id)),
   );
 
   app.post(
     '/ops/offers',
-    { schema: { summary: 'Publish an offer', body: offerSchema(context), reply: AgentOffer } },
-    async ({ body }) => presentOfferToAgent(await publishOffer(context, body)),
+    { schema: { summary: 'Publish an offer', body: offerSchema(context), reply: SavedOffer } },
+    async ({ body, headers }) => presentSavedOffer(await publishOffer(context, body), headers),
+  );
+
+  app.get(
+    '/ops/routes',
+    {
+      schema: {
+        summary: 'The road between two towns',
+        querystring: routeQuerySchema,
+        reply: Route,
+      },
+    },
+    async ({ query, headers }) => lookUpRoute(query, headers),
+  );
+
+  app.get('/lanes', { schema: { summary: 'The user’s saved lanes', reply: Lanes } }, ({ user }) =>
+    readLanes(context.db, user.id),
+  );
+
+  app.patch(
+    '/lanes',
+    {
+      schema: {
+        summary: 'Limit new-offer notifications to the saved lanes, or not',
+        body: laneSettingsSchema,
+        reply: Lanes,
+      },
+    },
+    ({ user, body }) => setLaneSettings(context, user.id, body),
+  );
+
+  app.put(
+    '/lanes/:id',
+    { schema: { summary: 'Save a lane', params: idParams, body: laneSchema, reply: Lanes } },
+    ({ user, params, body }) => saveLane(context, user.id, { ...body, id: params.id }),
+  );
+
+  app.delete(
+    '/lanes/:id',
+    { schema: { summary: 'Remove a lane', params: idParams, reply: Lanes } },
+    ({ user, params }) => removeLane(context, user.id, params.id),
   );
 }

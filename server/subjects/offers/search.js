@@ -1,14 +1,17 @@
 import { TZDate } from '@date-fns/tz';
 import { regionDate } from '@freight/domain/region';
 import { instant } from '@freight/domain/schemas/fields';
-import { placeKey } from '@freight/domain/typed';
+import { SORTS_BY_POSITION } from '@freight/domain/vocabulary';
 import { and, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { jsonObject } from '../../platform/database/json.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { offers } from '../../db/schema/offers.js';
+import { emptyDrivesFrom } from './emptyDrives.js';
 import { heaviestLoads } from './fit.js';
+import { isOnLane, laneValues } from './laneFilter.js';
 import { ANYWHERE_KM, circleAround, isAmongNearest, isInCircle, kmToPickup } from './nearby.js';
+import { rankedByNetRate } from './netRate.js';
 import { presentOffer } from './present.js';
 
 const { placeholder } = sql;
@@ -21,24 +24,15 @@ const SORTS = {
   pickup: { key: offers.pickupFrom, cursorValue: instant },
   pay: { key: offers.payAmount, cursorValue: decimal, descending: true },
   payPerKm: { key: offers.payPerKm, cursorValue: decimal, descending: true },
+  netPerKm: { key: sql`ranked.net`, cursorValue: z.number().min(0), descending: true },
   nearest: { key: kmToPickup, cursorValue: z.number().min(0).max(ANYWHERE_KM) },
 };
 
 // No index holds the distance from a driver, so the search widens until it has filled a page.
 const WIDENING_KM = [25, 120, 500, ANYWHERE_KM];
 
-// An offer may be published without its department, and is then taken to be in the town asked for.
-const inDepartment = (column, name, town) => (values) =>
-  town in values
-    ? sql`(${column} = ${placeholder(name)} or ${column} is null)`
-    : sql`${column} = ${placeholder(name)}`;
-
 // A filter applies when the search has a value of its name.
 const FILTERS = {
-  origin: () => sql`${offers.originKey} = ${placeholder('origin')}`,
-  originDepartment: inDepartment(offers.originDepartmentKey, 'originDepartment', 'origin'),
-  destination: () => sql`${offers.destKey} = ${placeholder('destination')}`,
-  destDepartment: inDepartment(offers.destDepartmentKey, 'destDepartment', 'destination'),
   bodyType: () => sql`${offers.requiredBodyType} = ${placeholder('bodyType')}`,
   dayStart: () => sql`${offers.pickupFrom} >= ${placeholder('dayStart')}`,
   dayEnd: () => sql`${offers.pickupFrom} < ${placeholder('dayEnd')}`,
@@ -48,9 +42,13 @@ const FILTERS = {
 };
 
 // A place or a date has an index of its own, which narrows a search better than distance does.
-const NARROWING = ['origin', 'originDepartment', 'destination', 'destDepartment', 'dayEnd'];
-const goesOutwards = (sort, values) =>
-  sort === 'nearest' && !NARROWING.some((name) => name in values);
+const isNarrow = (values) => Object.keys(values).some((name) => /^(origin|dest|dayEnd)/.test(name));
+const goesOutwards = (sort, values) => sort === 'nearest' && !isNarrow(values);
+const ranksTheBoard = (sort, values) =>
+  sort === 'netPerKm' && !isNarrow(values) && !('radiusKm' in values);
+
+const { pickupTown, pickupLegKm, originLat, originLng } = offers;
+const PICKUP = { pickupTown, pickupLegKm, originLat, originLng };
 
 /** The statement for a search with these kinds of values. It holds none of the values themselves. */
 export function searchStatement(db, sort, values) {
@@ -61,16 +59,23 @@ export function searchStatement(db, sort, values) {
     .filter((name) => name in values)
     .map((name) => FILTERS[name](values));
   const isListed = sql`${offers.status} = 'open' and ${offers.pickupTo} >= ${placeholder('now')}`;
-  const isWanted = and(isListed, ...filters);
-  const isOnPage = goesOutwards(sort, values)
-    ? isAmongNearest(isWanted, after, placeholder('rows'))
-    : and(isWanted, 'radiusKm' in values ? isInCircle : undefined, where);
-  return db
-    .select({ id: offers.id, sortValue: key, json: OFFER_JSON })
+  const isWanted = and(isListed, isOnLane(values, placeholder), ...filters);
+  const isInReach = and(isWanted, 'radiusKm' in values ? isInCircle : undefined);
+  const rows = placeholder('rows');
+  const page = db
+    .select({ id: offers.id, sortValue: key, json: OFFER_JSON, ...(values.withPickup && PICKUP) })
     .from(offers)
-    .where(isOnPage)
     .orderBy(...orderBy)
-    .limit(placeholder('rows'));
+    .limit(rows);
+  if (sort === 'netPerKm') {
+    const ranked = rankedByNetRate(isInReach, after, rows, {
+      isWholeBoard: ranksTheBoard(sort, values),
+    });
+    return page.innerJoin(sql`(${ranked}) ranked`, sql`ranked.id = ${offers.id}`);
+  }
+  return page.where(
+    goesOutwards(sort, values) ? isAmongNearest(isWanted, after, rows) : and(isInReach, where),
+  );
 }
 
 /** The bounds of `pickupFrom` for a pickup date. A window that has already opened counts as today's. */
@@ -90,7 +95,9 @@ export function createOfferSearch({ db, now, region }) {
     const shape = `${sort} ${Object.keys(values)}`;
     if (!statements.has(shape)) {
       // One without a name is planned for its values. A kept plan takes every circle to be empty.
-      const needsOwnPlan = 'lat' in values && !goesOutwards(sort, values);
+      const isMeasured = 'lat' in values || 'origin.radiusKm' in values;
+      const needsOwnPlan =
+        isMeasured && !goesOutwards(sort, values) && !ranksTheBoard(sort, values);
       const name = needsOwnPlan ? '' : `offers_${statements.size}`;
       statements.set(shape, searchStatement(db, sort, values).prepare(name));
     }
@@ -106,14 +113,12 @@ export function createOfferSearch({ db, now, region }) {
     }
   }
 
-  async function findRows(userId, query) {
+  async function findRows(userId, query, drives) {
     const { sort, date, withinKm } = query;
     const values = { now: new Date(now()).toISOString(), rows: query.limit + 1 };
     const after = readCursor(query.cursor, SORTS[sort].cursorValue);
     if (after) [values.afterValue, values.afterId] = after;
-    for (const name of ['origin', 'originDepartment', 'destination', 'destDepartment']) {
-      if (query[name]) values[name] = placeKey(query[name]);
-    }
+    Object.assign(values, laneValues(query), drives && { withPickup: true });
     if (query.bodyType) values.bodyType = query.bodyType;
     if (date) {
       const today = regionDate(now(), region);
@@ -127,15 +132,18 @@ export function createOfferSearch({ db, now, region }) {
       if (values.bodyTypes.length === 0) return [];
     }
     if (goesOutwards(sort, values)) return runOutwards(query, values);
-    if (sort === 'nearest') Object.assign(values, { lat: query.lat, lng: query.lng });
+    if (SORTS_BY_POSITION.includes(sort)) Object.assign(values, { lat: query.lat, lng: query.lng });
+    if (sort === 'netPerKm') values.kmToTowns = drives.toEveryTown('km');
     return run(sort, withinKm ? { ...values, ...circleAround(query, withinKm) } : values);
   }
 
   return async (userId, query) => {
-    const { items, nextCursor } = toPage(await findRows(userId, query), {
+    const drives = query.lat !== null && query.lng !== null && emptyDrivesFrom(query);
+    const withEmptyKm = (row) => `${row.json.slice(0, -1)},"emptyKm":${drives.kmTo(row)}}`;
+    const { items, nextCursor } = toPage(await findRows(userId, query, drives), {
       limit: query.limit,
       sortedBy: 'sortValue',
-      present: (row) => row.json,
+      present: drives ? withEmptyKm : (row) => row.json,
     });
     return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
   };

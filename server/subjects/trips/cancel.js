@@ -1,4 +1,5 @@
 import { NEWS } from '@freight/domain/contract/names/news';
+import { distanceByRoad } from '@freight/domain/roads/offerRoute';
 import { cancelRefusal, isActive } from '@freight/domain/tripFlow';
 import { offers } from '../../db/schema/offers.js';
 import { revise, transact } from '../../platform/database/transact.js';
@@ -31,7 +32,12 @@ function cancel(context, user, serviceId, { asAgent, id, reason, note, reopen, .
       cancelReason: reason,
       cancelNote: note,
     });
-    const freed = await revise(tx, offers, offer, { status: reopen ? 'open' : 'withdrawn' });
+    const freed = await revise(
+      tx,
+      offers,
+      offer,
+      reopen ? { status: 'open', distanceKm: distanceByRoad(offer) } : { status: 'withdrawn' },
+    );
     await announceService(tx, context, afterCommit, serviceId);
     afterCommit(() => announceOffer(context, offer, freed));
     afterCommit(

@@ -1,5 +1,6 @@
 import { declaredIn } from '@freight/domain/contract/trim';
 import { Service, ServicePhoto } from '@freight/domain/contract/trips';
+import { roadOfOffer } from '@freight/domain/roads/offerRoute';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
@@ -58,6 +59,7 @@ export function presentService(trip, { isAgent = false } = {}) {
   return {
     ...declaredIn(Service, trip),
     offer: { id: trip.offerId, ...termsSeenWith(access, trip.terms) },
+    road: isActive(trip.status) ? roadOfOffer(trip.terms) : null,
     changes: changesSeenWith(access, trip.changes),
   };
 }

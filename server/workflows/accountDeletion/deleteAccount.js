@@ -3,6 +3,7 @@ import { chatMessages, chatThreads } from '../../db/schema/chat.js';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
 import { media } from '../../db/schema/media.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { savedLanes } from '../../db/schema/offers.js';
 import { pings, positions } from '../../db/schema/pings.js';
 import { tripPhotos, trips } from '../../db/schema/trips.js';
 import { appliedSaves, users } from '../../db/schema/users.js';
@@ -92,6 +93,7 @@ export async function deleteAccount(context, userId) {
     await eraseFromTrips(tx, userId);
     const photoIds = await eraseChat(tx, userId);
     await tx.delete(notifications).where(eq(notifications.userId, userId));
+    await tx.delete(savedLanes).where(eq(savedLanes.id, userId));
     await tx.delete(appliedSaves).where(eq(appliedSaves.userId, userId));
     await revise(tx, users, caller, { ...ERASED_PROFILE, deletedAt: at });
     afterCommit(await context.sessions.revokeAllOf(tx, userId));

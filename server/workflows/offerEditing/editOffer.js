@@ -1,30 +1,20 @@
+import { editTerms } from '@freight/domain/roads/offerRoute';
 import { offerSchema } from '@freight/domain/schemas/offer';
-import { placeKey } from '@freight/domain/typed';
 import { offers } from '../../db/schema/offers.js';
 import { differences, isEmpty, revise, transact } from '../../platform/database/transact.js';
-import { parseInput, Refusal } from '../../platform/errors.js';
+import { parseInput, Refusal, refusalOf } from '../../platform/errors.js';
 import { announceOffer } from '../../subjects/offers/hints.js';
 import { termsOf } from '../../subjects/offers/present.js';
 import { lockOffer, termColumns } from '../../subjects/offers/records.js';
-import { withTownsSpelt } from '../../subjects/offers/spelling.js';
 import { changeTerms } from '../../subjects/trips/changeTerms.js';
-
-// A new town must not keep the old one's department.
-function withEdits(terms, edits) {
-  const edited = { ...terms };
-  for (const end of ['origin', 'dest']) {
-    const city = edits[`${end}City`];
-    if (city && placeKey(city) !== placeKey(terms[`${end}City`])) edited[`${end}Department`] = null;
-  }
-  return { ...edited, ...edits };
-}
 
 /** Changes an offer's terms, or withdraws it. On a taken offer, the new terms reach its trip. */
 export function editOffer(context, id, { status, version, ...edits }) {
   return transact(context, async (tx, afterCommit) => {
     const offer = await lockOffer(tx, id);
     const before = termsOf(offer);
-    const terms = withEdits(before, withTownsSpelt(edits));
+    const { terms, problems } = editTerms(before, edits);
+    if (problems) throw refusalOf(problems);
     const changes = differences(before, terms);
     const withdraws = status !== undefined && status !== offer.status;
     if (isEmpty(changes) && !withdraws) return offer;

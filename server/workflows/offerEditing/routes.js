@@ -1,7 +1,7 @@
-import { AgentOffer } from '@freight/domain/contract/offers';
+import { SavedOffer } from '@freight/domain/contract/offers';
 import { idParams } from '@freight/domain/schemas/fields';
 import { offerPatchSchema } from '@freight/domain/schemas/offer';
-import { presentOfferToAgent } from '../../subjects/offers/present.js';
+import { presentSavedOffer } from '../../subjects/offers/present.js';
 import { editOffer } from './editOffer.js';
 
 export async function offerEditingRoutes(app, { context }) {
@@ -12,9 +12,10 @@ export async function offerEditingRoutes(app, { context }) {
         summary: 'Change an offer’s terms, or withdraw it',
         params: idParams,
         body: offerPatchSchema(context),
-        reply: AgentOffer,
+        reply: SavedOffer,
       },
     },
-    async ({ params, body }) => presentOfferToAgent(await editOffer(context, params.id, body)),
+    async ({ params, body, headers }) =>
+      presentSavedOffer(await editOffer(context, params.id, body), headers),
   );
 }

@@ -12,6 +12,7 @@ import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
 import { OfferFields, formValuesOf } from './OfferFields';
+import { withWholePlaces } from './RouteFields';
 import { routeOf } from './routeOf';
 import { texts } from './texts';
 
@@ -33,7 +34,7 @@ function OfferEditor({ offer, reload }) {
     schema: offerSchema({ region }),
     initialValues: formValuesOf(offer, region),
     draftName: `offer.${offer.id}`,
-    save: (terms, { changed }) => patch(changed),
+    save: (terms, { changed }) => patch(withWholePlaces(changed, terms)),
     onSaved: (saved) =>
       navigate(back.href, { state: { done: t('saved', { route: routeOf(saved) }) } }),
   });

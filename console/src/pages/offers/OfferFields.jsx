@@ -3,6 +3,7 @@ import { set } from 'react-hook-form';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
+import { RoadFinding } from './RoadFinding';
 import { ROUTE_TERMS, RouteFields } from './RouteFields';
 import { TermField } from './TermField';
 import { texts } from './texts';
@@ -17,10 +18,11 @@ export function formValuesOf(offer, region) {
     const value = offer ? valueIn(offer) : defaultIn?.(region);
     set(values, name, value == null ? '' : toText(value, region));
   }
-  return values;
+  // An empty box is what lets the distance follow the road.
+  return offer?.isDistanceApproximate ? { ...values, distanceKm: '' } : values;
 }
 
-function TermGroup({ group, children }) {
+function TermGroup({ group, children, after }) {
   const t = useTexts(texts);
   const terms = TERM_FIELDS.filter((term) => term.group === group && !PLACED.includes(term.name));
   return (
@@ -31,6 +33,7 @@ function TermGroup({ group, children }) {
           <TermField key={term.name} term={term} />
         ))}
       </div>
+      {after}
     </Card>
   );
 }
@@ -44,7 +47,7 @@ export function OfferFields() {
         <TermGroup group="route">
           <RouteFields />
         </TermGroup>
-        <TermGroup group="times">
+        <TermGroup group="times" after={<RoadFinding name="deliveryBy" />}>
           <p className="muted small">{t('timeZone', { zone: region.timeZone })}</p>
         </TermGroup>
       </div>

@@ -20,7 +20,7 @@ const columnsFor = (t, format) => [
   {
     title: t('groups.route'),
     cell: (offer) => (
-      <TwoLines detail={format.distance(offer.distanceKm)}>
+      <TwoLines detail={format.loadedDistance(offer)}>
         <Link href={`/offers/${offer.id}`}>{routeOf(offer)}</Link>
       </TwoLines>
     ),

@@ -1,56 +1,61 @@
-import { destinationOf, metresBetween, originOf } from '@freight/domain/distance';
+import { messageFor } from '@freight/domain/messages/index';
 import { termField } from '@freight/domain/terms/fields';
-import { readDegrees } from '@freight/domain/typed';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
+import { RoadFinding } from './RoadFinding';
 import { TermField } from './TermField';
 import { texts } from './texts';
 import { TownField } from './TownField';
+import { useRoad } from './useRoad';
 
 const ENDS = ['origin', 'dest'];
 
-/** The terms that `RouteFields` fills. */
-export const ROUTE_TERMS = [
-  ...ENDS.flatMap((end) => ['City', 'Department', 'Lat', 'Lng'].map((part) => end + part)),
-  'distanceKm',
-];
+const termsOfEnd = (end) => ['City', 'Department', 'Lat', 'Lng'].map((part) => end + part);
 
-/** Whole kilometres between the typed points, as text; empty until there are two. */
-function straightLineOf(values) {
-  const points = [originOf(values), destinationOf(values)].map(({ lat, lng }) => ({
-    lat: readDegrees(lat) ?? NaN,
-    lng: readDegrees(lng) ?? NaN,
-  }));
-  return String(Math.round(metresBetween(...points) / 1000) || '');
+/** The terms that `RouteFields` fills. */
+export const ROUTE_TERMS = [...ENDS.flatMap(termsOfEnd), 'distanceKm'];
+
+/** An edit's changes, with the whole of each place that they touch. */
+export function withWholePlaces(changed, terms) {
+  const touched = ENDS.map(termsOfEnd).filter((names) => names.some((name) => name in changed));
+  return { ...changed, ...Object.fromEntries(touched.flat().map((name) => [name, terms[name]])) };
+}
+
+function useDistanceHint() {
+  const t = useTexts(texts);
+  const { format } = useConsole();
+  const { road } = useRoad();
+  if (!road) return t('distanceOptional');
+  if (road.source === 'no_road') return t('noRoad', { reason: road.message });
+  if (road.distanceKm === 0) return messageFor('distance_same_place', format.language);
+  return t('byRoad', {
+    distance: format.roughDistance(road.distanceKm),
+    time: format.drivingTime(road.drivingMinutes),
+  });
 }
 
 export function RouteFields() {
   const t = useTexts(texts);
-  const { getValues, setValue } = useFormContext();
+  const { setValue } = useFormContext();
   const { isSubmitted } = useFormState();
   const values = useWatch();
-  const straightLine = straightLineOf(values);
-  const isStraightLine = straightLine !== '' && values.distanceKm === straightLine;
+  const distanceHint = useDistanceHint();
 
   const fill = (name, value) =>
     setValue(name, String(value), { shouldDirty: true, shouldValidate: isSubmitted });
-  const fillDistance = () => fill('distanceKm', straightLineOf(getValues()));
 
   function place(end, { department, lat, lng }) {
     fill(`${end}Department`, department);
     fill(`${end}Lat`, lat);
     fill(`${end}Lng`, lng);
-    fillDistance();
   }
 
-  // A retyped name must not keep the position of the town that was there.
+  // A retyped name must not keep the position or the distance of the town that was there.
   function forgetTown(end) {
-    if (values[`${end}Department`]) place(end, { department: '', lat: '', lng: '' });
-  }
-
-  // Moving a point keeps a road distance that the agent entered.
-  function followPoint() {
-    if (isStraightLine || values.distanceKm === '') fillDistance();
+    if (!values[`${end}Department`]) return;
+    place(end, { department: '', lat: '', lng: '' });
+    fill('distanceKm', '');
   }
 
   return (
@@ -63,18 +68,12 @@ export function RouteFields() {
             onType={() => forgetTown(end)}
             onPick={(town) => place(end, town)}
           />
-          <TermField term={termField(`${end}Lat`)} onChange={followPoint} />
-          <TermField term={termField(`${end}Lng`)} onChange={followPoint} />
+          <TermField term={termField(`${end}Lat`)} />
+          <TermField term={termField(`${end}Lng`)} />
         </div>
       ))}
-      <TermField
-        term={termField('distanceKm')}
-        hint={
-          isStraightLine
-            ? t('isStraightLine')
-            : straightLine && t('straightLine', { km: straightLine })
-        }
-      />
+      <TermField term={termField('distanceKm')} hint={distanceHint} />
+      <RoadFinding name="distanceKm" />
     </>
   );
 }

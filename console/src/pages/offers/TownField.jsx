@@ -1,20 +1,11 @@
+import { townOf } from '@freight/domain/atlas/places';
 import { findTowns } from '@freight/domain/atlas/search';
-import { foldText } from '@freight/domain/foldText';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '../../components/Form';
 import { useTexts } from '../../hooks/useTexts';
 import { useTermLabel } from './TermField';
 import { texts } from './texts';
-
-const fullNameOf = (town) => `${town.name}, ${town.department}`;
-
-/** The one town that the text names in full, if there is only one. */
-function townNamed(text, towns) {
-  const typed = foldText(text);
-  const named = towns.filter((town) => [town.name, fullNameOf(town)].map(foldText).includes(typed));
-  return named.length === 1 ? named[0] : null;
-}
 
 /** A text box that suggests towns. A place that is not in the list can still be typed. */
 export function TownField({ term, hint, onType, onPick }) {
@@ -43,7 +34,7 @@ export function TownField({ term, hint, onType, onPick }) {
   }
 
   function handleBlur() {
-    const town = townNamed(field.value, towns);
+    const town = isOpen && townOf({ name: field.value });
     if (town) pick(town);
     setOpen(false);
     field.onBlur();

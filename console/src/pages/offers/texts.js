@@ -64,10 +64,17 @@ export const texts = {
     es: 'Todas las horas son de la zona %{zone}, sin importar dónde esté este computador.',
   },
   orCoordinates: { en: 'Or enter coordinates.', es: 'O escribe las coordenadas.' },
-  isStraightLine: {
-    en: 'This is the straight line. Enter the road distance if you know it.',
-    es: 'Es la línea recta. Escribe la distancia por carretera si la conoces.',
+  distanceOptional: {
+    en: 'Leave it empty to use the road between the towns.',
+    es: 'Déjala vacía para usar la carretera entre los municipios.',
   },
-  straightLine: { en: 'The straight line is %{km} km.', es: 'En línea recta son %{km} km.' },
+  byRoad: {
+    en: 'By road: %{distance}, %{time} of driving. Leave it empty to use that.',
+    es: 'Por carretera: %{distance}, %{time} de conducción. Déjala vacía para usar ese dato.',
+  },
+  noRoad: {
+    en: '%{reason}. Check the town, or enter the distance.',
+    es: '%{reason}. Revisa el municipio o escribe la distancia.',
+  },
   towns: { en: 'Towns', es: 'Municipios' },
 };

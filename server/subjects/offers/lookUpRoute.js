@@ -1,0 +1,28 @@
+import { locate } from '@freight/domain/atlas/places';
+import { messageFor } from '@freight/domain/messages/index';
+import { gatewaysOf } from '@freight/domain/roads/gateways';
+import { pathOf } from '@freight/domain/roads/line';
+import { placeAt } from '@freight/domain/roads/offerRoute';
+import { roadBetween } from '@freight/domain/roads/road';
+import { refusalOf } from '../../platform/errors.js';
+import { languageOf } from '../../platform/language.js';
+
+export function lookUpRoute(query, headers) {
+  const origin = locate({ ...placeAt(query, 'origin'), name: query.origin });
+  const destination = locate({ ...placeAt(query, 'dest'), name: query.destination });
+  if (origin.problem || destination.problem) {
+    throw refusalOf({
+      ...(origin.problem && { origin: origin.problem }),
+      ...(destination.problem && { destination: destination.problem }),
+    });
+  }
+
+  const { line, ...road } = roadBetween(origin, destination);
+  const route = { origin, destination, ...road, path: pathOf(line) };
+  if (road.source !== 'no_road') return route;
+  const town = [origin, destination].find((place) => gatewaysOf(place).length === 0).name;
+  return {
+    ...route,
+    message: messageFor('no_road', languageOf(headers['accept-language']), { town }),
+  };
+}
