@@ -6,6 +6,7 @@
 //   toText  the value as a form's text, where `String` would not read back the same
 //   input   the control that a form needs, where its type does not tell
 import { regionDateTime } from '../region.js';
+import { groupPhone } from '../text/digits.js';
 
 export const LINE = { type: 'text', schema: (fields) => fields.line, show: (text) => text };
 
@@ -14,7 +15,8 @@ export const NOTE = { ...LINE, schema: (fields) => fields.note, input: 'note' };
 export const PHONE = {
   type: 'text',
   schema: (fields, region) => fields.phoneNumber(region),
-  show: (phone, format) => format.phone(phone),
+  show: groupPhone,
+  toText: groupPhone,
   input: 'phone',
 };
 

@@ -1,4 +1,5 @@
 import { TERMS } from '../terms/table.js';
+import { groupNationalId, groupPhone } from './digits.js';
 import { LABELS } from './labels.js';
 import { numberFormats } from './numbers.js';
 import { timeFormats } from './times.js';
@@ -8,9 +9,6 @@ const WHEREABOUTS = {
   in: { en: 'In %{town}', es: 'En %{town}' },
   from: { en: '%{km} km from %{town}', es: 'A %{km} km de %{town}' },
 };
-
-// Countries that group ten digits in this way. Ecuador's +593 and nine digits is as long.
-const GROUPED_PHONE = /^(\+(?:1|52|57|58))(\d{3})(\d{3})(\d{4})$/;
 
 /**
  * How values are written in one language, with times by the region's clocks. A screen passes
@@ -34,9 +32,7 @@ export function createFormat({ language, region, now }) {
     label: (group, value) => LABELS[group][value]?.[language] ?? value,
     term: (name) => TERMS[name].label[language],
     point: ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
-    /** "+57 300 123 4567". A number of another shape is left as it is. */
-    phone: (phone) => phone.replace(GROUPED_PHONE, '$1 $2 $3 $4'),
-    /** "1.020.304.050", as the card prints it, in either language. */
-    nationalId: (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '.'),
+    phone: groupPhone,
+    nationalId: groupNationalId,
   };
 }

@@ -63,6 +63,7 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
 
   await tableRows(page).getByRole('link').click();
   await expect(field(page, 'Pickup from')).toHaveValue(`${day}T08:00`);
+  await expect(field(page, 'Shipper phone')).toHaveValue('+57 310 987 6543');
   await expect(field(page, 'Pay (COP)')).toHaveAccessibleDescription('$2,500,000');
   await fillIn(page, { 'Pay (COP)': '2.700.000' });
   await button(page, 'Save changes').click();

@@ -35,18 +35,7 @@ const columnsFor = (t, format) => [
       </TwoLines>
     ),
   },
-  {
-    title: t('pickup'),
-    cell: (offer) => (
-      <TwoLines
-        detail={
-          <span className="unbroken">{t('until', { time: format.dateTime(offer.pickupTo) })}</span>
-        }
-      >
-        {format.dateTime(offer.pickupFrom)}
-      </TwoLines>
-    ),
-  },
+  { title: t('pickup'), cell: (offer) => format.window(offer.pickupFrom, offer.pickupTo) },
   { title: format.term('shipperName'), cell: (offer) => offer.shipperName },
   {
     title: format.term('payAmount'),

@@ -9,7 +9,6 @@ export const texts = {
     shipper: { en: 'Shipper', es: 'Remitente' },
   },
   pickup: { en: 'Pickup', es: 'Cargue' },
-  until: { en: 'until %{time}', es: 'hasta %{time}' },
   status: { en: 'Status', es: 'Estado' },
   service: { en: 'Service', es: 'Servicio' },
   search: { en: 'Town or shipper', es: 'Municipio o remitente' },
