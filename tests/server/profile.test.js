@@ -96,7 +96,7 @@ test('deleting a driver erases their data, and leaves the owner the past service
   const { id: serviceId } = await make.service(driver, 'delivered');
   const proof = await make.addPhoto(driver, { id: serviceId }, 'incident', { lat: 4.6, lng: -74 });
   const at = new Date();
-  const place = { lat: 4.6, lng: -74, recordedAt: at, receivedAt: at };
+  const place = { lat: 4.6, lng: -74, at, recordedAt: at, receivedAt: at };
   await db.insert(pings).values({ id: randomUUID(), serviceId, ...place });
   const screenshot = await agent.upload();
   await db.insert(chatThreads).values({ id: driver.id, lastSeq: 1, lastMessageAt: at });

@@ -1,7 +1,7 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { selectVehicles } from '../../../mobile/app/services/features/accounts/selectors.js';
 import { selectMessages } from '../../../mobile/app/services/features/chat/selectors.js';
 import { selectOwnTracking } from '../../../mobile/app/services/features/tracking/selectors.js';
-import { ADD_PHOTO, REMOVE_PHOTO } from '../../../mobile/app/services/features/trips/entryTypes.js';
 import {
   selectTripRefusals,
   selectTripsById,
@@ -19,8 +19,8 @@ function readTrips(state, ledger) {
   }
   const refused = selectTripRefusals(state).flatMap((entry) => [entry, ...entry.setAside]);
   for (const { id, type, payload } of refused) {
-    if (type === ADD_PHOTO) flag(ledger.find('photo', payload.lat), 'isRefused');
-    else if (type !== REMOVE_PHOTO) flag(ledger.find('step', id), 'isRefused');
+    if (type === ENTRIES.addPhoto) flag(ledger.find('photo', payload.lat), 'isRefused');
+    else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
     else {
       const removals = ledger.all('removal').filter(({ photoId }) => photoId === payload.photoId);
       for (const removal of removals) flag(removal, 'isRefused');
