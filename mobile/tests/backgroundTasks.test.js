@@ -1,4 +1,5 @@
 // The real tasks on the real device layer, with no React tree, as the system runs them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { AppState, Platform } from 'react-native';
 import { startLink } from '../../tests/support/link';
@@ -9,7 +10,7 @@ import { device } from '../app/device';
 import * as cores from '../app/services/core';
 import { defineTasks } from '../app/services/tasks';
 import { wakeApp } from './support/fakes/backgroundTask';
-import { sense } from './support/fakes/location';
+import { killProcess, sense } from './support/fakes/location';
 import { definedTasks } from './support/fakes/taskManager';
 import { hardware, resetHardware } from './support/hardware';
 import { serverForThisFile } from './support/server';
@@ -48,6 +49,7 @@ afterEach(async () => {
   link.stop();
   core = clock = null;
   resetHardware();
+  await AsyncStorage.clear();
 });
 
 test('acceptance check 8: five minutes parked, offline and in the background, arrive with their own times', async () => {
@@ -65,6 +67,42 @@ test('acceptance check 8: five minutes parked, offline and in the background, ar
   const pings = await stored();
   expect(timesOf(pings)).toEqual([0, 1, 2, 3, 4, 5, 6].map((n) => fixes[0].time + n * MINUTE));
   expect(pings[0].speedKmh).toBe(Platform.OS === 'ios' ? null : 0);
+});
+
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+onAndroid(
+  'in the background there is a job for every 20 s of fixes, after a kill too',
+  async () => {
+    await startTracking('killed');
+    const fixes = northbound({ startAt: Date.now(), count: 401, everyMs: 1000, kmh: 72 });
+    AppState.currentState = 'background';
+    await drive(fixes.slice(0, 201));
+    expect(hardware.gps.jobs).toBe(10);
+
+    killProcess();
+    await boot('background');
+    await drive(fixes.slice(201));
+    expect([hardware.gps.jobs, hardware.gps.hasService]).toEqual([21, true]);
+
+    await boot('active');
+    await waitFor(() => hardware.gps.task.options.timeInterval === 4000);
+  },
+);
+
+onAndroid('a tracking notice that outlives its trip goes when the app is opened', async () => {
+  await startTracking('haunted');
+  const [id] = Object.keys(core.store.getState().records.trip);
+  const cancellation = { id: device.uuid(), note: 'Road closed', reopen: false };
+  await boot('background');
+  killProcess();
+  await (await server.make.agent()).ok.post(`/ops/services/${id}/cancel`, cancellation);
+  await drive(northbound({ startAt: Date.now(), count: 1, everyMs: MINUTE }));
+  expect([hardware.gps.task, hardware.gps.hasService]).toEqual([null, true]);
+
+  await boot('active');
+  await waitFor(() => !hardware.gps.hasService);
+  expect(hardware.gps.task).toBeNull();
 });
 
 test('a task that cannot read the token saves the ping, and sends it once it can', async () => {
@@ -97,6 +135,7 @@ test("the app's entry file, loaded with no screen, defines both tasks and sends 
   await core.commands().chat.send({ text: 'Flat tyre at km 4' });
   await core.stop();
   definedTasks.clear();
+  killProcess();
   link.setOffline(false);
 
   AppState.currentState = 'background';

@@ -26,12 +26,14 @@ const now = () => server.clock.now();
 
 for (const [where, market] of [
   ['in the background', { isActive: false, offersAnHour: 60 }],
+  ['after Android has killed the app', { isActive: false, isKilled: true, offersAnHour: 60 }],
   ['on screen, in a busy market,', { isActive: true, offersAnHour: 400 }],
 ]) {
   test(`an hour at 80 km/h ${where} takes under 150 KB, with the position under 90 s old`, async (t) => {
     for (let count = 0; count < 25; count += 1) await make.offer();
-    const { bytes, batches, offerNotices } = await driveMeteredHour(t, server, make, market);
-    t.diagnostic(`${bytes} bytes, ${batches} batches`);
+    const { bytes, requests, offerNotices } = await driveMeteredHour(t, server, make, market);
+    t.diagnostic(`${bytes} bytes, ${requests} requests`);
+    assert.ok(requests <= 100, `${requests} requests`);
     assert.ok(bytes <= 150_000, `${bytes} bytes`);
     // One every five minutes.
     assertBetween(offerNotices, 11, 13);

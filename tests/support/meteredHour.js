@@ -26,11 +26,12 @@ async function startMeter(t, server) {
 }
 
 /**
- * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took, its `batches`, and how
+ * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took, its `requests`, and how
  * many `offerNotices` the phone showed.
+ * In the background, fixes come 20 s at a time. An app that `isKilled` starts anew for each delivery.
  * Meanwhile `offersAnHour` offers that fit the truck are published, and leave the list again.
  */
-export async function driveMeteredHour(t, server, make, { isActive, offersAnHour = 0 }) {
+export async function driveMeteredHour(t, server, make, { isActive, isKilled, offersAnHour = 0 }) {
   const { now } = server.clock;
   const meter = await startMeter(t, server);
   // The wait that gathers a burst of offers runs on real time, which would hide most of their cost.
@@ -42,7 +43,8 @@ export async function driveMeteredHour(t, server, make, { isActive, offersAnHour
   const sockets = () => io.local.in(`user:${trip.driver.id}`).fetchSockets();
   await trip.drive(fixes.slice(0, 1));
   await waitFor(async () => (await sockets()).length > 0);
-  meter.bytes = HEARTBEAT_BYTES;
+  meter.bytes = isKilled ? 0 : HEARTBEAT_BYTES;
+  const requestsBefore = trip.phone.link.requests.length;
 
   let published = 0;
   let listed = null;
@@ -55,16 +57,25 @@ export async function driveMeteredHour(t, server, make, { isActive, offersAnHour
   }
 
   let sharedAt = fixes[0].time;
-  await trip.drive(fixes, async ({ time }) => {
+  const perDelivery = isActive ? 4 : 20;
+  for (let first = 1; first < fixes.length; first += perDelivery) {
+    const delivery = fixes.slice(first, first + perDelivery);
+    const { time } = delivery.at(-1);
+    server.clock.set(time);
+    if (isKilled) await trip.phone.restart();
+    await trip.gps.deliver(delivery);
     assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
     if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
     await trade(time);
     // The server's timer runs on real time, so its notice is given here.
     const [socket] = await sockets();
-    if (socket.data.expiresAt - now() > MINUTE) return;
+    if (isKilled || socket.data.expiresAt - now() > MINUTE) continue;
     socket.emit('session:expiring');
     await waitFor(() => socket.data.expiresAt - now() > MINUTE);
-  });
-  const notices = trip.phone.hardware.notifications.filter(({ key }) => key === 'offers');
-  return { bytes: meter.bytes, batches: trip.batches().length, offerNotices: notices.length };
+  }
+  return {
+    bytes: meter.bytes,
+    requests: trip.phone.link.requests.length - requestsBefore,
+    offerNotices: trip.phone.hardware.notifications.filter(({ key }) => key === 'offers').length,
+  };
 }

@@ -44,6 +44,7 @@ export async function startPhone(
     },
     setOffline(isOffline) {
       link.setOffline(isOffline);
+      hardware.isConnected = !isOffline;
       hardware.events.emit('network', !isOffline);
     },
     setActive(isActive) {

@@ -22,6 +22,7 @@ export function createHardware() {
     /** The system's scheduler. `fire` runs the task of the running app, and resolves when it ends. */
     wakeUps: { isRequested: false, requests: 0, fire: null },
     isActive: true,
+    isConnected: true,
     isDiskFull: false,
     isKeychainLocked: false,
     now: Date.now,
@@ -124,7 +125,13 @@ export function createDevice(hardware, run) {
       dismissAll: reading(() => hardware.tray.clear()),
       subscribeToTaps: subscriptionTo('tap'),
     },
-    network: { subscribe: subscriptionTo('network') },
+    network: {
+      // As NetInfo does, it reports the present state at once.
+      subscribe(listener) {
+        queueMicrotask(() => run.isDead || listener(hardware.isConnected));
+        return subscriptionTo('network')(listener);
+      },
+    },
     appState: { subscribe: subscriptionTo('appState'), isActive: () => hardware.isActive },
   };
 }

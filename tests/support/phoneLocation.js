@@ -7,6 +7,8 @@ export function createGps() {
     place: null,
     isStarted: false,
     starts: 0,
+    /** Whether the app has asked for a fix every 20 s in place of every 4. */
+    isSlowed: false,
     /** Hands fixes to the running app's task, and resolves when the task ends. */
     deliver: null,
   };
@@ -19,14 +21,18 @@ export function createLocation(hardware, reading) {
 
   return {
     worksInBackground: true,
+    hasBatterySaver: true,
     readAccess: reading(() => gps.access),
     requestAccess: reading(() => (gps.access = gps.answer)),
     onFixes: (handle) => void (gps.deliver = handle),
     start: reading(() => {
       if (!hardware.isActive) throw new Error('A foreground service cannot start from behind');
       gps.isStarted = true;
+      gps.isSlowed = false;
       gps.starts += 1;
     }),
+    slowDown: reading(() => void (gps.isSlowed = true)),
+    clearLeftNotice: reading(() => {}),
     isStarted: reading(() => gps.isStarted),
     stop: reading(() => void (gps.isStarted = false)),
     lastKnownPlace: reading(place),

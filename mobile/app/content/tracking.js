@@ -30,6 +30,14 @@ export const tracking = {
       weak: 'Put the phone where it can see the sky, such as by the windscreen.',
       web: 'Allow location for this page from the icon beside its address, and keep the page open.',
     },
+    interrupted: {
+      title: 'Your phone stopped the tracking',
+      body: 'Part of the trip was not recorded. Tap to see how to prevent it.',
+      advice:
+        'Nothing was recorded for %{duration}. If the phone was on, its battery saver stopped the app. In Battery settings, show all apps, open Freight Driver and choose "Unrestricted" or "Don’t optimise".',
+      open: 'Battery settings',
+      dismiss: 'Got it',
+    },
     allow: 'Allow location',
     ready: 'Allowed. Shared only during a trip',
     active: 'Sharing your location',
@@ -90,6 +98,14 @@ export const tracking = {
         'El ahorro de batería pudo detener la app. En ajustes, deja su uso de batería sin restricciones, y no la cierres durante un viaje.',
       weak: 'Pon el teléfono donde vea el cielo, por ejemplo junto al parabrisas.',
       web: 'Permite la ubicación de esta página desde el ícono junto a su dirección, y déjala abierta.',
+    },
+    interrupted: {
+      title: 'Tu teléfono detuvo el seguimiento',
+      body: 'Parte del viaje no quedó registrada. Toca para ver cómo evitarlo.',
+      advice:
+        'No se registró nada durante %{duration}. Si el teléfono estaba prendido, el ahorro de batería detuvo la app. En Ajustes de batería, muestra todas las apps, abre Freight Driver y elige "Sin restricciones" o "No optimizar".',
+      open: 'Ajustes de batería',
+      dismiss: 'Entendido',
     },
     allow: 'Permitir ubicación',
     ready: 'Permitida. Solo se comparte durante un viaje',

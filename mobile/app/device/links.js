@@ -2,6 +2,8 @@ import { Linking, Platform } from 'react-native';
 import { dialLink } from './dialLink';
 import { noting } from './errorLog';
 
+const BATTERY_SETTINGS = 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS';
+
 const opened = (attempt) => attempt.then(() => true, noting('links', false));
 
 // On Android a geo: address lets the driver choose Waze, Google Maps or any other app.
@@ -16,6 +18,9 @@ export const links = {
   call: (phone) => opened(Linking.openURL(dialLink(phone))),
   navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
   openSettings: () => opened(Linking.openSettings()),
+  /** Android's list of exempt apps. Where a maker has removed it, the app's own page has the choice. */
+  openBatterySettings: () =>
+    opened(Linking.sendIntent(BATTERY_SETTINGS).catch(() => Linking.openSettings())),
   /** The way to a newer app, or null if the operator has named no place to get it. */
   updaterFor: (url) => (url ? () => opened(Linking.openURL(url)) : null),
 };

@@ -12,5 +12,6 @@ export const links = {
   navigateTo: ({ lat, lng }) =>
     open(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`, '_blank'),
   openSettings: async () => false,
+  openBatterySettings: async () => false,
   updaterFor: () => () => window.location.reload(),
 };

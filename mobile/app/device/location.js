@@ -1,17 +1,24 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { logError } from './errorLog';
+import { cache } from './cache';
+import { logError, noting } from './errorLog';
 
 const TASK = 'trip-tracking';
+const NOTICE_LEFT = 'trackingNoticeLeft';
+const DELIVERY_MS = 20_000;
 const PLACE_MAX_AGE_MS = 15 * 60_000;
+
+const isAndroid = Platform.OS === 'android';
 
 // No option means "60 s or 200 m", so this asks for a dense stream, which the core thins.
 const DENSE_STREAM = {
   accuracy: Location.Accuracy.High,
   timeInterval: 4000,
   // Android would otherwise wait for 50 m. iOS may suspend an app that sets any distance.
-  ...(Platform.OS === 'android' && { distanceInterval: 0 }),
+  ...(isAndroid && { distanceInterval: 0 }),
+  // On Android each delivery is a job, and jobs have a quota. In the background this gathers five.
+  ...(isAndroid && { deferredUpdatesInterval: DELIVERY_MS }),
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,
@@ -42,6 +49,7 @@ const isStarted = () => Location.hasStartedLocationUpdatesAsync(TASK);
 
 export const location = {
   worksInBackground: true,
+  hasBatterySaver: isAndroid,
 
   /** 'granted' (always, and precise), 'notAsked', 'denied', 'whileInUse', 'approximate' or 'off'. */
   readAccess,
@@ -62,20 +70,42 @@ export const location = {
   },
 
   /** Android refuses this in the background. Starting again renews a request that has lapsed. */
-  start: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(TASK, {
+  async start({ title, body }) {
+    await Location.startLocationUpdatesAsync(TASK, {
       ...DENSE_STREAM,
       foregroundService: {
         notificationTitle: title,
         notificationBody: body,
         killServiceOnDestroy: false,
       },
-    }),
+    });
+  },
+
+  /**
+   * For an app that Android has killed and restarted with no screen. expo-location then takes it to
+   * be in front and gathers nothing, so only fewer fixes make fewer jobs. In the background it
+   * refuses options that name the foreground service, and leaves the running one alone.
+   */
+  async slowDown() {
+    if (!isAndroid || !(await isStarted())) return;
+    await Location.startLocationUpdatesAsync(TASK, { ...DENSE_STREAM, timeInterval: DELIVERY_MS });
+  },
 
   isStarted,
 
-  async stop() {
-    if (await isStarted()) await Location.stopLocationUpdatesAsync(TASK);
+  /** Android's notice can outlive updates that were inherited from a process that it killed. */
+  async stop({ isInherited = false } = {}) {
+    if (!(await isStarted())) return;
+    await Location.stopLocationUpdatesAsync(TASK);
+    if (isAndroid) await cache.write(NOTICE_LEFT, isInherited).catch(noting('location/stop'));
+  },
+
+  /** With the app in front: takes hold of a service that outlived its trip, and so can stop it. */
+  async clearLeftNotice(notice) {
+    if (!isAndroid || !(await cache.read(NOTICE_LEFT))) return;
+    if (!(await Location.getForegroundPermissionsAsync()).granted) return;
+    await location.start(notice);
+    await location.stop();
   },
 
   /** `{lat, lng}` or null, at once. It never asks for permission, and never throws. */

@@ -59,6 +59,7 @@ async function stop() {
 
 export const location = {
   worksInBackground: false,
+  hasBatterySaver: false,
   readAccess,
 
   async requestAccess() {
@@ -79,6 +80,8 @@ export const location = {
 
   isStarted: async () => watch !== null,
   stop,
+  async slowDown() {},
+  async clearLeftNotice() {},
 
   async lastKnownPlace() {
     const access = await readAccess().catch(() => null);

@@ -14,7 +14,17 @@ export function resetHardware() {
     /** Bytes by `file://` address. */
     files: new Map(),
     /** `access` and `answer`, the user's at the prompts: always, whileInUse, approximate or denied. */
-    gps: { isOn: true, access: 'always', answer: 'always', place: null, task: null, prompts: [] },
+    gps: {
+      isOn: true,
+      access: 'always',
+      answer: 'always',
+      place: null,
+      task: null,
+      prompts: [],
+      hasService: false,
+      wasKilled: false,
+      jobs: 0,
+    },
     /** The registered background task, as `{name, options}`. */
     wakeUp: null,
     isDiskFull: false,

@@ -50,6 +50,8 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener(listener) {
     const { events } = require('./hardware').hardware;
     events.on('network', listener);
+    // It reports the present state at once.
+    Promise.resolve({ isConnected: true }).then(listener);
     return () => events.off('network', listener);
   },
 }));

@@ -6,12 +6,14 @@ import { links } from '../../device/links';
 import { useAction } from '../../hooks/useAction';
 import { useLocationRequest } from '../../hooks/useStartGate';
 import { adviceFor, useOwnTracking } from '../../hooks/useTracking';
+import { InterruptionNotice } from './InterruptionNotice';
 
 /** Tells the driver why the trip is not being tracked, and offers the way to mend it. */
 export function TroubleNotice({ serviceId }) {
   const { own, trouble } = useOwnTracking();
   const [ask] = useAction(useLocationRequest());
-  if (!trouble || own.serviceId !== serviceId) return null;
+  if (own?.serviceId !== serviceId) return null;
+  if (!trouble) return own.interruption && <InterruptionNotice {...own} />;
   const isInSettings = links.canOpenSettings && !['notAsked', 'weak'].includes(trouble);
   return (
     <Notice

@@ -67,7 +67,12 @@ export async function startLocationUpdatesAsync(name, options) {
     throw new Error('Foreground service cannot be started when the application is in background');
   }
   if (!isAndroid && !hardware.gps.isOn) throw new Error('Location services are disabled');
-  hardware.gps.task = { name, options, last: null };
+  const { gps } = hardware;
+  gps.task = { name, options, last: null, reported: null, gathered: [] };
+  // In the background, new options leave the foreground service as it is.
+  if (AppState.currentState !== 'active') return;
+  gps.hasService = Boolean(options.foregroundService);
+  gps.wasKilled = false;
 }
 
 export const hasStartedLocationUpdatesAsync = async (name) => hardware.gps.task?.name === name;
@@ -75,14 +80,23 @@ export const hasStartedLocationUpdatesAsync = async (name) => hardware.gps.task?
 export async function stopLocationUpdatesAsync(name) {
   if (hardware.gps.task?.name !== name) throw new Error(`Task '${name}' not found`);
   hardware.gps.task = null;
+  // The system restarted the service of a killed process, and the library has no hold on that one.
+  hardware.gps.hasService &&= hardware.gps.wasKilled;
+}
+
+/** Android ends the process. The task is restored from JSON, which loses its interval. */
+export function killProcess() {
+  hardware.gps.wasKilled = true;
+  hardware.gps.task.gathered = [];
+  delete hardware.gps.task.options.timeInterval;
 }
 
 function isDelivered({ options, last }, fix) {
   if (!last) return true;
   const metres = metresBetween(last, fix);
   if (isAndroid) {
-    const { timeInterval = 2000, distanceInterval = 50, foregroundService } = options;
-    const everyMs = foregroundService ? timeInterval : 15 * 60_000;
+    const { timeInterval = 2000, distanceInterval = 50 } = options;
+    const everyMs = hardware.gps.hasService ? timeInterval : 15 * 60_000;
     return fix.time - last.time >= everyMs && metres >= distanceInterval;
   }
   const isPaused = options.pausesUpdatesAutomatically !== false && metres === 0;
@@ -97,7 +111,15 @@ export async function sense(fix) {
   // The system unregisters a task that the bundle has not defined.
   if (!run) return void (hardware.gps.task = null);
   task.last = fix;
+  task.gathered.push(fix);
+  // Only a screen that goes away tells the library that the app is in the background.
+  const isGathering = AppState.currentState !== 'active' && !hardware.gps.wasKilled;
+  const waitedMs = fix.time - (task.reported ?? task.gathered[0]).time;
+  if (isGathering && waitedMs < task.options.deferredUpdatesInterval) return;
+  task.reported = fix;
+  hardware.gps.jobs += 1;
+  const fixes = task.gathered.splice(0);
   // iOS does not drop repeats.
-  const locations = (isAndroid ? [fix] : [fix, fix]).map(readingOf);
+  const locations = (isAndroid ? fixes : [...fixes, ...fixes]).map(readingOf);
   await run({ data: { locations }, error: null });
 }

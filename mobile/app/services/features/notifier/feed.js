@@ -2,16 +2,16 @@ import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
 
 const FEED = ['notifier', 'feed'];
+const ASKED_AT = 'feedAskedAt';
 
 /**
  * Reads the server's notification feed from where this phone last stopped, and passes what is new
  * to `onNews(items)`. Socket events and a timer only decide when to read.
  */
 export function followFeed(session, onNews) {
-  const { device, config, scope, api, socket, records, refreshers } = session;
+  const { device, config, scope, api, socket, records, pacing, refreshers } = session;
   const { timing } = config;
   let place = records.get(...FEED) ?? { checkpoint: null, bodyTypes: [] };
-  let askedAt = -Infinity;
   let burstTimer = null;
 
   async function readSince(since) {
@@ -30,7 +30,7 @@ export function followFeed(session, onNews) {
   }
 
   refreshers.define('notifications', async () => {
-    askedAt = device.now();
+    pacing.set(ASKED_AT, device.now());
     const { items, checkpoint, bodyTypes } = await readSince(place.checkpoint).catch((error) => {
       if (error.code === 'invalid_input') place = { ...place, checkpoint: null };
       throw error;
@@ -46,7 +46,7 @@ export function followFeed(session, onNews) {
 
   async function pollIfDue(everyMs = timing.feedPoll) {
     // The clock may have been set back.
-    if (Math.abs(device.now() - askedAt) >= everyMs) await poll();
+    if (Math.abs(device.now() - (pacing.get(ASKED_AT) ?? -Infinity)) >= everyMs) await poll();
   }
 
   socket.on(EVENTS.notificationNew, poll);

@@ -1,11 +1,12 @@
 import { waitAtMost } from '../../kernel/timing.js';
 import { notifierFeature } from '../notifier/feature.js';
 import { tripsFeature } from '../trips/feature.js';
+import { watchDeliveries } from './deliveries.js';
 import { followTrips } from './follower.js';
 import { openLogbook } from './logbook.js';
 import { createRecorder } from './recorder.js';
-import { selectTrackedTrip } from './selectors.js';
-import { createSender } from './sender.js';
+import { isLocationBarred, selectTrackedTrip } from './selectors.js';
+import { startSending } from './sender.js';
 import { startSimulation } from './simulation.js';
 import { trackingSlice } from './slice.js';
 import { createWatcher } from './watching.js';
@@ -14,14 +15,18 @@ async function startTracking(session) {
   const { device, config, store, lanes, needs } = session;
   const logbook = await openLogbook(session);
   const recorder = createRecorder(session, logbook);
-  const sender = createSender(session, logbook);
+  const deliveries = watchDeliveries(session, logbook);
+  startSending(session, logbook, deliveries);
   const follower = followTrips(session, logbook);
 
   /** The task's work: save first, then send whatever is queued in the seconds that it is given. */
   async function take(fixes) {
     // On a full disk, sending is what makes room.
-    await recorder.record(fixes).catch(session.log.noting('tracking/record'));
-    sender.noteDelivery(fixes);
+    await deliveries.take(fixes, recorder.record).catch(session.log.noting('tracking/record'));
+    // Location can be switched on again from the shade, which tells the app nothing but this.
+    if (isLocationBarred(store.getState())) {
+      await follower.checkAccess().catch(session.log.noting('tracking/access'));
+    }
     const sending = [lanes.wake(), needs.notifier.pollIfDue(config.timing.feedPollSparing)];
     await waitAtMost(config.timing.taskSending, Promise.all(sending));
     if (!selectTrackedTrip(store.getState())) await follower.align();
@@ -41,6 +46,7 @@ async function startTracking(session) {
       follower.align();
       return follower.checkAccess();
     },
+    dismissInterruption: deliveries.dismissInterruption,
     watch: createWatcher(session, recorder),
     simulate: startSimulation(session, { logbook, follower, take }),
   };

@@ -10,12 +10,15 @@ import { accessRead } from './slice.js';
 const UNSENT_PROOF = 'unsent-proof';
 const OVERDUE_FIX_MS = 90_000;
 
+const notice = () => ({ title: t('tracking.service.title'), body: t('tracking.service.body') });
+
 /** Keeps the device's location updates on while a trip is tracked, and off otherwise. */
 export function followTrips(session, logbook) {
   const { device, config, scope, store, records, outbox, lanes, needs } = session;
-  const { readAccess, start, stop, isStarted } = device.location;
-  const location = scope.guard({ readAccess, start, stop, isStarted });
+  const { readAccess, start, stop, isStarted, clearLeftNotice } = device.location;
+  const location = scope.guard({ readAccess, start, stop, isStarted, clearLeftNotice });
   const turns = new Mutex();
+  let isInherited = true;
 
   const trackedId = () => selectTrackedTrip(store.getState())?.id;
   const unsentProof = () => outbox.entries().find((entry) => isOfTrip(entry) && !entry.refusal);
@@ -53,7 +56,7 @@ export function followTrips(session, logbook) {
       hasWarned = true;
       await warn('unsentProof');
     }
-    await location.stop();
+    await location.stop({ isInherited });
   }
 
   async function forgetEndedTrips() {
@@ -67,15 +70,14 @@ export function followTrips(session, logbook) {
     const serviceId = trackedId();
     if (!serviceId) {
       if (await location.isStarted()) await windDown();
+      if (device.appState.isActive()) await location.clearLeftNotice(notice());
     } else if (logbook.get(serviceId).isSimulated) {
       await location.stop();
     } else if (device.appState.isActive()) {
       // Without "always" this still gives fixes while the app is open. Asking again would prompt.
       if (['notAsked', 'denied'].includes(await checkAccess())) return;
-      await location.start({
-        title: t('tracking.service.title'),
-        body: t('tracking.service.body'),
-      });
+      await location.start(notice());
+      isInherited = false;
     }
     await forgetEndedTrips();
   }

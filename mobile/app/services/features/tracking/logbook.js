@@ -16,6 +16,8 @@ const newLog = (serviceId) => ({
   endTappedAt: null,
   // When a bug last kept its pings from going, unless some have gone since.
   stuckAt: null,
+  // `{from, to}` of the last time that the system kept the app from recording, until it is dismissed.
+  interruption: null,
   isOver: false,
   isSimulated: false,
 });

@@ -7,6 +7,8 @@ import { selectDrivenTrip } from '../trips/selectors.js';
 /** What `device.location.readAccess` last said, or null. */
 export const selectAccess = (state) => state.tracking.access;
 
+export const isLocationBarred = (state) => ![null, 'granted'].includes(selectAccess(state));
+
 export const selectLog = (state, serviceId) => state.tracking.logs[serviceId];
 
 /** The server's track of a trip that is being watched. `latest.localTime` is by this phone's clock. */
@@ -49,6 +51,7 @@ export const selectOwnTracking = createSelector(
       position: odometer.latest,
       path: log?.trail ?? [],
       distanceKm: kilometresOf(odometer),
+      interruption: log?.interruption ?? null,
       waiting: log?.waiting ?? 0,
     };
   },

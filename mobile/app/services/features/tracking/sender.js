@@ -11,11 +11,10 @@ const REST_MS = 10 * 60_000;
 const NEWEST = 'SELECT seq, body FROM pings WHERE serviceId = ? ORDER BY seq DESC LIMIT ?';
 
 /** Sends saved pings, always the newest first, so that a backlog never delays the live position. */
-export function createSender(session, logbook) {
+export function startSending(session, logbook, deliveries) {
   const { device, scope, db, store, api, lanes, refreshers } = session;
   const flushing = new Set();
   const restingSince = new Map(logbook.list().map((log) => [log.serviceId, log.stuckAt]));
-  const fixes = { newest: 0, gapMs: 0 };
   let timer = null;
 
   const isTracked = (log) => selectTrackedTrip(store.getState())?.id === log.serviceId;
@@ -27,6 +26,7 @@ export function createSender(session, logbook) {
     if (log.waiting >= LIMITS.pingsPerBatch) return 0;
     const hasNews = (log.odometer.latest?.time ?? null) !== log.sharedAt;
     const since = hasNews ? log.sharedAt : log.sentAt;
+    const fixes = deliveries.last();
     const heldMs = Math.max(device.now(), fixes.newest) - since;
     return heldMs < 0 ? 0 : HOLD_MS - fixes.gapMs - heldMs;
   }
@@ -95,14 +95,4 @@ export function createSender(session, logbook) {
     hasWork: () => readyLogs().length > 0,
   });
   scope.onClose(() => clearTimeout(timer));
-
-  return {
-    /** Learns how often fixes come, to judge whether another will before the deadline. */
-    noteDelivery(delivered) {
-      if (delivered.length === 0) return;
-      const newest = delivered.reduce((latest, fix) => Math.max(latest, fix.time), 0);
-      fixes.gapMs = fixes.newest ? Math.abs(newest - fixes.newest) : 0;
-      fixes.newest = newest;
-    },
-  };
 }

@@ -7,6 +7,7 @@ import { openOutbox } from '../outbox/outbox.js';
 import { openRecords } from '../records/records.js';
 import { createDrafts } from '../storage/drafts.js';
 import { createLanes } from '../sync/lanes.js';
+import { openPacing } from '../sync/pacing.js';
 import { createRefreshers } from '../sync/refreshers.js';
 import { reachChanged } from '../sync/slice.js';
 import { stayInStep } from '../sync/stayInStep.js';
@@ -45,7 +46,8 @@ export async function openSession({ userId, scope, device, config, features, onE
   const db = scope.guard({ all: shared.database.all, transaction: shared.database.transaction });
   const files = scope.guard(device.files);
   const cache = scope.guard(device.cache);
-  const lanes = createLanes({ scope, timing: config.timing, now: device.now, log });
+  const pacing = await openPacing({ device, cache, log });
+  const lanes = createLanes({ scope, timing: config.timing, now: device.now, pacing, log });
 
   const onReach = (online) => store.dispatch(reachChanged(online));
   const send = scopedSend(createHttp({ config, language, onReach }), scope);
@@ -74,7 +76,7 @@ export async function openSession({ userId, scope, device, config, features, onE
 
   const session = {
     ...{ userId, device, config, scope, store, db, cache, api, socket },
-    ...{ records, media, outbox, lanes, refreshers, log },
+    ...{ records, media, outbox, lanes, pacing, refreshers, log },
     /** For when the server has already ended the session, as deleting the account does. */
     wipe: () => onEnded(null),
   };

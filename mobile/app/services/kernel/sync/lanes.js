@@ -5,11 +5,12 @@ import { isBug } from '../errors.js';
  * ever, with capped, jittered backoff. Lanes are independent, so a stuck one silences no other.
  * A bug is logged under the lane's name, and its pauses grow far longer than an outage's.
  */
-function createLane(name, sendNext, { scope, timing, now, log }) {
+function createLane(name, sendNext, { scope, timing, now, pacing, log }) {
+  const paceName = `lane/${name}`;
   let draining = null;
   let wasWoken = false;
   let wasHurried = false;
-  let failures = 0;
+  let failures = pacing.get(paceName)?.failures ?? 0;
   let pause = null;
 
   function endPause() {
@@ -17,17 +18,23 @@ function createLane(name, sendNext, { scope, timing, now, log }) {
     pause = null;
   }
 
+  function beginPause(details, leftMs) {
+    const timer = setTimeout(() => {
+      endPause();
+      wake();
+    }, leftMs);
+    pause = { ...details, timer };
+  }
+
   function retryLater(retryAfterMs = 0, longestMs = timing.longestRetry) {
     endPause();
     if (scope.isClosed()) return;
     const backoff = Math.min(longestMs, timing.firstRetry * 2 ** failures);
     const ms = Math.max(retryAfterMs, backoff * (0.5 + Math.random() / 2));
-    const timer = setTimeout(() => {
-      endPause();
-      wake();
-    }, ms);
     failures += 1;
-    pause = { since: now(), ms, retryAfterMs, timer };
+    const details = { since: now(), ms, retryAfterMs, failures };
+    beginPause(details, ms);
+    pacing.set(paceName, details);
   }
 
   // By the clock too, because Android stops timers in the background. It may have been set back.
@@ -41,6 +48,7 @@ function createLane(name, sendNext, { scope, timing, now, log }) {
       wasWoken = wasHurried = false;
       try {
         if (await sendNext({ isHurried })) wasWoken = true;
+        if (failures > 0) pacing.set(paceName, undefined);
         failures = 0;
       } catch (error) {
         log.error(name, error);
@@ -69,6 +77,9 @@ function createLane(name, sendNext, { scope, timing, now, log }) {
     return wake();
   }
 
+  const kept = pacing.get(paceName);
+  const pausedMs = now() - kept?.since;
+  if (pausedMs >= 0 && pausedMs < kept.ms) beginPause(kept, kept.ms - pausedMs);
   scope.onClose(endPause);
   return { wake, hurry, retryLater };
 }

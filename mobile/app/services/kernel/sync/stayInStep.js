@@ -47,7 +47,14 @@ export function stayInStep({ device, config, scope, send, socket, lanes, refresh
   });
   socket.on('disconnect', doubt);
   socket.on('connect_error', () => selectOnline(store.getState()) && doubt());
-  scope.onClose(device.network.subscribe((seemsUp) => (seemsUp ? lanes.hurry() : doubt())));
+  // The system reports the state at once, and in the background it starts the app again and again.
+  let seemedUp = true;
+  function onNetwork(seemsUp) {
+    if (!seemsUp) doubt();
+    else if (!seemedUp || !wasOnline || device.appState.isActive()) lanes.hurry();
+    seemedUp = seemsUp;
+  }
+  scope.onClose(device.network.subscribe(onNetwork));
   scope.onClose(device.appState.subscribe((isActive) => isActive && catchUp()));
 
   if (device.appState.isActive()) catchUp();
