@@ -39,9 +39,11 @@ export function timeFormats({ language, region, now: clock }) {
 
   const dateTime = (instant, now) => `${day(instant, now)}, ${time(instant)}`;
 
-  /** "Today, 08:00 – 12:00"; the second day is named only when it differs. */
-  const window = (from, to, now) =>
-    `${dateTime(from, now)} – ${dayOf(from) === dayOf(to) ? time(to) : dateTime(to, now)}`;
+  /** "08:00 – 12:00"; the second day is named only when it differs. */
+  const hoursOf = (from, to, now) =>
+    `${time(from)} – ${dayOf(from) === dayOf(to) ? time(to) : dateTime(to, now)}`;
+
+  const window = (from, to, now) => `${day(from, now)}, ${hoursOf(from, to, now)}`;
 
   /** "45 min", "5 h 30 min", "2 days 3 h". */
   function duration(totalMinutes) {
@@ -63,5 +65,5 @@ export function timeFormats({ language, region, now: clock }) {
 
   const age = (instant, now = clock()) => ago((now - new Date(instant).getTime()) / MINUTE_MS);
 
-  return { date, day, time, dateTime, window, duration, ago, age };
+  return { date, day, time, dateTime, hoursOf, window, duration, ago, age };
 }

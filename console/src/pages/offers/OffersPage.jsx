@@ -35,7 +35,14 @@ const columnsFor = (t, format) => [
       </TwoLines>
     ),
   },
-  { title: t('pickup'), cell: (offer) => format.window(offer.pickupFrom, offer.pickupTo) },
+  {
+    title: t('pickup'),
+    cell: ({ pickupFrom, pickupTo }) => (
+      <TwoLines detail={format.hoursOf(pickupFrom, pickupTo)}>
+        <span className="unbroken">{format.day(pickupFrom)}</span>
+      </TwoLines>
+    ),
+  },
   { title: format.term('shipperName'), cell: (offer) => offer.shipperName },
   {
     title: format.term('payAmount'),
