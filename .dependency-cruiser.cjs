@@ -15,6 +15,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = ['demo', 'pages', 'ops', 'workflows', 'subjects', 'platform', 'db'];
 const SUBJECTS = [
   'benefits',
+  'diagnostics',
   'news',
   'chat',
   'tracking',

@@ -3,6 +3,7 @@ import { statusRoutes } from './platform/http/status.js';
 import { authRoutes } from './subjects/auth/routes.js';
 import { benefitRoutes } from './subjects/benefits/routes.js';
 import { chatRoutes } from './subjects/chat/routes.js';
+import { diagnosticsRoutes } from './subjects/diagnostics/routes.js';
 import { fleetRoutes } from './subjects/fleet/routes.js';
 import { mediaRoutes } from './subjects/media/routes.js';
 import { newsRoutes } from './subjects/news/routes.js';
@@ -27,6 +28,7 @@ export const ROUTES = [
   benefitRoutes,
   chatRoutes,
   newsRoutes,
+  diagnosticsRoutes,
   opsRoutes,
   offerEditingRoutes,
   wayBackRoutes,

@@ -10,6 +10,8 @@ export const Config = shape({
   supportPhone: text.nullable(),
   testSignIn: flag,
   googleClientId: text.nullable(),
+  minAppVersion: text.nullable(),
+  appUpdateUrl: text.nullable(),
 });
 
 export const Switches = shape({ slow: integer.min(0).max(600_000), offline: flag, refuse: flag });

@@ -2,6 +2,7 @@ import * as accounts from './accounts.js';
 import * as auth from './auth.js';
 import * as benefits from './benefits.js';
 import * as chat from './chat.js';
+import * as diagnostics from './diagnostics.js';
 import * as fleet from './fleet.js';
 import * as media from './media.js';
 import * as offers from './offers.js';
@@ -16,6 +17,7 @@ const SUBJECTS = [
   auth,
   benefits,
   chat,
+  diagnostics,
   fleet,
   media,
   offers,

@@ -74,6 +74,12 @@ const environment = z.object({
     .string()
     .refine(succeeds(RegExp), 'must be a regular expression')
     .default(DEFAULT_REGION.trailerPlatePattern),
+  MIN_APP_VERSION: z
+    .string()
+    .overwrite((typed) => typed.replace(/^v/i, ''))
+    .regex(/^\d+(\.\d+){0,2}$/, 'must be a version, such as 1.4.0')
+    .optional(),
+  APP_UPDATE_URL: address(/^https?$/, 'must be an http or https address'),
   SUPPORT_PHONE: z.string().optional(),
   SUPPORT_EMAIL: z.email('must be an email address').optional(),
 });
@@ -126,6 +132,8 @@ export function readSettings(command, variables) {
     logLevel: env.LOG_LEVEL ?? (isDemo ? 'warn' : 'info'),
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     positionRetentionDays: env.POSITION_RETENTION_DAYS,
+    minAppVersion: env.MIN_APP_VERSION ?? null,
+    appUpdateUrl: env.APP_UPDATE_URL ?? null,
     supportEmail: env.SUPPORT_EMAIL,
     s3: env.S3_BUCKET_URL && {
       bucketUrl: env.S3_BUCKET_URL,

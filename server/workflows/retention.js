@@ -1,6 +1,7 @@
 import { and, lt, not, or, sql } from 'drizzle-orm';
 import { media } from '../db/schema/media.js';
 import { pings, positions } from '../db/schema/pings.js';
+import { eraseOldLogLines } from '../subjects/diagnostics/erase.js';
 import { eraseUnusedMedia } from '../subjects/media/store.js';
 import { repeat } from '../platform/repeat.js';
 
@@ -27,7 +28,7 @@ async function deletePingsBefore(db, cutoff, signal) {
   return total;
 }
 
-/** Deletes old positions, and old uploads that no record uses. Gives how many of each. */
+/** Deletes old log lines, positions and unused uploads. Gives how many of the last two. */
 export async function applyRetention(context, signal) {
   const { db, now, settings } = context;
   const daysAgo = (days) => new Date(now() - days * DAY_MS);
@@ -35,6 +36,7 @@ export async function applyRetention(context, signal) {
   const cutoff = daysAgo(settings.positionRetentionDays);
   // A trip's latest position is a copy of one of its pings.
   await db.delete(positions).where(lt(positions.heardAt, cutoff));
+  await eraseOldLogLines(context);
   return {
     positions: await deletePingsBefore(db, cutoff, signal),
     uploads: await eraseUnusedMedia(context, isAbandoned, signal),

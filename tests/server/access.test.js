@@ -94,6 +94,7 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'GET /chat/messages': [200, () => get(`/chat/messages?threadId=${driver.id}`)],
     'POST /chat/messages': [409, () => post('/chat/messages', { ...message, id: randomUUID() })],
     'POST /chat/read': [200, () => post('/chat/read', { seq: 1, threadId: driver.id })],
+    'POST /diagnostics': [200, () => post('/diagnostics', { lines: [make.logLine()] })],
     'GET /notifications': [200, () => get('/notifications')],
     'socket message:send': [404, () => emit('message:send', intrusion)],
     'socket service:watch': [200, () => emit('service:watch', { serviceId: service.id })],

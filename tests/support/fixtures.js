@@ -199,6 +199,18 @@ export function fixturesFor({ url, context }) {
   const benefit = async (overrides) =>
     (await agent()).ok.put(`/ops/benefits/${randomUUID()}`, benefitInput(overrides));
 
+  const logLine = (overrides) => ({
+    id: randomUUID(),
+    kind: 'error',
+    source: 'action',
+    summary: 'TypeError: undefined is not a function',
+    appVersion: '1.0.0',
+    count: 1,
+    firstAt: timeIn(),
+    lastAt: timeIn(),
+    ...overrides,
+  });
+
   return {
     timeIn,
     dateIn,
@@ -225,5 +237,6 @@ export function fixturesFor({ url, context }) {
     cancelInput,
     benefitInput,
     benefit,
+    logLine,
   };
 }

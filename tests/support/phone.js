@@ -55,7 +55,10 @@ export async function startPhone(
     launch() {
       run = { isDead: false };
       phone.device = createDevice(hardware, run);
-      phone.core = createCore({ device: phone.device, config });
+      phone.core = createCore({
+        device: phone.device,
+        config: { ...config, version: hardware.appVersion },
+      });
       checkOutbox(phone.core.store, breaches.report);
       defineTasks(phone);
       return phone.core.ready;

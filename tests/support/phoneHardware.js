@@ -21,6 +21,8 @@ export function createHardware() {
     gps: createGps(),
     /** The system's scheduler. `fire` runs the task of the running app, and resolves when it ends. */
     wakeUps: { isRequested: false, requests: 0, fire: null },
+    /** The version of the installed app, which the next launch runs. */
+    appVersion: '1.0.0',
     isActive: true,
     isConnected: true,
     isDiskFull: false,
@@ -62,6 +64,7 @@ export function createDevice(hardware, run) {
 
   return {
     language: 'en',
+    identify: () => ({ model: 'motorola moto e13', system: 'Android 13' }),
     uuid: randomUUID,
     now: () => hardware.now(),
     openDatabase: reading(() => ({

@@ -35,6 +35,7 @@ export function createCore({ device, config: given }) {
   const database = createDatabase(device, log);
   const storage = { database, device, features, log };
   const sendSignedOut = createHttp({ config, language: device.language });
+  const identify = () => ({ appVersion: config.version, ...device.identify() });
   // Starting, signing in and signing out never overlap.
   const transitions = new Mutex();
   let scope = null;
@@ -51,7 +52,17 @@ export function createCore({ device, config: given }) {
     const onEnded = (notice) => transitions.runExclusive(() => scope === own && end(notice));
     store.dispatch(sessionOpening(userId));
     try {
-      const parts = { device, config, features, store, database, log, loadConfig, onEnded };
+      const parts = {
+        device,
+        config,
+        features,
+        store,
+        database,
+        log,
+        identify,
+        loadConfig,
+        onEnded,
+      };
       commands = await openSession({ userId, scope, ...parts });
     } catch (error) {
       await close(storageFailed(error.code ?? 'not_saved'));
@@ -96,7 +107,7 @@ export function createCore({ device, config: given }) {
     const { user, accessToken, refreshToken } = await sendSignedOut({
       method: 'post',
       url: '/auth/google',
-      data: { idToken },
+      data: { idToken, device: identify() },
     });
     try {
       const account = await readAccount(database);

@@ -29,7 +29,7 @@ afterEach(async () => {
 export async function launchApp(server, { as, language = 'en', intercept } = {}) {
   const link = await startLink(server.url);
   if (intercept) link.intercept = intercept;
-  const config = { apiUrl: link.url, timing: QUICK_RETRIES };
+  const config = { apiUrl: link.url, version: '1.0.0', timing: QUICK_RETRIES };
   AppState.currentState = 'active';
   setLanguage(language);
 

@@ -16,11 +16,19 @@ export async function statusRoutes(app, { context }) {
 
   app.get(
     '/config',
-    { config, schema: { summary: 'The region and how to sign in', reply: Config } },
+    {
+      config,
+      schema: {
+        summary: 'The region, how to sign in, and the app’s minimum version',
+        reply: Config,
+      },
+    },
     async () => ({
       ...region,
       testSignIn: settings.isDemo,
       googleClientId: settings.googleClientIds[0] ?? null,
+      minAppVersion: settings.minAppVersion,
+      appUpdateUrl: settings.appUpdateUrl,
     }),
   );
 }

@@ -1,4 +1,5 @@
 import { Refreshed, SignedIn, SignedOut } from '@freight/domain/contract/auth';
+import { deviceSchema as device } from '@freight/domain/schemas/diagnostics';
 import { z } from 'zod';
 import { presentUser } from '../users/present.js';
 import { createIdentifier } from './identity.js';
@@ -17,12 +18,13 @@ export async function authRoutes(app, { context }) {
       config,
       schema: {
         summary: 'Sign in with a Google ID token',
-        body: z.object({ idToken: token }),
+        body: z.object({ idToken: token, device }),
         reply: SignedIn,
       },
     },
     async ({ body }) => {
-      const { user: row, ...tokens } = await sessions.open(await identify(body.idToken));
+      const person = await identify(body.idToken);
+      const { user: row, ...tokens } = await sessions.open(person, body.device);
       const user = presentUser(row, sessions.authenticate(tokens.accessToken).user);
       return { ...tokens, isNew: user.isNew, user };
     },
@@ -32,9 +34,13 @@ export async function authRoutes(app, { context }) {
     '/auth/refresh',
     {
       config,
-      schema: { summary: 'Get a new access token', body: withRefreshToken, reply: Refreshed },
+      schema: {
+        summary: 'Get a new access token',
+        body: withRefreshToken.extend({ device }),
+        reply: Refreshed,
+      },
     },
-    async ({ body }) => ({ accessToken: await sessions.refresh(body.refreshToken) }),
+    async ({ body }) => ({ accessToken: await sessions.refresh(body.refreshToken, body.device) }),
   );
 
   app.post(

@@ -43,7 +43,7 @@ export function createSessions({ db, now, accessTokens }) {
       return claims;
     },
 
-    async open({ subject, email, givenName }) {
+    async open({ subject, email, givenName }, device) {
       const refreshToken = randomBytes(32).toString('base64url');
       const createdAt = new Date(now());
       return db.transaction(async (tx) => {
@@ -55,6 +55,7 @@ export function createSessions({ db, now, accessTokens }) {
         const [{ id }] = await tx
           .insert(sessions)
           .values({
+            ...device,
             userId: user.id,
             refreshTokenHash: hashOf(refreshToken),
             createdAt,
@@ -66,10 +67,10 @@ export function createSessions({ db, now, accessTokens }) {
       });
     },
 
-    async refresh(refreshToken) {
+    async refresh(refreshToken, device) {
       const [live] = await db
         .update(sessions)
-        .set({ lastUsedAt: new Date(now()) })
+        .set({ ...device, lastUsedAt: new Date(now()) })
         .from(users)
         .where(
           and(

@@ -9,6 +9,7 @@ import { tripPhotos, trips } from '../../db/schema/trips.js';
 import { appliedSaves, users } from '../../db/schema/users.js';
 import { lockRows, revise, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
+import { eraseDiagnostics } from '../../subjects/diagnostics/erase.js';
 import { deletionOf, TRAILERS, VEHICLES } from '../../subjects/fleet/kinds.js';
 import { eraseUnusedMedia } from '../../subjects/media/store.js';
 import { involves, isActiveTrip } from '../../db/conditions.js';
@@ -92,6 +93,7 @@ export async function deleteAccount(context, userId) {
     await eraseFleet(tx, userId, at);
     await eraseFromTrips(tx, userId);
     const photoIds = await eraseChat(tx, userId);
+    await eraseDiagnostics(tx, userId);
     await tx.delete(notifications).where(eq(notifications.userId, userId));
     await tx.delete(savedLanes).where(eq(savedLanes.id, userId));
     await tx.delete(appliedSaves).where(eq(appliedSaves.userId, userId));

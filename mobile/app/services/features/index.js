@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature.js';
 import { chatFeature } from './chat/feature.js';
+import { diagnosticsFeature } from './diagnostics/feature.js';
 import { notifierFeature } from './notifier/feature.js';
 import { offersFeature } from './offers/feature.js';
 import { trackingFeature } from './tracking/feature.js';
@@ -22,4 +23,5 @@ export const FEATURES = [
   accountsFeature,
   chatFeature,
   wakingFeature,
+  diagnosticsFeature,
 ];

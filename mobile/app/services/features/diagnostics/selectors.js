@@ -11,7 +11,7 @@ export const selectStuck = createSelector(
   (outbox, trackLogs) => [
     ...outbox.filter((entry) => entry.stuck),
     ...Object.values(trackLogs)
-      .filter((log) => log.stuckAt)
+      .filter((log) => log.stuckAt && log.waiting > 0)
       .map(({ serviceId }) => ({ id: serviceId, type: 'pings', subject: serviceId })),
   ],
 );

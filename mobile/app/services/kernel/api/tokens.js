@@ -6,7 +6,7 @@ const SESSION_ENDINGS = ['refresh_refused', 'refresh_unknown'];
  * The session's tokens. Only the server's word, or tokens that are really absent, call `onEnded`:
  * a locked keychain or a bad connection is a reason to try later.
  */
-export function createTokens({ secrets, send, log, onEnded }) {
+export function createTokens({ secrets, send, log, identify, onEnded }) {
   let tokens = null;
   let refreshing = null;
 
@@ -28,8 +28,9 @@ export function createTokens({ secrets, send, log, onEnded }) {
 
   async function refresh() {
     const { refreshToken } = tokens;
+    const data = { refreshToken, device: identify() };
     try {
-      const reply = await send({ method: 'post', url: '/auth/refresh', data: { refreshToken } });
+      const reply = await send({ method: 'post', url: '/auth/refresh', data });
       tokens = { refreshToken, accessToken: reply.accessToken };
     } catch (error) {
       if (SESSION_ENDINGS.includes(error.code)) throw end(error.code);

@@ -41,17 +41,18 @@ function scopedSend(send, scope) {
  */
 export async function openSession({ userId, scope, device, config, features, onEnded, ...shared }) {
   const { language } = device;
-  const { log } = shared;
+  const { log, identify } = shared;
   const store = scopedStore(shared.store, scope, log);
   const db = scope.guard({ all: shared.database.all, transaction: shared.database.transaction });
   const files = scope.guard(device.files);
+  const secrets = scope.guard(device.secrets);
   const cache = scope.guard(device.cache);
   const pacing = await openPacing({ device, cache, log });
   const lanes = createLanes({ scope, timing: config.timing, now: device.now, pacing, log });
 
   const onReach = (online) => store.dispatch(reachChanged(online));
   const send = scopedSend(createHttp({ config, language, onReach }), scope);
-  const tokens = createTokens({ secrets: scope.guard(device.secrets), send, log, onEnded });
+  const tokens = createTokens({ secrets, send, log, identify, onEnded });
   const api = createApi({ send, tokens, now: device.now });
   const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   const onMissed = refreshers.requestAll;
