@@ -1,4 +1,13 @@
-import { BadgePercent, ClipboardCheck, Inbox, Package, SearchX, Truck, Users } from 'lucide-react';
+import {
+  BadgePercent,
+  Bug,
+  ClipboardCheck,
+  Inbox,
+  Package,
+  SearchX,
+  Truck,
+  Users,
+} from 'lucide-react';
 import useSWR from 'swr';
 import { Link, Redirect, Route, Switch, useLocation, useRoute } from 'wouter';
 import { Brand } from './components/Brand';
@@ -9,6 +18,7 @@ import { useConsole } from './hooks/useConsole';
 import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
 import { useTexts } from './hooks/useTexts';
 import { BenefitsPage } from './pages/benefits/BenefitsPage';
+import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
 import { InboxPage } from './pages/inbox/InboxPage';
 import { EditOfferPage } from './pages/offers/EditOfferPage';
 import { NewOfferPage } from './pages/offers/NewOfferPage';
@@ -27,6 +37,7 @@ const SECTIONS = [
   { name: 'inbox', icon: Inbox, count: 'unanswered' },
   { name: 'people', icon: Users },
   { name: 'benefits', icon: BadgePercent },
+  { name: 'diagnostics', icon: Bug },
 ];
 
 function Sidebar() {
@@ -88,6 +99,7 @@ export function Layout() {
           <Route path="/inbox/:id?">{({ id }) => <InboxPage threadId={id} />}</Route>
           <Route path="/people" component={PeoplePage} />
           <Route path="/benefits" component={BenefitsPage} />
+          <Route path="/diagnostics/:id?">{({ id }) => <DiagnosticsPage userId={id} />}</Route>
           <Route>
             <Empty icon={SearchX} title={t('noPage')}>
               {t('noPageHelp')}

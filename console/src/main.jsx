@@ -5,6 +5,7 @@ import './styles/base.css';
 import './styles/layout.css';
 import './styles/controls.css';
 import './styles/content.css';
+import './styles/diagnostics.css';
 import './styles/inbox.css';
 import './styles/map.css';
 import { StrictMode } from 'react';

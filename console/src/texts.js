@@ -7,6 +7,7 @@ export const texts = {
     inbox: { en: 'Inbox', es: 'Mensajes' },
     people: { en: 'People', es: 'Personas' },
     benefits: { en: 'Benefits', es: 'Beneficios' },
+    diagnostics: { en: 'App errors', es: 'Errores' },
   },
   counts: {
     waiting: { en: '%{count} waiting', es: '%{count} en espera' },

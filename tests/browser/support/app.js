@@ -13,8 +13,9 @@ export const text = (page, words, options) =>
 /** Signs in as `test:<name>`, in either language, and waits until every screen would open offline. */
 export async function signIn(page, name) {
   if (!page.url().includes('/app/')) await page.goto('/app/');
-  const postData = { idToken: `test:${name}` };
-  await page.route('**/auth/google', (route) => route.continue({ postData }), { times: 1 });
+  const asNamed = (route, request) =>
+    route.continue({ postData: { ...request.postDataJSON(), idToken: `test:${name}` } });
+  await page.route('**/auth/google', asNamed, { times: 1 });
   await page.getByRole('button', { name: /^(New account|Cuenta nueva)/ }).click();
   await expect(page.getByRole('button', { name: /Google$/ })).toBeHidden();
   await expect(page.locator('html')).toHaveAttribute('data-offline-ready', 'true');

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import useSWR from 'swr';
-import { useSearchParams } from 'wouter';
+import { Link, useSearchParams } from 'wouter';
 import { Button } from '../../components/Button';
 import { Loadable } from '../../components/Loadable';
 import { Notice } from '../../components/Notice';
@@ -50,7 +50,10 @@ function Thread({ thread, onChange }) {
         <header className="spread">
           <div>
             <h2>{thread.userName ?? t('newUser')}</h2>
-            {thread.userPhone && <PhoneLink phone={thread.userPhone} />}
+            <div className="row">
+              {thread.userPhone && <PhoneLink phone={thread.userPhone} />}
+              <Link href={`/diagnostics/${thread.id}`}>{t('diagnostics')}</Link>
+            </div>
           </div>
           {thread.unansweredSince && (
             <Button isBusy={resolving.isBusy} onClick={resolving.run}>

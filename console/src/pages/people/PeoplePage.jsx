@@ -66,6 +66,9 @@ function Person({ person, onReleased }) {
           <Link href={`/inbox/${person.id}`} className="button">
             {t('write')}
           </Link>
+          <Link href={`/diagnostics/${person.id}`} className="button">
+            {t('diagnostics')}
+          </Link>
         </div>
       </div>
     </Card>

@@ -19,6 +19,7 @@ export const texts = {
   licence: { en: 'Driver’s licence', es: 'Licencia de conducción' },
   licenceNumber: { en: 'Licence %{number}', es: 'Licencia %{number}' },
   write: { en: 'Write to them', es: 'Escribirle' },
+  diagnostics: { en: 'Phone and errors', es: 'Teléfono y errores' },
   release: {
     phone: { en: 'Release phone', es: 'Liberar teléfono' },
     nationalId: { en: 'Release ID', es: 'Liberar cédula' },
