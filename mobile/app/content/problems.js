@@ -36,15 +36,18 @@ export const problems = {
     signedOut: 'Tu sesión está cerrada.',
     photoLost: 'Esta foto ya no está en el teléfono. Tómala de nuevo.',
     stuck: {
-      count: { one: 'Hay 1 envío detenido', other: 'Hay %{count} envíos detenidos' },
+      count: {
+        one: '1 dato guardado no se pudo enviar',
+        other: '%{count} datos guardados no se pudieron enviar',
+      },
       title: 'Sin enviar',
       reason: 'lo detuvo un error de la app.',
       help: 'Un error de la app, no tu señal, detuvo lo que ves aquí. Está a salvo en este teléfono, con sus horas, y se intenta de nuevo cuando abres o actualizas la app. No cierres sesión ni desinstales la app hasta que se envíe.',
       tripHelp:
-        'Guardado en este teléfono, pero un error de la app detuvo un envío. Toca la barra roja de arriba.',
-      again: 'Sigue detenido. Avísale a soporte y, si puedes, actualiza la app.',
+        'Guardado en este teléfono, pero un error de la app no deja enviarlo. Toca la barra roja de arriba.',
+      again: 'Sigue sin enviarse. Avísale a soporte y, si puedes, actualiza la app.',
       support: 'Avisar a soporte',
-      none: 'No hay envíos detenidos',
+      none: 'Ya no hay nada atascado',
       noneHelp: 'Lo que falte se envía solo cuando haya señal.',
       message: 'Mensaje a soporte',
       profile: 'Tu perfil',

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
-import { BannersContext } from '../components/feedback/Banners';
+import { BannersContext } from '../components/feedback/Banner';
 import { t } from '../content';
 import { useUpdate } from '../hooks/useUpdate';
 import { selectStuck } from '../services/features/diagnostics/selectors';

@@ -14,7 +14,7 @@ export const texts = {
   },
   kinds: {
     crash: { en: 'Crash', es: 'Falla grave' },
-    stuck: { en: 'Stuck', es: 'Envío detenido' },
+    stuck: { en: 'Stuck', es: 'Sin enviar' },
     error: { en: 'Error', es: 'Error' },
     start: { en: 'Start', es: 'Inicio' },
   },

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../design-system';
-import { Banners } from '../feedback/Banners';
+import { Banner } from '../feedback/Banner';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Header } from './Header';
 import { KeyboardFrame } from './KeyboardFrame';
@@ -47,7 +47,7 @@ export function Screen({
       <KeyboardFrame>
         <Header title={title} subtitle={subtitle} onBack={onBack} action={action} />
         <OfflineBanner text={offlineText} />
-        <Banners />
+        <Banner />
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -2,10 +2,11 @@ import { ENTRIES } from '@freight/domain/contract/names/entries';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Headset from 'lucide-react-native/icons/headset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useContext } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { Button, Card, CardHeading, Screen } from '../../components/base';
 import { EmptyState, toast } from '../../components/feedback';
-import { BannersContext } from '../../components/feedback/Banners';
+import { BannersContext } from '../../components/feedback/Banner';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { routeName } from '../../content/terms';
@@ -44,6 +45,7 @@ export function StuckScreen({ navigation }) {
   const store = useStore();
   const { outbox } = useCommands();
   const stuck = useSelector(selectStuck);
+  const banners = useContext(BannersContext);
   const [retry, busy] = useAction(async () => {
     await outbox.retryStuck();
     if (selectStuck(store.getState()).length > 0)
@@ -62,7 +64,7 @@ export function StuckScreen({ navigation }) {
     </>
   );
   return (
-    <BannersContext value={[]}>
+    <BannersContext value={stuck.length > 0 ? banners.slice(1) : banners}>
       <Screen title={t('problems.stuck.title')} footer={footer} onBack={navigation.goBack}>
         {stuck.length > 0 ? (
           <Text>{t('problems.stuck.help')}</Text>

@@ -72,11 +72,11 @@ export function createSocket({ config, language, tokens, lanes, scope, log, onMi
      */
     async ask(event, payload) {
       if (!socket.connected) throw new NoAnswer();
-      const answer = await socket
-        .timeout(config.timing.acknowledgement)
-        .emitWithAck(event, payload)
-        // It rejects only for a timeout or a disconnect.
-        .catch(() => null);
+      // Not `emitWithAck`, which rejects in one way for a timeout and for a bug.
+      const answer = await new Promise((resolve) => {
+        const timed = socket.timeout(config.timing.acknowledgement);
+        timed.emit(event, payload, (_silence, acknowledgement) => resolve(acknowledgement));
+      });
       if (answer && !answer.error) return answer;
       const status = answer?.error.status;
       // After a change of network, the heartbeat takes over a minute to find the socket dead.

@@ -4,10 +4,14 @@ import { StyleSheet } from 'react-native';
 import { BarText, Icon, sizes, space, Text, tones } from '../../design-system';
 import { Touchable } from '../base/Touchable';
 
-/** What is wrong with the app itself, as a list of `{tone, icon, text, onPress}`. */
+/** What is wrong with the app itself, as a list of `{tone, icon, text, onPress}`, worst first. */
 export const BannersContext = createContext([]);
 
-function Banner({ tone, icon, text, onPress }) {
+/** Only the worst, since bars that stay on screen take the room of its content. */
+export function Banner() {
+  const [worst] = useContext(BannersContext);
+  if (!worst) return null;
+  const { tone, icon, text, onPress } = worst;
   const { text: color, tint } = tones[tone];
   return (
     <Touchable style={[styles.banner, { backgroundColor: tint }]} onPress={() => onPress()}>
@@ -21,9 +25,6 @@ function Banner({ tone, icon, text, onPress }) {
     </Touchable>
   );
 }
-
-export const Banners = () =>
-  useContext(BannersContext).map((banner) => <Banner key={banner.text} {...banner} />);
 
 const styles = StyleSheet.create({
   banner: {
