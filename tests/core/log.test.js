@@ -98,7 +98,7 @@ for (const [outcome, fate] of [
     assert.deepEqual(['crash', 'error', 'start'].map(countOf), [1, 30, 1]);
     const reports = phone.requestsTo('/diagnostics');
     const bytes = reports.reduce((sum, { body }) => sum + body.length + 1000, 0);
-    assert.ok(bytes > 5000 && bytes < 10_000, `${bytes} bytes`);
+    assert.ok(bytes > 5000 && bytes < 8000, `${bytes} bytes`);
   });
 }
 

@@ -5,7 +5,7 @@ import { choice, id, idParams, optional, pageFields, record } from '@freight/dom
 import { storeReport } from './intake.js';
 import { listDevices, listLogLines } from './read.js';
 
-// A phone sends at most eight an hour.
+// A phone sends at most five an hour.
 const REPORTS_A_MINUTE = 30;
 
 export async function diagnosticsRoutes(app, { context }) {

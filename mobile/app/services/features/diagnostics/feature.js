@@ -6,7 +6,7 @@ import { trackingFeature } from '../tracking/feature.js';
 
 const HOUR_MS = 3_600_000;
 // The driver pays for these, and an hour of tracking has little to spare.
-const BYTES_AN_HOUR = 10_000;
+const BYTES_AN_HOUR = 8000;
 // A request's headers, and its reply.
 const REQUEST_BYTES = 1200;
 
