@@ -79,6 +79,8 @@ async function drive(phone, recorded) {
   });
   await phone.signIn(options.as);
   const { id, offer } = await findTrip(phone);
+  await phone.commands.trips.takeOver(id);
+  await phone.untilSent();
   const track = () => viewer.ok.get(`/services/${id}/track`);
   const { latest } = await track();
 

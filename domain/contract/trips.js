@@ -86,14 +86,25 @@ export const news = {
   [NEWS.serviceCancelled]: ServiceNews.extend({ cancelledBy: canceller }),
 };
 
+const clockState = { era: number, setBack: number, skipped: number };
+
+/** What the phone knew of its clock at a tap. It stays on the phone: see domain/time/phoneClock.js. */
+export const stamp = shape({
+  ...clockState,
+  likeliest: number,
+  contact: shape({ ...clockState, offset: number }).nullable(),
+}).optional();
+
 // An entry's subject is the service's id.
 export const entries = {
-  [ENTRIES.step]: shape({ status, occurredAt: instant }),
+  [ENTRIES.step]: shape({ status, occurredAt: instant, stamp }),
+  [ENTRIES.takeOver]: shape({ occurredAt: instant, stamp }),
   [ENTRIES.cancel]: shape({
     reason: oneOf(CANCEL_REASONS),
     note: text.optional(),
     occurredAt: instant,
+    stamp,
   }),
-  [ENTRIES.addPhoto]: shape({ ...takenPhoto, lat: number.nullish(), lng: number.nullish() }),
+  [ENTRIES.addPhoto]: shape({ ...takenPhoto, lat: number.nullish(), lng: number.nullish(), stamp }),
   [ENTRIES.removePhoto]: shape({ photoId: id }),
 };

@@ -63,6 +63,12 @@ export function isByPhonesClock(clock, fixTime) {
 /** Whether the stamp's time is known without hearing from the server again. */
 export const isAnchored = ({ era, contact }) => era === contact?.era;
 
+/** The clock's offset, unless it may have been put right since that was measured. */
+export function knownOffset(clock) {
+  const { likeliest, least } = offsetsOf(clock);
+  return isAnchored(clock) || least > CLOCK_SLACK_MS ? likeliest : 0;
+}
+
 /** `{at, isDoubtful}` of a stamped time. Unless it is anchored, `after` is a contact made since. */
 export function timeStamped(shown, stamp, after) {
   const before = stamp.contact;

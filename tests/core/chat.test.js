@@ -153,14 +153,16 @@ test('a photo that will not upload can be deleted, which frees the text behind i
 });
 
 test('a message typed in a tunnel goes out from a background start, with its own time', async (t) => {
-  const { ana, phone } = await setUp(t);
+  server.clock.advance(-2 * HOUR);
+  const { ana, phone } = await setUp(t, { now: server.clock.now });
   phone.setOffline(true);
-  const writtenAt = Date.now() - 2 * HOUR;
+  const writtenAt = server.clock.now();
   phone.hardware.now = () => writtenAt;
   await phone.commands.chat.send({ text: 'In the tunnel' });
   phone.setActive(false);
   phone.kill();
 
+  server.clock.advance(2 * HOUR);
   phone.link.setOffline(false);
   await phone.launch();
   await phone.untilSent();

@@ -94,6 +94,7 @@ test('a new offer is announced without moving the list, unless its body type is 
 test('offer hints stop for a trip, also after a reconnection, and the list catches up at its end', async (t) => {
   const { server, make, ana, phone, signIn, listed } = await openLoadBoard(t);
   const trip = await make.service(ana, 'en_route_pickup');
+  await ana.signInAgain();
   const taken = await make.offer();
   await signIn();
   const { io } = server.context.realtime;

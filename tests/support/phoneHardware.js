@@ -28,6 +28,8 @@ export function createHardware() {
     isDiskFull: false,
     isKeychainLocked: false,
     now: Date.now,
+    /** Time awake since the boot. A `now` that leaps ahead of it looks like deep sleep. */
+    uptime: () => Math.round(performance.now()),
     /** Called before every write, with its name. It may kill the app. */
     beforeWrite: () => {},
   };
@@ -67,6 +69,7 @@ export function createDevice(hardware, run) {
     identify: () => ({ model: 'motorola moto e13', system: 'Android 13' }),
     uuid: randomUUID,
     now: () => hardware.now(),
+    uptime: () => hardware.uptime(),
     openDatabase: reading(() => ({
       exec: reading((sql) => (sql === 'COMMIT' ? commit(sql) : exec(sql))),
       run: writing('row', (sql, params) => database.run(sql, params)),

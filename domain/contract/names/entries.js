@@ -8,4 +8,5 @@ export const ENTRIES = {
   removePhoto: 'trip.removePhoto',
   save: 'account.save',
   step: 'trip.step',
+  takeOver: 'trip.takeOver',
 };

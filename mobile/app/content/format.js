@@ -1,9 +1,11 @@
 import { DEFAULT_REGION } from '@freight/domain/region';
 import { createFormat } from '@freight/domain/text/format';
-import { currentLanguage } from './index.js';
+import { atOf } from '@freight/domain/time/trueTime';
+import { currentLanguage, t } from './index.js';
 
 let region = DEFAULT_REGION;
 let formats = {};
+let clock = Date;
 
 /** Times are shown in the region's zone, whatever the phone is set to. */
 export function setRegion(served) {
@@ -11,10 +13,17 @@ export function setRegion(served) {
   formats = {};
 }
 
+/** The screens go by the session's clock, which knows better than the phone's. */
+export function setClock(sessionClock) {
+  clock = sessionClock ?? Date;
+}
+
+export const trueNow = () => clock.now();
+
 /** The formats of domain/text, in the phone's language. The functions below are short for its own. */
 export function currentFormat() {
   const language = currentLanguage();
-  return (formats[language] ??= createFormat({ language, region, now: () => Date.now() }));
+  return (formats[language] ??= createFormat({ language, region, now: trueNow }));
 }
 
 const formatOf =
@@ -35,3 +44,7 @@ export const formatDuration = formatOf('duration');
 export const formatAge = formatOf('age');
 export const formatPhone = formatOf('phone');
 export const formatNationalId = formatOf('nationalId');
+
+/** When a photo was taken, with a warning if that is only a guess. */
+export const formatTakenAt = (photo) =>
+  formatDateTime(atOf(photo)) + (photo.isDoubtful ? ` · ${t('clock.doubtful')}` : '');

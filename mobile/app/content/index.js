@@ -6,11 +6,13 @@ import { account } from './account.js';
 import { auth } from './auth.js';
 import { benefits } from './benefits.js';
 import { chat } from './chat.js';
+import { clock } from './clock.js';
 import { common } from './common.js';
 import { fleet } from './fleet.js';
 import { forms } from './forms.js';
 import { notifications } from './notifications.js';
 import { offers } from './offers.js';
+import { phones } from './phones.js';
 import { photos } from './photos.js';
 import { problems } from './problems.js';
 import { tracking } from './tracking.js';
@@ -22,11 +24,13 @@ export const AREAS = {
   auth,
   benefits,
   chat,
+  clock,
   common,
   fleet,
   forms,
   notifications,
   offers,
+  phones,
   photos,
   problems,
   tracking,

@@ -32,5 +32,7 @@ export const device = {
   identify,
   uuid: () => randomUUID(),
   now: () => Date.now(),
+  // On a phone this counts from the boot, and in a browser from the page's load.
+  uptime: () => Math.round(performance.now()),
   language: preferredLanguage(),
 };

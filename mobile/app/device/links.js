@@ -15,6 +15,10 @@ const directionsLink = ({ lat, lng }) =>
 /** Hands a job to another app. Each resolves to false when no app takes it. */
 export const links = {
   canOpenSettings: true,
+  // iOS lets an app open only its own settings.
+  openClockSettings:
+    Platform.OS === 'android' &&
+    (() => opened(Linking.sendIntent('android.settings.DATE_SETTINGS'))),
   call: (phone) => opened(Linking.openURL(dialLink(phone))),
   navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
   openSettings: () => opened(Linking.openSettings()),

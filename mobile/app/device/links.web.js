@@ -8,6 +8,7 @@ async function open(address, target) {
 export const links = {
   // A page cannot open the browser's settings, so screens say where they are instead.
   canOpenSettings: false,
+  openClockSettings: false,
   call: (phone) => open(dialLink(phone), '_self'),
   navigateTo: ({ lat, lng }) =>
     open(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`, '_blank'),

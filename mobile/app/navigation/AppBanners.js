@@ -3,11 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { BannersContext } from '../components/feedback/Banner';
 import { t } from '../content';
+import { useClockWarning } from '../hooks/useClockWarning';
 import { useUpdate } from '../hooks/useUpdate';
 import { selectStuck } from '../services/features/diagnostics/selectors';
 import { navigationRef } from './navigationRef';
 
-/** Has every screen say that work is stuck, or that the app must be updated. */
+/** Has every screen say that work is stuck, that the app must be updated, or the clock put right. */
 export function AppBanners({ children }) {
   const count = useSelector((state) => selectStuck(state).length);
   const askToUpdate = useUpdate();
@@ -24,6 +25,7 @@ export function AppBanners({ children }) {
       text: t('problems.update.banner'),
       onPress: askToUpdate,
     },
+    useClockWarning(),
   ];
   return <BannersContext value={banners.filter(Boolean)}>{children}</BannersContext>;
 }

@@ -1,8 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { FeedbackHost, OnlineContext } from '../components/feedback';
-import { setRegion } from '../content/format';
-import { useOnline, useSession } from '../hooks/useCore';
+import { setClock, setRegion } from '../content/format';
+import { useCore, useOnline, useSession } from '../hooks/useCore';
 import { BrokenStorageScreen } from '../screens/auth/BrokenStorageScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StartingScreen } from '../screens/auth/StartingScreen';
@@ -21,6 +21,7 @@ export function Root({ fontsReady }) {
   const Tree = TREES[shown];
   // Before the screens render, since they format dates and money with it.
   setRegion(config);
+  setClock(useCore().commands()?.clock);
 
   useEffect(() => {
     if (shown !== 'starting') SplashScreen.hideAsync();

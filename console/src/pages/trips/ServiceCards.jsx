@@ -82,7 +82,8 @@ export function Photos({ service: { photos, status, endedAt } }) {
           >
             <strong>{format.label('photoKind', photo.kind)}</strong>
             <div className="muted">
-              {t('photos.taken', { time: format.dateTime(photo.takenAt) })}
+              {t('photos.taken', { time: format.dateTime(photo.at) })}
+              {photo.isDoubtful && ` · ${t('timeline.doubtful')}`}
             </div>
             {photo.lat !== null && photo.lng !== null && (
               <div className="muted">{t('photos.at', { point: format.point(photo) })}</div>

@@ -1,4 +1,5 @@
 import { describeChange } from '@freight/domain/terms/describe';
+import { Chip } from '../../components/Chip';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
@@ -6,10 +7,12 @@ import { texts } from './texts';
 
 const NOTABLE_DELAY_MS = 5 * 60_000;
 
-function Step({ event: { status, occurredAt, receivedAt }, service }) {
+const isApart = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) > NOTABLE_DELAY_MS;
+
+function Step({ event: { status, at, isDoubtful, occurredAt, receivedAt }, service }) {
   const t = useTexts(texts);
   const { format } = useConsole();
-  const cameLate = Math.abs(Date.parse(receivedAt) - Date.parse(occurredAt)) > NOTABLE_DELAY_MS;
+  const cameLate = isApart(receivedAt, at);
   const { cancelledBy, cancelReason, cancelNote } = service;
   const isCancellation = status === 'cancelled';
   return (
@@ -18,9 +21,12 @@ function Step({ event: { status, occurredAt, receivedAt }, service }) {
         {isCancellation ? format.label('cancelledBy', cancelledBy) : format.label('status', status)}
       </strong>
       <div className="muted small">
-        {format.dateTime(occurredAt)}
+        {format.dateTime(at)}
         {cameLate && ` · ${t('timeline.received', { time: format.dateTime(receivedAt) })}`}
+        {isApart(occurredAt, at) &&
+          ` · ${t('timeline.shown', { time: format.dateTime(occurredAt) })}`}
       </div>
+      {isDoubtful && <Chip tone="warning">{t('timeline.doubtful')}</Chip>}
       {isCancellation && (
         <p className="typed">
           {[cancelReason && format.label('cancelReason', cancelReason), cancelNote]

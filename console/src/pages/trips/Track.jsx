@@ -1,5 +1,6 @@
 import useSWR from 'swr';
 import { Loadable } from '../../components/Loadable';
+import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
@@ -24,6 +25,7 @@ export function Track({ service, row }) {
               </span>
               <PositionAge row={row} />
             </div>
+            {track.isDoubtful && <Notice tone="warning">{t('track.doubtful')}</Notice>}
             {track.stops.length > 0 && (
               <ol aria-label={t('track.stops')}>
                 {track.stops.map(({ from, to }, index) => (

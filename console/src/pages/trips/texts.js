@@ -104,10 +104,16 @@ export const texts = {
   timeline: {
     title: { en: 'Timeline', es: 'Línea de tiempo' },
     changes: { en: 'Changed terms', es: 'Cambios de condiciones' },
+    shown: { en: 'The phone’s clock said: %{time}', es: 'El reloj del teléfono decía: %{time}' },
+    doubtful: { en: 'Doubtful time', es: 'Hora dudosa' },
     received: { en: 'Received: %{time}', es: 'Recibido: %{time}' },
   },
   track: {
     title: { en: 'Track', es: 'Recorrido' },
+    doubtful: {
+      en: 'Some positions have a doubtful time, so these figures may be off.',
+      es: 'Algunas posiciones tienen hora dudosa, así que estas cifras pueden variar.',
+    },
     driven: { en: 'driven', es: 'recorridos' },
     lastAt: { en: 'last at %{point}', es: 'última posición: %{point}' },
     stops: { en: 'Stops', es: 'Paradas' },

@@ -1,6 +1,8 @@
 import { describeChange } from '@freight/domain/terms/describe';
+import { atOf } from '@freight/domain/time/trueTime';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
@@ -78,13 +80,14 @@ export const cancellationReason = ({ cancelReason, cancelNote }) =>
 
 function StepRow({ row: { status, event, state, minutes }, trip, isLast }) {
   const isCancel = status === 'cancelled';
-  const cameLate = Date.parse(event?.receivedAt) - Date.parse(event?.occurredAt) > LATE_MS;
+  const time = event && atOf(event);
+  const cameLate = Date.parse(event?.receivedAt) - Date.parse(time) > LATE_MS;
   return (
     <Row
       look={isCancel ? 'cancelled' : state}
       icon={state === 'done' && !isCancel ? Check : STATUS_ICONS[status]}
       title={isCancel ? cancellationTitle(trip) : t(`labels.status.${status}`)}
-      time={event?.occurredAt}
+      time={time}
       isLast={isLast}
     >
       {isCancel && <Note>{cancellationReason(trip)}</Note>}
@@ -93,6 +96,11 @@ function StepRow({ row: { status, event, state, minutes }, trip, isLast }) {
           {t(state === 'current' ? 'trips.loadingSoFar' : 'trips.loadingTime', {
             duration: formatDuration(minutes),
           })}
+        </Fact>
+      )}
+      {event?.isDoubtful && (
+        <Fact icon={ClockAlert} color={tones.warning.text}>
+          {t('clock.doubtfulStep')}
         </Fact>
       )}
       {event?.pending && (

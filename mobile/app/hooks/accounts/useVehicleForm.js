@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { z } from 'zod';
 import { confirm } from '../../components/feedback';
 import { t } from '../../content';
+import { trueNow } from '../../content/format';
 import { formatPhone } from '../../content/format';
 import { selectProfile } from '../../services/features/accounts/selectors';
 import { formValuesOf } from '../forms/formValues';
@@ -60,7 +61,7 @@ export function useVehicleForm(openedId) {
   const region = useRegion();
   const ownerDrives = useSelector((state) => selectProfile(state)?.roles.includes('driver'));
   const schema = useMemo(
-    () => z.preprocess(phoneByChoice, vehicleSchema({ region, now: Date.now })),
+    () => z.preprocess(phoneByChoice, vehicleSchema({ region, now: trueNow })),
     [region],
   );
   const fleetForm = useFleetForm({

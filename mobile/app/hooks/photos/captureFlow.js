@@ -11,8 +11,9 @@ import { messageFor } from '../useAction';
 const DRAFT = 'photo-capture';
 
 /** The time and place of this moment. The place is filled in if it comes in time, never awaited. */
-function stampNow() {
-  const stamp = { takenAt: new Date(device.now()).toISOString() };
+function stampNow(clock) {
+  const mark = clock.mark();
+  const stamp = { takenAt: mark.shownAt, clockStamp: mark.stamp };
   device.location.lastKnownPlace().then((place) => Object.assign(stamp, place));
   return stamp;
 }
@@ -33,7 +34,7 @@ function explain(error) {
  * gallery or signature, then opening and crop. Until the picture is handed over, a draft holds
  * enough to carry on after the system kills the app.
  */
-export function createCaptureFlow({ drafts, currentRoute, openRoute }) {
+export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
   const state = sharedValue(null);
   const receivers = new Map();
   let interrupted = null;
@@ -68,7 +69,7 @@ export function createCaptureFlow({ drafts, currentRoute, openRoute }) {
     forget();
   }
 
-  async function review(uri, source, stamp = stampNow()) {
+  async function review(uri, source, stamp = stampNow(clock)) {
     // A shot can arrive after the user has left the camera.
     if (state.get()?.step !== source) return discard(uri);
     const opening = enter('opening');
@@ -98,7 +99,7 @@ export function createCaptureFlow({ drafts, currentRoute, openRoute }) {
   }
 
   async function save(uri, edit) {
-    const { receiver, saving, photo, source, stamp = stampNow() } = state.get();
+    const { receiver, saving, photo, source, stamp = stampNow(clock) } = state.get();
     if (saving) return;
     change({ saving: true, error: null });
     let finished;

@@ -8,6 +8,7 @@ import { FormDate, FormPills, FormText } from '../../components/forms/FormFields
 import { FormScreen } from '../../components/forms/FormScreen';
 import { nationalIdMask, phoneMask } from '../../components/forms/masks';
 import { t } from '../../content';
+import { trueNow } from '../../content/format';
 import { space, Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
 import { formValuesOf } from '../../hooks/forms/formValues';
@@ -57,7 +58,7 @@ export function ProfileScreen({ navigation, route }) {
   const profile = useSelector(selectProfile);
   const region = useRegion();
   const today = useToday();
-  const schema = useMemo(() => profileSchema({ region, now: Date.now }), [region]);
+  const schema = useMemo(() => profileSchema({ region, now: trueNow }), [region]);
 
   async function onSave(values) {
     const { refusal } = await accounts.save({

@@ -49,8 +49,8 @@ function Capture({ flow }) {
 
 /** Shows photo capture over any screen of one account. `navigation` is the container's ref. */
 export function PhotoCaptureHost({ navigation, children }) {
-  const { drafts } = useCommands();
-  const [flow] = useState(() => createCaptureFlow({ drafts, ...routesOf(navigation) }));
+  const { drafts, clock } = useCommands();
+  const [flow] = useState(() => createCaptureFlow({ drafts, clock, ...routesOf(navigation) }));
 
   useEffect(() => {
     // A picture that cannot be recovered was never shown as saved.

@@ -10,11 +10,15 @@ import { noting } from '../../device/errorLog';
 import { links } from '../../device/links';
 import { useCommands } from '../../hooks/useCore';
 import { adviceFor, useOwnTracking } from '../../hooks/useTracking';
-import { selectAccess } from '../../services/features/tracking/selectors';
+import {
+  selectAccess,
+  selectTripTrackedElsewhere,
+} from '../../services/features/tracking/selectors';
 
 export function LocationSharingRow() {
   const { tracking } = useCommands();
   const access = useSelector(selectAccess);
+  const elsewhere = useSelector(selectTripTrackedElsewhere);
   const { own, trouble } = useOwnTracking();
 
   useFocusEffect(
@@ -37,7 +41,7 @@ export function LocationSharingRow() {
     <MenuRow
       icon={MapPin}
       title={title}
-      subtitle={access && t(`tracking.${status}`)}
+      subtitle={elsewhere ? t('phones.elsewhere') : access && t(`tracking.${status}`)}
       onPress={open}
     />
   );

@@ -70,6 +70,7 @@ function ServedTracking({ status, track, now }) {
         />
       )}
       <TrackFigures figures={figures} />
+      {track.isDoubtful && <Fact icon={Info}>{t('clock.doubtfulTrack')}</Fact>}
     </>
   );
 }

@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, CardHeading } from '../../components/base';
 import { t } from '../../content';
-import { formatDateTime } from '../../content/format';
+import { formatTakenAt } from '../../content/format';
 import { isTextLarge, space, Text } from '../../design-system';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
@@ -31,12 +31,7 @@ function StuckPhoto({ trip, photo }) {
   const look = { compact: true, variant: 'secondary', style: styles.button };
   return (
     <Card>
-      <CardHeading
-        icon={ImageOff}
-        tone="error"
-        title={label}
-        subtitle={formatDateTime(photo.takenAt)}
-      />
+      <CardHeading icon={ImageOff} tone="error" title={label} subtitle={formatTakenAt(photo)} />
       <View style={[styles.reason, !isTextLarge() && styles.beside]}>
         {!isLost && <PhotoThumbnail hidesUpload mediaId={photo.mediaId} label={label} />}
         <Text style={styles.message}>{photo.refusal.message}</Text>

@@ -23,6 +23,7 @@ import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/features/offers/search';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
+import { OtherPhoneNotice } from '../tracking/OtherPhoneNotice';
 import { TripTracking } from '../tracking/TripTracking';
 import { TroubleNotice } from '../tracking/TroubleNotice';
 import { CancelTrip } from './CancelTrip';
@@ -113,6 +114,7 @@ function TripDetail({ trip, reload, navigation }) {
       <TripNotices trip={trip} isDriver={isDriver} now={now} />
       {proofLeads && proof}
       <StuckPhotos trip={trip} />
+      <OtherPhoneNotice serviceId={trip.id} />
       <TroubleNotice serviceId={trip.id} />
       <TripSummary trip={trip}>
         {active && <RoadButtons trip={trip} isDriver={isDriver} />}

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Divider, Section } from '../../components/base';
 import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
 import { t } from '../../content';
-import { formatDateTime } from '../../content/format';
+import { formatTakenAt } from '../../content/format';
 import { colors, sizes, space, Text, textScale } from '../../design-system';
 import { usePhotoRemoval } from '../../hooks/trips/usePhotoRemoval';
 import { useCommands } from '../../hooks/useCore';
@@ -28,8 +28,8 @@ const neededKinds = (trip, isDriver) =>
 const photosOf = (trip, kind) =>
   trip.photos.filter((photo) => photo.kind === kind && !photo.refusal);
 
-const captionOf = ({ takenAt, lat, lng }) =>
-  [formatDateTime(takenAt), lat != null && `${lat.toFixed(4)}, ${lng.toFixed(4)}`]
+const captionOf = ({ lat, lng, ...photo }) =>
+  [formatTakenAt(photo), lat != null && `${lat.toFixed(4)}, ${lng.toFixed(4)}`]
     .filter(Boolean)
     .join(' · ');
 
@@ -126,7 +126,7 @@ export function OtherPhotos({ trip, isDriver, onAdd }) {
                 <TripPhoto trip={trip} photo={photo} isDriver={isDriver} />
                 <Text variant="label">{t(`trips.photoNames.${photo.kind}`)}</Text>
                 <Text variant="caption" color="secondaryText">
-                  {formatDateTime(photo.takenAt)}
+                  {formatTakenAt(photo)}
                 </Text>
               </View>
             ))}

@@ -13,10 +13,10 @@ const shortened = (list) =>
     : list;
 
 /** Puts the last search and its lists in the store, and from then on saves their changes. */
-export async function keepOffersCached({ device, store, cache, log }) {
+export async function keepOffersCached({ clock, store, cache, log }) {
   const cached = await cache.read(KEY).catch(log.noting('offers/cache'));
   if (cached) {
-    const today = regionDate(device.now(), selectRegion(store.getState()));
+    const today = regionDate(clock.now(), selectRegion(store.getState()));
     const date = cached.search.date >= today ? cached.search.date : null;
     store.dispatch(offerActions.cacheRead({ ...cached, search: { ...cached.search, date } }));
   }

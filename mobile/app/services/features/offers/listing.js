@@ -10,7 +10,7 @@ const PAGE = 20;
 const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) });
 
 /** The Offers list: its search, its refresh and its later pages. */
-export function startListing({ device, store, refreshers }, { fetchOpenOffers }) {
+export function startListing({ device, clock, store, refreshers }, { fetchOpenOffers }) {
   const latestAsks = new Map();
   const sharePage = createSharedWork();
   let stopWaiting = () => {};
@@ -47,7 +47,7 @@ export function startListing({ device, store, refreshers }, { fetchOpenOffers })
     }
     const page = await fetchOpenOffers({ ...searchParams(search), ...measuredFrom, limit });
     if (latestAsks.get(key) !== ask) return;
-    const fetchedAt = device.now();
+    const fetchedAt = clock.now();
     store.dispatch(offerActions.listLoaded({ key, search, ...page, measuredFrom, fetchedAt }));
   }
 

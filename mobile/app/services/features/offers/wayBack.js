@@ -1,4 +1,5 @@
 import { destinationOf, metresBetween, originOf } from '@freight/domain/distance';
+import { atOf } from '@freight/domain/time/trueTime';
 
 const WITHIN_KM = 100;
 const CANDIDATES = 30;
@@ -17,7 +18,7 @@ export const wayBackParams = (trip) => ({
 /** The loads that this truck can carry and reach in time, those that end nearest home first. */
 export function bestForWayBack(trip, offers) {
   const { offer: current, vehicle, trailer, events } = trip;
-  const departure = events.find((event) => event.status === 'in_transit')?.occurredAt;
+  const departure = atOf(events.find((event) => event.status === 'in_transit') ?? {});
   const earliestArrival =
     Date.parse(departure ?? current.pickupFrom) + (current.distanceKm / BEST_AVERAGE_KMH) * HOUR_MS;
   const capacityKg = Math.min(vehicle.capacityKg, trailer?.capacityKg ?? Infinity);

@@ -4,23 +4,31 @@ import { tripsFeature } from '../trips/feature.js';
 import { watchDeliveries } from './deliveries.js';
 import { followTrips } from './follower.js';
 import { openLogbook } from './logbook.js';
-import { createRecorder } from './recorder.js';
-import { isLocationBarred, selectTrackedTrip } from './selectors.js';
+import { followTracker } from './phones.js';
+import { createRecorder, isUsable } from './recorder.js';
+import { isLocationBarred, selectServedTrack, selectTrackedTrip } from './selectors.js';
 import { startSending } from './sender.js';
 import { startSimulation } from './simulation.js';
 import { trackingSlice } from './slice.js';
 import { createWatcher } from './watching.js';
 
 async function startTracking(session) {
-  const { device, config, store, lanes, needs } = session;
+  const { device, clock, config, store, lanes, needs } = session;
   const logbook = await openLogbook(session);
   const recorder = createRecorder(session, logbook);
   const deliveries = watchDeliveries(session, logbook);
   startSending(session, logbook, deliveries);
   const follower = followTrips(session, logbook);
+  followTracker(session, {
+    onArrival(serviceId) {
+      const track = selectServedTrack(store.getState(), serviceId);
+      if (track) recorder.adopt(serviceId, track).catch(session.log.noting('tracking/adopt'));
+    },
+  });
 
   /** The task's work: save first, then send whatever is queued in the seconds that it is given. */
-  async function take(fixes) {
+  async function take(delivered) {
+    const fixes = clock.markFixes(delivered.filter(isUsable));
     // On a full disk, sending is what makes room.
     await deliveries.take(fixes, recorder.record).catch(session.log.noting('tracking/record'));
     // Location can be switched on again from the shade, which tells the app nothing but this.

@@ -96,7 +96,7 @@ export function followTrips(session, logbook) {
 
   // Location can be switched off and on from the shade, with the app in front all along.
   const watchdog = setInterval(() => {
-    const isOverdue = device.now() - store.getState().tracking.lastFixAt > OVERDUE_FIX_MS;
+    const isOverdue = session.clock.now() - store.getState().tracking.lastFixAt > OVERDUE_FIX_MS;
     if (followedId && isOverdue) align();
   }, config.timing.fixWatchdog);
   scope.onClose(() => clearInterval(watchdog));

@@ -1,4 +1,5 @@
 import { followLive } from '@freight/domain/tracking/clock';
+import { NEW_ODOMETER } from '@freight/domain/tracking/odometer';
 import { isPingDue } from '@freight/domain/tracking/sampling';
 import { simplifyPath } from '@freight/domain/tracking/track';
 
@@ -13,13 +14,15 @@ const degrees = (angle) => Number(angle.toFixed(6));
 const measured = (value, scale = 1) =>
   value != null && value >= 0 ? Math.round(value * scale) : undefined;
 
-const isUsable = ({ lat, lng, time }) =>
+export const isUsable = ({ lat, lng, time }) =>
   [lat, lng, time].every(Number.isFinite) && !Number.isNaN(new Date(time).getTime());
 
 const cleaned = (fix) => ({
   lat: degrees(fix.lat),
   lng: degrees(fix.lng),
   time: Math.round(fix.time),
+  recordedAt: new Date(Math.round(fix.shown)).toISOString(),
+  stamp: fix.stamp,
   speedKmh: measured(fix.speedMps, 3.6),
   accuracyM: measured(fix.accuracyM),
   mocked: fix.mocked || undefined,
@@ -38,11 +41,11 @@ function withPing(log, { lat, lng, time, accuracyM }, now) {
 }
 
 /** Turns the device's fixes into saved pings. Deliveries may overlap, repeat or be out of order. */
-export function createRecorder({ device, db, store }, logbook) {
+export function createRecorder({ device, clock, db, store }, logbook) {
   let newestSeen = null;
 
   // A first fix from before the Start is the system's cached one, and is nobody's business. If such
-  // fixes keep coming, they are live, and it is the phone's clock that is ahead of the satellites'.
+  // fixes keep coming, they are live, and it is the Start that was dated ahead.
   function ofThisTrip(fixes, trip, log) {
     const startedAt = startedAtOf(trip);
     const previous = newestSeen?.serviceId === trip.id ? newestSeen.time : Infinity;
@@ -54,19 +57,22 @@ export function createRecorder({ device, db, store }, logbook) {
   async function save(tx, given) {
     const trip = selectTrackedTrip(store.getState());
     if (!trip) return;
-    const now = device.now();
+    const now = clock.now();
     const before = logbook.get(trip.id);
     const fixes = ofThisTrip(given, trip, before);
     let log = before;
     for (const fix of fixes) {
       if (!isPingDue(log.lastPing, fix, now)) continue;
       const { time, ...fields } = fix;
-      const ping = { id: device.uuid(), ...fields, recordedAt: new Date(time).toISOString() };
+      const ping = { id: device.uuid(), ...fields };
       const row = [trip.id, JSON.stringify(ping)];
       await tx.run('INSERT INTO pings (serviceId, body) VALUES (?, ?)', row);
       log = withPing(log, fix, now);
     }
-    if (log !== before) await logbook.put(tx, log);
+    if (log !== before) {
+      await logbook.put(tx, log);
+      await clock.keep(tx);
+    }
     const newest = fixes.at(-1)?.time;
     if (newest >= log.lastPing?.time) {
       tx.afterCommit(() => store.dispatch(fixArrived(Math.min(newest, now))));
@@ -74,18 +80,20 @@ export function createRecorder({ device, db, store }, logbook) {
   }
 
   return {
+    /** Takes usable fixes, as the clock has marked them. */
     async record(fixes) {
-      const usable = fixes.filter(isUsable).map(cleaned);
+      const usable = fixes.map(cleaned);
       usable.sort((a, b) => a.time - b.time);
       if (usable.length > 0) await db.transaction((tx) => save(tx, usable));
     },
 
     /** After a change of phone in mid-trip, the server knows of more road than this log does. */
-    async adopt(serviceId, { distanceKm, path }) {
+    async adopt(serviceId, { distanceKm, path, latest }) {
       const metres = distanceKm * 1000;
       if (metres < logbook.get(serviceId).odometer.metres + WORTH_ADOPTING_M) return;
-      await logbook.change(serviceId, ({ odometer }) => ({
-        odometer: { ...odometer, metres },
+      await logbook.change(serviceId, ({ odometer, lastPing }) => ({
+        // The road since this phone's last ping may be in that distance already.
+        odometer: { ...(lastPing?.time >= latest.localTime ? odometer : NEW_ODOMETER), metres },
         trail: shortened(path),
       }));
     },

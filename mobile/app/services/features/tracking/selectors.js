@@ -1,7 +1,9 @@
+import { atOf } from '@freight/domain/time/trueTime';
 import { kilometresOf, NEW_ODOMETER } from '@freight/domain/tracking/odometer';
 import { SILENT_AFTER_MS } from '@freight/domain/tracking/sampling';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectRecords } from '../../kernel/records/slice.js';
 import { selectDrivenTrip } from '../trips/selectors.js';
 
 /** What `device.location.readAccess` last said, or null. */
@@ -26,25 +28,33 @@ export const selectKnownTrack = createSelector([selectServedTrack, selectLog], (
   };
 });
 
-/** The trip being driven, unless the reply to a ping has said that it is over. */
+/** The trip being driven, if another of the driver's phones tracks it. */
+export function selectTripTrackedElsewhere(state) {
+  const trip = selectDrivenTrip(state);
+  const own = selectRecords(state, 'signIn').own;
+  return own && trip?.tracker && trip.tracker.sessionId !== own.sessionId ? trip : undefined;
+}
+
+/** The trip that this phone tracks, unless the reply to a ping has said that it is over. */
 export function selectTrackedTrip(state) {
+  if (selectTripTrackedElsewhere(state)) return undefined;
   const trip = selectDrivenTrip(state);
   return trip && !selectLog(state, trip.id)?.isOver ? trip : undefined;
 }
 
 export const startedAtOf = (trip) =>
-  Date.parse(trip.events.find((event) => event.status === 'en_route_pickup').occurredAt);
+  Date.parse(atOf(trip.events.find((event) => event.status === 'en_route_pickup')));
 
 /** The tracked trip as this phone knows it, with or without signal; null when there is none. */
 export const selectOwnTracking = createSelector(
   [selectTrackedTrip, (state) => state.tracking],
-  (trip, { access, lastFixAt, logs }) => {
+  (trip, { access, beganAt, lastFixAt, logs }) => {
     if (!trip) return null;
     const log = logs[trip.id];
     const odometer = log?.odometer ?? NEW_ODOMETER;
     return {
       serviceId: trip.id,
-      startedAt: startedAtOf(trip),
+      startedAt: Math.max(startedAtOf(trip), beganAt),
       access: log?.isSimulated ? 'granted' : access,
       isSimulated: Boolean(log?.isSimulated),
       lastFixAt: lastFixAt ?? log?.lastPing?.time ?? null,

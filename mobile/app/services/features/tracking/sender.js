@@ -2,6 +2,7 @@ import { LIMITS } from '@freight/domain/limits';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { isBug, Refusal } from '../../kernel/errors.js';
+import { timedPings } from './pingTimes.js';
 import { selectTrackedTrip } from './selectors.js';
 
 // Leaves ten seconds for the request, so that the server's position is never 90 s old.
@@ -12,7 +13,7 @@ const NEWEST = 'SELECT seq, body FROM pings WHERE serviceId = ? ORDER BY seq DES
 
 /** Sends saved pings, always the newest first, so that a backlog never delays the live position. */
 export function startSending(session, logbook, deliveries) {
-  const { device, scope, db, store, api, lanes, refreshers } = session;
+  const { device, clock, scope, db, store, api, lanes, refreshers } = session;
   const flushing = new Set();
   const restingSince = new Map(logbook.list().map((log) => [log.serviceId, log.stuckAt]));
   let timer = null;
@@ -27,7 +28,7 @@ export function startSending(session, logbook, deliveries) {
     const hasNews = (log.odometer.latest?.time ?? null) !== log.sharedAt;
     const since = hasNews ? log.sharedAt : log.sentAt;
     const fixes = deliveries.last();
-    const heldMs = Math.max(device.now(), fixes.newest) - since;
+    const heldMs = Math.max(clock.now(), fixes.newest) - since;
     return heldMs < 0 ? 0 : HOLD_MS - fixes.gapMs - heldMs;
   }
 
@@ -36,10 +37,12 @@ export function startSending(session, logbook, deliveries) {
 
   async function sendBatch({ serviceId, odometer, endTappedAt }) {
     const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
-    const sentAt = device.now();
-    const { serviceStatus } = await api.post(`/services/${serviceId}/pings`, {
-      pings: rows.map((row) => JSON.parse(row.body)),
-      sentAt: new Date(sentAt).toISOString(),
+    const saved = rows.map((row) => JSON.parse(row.body));
+    const batch = await timedPings(clock, saved);
+    const sentAt = clock.now();
+    const { serviceStatus, isTrackedElsewhere } = await api.post(`/services/${serviceId}/pings`, {
+      ...batch,
+      ...(!batch.isTimed && { sentAt: new Date(device.now()).toISOString() }),
       ...(endTappedAt && { endTappedAt }),
     });
     // The ending may have overtaken this batch, which was then judged without knowing of the tap.
@@ -59,6 +62,7 @@ export function startSending(session, logbook, deliveries) {
     if (rows.length === LIMITS.pingsPerBatch) flushing.add(serviceId);
     else flushing.delete(serviceId);
     if (hasEnded) await Promise.all(['trips', 'notifications'].map(refreshers.request));
+    else if (isTrackedElsewhere && isTracked({ serviceId })) await refreshers.request('trips');
   }
 
   async function markStuck({ serviceId }, error) {

@@ -2,10 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const trackingSlice = createSlice({
   name: 'tracking',
-  initialState: { access: null, lastFixAt: null, logs: {}, served: {} },
+  initialState: { access: null, beganAt: 0, lastFixAt: null, logs: {}, served: {} },
   reducers: {
     accessRead(state, { payload: access }) {
       state.access = access;
+    },
+    trackingBegan(state, { payload: time }) {
+      state.beganAt = time;
     },
     fixArrived(state, { payload: time }) {
       state.lastFixAt = time;
@@ -29,5 +32,12 @@ export const trackingSlice = createSlice({
   },
 });
 
-export const { accessRead, fixArrived, logSaved, logRemoved, trackFetched, positionHeard } =
-  trackingSlice.actions;
+export const {
+  accessRead,
+  trackingBegan,
+  fixArrived,
+  logSaved,
+  logRemoved,
+  trackFetched,
+  positionHeard,
+} = trackingSlice.actions;

@@ -14,7 +14,7 @@ export function createWatcher(session, recorder) {
 
   const isTrackedHere = (serviceId) => selectTrackedTrip(store.getState())?.id === serviceId;
   const localised = (latest) =>
-    latest && { ...latest, localTime: device.now() - latest.ageSeconds * 1000 };
+    latest && { ...latest, localTime: session.clock.now() - latest.ageSeconds * 1000 };
   const hear = (serviceId, latest) =>
     latest && store.dispatch(positionHeard({ serviceId, latest: localised(latest) }));
 

@@ -11,9 +11,18 @@ import { movesTrip } from './entryTypes.js';
 import { selectDrivenTrip, selectTrip } from './selectors.js';
 
 /** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
-export function createTripActions({ userId, device, store, db, outbox, media }) {
+export function createTripActions({ userId, clock, store, db, outbox, media }) {
   const endListeners = [];
-  const nowText = () => new Date(device.now()).toISOString();
+
+  function tapNow() {
+    const { shownAt, stamp } = clock.mark();
+    return { occurredAt: shownAt, stamp };
+  }
+
+  async function queueStamped(tx, entry) {
+    await clock.keep(tx);
+    return outbox.add(tx, entry);
+  }
 
   function knownTrip(serviceId) {
     const trip = selectTrip(store.getState(), serviceId);
@@ -36,15 +45,17 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
 
   async function queueMove(tx, type, serviceId, payload) {
     await dropRefusedMoves(tx, serviceId);
-    await outbox.add(tx, { type, subject: serviceId, payload });
+    await queueStamped(tx, { type, subject: serviceId, payload });
     const endsTrip = type === ENTRIES.cancel || payload.status === 'delivered';
     if (!endsTrip) return;
     for (const listener of endListeners) await listener(tx, serviceId, payload.occurredAt);
   }
 
-  function queuePhoto(tx, serviceId, kind, mediaId, { takenAt = nowText(), lat, lng }) {
-    const payload = { kind, mediaId, takenAt: new Date(takenAt).toISOString(), lat, lng };
-    return outbox.add(tx, {
+  function queuePhoto(tx, serviceId, kind, mediaId, picture) {
+    const tap = tapNow();
+    const { takenAt = tap.occurredAt, clockStamp: stamp = tap.stamp, lat, lng } = picture;
+    const payload = { kind, mediaId, takenAt: new Date(takenAt).toISOString(), stamp, lat, lng };
+    return queueStamped(tx, {
       type: ENTRIES.addPhoto,
       subject: serviceId,
       payload,
@@ -58,23 +69,32 @@ export function createTripActions({ userId, device, store, db, outbox, media }) 
 
     /** Enters `status`. Naming the state makes a second tap change nothing. */
     advance(serviceId, status) {
-      const occurredAt = nowText();
+      const tap = tapNow();
       return db.transaction(async (tx) => {
         const trip = drivenTrip(serviceId);
         if (trip.status === status) return;
         const driverIsOnAnotherTrip = Boolean(selectDrivenTrip(store.getState()));
         refuseWith(stepRefusal(trip, status, { driverIsOnAnotherTrip }));
-        await queueMove(tx, ENTRIES.step, serviceId, { status, occurredAt });
+        await queueMove(tx, ENTRIES.step, serviceId, { status, ...tap });
       });
     },
 
     cancel(serviceId, { reason, note }) {
-      const payload = { reason, note: note?.trim() || undefined, occurredAt: nowText() };
+      const payload = { reason, note: note?.trim() || undefined, ...tapNow() };
       return db.transaction(async (tx) => {
         const trip = knownTrip(serviceId);
         if (trip.status === 'cancelled') return;
         refuseWith(cancelRefusal(trip));
         await queueMove(tx, ENTRIES.cancel, serviceId, payload);
+      });
+    },
+
+    /** Moves the tracking from the driver's other phone to this one. */
+    takeOver(serviceId) {
+      const payload = tapNow();
+      return db.transaction(async (tx) => {
+        if (!drivenTrip(serviceId).tracker) return;
+        await queueStamped(tx, { type: ENTRIES.takeOver, subject: serviceId, payload });
       });
     },
 

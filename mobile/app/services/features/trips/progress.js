@@ -1,3 +1,4 @@
+import { atOf } from '@freight/domain/time/trueTime';
 import { isActive, loadingMinutes } from '@freight/domain/tripFlow';
 import { TRIP_ORDER } from '@freight/domain/vocabulary';
 
@@ -14,9 +15,9 @@ export function timelineOf({ status, events, changes }, now) {
   }));
   const ahead = isActive(status) ? TRIP_ORDER.slice(TRIP_ORDER.indexOf(status) + 1) : [];
 
-  // Steps keep their order whatever the phone's clock said; a change follows the last one before it.
+  // A change follows the last step before it.
   const stepBefore = ({ occurredAt }) =>
-    events.findLast((event) => Date.parse(event.occurredAt) <= Date.parse(occurredAt)) ?? events[0];
+    events.findLast((event) => Date.parse(atOf(event)) <= Date.parse(occurredAt)) ?? events[0];
   const withChanges = (row) => [
     row,
     ...changes.filter((change) => stepBefore(change) === row.event).map((change) => ({ change })),

@@ -2,14 +2,17 @@ import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { cancelRefusal, isActive, isRunning, nextStatus } from '@freight/domain/tripFlow';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { likeliestAt } from '../../kernel/clock/selectors.js';
 import { selectOutbox } from '../../kernel/outbox/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 import { selectUserId } from '../../kernel/session/slice.js';
 import { isOfTrip, movesTrip, SET_ASIDE } from './entryTypes.js';
 
-function moved(trip, { id, payload: { occurredAt } }, status) {
-  const event = { id, status, occurredAt, receivedAt: null, pending: true };
-  return { ...trip, status, statusChangedAt: occurredAt, events: [...trip.events, event] };
+// A step takes the tracking from any other phone, which leaves it to this one.
+function moved(trip, { id, payload: { occurredAt, stamp } }, status) {
+  const at = likeliestAt(occurredAt, stamp);
+  const event = { id, status, occurredAt, at, receivedAt: null, pending: true };
+  return { ...trip, status, statusChangedAt: at, tracker: null, events: [...trip.events, event] };
 }
 
 // An entry that no longer fits, because the trip moved on without it, changes nothing.
@@ -17,10 +20,12 @@ function withEntry(trip, entry) {
   const { id, type, payload, refusal } = entry;
   if (type === ENTRIES.addPhoto) {
     if (trip.photos.some((photo) => photo.id === id)) return trip;
-    const photo = { id, serviceId: trip.id, ...payload, pending: true, refusal };
+    const at = likeliestAt(payload.takenAt, payload.stamp);
+    const photo = { id, serviceId: trip.id, ...payload, at, pending: true, refusal };
     return { ...trip, photos: [...trip.photos, photo] };
   }
   if (refusal) return trip;
+  if (type === ENTRIES.takeOver) return { ...trip, tracker: null };
   if (type === ENTRIES.removePhoto) {
     return { ...trip, photos: trip.photos.filter((photo) => photo.id !== payload.photoId) };
   }

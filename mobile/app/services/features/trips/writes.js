@@ -4,11 +4,19 @@ import { isActive, isRequiredKind, isRunning, missingPhotoKinds } from '@freight
 import { movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
-export function defineTripWrites({ userId, api, outbox, records, refreshers }) {
+export function defineTripWrites({ userId, device, clock, api, outbox, records, refreshers }) {
   const saveTrip = (tx, trip) => records.put(tx, 'trip', trip);
   const reload = (tx) => tx.afterCommit(() => refreshers.request('trips'));
   const queuedOf = (entries, subject) =>
     entries.filter((entry) => entry.subject === subject && !entry.refusal);
+
+  const sendTap =
+    (route, more = () => null) =>
+    async ({ id, subject, payload: { stamp, ...fields } }) => {
+      const time = await clock.settle(fields.occurredAt ?? fields.takenAt, stamp);
+      return api.post(`/services/${subject}/${route}`, { id, ...fields, ...time, ...more() });
+    };
+  const thisPhone = () => ({ phoneModel: device.identify().model });
 
   async function setAsideLaterMoves(tx, refused) {
     for (const entry of queuedOf(outbox.entries(), refused.subject).filter(movesTrip)) {
@@ -49,7 +57,7 @@ export function defineTripWrites({ userId, api, outbox, records, refreshers }) {
   outbox.define(ENTRIES.step, {
     lane: 'actions',
     mustWait: (entry, queue) => waitsItsTurn(entry, queue) || waitsForPhoto(entry, queue.all),
-    send: ({ id, subject, payload }) => api.post(`/services/${subject}/status`, { id, ...payload }),
+    send: sendTap('status', thisPhone),
     confirm: saveTrip,
     onRefused: setAsideLaterMoves,
   });
@@ -57,9 +65,17 @@ export function defineTripWrites({ userId, api, outbox, records, refreshers }) {
   outbox.define(ENTRIES.cancel, {
     lane: 'actions',
     mustWait: waitsItsTurn,
-    send: ({ id, subject, payload }) => api.post(`/services/${subject}/cancel`, { id, ...payload }),
+    send: sendTap('cancel'),
     confirm: saveTrip,
     onRefused: setAsideLaterMoves,
+  });
+
+  // Not behind the photos: until it arrives, this phone's pings move no marker.
+  outbox.define(ENTRIES.takeOver, {
+    lane: 'takeOver',
+    send: sendTap('tracker', thisPhone),
+    confirm: saveTrip,
+    onRefused: reload,
   });
 
   outbox.define(ENTRIES.addPhoto, {
@@ -69,7 +85,7 @@ export function defineTripWrites({ userId, api, outbox, records, refreshers }) {
       queuedOf(earlier, entry.subject).some(
         (other) => other.type === ENTRIES.removePhoto && !other.stuck,
       ),
-    send: ({ id, subject, payload }) => api.post(`/services/${subject}/photos`, { id, ...payload }),
+    send: sendTap('photos'),
     confirm: (tx, reply) => saveTrip(tx, reply.service),
     onRefused: reload,
     keepsCopy: true,

@@ -29,6 +29,8 @@ export function createApi({ send, tokens, now }) {
     post: (url, data = {}) => request({ method: 'post', url, data }),
     put: (url, data) => request({ method: 'put', url, data }),
     delete: (url) => request({ method: 'delete', url }),
+    /** The sign-in by which the server knows this phone. */
+    sessionId: async () => claimsOf(await tokens.accessToken()).sid,
     /** For before an upload, which a phone sends whole before it reads a 401. */
     async renewExpiredToken() {
       const token = await tokens.accessToken();

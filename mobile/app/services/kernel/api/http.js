@@ -15,9 +15,9 @@ function isOurAnswer({ status, headers, data, config }) {
 
 /**
  * Returns `send(request)`, which gives the body, or throws a Refusal or NoAnswer.
- * `onReach(bool)` hears whether each request reached our server.
+ * `onReach(bool)` hears whether each request reached our server, and `clock` the server's time.
  */
-export function createHttp({ config, language, onReach = () => {} }) {
+export function createHttp({ config, language, clock, onReach = () => {} }) {
   const client = axios.create({
     baseURL: config.apiUrl,
     timeout: config.timing.request,
@@ -26,6 +26,7 @@ export function createHttp({ config, language, onReach = () => {} }) {
   });
 
   return async function send(request) {
+    const hearTime = clock?.awaitServerTime();
     const response = await client.request(request).catch((cause) => {
       if (!axios.isAxiosError(cause)) throw cause;
       onReach(false);
@@ -36,6 +37,8 @@ export function createHttp({ config, language, onReach = () => {} }) {
     // The error of a download comes as bytes, so only its status can be read.
     const isDownloadError = request.responseType === 'arraybuffer' && [401, 404].includes(status);
     onReach(isOurs || isDownloadError);
+    // A download may come from a cache, with the date of its first fetch.
+    if (isOurs && request.responseType !== 'arraybuffer') hearTime?.(headers.date);
 
     if (isDownloadError) throw new Refusal({ code: 'not_found', status });
     if (!isOurs || status >= 500 || TRY_LATER.includes(status)) {

@@ -22,7 +22,7 @@ function readEntry({ body }, appVersion) {
  * - `onRefused(tx, entry)`, optional;
  * - `keepsCopy`, optional: its photos stay in the cache once sent.
  */
-export async function openOutbox({ device, config, scope, db, store, media, lanes, log }) {
+export async function openOutbox({ device, clock, config, scope, db, store, media, lanes, log }) {
   const rows = await db.all('SELECT body FROM outbox ORDER BY seq');
   store.dispatch(entriesAdded(rows.map((row) => readEntry(row, config.version))));
 
@@ -62,7 +62,7 @@ export async function openOutbox({ device, config, scope, db, store, media, lane
   async function add(tx, { id = device.uuid(), type, subject, payload, mediaIds = [] }) {
     const { lane: laneOf } = handlers.get(type);
     const lane = typeof laneOf === 'function' ? laneOf(payload) : laneOf;
-    const createdAt = new Date(device.now()).toISOString();
+    const createdAt = new Date(clock.now()).toISOString();
     const entry = { id, lane, type, subject, payload, mediaIds, createdAt, refusal: null };
     await tx.run('INSERT INTO outbox (id, body) VALUES (?, ?)', [id, JSON.stringify(entry)]);
     laneNamed(lane);

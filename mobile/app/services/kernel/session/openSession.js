@@ -2,6 +2,7 @@ import { createApi } from '../api/api.js';
 import { createHttp } from '../api/http.js';
 import { createSocket } from '../api/socket.js';
 import { createTokens } from '../api/tokens.js';
+import { openClock } from '../clock/clock.js';
 import { openMedia } from '../media/media.js';
 import { openOutbox } from '../outbox/outbox.js';
 import { openRecords } from '../records/records.js';
@@ -50,22 +51,26 @@ export async function openSession({ userId, scope, device, config, features, onE
   const pacing = await openPacing({ device, cache, log });
   const lanes = createLanes({ scope, timing: config.timing, now: device.now, pacing, log });
 
+  const records = await openRecords({ db, store });
+  const askServer = () => send({ url: '/config' });
+  const clock = openClock({ device, db, store, records, log, askServer });
+
   const onReach = (online) => store.dispatch(reachChanged(online));
-  const send = scopedSend(createHttp({ config, language, onReach }), scope);
+  const send = scopedSend(createHttp({ config, language, clock, onReach }), scope);
   const tokens = createTokens({ secrets, send, log, identify, onEnded });
-  const api = createApi({ send, tokens, now: device.now });
+  const api = createApi({ send, tokens, now: clock.now });
   const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   const onMissed = refreshers.requestAll;
   const socket = createSocket({ config, language, tokens, lanes, scope, log, onMissed });
 
-  const records = await openRecords({ db, store });
   const media = await openMedia({ device, config, db, store, api, files, log });
-  const outbox = await openOutbox({ device, config, scope, db, store, media, lanes, log });
+  const outbox = await openOutbox({ device, clock, config, scope, db, store, media, lanes, log });
   refreshers.define('config', () => shared.loadConfig(send, cache));
 
   const commands = {
     media: { keep: (picture) => media.keep(picture), uriOf: media.uriOf },
     outbox: { retry: outbox.retry, retryStuck: outbox.retryStuck, dismiss: outbox.dismiss },
+    clock: { now: clock.now, mark: clock.mark },
     drafts: createDrafts(db),
     refresh: refreshers.request,
     /** Sends what it can in a few seconds, and returns how many saved things are still unsent. */
@@ -76,7 +81,7 @@ export async function openSession({ userId, scope, device, config, features, onE
   };
 
   const session = {
-    ...{ userId, device, config, scope, store, db, cache, api, socket },
+    ...{ userId, device, config, scope, store, db, cache, api, socket, clock },
     ...{ records, media, outbox, lanes, pacing, refreshers, log },
     /** For when the server has already ended the session, as deleting the account does. */
     wipe: () => onEnded(null),
