@@ -1,3 +1,4 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,7 +11,7 @@ import { t } from '../../content';
 import { routeName } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { useCommands } from '../../hooks/useCore';
-import { ADD_PHOTO, movesTrip } from '../../services/features/trips/entryTypes';
+import { movesTrip } from '../../services/features/trips/entryTypes';
 import {
   selectAcceptOutcomes,
   selectTripRefusals,
@@ -25,7 +26,7 @@ const tripLink = (serviceId) => ({
 
 function refusalTitle(entry) {
   if (movesTrip(entry)) return t('trips.refused.move', { step: stepName(entry) });
-  return t(entry.type === ADD_PHOTO ? 'trips.refused.photo' : 'trips.refused.removal');
+  return t(entry.type === ENTRIES.addPhoto ? 'trips.refused.photo' : 'trips.refused.removal');
 }
 
 function refusalNews(entry, trip, commands) {
@@ -42,7 +43,7 @@ function refusalNews(entry, trip, commands) {
     message: lines.filter(Boolean).join('\n\n'),
     link: trip && tripLink(trip.id),
     // A photo is proof, so it stays, marked on its service, until it is retaken or removed there.
-    dismiss: entry.type === ADD_PHOTO ? null : () => commands.dismissRefusal(entry.id),
+    dismiss: entry.type === ENTRIES.addPhoto ? null : () => commands.dismissRefusal(entry.id),
   };
 }
 
