@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { launchApp, openTab, press, see, tap, type, untilGone } from './support/app';
+import { answer, launchApp, openTab, press, see, tap, type, untilGone } from './support/app';
 import { addPhoto, addSignature } from './support/photos';
 import { serverForThisFile } from './support/server';
 
@@ -22,7 +22,7 @@ test('a driver finds an offer, accepts it and delivers it with photos, partly of
   await see(/Azúcar/);
   await tap('Destination: Anywhere');
   await type('Town', 'medellin');
-  await tap(/Antioquia/);
+  await answer('Town', /Antioquia/);
   await untilGone(/Azúcar/);
 
   await open(`offer-${offer.id}`);
