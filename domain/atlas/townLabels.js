@@ -7,7 +7,7 @@ const BREATHING_ROOM = { x: 14, y: 12 };
 /** Poppins averages a little under this share of its size per letter. */
 export const estimateTextWidth = (text, fontSize) => text.length * fontSize * 0.6;
 
-const boxesOverlap = (a, b) =>
+export const boxesOverlap = (a, b) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
 export const boxAround = ({ x, y }, halfWidth, halfHeight = halfWidth) => ({
@@ -21,11 +21,29 @@ export const boxAround = ({ x, y }, halfWidth, halfHeight = halfWidth) => ({
 const boxFits = (box, { width, height }) =>
   box.left >= 0 && box.top >= 0 && box.right + BREATHING_ROOM.x <= width && box.bottom <= height;
 
+/** Whether a stretch between two pixels passes through a box: its corners are then on both sides. */
+function crosses([a, b], box) {
+  const around = {
+    left: Math.min(a.x, b.x),
+    right: Math.max(a.x, b.x),
+    top: Math.min(a.y, b.y),
+    bottom: Math.max(a.y, b.y),
+  };
+  if (!boxesOverlap(around, box)) return false;
+  const sides = [box.left, box.right].flatMap((x) =>
+    [box.top, box.bottom].map((y) => (b.x - a.x) * (y - a.y) > (b.y - a.y) * (x - a.x)),
+  );
+  return sides.includes(true) && sides.includes(false);
+}
+
 /**
- * The largest towns whose names fit in a view without touching each other or an `occupied` box.
- * `project` turns `{lat, lng}` into pixels. A name starts at `textX`, to the right of its dot.
+ * The largest towns whose names fit in a view without touching each other, an `occupied` box or one
+ * of `lines`. `project` turns `{lat, lng}` into pixels. A name starts at `textX`, right of its dot.
  */
-export function placeTownLabels({ project, size, occupied = [], limit }) {
+export function placeTownLabels({ project, size, occupied = [], lines = [], limit }) {
+  const stretches = lines
+    .map((line) => line.map(project))
+    .flatMap((pixels) => pixels.slice(1).map((pixel, index) => [pixels[index], pixel]));
   const taken = [...occupied];
   const labels = [];
   for (const town of TOWNS) {
@@ -36,6 +54,7 @@ export function placeTownLabels({ project, size, occupied = [], limit }) {
       right: textX + estimateTextWidth(town.name, TOWN_FONT_SIZE),
     };
     if (!boxFits(box, size) || taken.some((other) => boxesOverlap(box, other))) continue;
+    if (stretches.some((stretch) => crosses(stretch, { ...box, left: textX }))) continue;
     taken.push({
       left: box.left - BREATHING_ROOM.x,
       right: box.right + BREATHING_ROOM.x,

@@ -1,5 +1,6 @@
 import { offerHintsSchema } from '../schemas/offer.js';
 import { OFFER_STATUSES, TRIP_STATUSES } from '../vocabulary.js';
+import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
 import {
   flag,
@@ -93,4 +94,11 @@ export const events = {
 
 export const requests = {
   [EVENTS.offerHints]: { input: offerHintsSchema, acknowledgement: Nothing },
+};
+
+// An entry's subject is the lane's id, or the user's.
+export const entries = {
+  [ENTRIES.saveLane]: Lane.omit({ id: true }).partial(),
+  [ENTRIES.removeLane]: Nothing,
+  [ENTRIES.laneSettings]: Lanes.pick({ limitsNotifications: true }),
 };

@@ -1,15 +1,10 @@
-import { nearestTowns } from '../atlas/nearest.js';
+import { nearestTowns, radiusKmOf } from '../atlas/nearest.js';
 import { hasRoad } from './roadless.js';
 import { ROAD_TOWNS } from './shortestPaths.js';
 import { unmappedDrive } from './unmapped.js';
 
-const PEOPLE_PER_KM2 = 15_000;
-const SMALLEST_TOWN_KM = 2;
 // Further than this from every town is abroad, where nothing is known of the roads.
 const HINTERLAND_KM = 150;
-
-const radiusKmOf = ({ population }) =>
-  Math.max(SMALLEST_TOWN_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
 
 /**
  * Where a point joins the roads, nearest first, as `{town, km, minutes}`: the town that it is in,

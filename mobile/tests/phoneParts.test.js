@@ -59,8 +59,14 @@ test("as a trip goes on, Google's map gains children only at the end of its list
   const atFirst = children();
   expect(truck().opacity).toBe(0);
 
-  screen.rerender(route({ position: IBAGUE, path: [BOGOTA, IBAGUE], stops: [IBAGUE] }));
+  const line = [BOGOTA, IBAGUE, CALI].map(({ lat, lng }) => [lat, lng]);
+  screen.rerender(route({ line, position: IBAGUE, path: [BOGOTA, IBAGUE], stops: [IBAGUE] }));
   expect(children().map((child) => atFirst.indexOf(child))).toEqual([...atFirst.keys(), -1]);
+  const road = screen.getAllByTestId('line').filter((child) => layerOf(child) === 0);
+  expect([road[0], road.at(-1)].map(({ props }) => props.coordinates)).toEqual([
+    [BOGOTA, IBAGUE].map(coordinateOf),
+    [IBAGUE, CALI].map(coordinateOf),
+  ]);
   expect(truck()).toMatchObject({ opacity: 1, coordinate: coordinateOf(IBAGUE) });
   await waitFor(() => expect(truck().tracksViewChanges).toBe(false));
 });

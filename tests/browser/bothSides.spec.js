@@ -68,10 +68,10 @@ test('a new driver and an agent take a load from sign-up to proof, through their
 
     await desk.goTo(agent, 'Trips');
     await desk.link(agent, 'ABC123').click();
-    await expect(button(agent, 'Truck at 4.6097, -74.0817')).toBeVisible();
+    await expect(button(agent, 'Truck: In Bogotá (4.6097, -74.0817)')).toBeVisible();
     await context.setGeolocation({ latitude: 4.6127, longitude: -74.0817 });
     await phone.clock.fastForward(61_000);
-    await expect(button(agent, 'Truck at 4.6127, -74.0817')).toBeVisible();
+    await expect(button(agent, 'Truck: In Bogotá (4.6127, -74.0817)')).toBeVisible();
   });
 
   await test.step('they chat', async () => {

@@ -69,7 +69,7 @@ test('a service shows its track, stops and photos, and follows the truck', async
   await expectAccessible(page);
 
   await report(make, driver, service, { lat: 4.76, minutesAgo: 1 });
-  await expect(button(page, 'Truck at 4.7600, -74.2000')).toBeVisible();
+  await expect(button(page, 'Truck: 5 km from Funza (4.7600, -74.2000)')).toBeVisible();
   await report(make, driver, service, { lat: 4.765, mocked: true });
   await expect(page.getByRole('alert')).toContainText('Mocked positions');
 });

@@ -1,4 +1,5 @@
 import { DAY, fixturesFor, HOUR } from '../support/fixtures.js';
+import { between } from '../support/loadBoard.js';
 import { button, dialog, signIn, tab, text } from './support/app.js';
 import { expect, test } from './support/test.js';
 import { IN_BOGOTA, offerCard, serviceCard } from './support/trips.js';
@@ -47,10 +48,13 @@ test('filters narrow the list, and sorts order it', async ({ page, server }) => 
   for (const fact of ['Cali', 'Medellín', '$3,000,000', '$7,229/km', 'Tomorrow, 08:00 – 12:00']) {
     await expect(offerCard(page).first()).toContainText(fact);
   }
-  await expect(offerCard(page).first()).toContainText('Flatbed · 12,000 kg · Sugar301 km away');
+  await expect(offerCard(page).first()).toContainText(
+    '≈ 461 km empty · 415 km loadedFlatbed · 12,000 kg · Sugar',
+  );
 
   for (const [sort, ...order] of [
     ['Best pay per km', 'Milk', 'Sugar', 'Steel'],
+    ['Best with empty km', 'Steel', 'Sugar', 'Milk'],
     ['Nearest pickup', 'Steel', 'Sugar', 'Milk'],
     ['Highest pay', 'Sugar', 'Steel', 'Milk'],
   ]) {
@@ -83,6 +87,41 @@ test('filters narrow the list, and sorts order it', async ({ page, server }) => 
     .getByRole('button', { name: /^Show / })
     .click();
   await expectCards(page, 'Milk');
+});
+
+test('a radius widens the origin, the lane is saved, and its load shows the road', async ({
+  page,
+  server,
+}) => {
+  const make = fixturesFor(server);
+  const ana = await make.driverWithTruck('ana');
+  await make.offer(between('Funza', 'Santiago de Cali'));
+  await make.offer(between('Tunja', 'Cali'));
+  await signIn(page, 'ana');
+  await chooseTown(page, 'Origin', 'bogota', 'Bogotá');
+  await expect(text(page, 'No offers match your filters')).toBeVisible();
+  await button(page, 'Radius').click();
+  await choose(page, 'Up to 30 km around Bogotá');
+  await expectCards(page, 'Funza');
+
+  await button(page, 'My lanes').click();
+  await button(page, 'Save “From Bogotá”').click();
+  await choose(page, 'Only on my lanes');
+  await expect
+    .poll(() => ana.ok.get('/lanes'))
+    .toMatchObject({ items: [{ originRadiusKm: 30 }], limitsNotifications: true });
+  await page.reload();
+  await button(page, 'Clear Bogotá').click();
+  await expect(offerCard(page)).toHaveCount(2);
+  await button(page, 'My lanes').click();
+  await dialog(page)
+    .getByRole('button', { name: /^From Bogotá/ })
+    .click();
+  await expectCards(page, 'Funza');
+
+  await offerCard(page).click();
+  await expect(page.getByText(/≈\s1\d h.* of driving/)).toBeVisible();
+  await expect(page.getByTestId('map-road')).toHaveAttribute('d', /(L[^L]+){10}/);
 });
 
 test('the list pages as it scrolls, drops a taken offer and announces a new one', async ({

@@ -201,7 +201,7 @@ test('a running service hands over its next stop, and leads to a load for the wa
     'tel:+573995550100',
   ]);
 
-  await expect(offerCard(page, back)).toContainText('24 km empty');
+  await expect(offerCard(page, back)).toContainText('55 km empty');
   await offerCard(page, back).click();
   await expect(text(page, 'This vehicle is on an active service')).toBeVisible();
 });

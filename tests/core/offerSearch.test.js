@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { emptyKm } from '../../mobile/app/services/features/offers/figures.js';
+import { selectLanes } from '../../mobile/app/services/features/offers/savedLanes.js';
 import { NO_FILTERS } from '../../mobile/app/services/features/offers/search.js';
 import {
+  selectEmptyKm,
   selectOffer,
-  selectPosition,
   selectSavedSearch,
   selectSearch,
 } from '../../mobile/app/services/features/offers/slice.js';
@@ -67,7 +67,7 @@ test('a full disk costs only the offline copy', async (t) => {
   assert.deepEqual(listed(), [id]);
 });
 
-test('only the nearest sort asks for location, and it sends a rough position', async (t) => {
+test('only a sort by position asks for location, and it sends a rough position', async (t) => {
   const { make, phone, signIn, offers, listed } = await openLoadBoard(t);
   const [bogota, cali] = [await make.offer(), await make.offer(FROM_CALI)];
   const { gps } = phone.hardware;
@@ -86,10 +86,33 @@ test('only the nearest sort asks for location, and it sends a rough position', a
   await waitFor(listed);
   assert.deepEqual(listed(), [cali.id, bogota.id]);
   assert.ok(phone.link.requests.some(({ path }) => path.includes('lat=3.54&lng=-76.3&')));
-  assert.equal(Math.round(emptyKm(cali, selectPosition(phone.state))), 27);
+  assert.equal(selectEmptyKm(phone.state, cali.id), 33.5);
 
   gps.access = 'denied';
   await phone.commands.refresh('offers');
   assert.equal(selectSearch(phone.state).sort, 'pickup');
-  assert.equal(selectPosition(phone.state), null);
+  assert.equal(selectEmptyKm(phone.state, cali.id), undefined);
+});
+
+test('lanes that are changed offline show at once, and reach the server in order', async (t) => {
+  const { server, ana, phone, signIn, offers } = await openLoadBoard(t);
+  await signIn();
+  const lanes = () => selectLanes(phone.state);
+  await server.setSwitches({ offline: true });
+  await offers().saveLane({ origin: { name: 'Cali' } });
+  await offers().saveLane({ origin: { name: 'Bogotá', radiusKm: 30 }, destination: null });
+  await offers().removeLane(lanes().items[0].id);
+  await offers().limitNotificationsToLanes(true);
+  const shown = ({ items, limitsNotifications }) => [
+    items.map((lane) => [lane.origin, lane.originRadiusKm]),
+    limitsNotifications,
+  ];
+  assert.deepEqual(shown(lanes()), [[['Bogotá', 30]], true]);
+
+  await offers().saveLane({ origin: { name: 'Xanadú', radiusKm: 30 } });
+  await server.setSwitches({ offline: false });
+  await phone.until(() => !lanes().isWaiting);
+  assert.equal(lanes().refusal.code, 'town_unknown');
+  assert.deepEqual(shown(lanes()), [[['Bogotá', 30]], true]);
+  assert.deepEqual(shown(await ana.ok.get('/lanes')), shown(lanes()));
 });

@@ -53,6 +53,7 @@ test('an exact official name wins over a common name and a loose match', () => {
 
 test('a position is told by its nearest town', () => {
   assert.deepEqual(whereabouts({ lat: 4.42, lng: -75.16 }), { town: 'Ibagué', km: 8 });
+  assert.deepEqual(whereabouts({ lat: 4.72, lng: -74.04 }), { town: 'Bogotá', km: 13 });
   assert.deepEqual(whereabouts(best('Armenia')), { town: 'Armenia, Quindío', km: 0 });
 });
 

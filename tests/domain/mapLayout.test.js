@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { placeTownLabels } from '@freight/domain/atlas/townLabels';
+import {
+  boxAround,
+  boxesOverlap,
+  estimateTextWidth,
+  placeTownLabels,
+  TOWN_FONT_SIZE,
+} from '@freight/domain/atlas/townLabels';
+import { pathOf } from '@freight/domain/roads/line';
+import { roadBetween } from '@freight/domain/roads/road';
+import { ROAD_TOWNS } from '@freight/domain/roads/shortestPaths';
 import fc from 'fast-check';
 import { boundsOf, fitView, visiblePoints } from '../../mobile/app/components/maps/mapView.js';
+import { layOutNames } from '../../mobile/app/components/maps/outlineNames.js';
 
 const SIZE = { width: 358, height: 220 };
 const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });
@@ -38,4 +48,33 @@ test('a name with wide letters is left out, not clipped, at the right edge', () 
   }).flat();
   assert.ok(labels.length > 200, `${labels.length} places`);
   assert.ok(labels.at(-1).textX + drawnWidth <= SIZE.width, `from ${labels.at(-1).textX}`);
+});
+
+test('no name covers another or a marker, on any road and wherever the truck is', () => {
+  const town = fc.constantFrom(...ROAD_TOWNS.slice(0, 150));
+  const holds = (origin, destination, step) => {
+    const road = pathOf(roadBetween(origin, destination).line);
+    const position = road[step % road.length];
+    const view = fitView(boundsOf(road), SIZE);
+    const { ends, towns } = layOutNames(view, {
+      origin,
+      destination,
+      road,
+      position,
+      path: [],
+      stops: [],
+    });
+    const names = [
+      ...ends.map(({ box }) => box),
+      ...towns.map(({ town: { name }, textX, y }) => {
+        const half = estimateTextWidth(name, TOWN_FONT_SIZE) / 2;
+        return boxAround({ x: textX + half, y }, half, TOWN_FONT_SIZE / 2);
+      }),
+    ];
+    const markers = [origin, destination, position].map((at) => boxAround(view.project(at), 15));
+    names.forEach((name, index) => {
+      assert.ok(![...names.slice(index + 1), ...markers].some((box) => boxesOverlap(name, box)));
+    });
+  };
+  fc.assert(fc.property(town, town, fc.nat(), holds), { seed: 17, numRuns: 400 });
 });

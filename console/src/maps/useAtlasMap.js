@@ -42,7 +42,9 @@ function keepTownsNamed(map) {
   const names = L.layerGroup().addTo(map);
   map.on('moveend redrawn', () => {
     const occupied = [];
+    const lines = [];
     map.eachLayer((layer) => {
+      if (layer.options.isRoute) lines.push(layer.getLatLngs());
       if (layer.options.pane !== 'markerPane') return;
       occupied.push(boxAround(map.latLngToContainerPoint(layer.getLatLng()), PIN_RADIUS));
     });
@@ -51,6 +53,7 @@ function keepTownsNamed(map) {
       project: (town) => map.latLngToContainerPoint(town),
       size: { width, height },
       occupied,
+      lines,
       limit: Math.ceil((width * height) / PIXELS_PER_TOWN),
     });
     names.clearLayers();

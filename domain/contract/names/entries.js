@@ -3,10 +3,13 @@ export const ENTRIES = {
   addPhoto: 'trip.addPhoto',
   cancel: 'trip.cancel',
   delete: 'account.delete',
+  laneSettings: 'lanes.settings',
   leave: 'account.leave',
   message: 'chat.message',
+  removeLane: 'lanes.remove',
   removePhoto: 'trip.removePhoto',
   save: 'account.save',
+  saveLane: 'lanes.save',
   step: 'trip.step',
   takeOver: 'trip.takeOver',
 };

@@ -12,3 +12,10 @@ export const deliveryLine = (offer) =>
 
 export const platesOf = ({ vehicle, trailer }) =>
   [vehicle.plate, trailer?.plate].filter(Boolean).join(' + ');
+
+/** One end of a search. */
+export const filterName = (town) =>
+  town ? [town.name, town.department].filter(Boolean).join(', ') : t('offers.anywhere');
+
+export const radiusName = ({ name, radiusKm }) =>
+  t(radiusKm ? 'offers.within' : 'offers.onlyTown', { town: name, km: radiusKm });

@@ -39,7 +39,7 @@ export const tracking = {
       dismiss: 'Got it',
     },
     allow: 'Allow location',
-    ready: 'Allowed. Shared only during a trip',
+    ready: 'Allowed. Tracked only during a trip. Offers uses your rough position for the empty km',
     active: 'Sharing your location',
     webOnly: 'In a browser, tracking works only while this page is open.',
     driven: 'Driven',
@@ -108,7 +108,8 @@ export const tracking = {
       dismiss: 'Entendido',
     },
     allow: 'Permitir ubicación',
-    ready: 'Permitida. Solo se comparte durante un viaje',
+    ready:
+      'Permitida. Solo se rastrea durante un viaje. Ofertas usa tu posición aproximada para los km en vacío',
     active: 'Compartiendo tu ubicación',
     webOnly: 'En un navegador, el seguimiento solo funciona con esta página abierta.',
     driven: 'Recorrido',

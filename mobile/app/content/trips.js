@@ -112,7 +112,6 @@ export const trips = {
     wayBack: 'Loads for the way back',
     wayBackHelp: 'Open loads near %{town} for this truck, which is free once it delivers.',
     wayBackNone: 'No open load near %{town} fits this truck yet.',
-    fromDelivery: '%{distance} empty',
 
     cancel: 'Cancel service',
     cancelReason: 'Why are you cancelling?',
@@ -247,7 +246,6 @@ export const trips = {
     wayBackHelp:
       'Cargas abiertas cerca de %{town} para este vehículo, que queda libre al entregar.',
     wayBackNone: 'Aún no hay cargas cerca de %{town} para este vehículo.',
-    fromDelivery: '%{distance} en vacío',
 
     cancel: 'Cancelar servicio',
     cancelReason: '¿Por qué cancelas?',

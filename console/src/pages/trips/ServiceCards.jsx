@@ -5,6 +5,7 @@ import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
 import { termFacts } from '../offers/termFacts';
+import { placeInWords } from './placeInWords';
 import { texts } from './texts';
 
 // The page's title and the People card show these.
@@ -86,7 +87,7 @@ export function Photos({ service: { photos, status, endedAt } }) {
               {photo.isDoubtful && ` · ${t('timeline.doubtful')}`}
             </div>
             {photo.lat !== null && photo.lng !== null && (
-              <div className="muted">{t('photos.at', { point: format.point(photo) })}</div>
+              <div className="muted">{placeInWords(photo, format)}</div>
             )}
             {cameLate(photo) && <Chip tone="warning">{t('photos.late')}</Chip>}
           </Photo>

@@ -4,6 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
+import { placeInWords } from './placeInWords';
 import { PositionAge } from './PositionAge';
 import { texts } from './texts';
 import { TrackMap } from './TrackMap';
@@ -17,22 +18,26 @@ export function Track({ service, row }) {
       <Loadable query={query}>
         {(track) => (
           <>
-            <TrackMap offer={service.offer} track={track} />
+            <TrackMap offer={service.offer} road={service.road} track={track} />
             <div className="spread">
               <span>
                 <strong>{format.distance(track.distanceKm)}</strong> {t('track.driven')}
-                {track.latest && ` · ${t('track.lastAt', { point: format.point(track.latest) })}`}
+                {track.latest &&
+                  ` · ${t('track.lastAt', { point: placeInWords(track.latest, format) })}`}
               </span>
               <PositionAge row={row} />
             </div>
             {track.isDoubtful && <Notice tone="warning">{t('track.doubtful')}</Notice>}
             {track.stops.length > 0 && (
               <ol aria-label={t('track.stops')}>
-                {track.stops.map(({ from, to }, index) => (
+                {track.stops.map(({ from, to, ...point }, index) => (
                   <li key={from}>
                     {t('track.stop', { number: index + 1 })}:{' '}
                     {format.duration((Date.parse(to) - Date.parse(from)) / 60_000)}
-                    <span className="muted"> · {format.window(from, to)}</span>
+                    <span className="muted">
+                      {' '}
+                      · {format.window(from, to)} · {placeInWords(point, format)}
+                    </span>
                   </li>
                 ))}
               </ol>

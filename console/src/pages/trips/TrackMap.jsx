@@ -1,24 +1,29 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
 import { destinationOf, originOf } from '@freight/domain/distance';
+import { pathOf } from '@freight/domain/roads/line';
 import { splitPath } from '@freight/domain/tracking/path';
 import L from 'leaflet';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
 import { pin, useAtlasMap, useLayers } from '../../maps/useAtlasMap';
+import { placeInWords } from './placeInWords';
 import { texts } from './texts';
 
-export function TrackMap({ offer, track }) {
+export function TrackMap({ offer, road, track }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const [container, map] = useAtlasMap();
-  const ends = [originOf(offer), destinationOf(offer)];
+  const planned = useMemo(
+    () => (road ? pathOf(road.line) : [originOf(offer), destinationOf(offer)]),
+    [offer, road],
+  );
 
   // Only at first and for a new route: a position must not undo the agent's zoom.
   const showAll = useEffectEvent(() =>
-    map?.fitBounds([...ends, ...track.path], { padding: [48, 48], maxZoom: 11, animate: false }),
+    map?.fitBounds([...planned, ...track.path], { padding: [48, 48], maxZoom: 11, animate: false }),
   );
-  const route = JSON.stringify(ends);
+  const route = JSON.stringify([originOf(offer), destinationOf(offer)]);
   useEffect(() => void showAll(), [map, route]);
 
   const draw = useCallback(() => {
@@ -27,7 +32,12 @@ export function TrackMap({ offer, track }) {
     const { roads, gaps } = splitPath(path);
     const line = (points, style) => L.polyline(points, { interactive: false, ...style });
     return [
-      line([origin, destination], { color: mapColours.route, weight: 2, dashArray: '5 7' }),
+      line(planned, {
+        color: mapColours.route,
+        weight: 2,
+        dashArray: road ? null : '5 7',
+        isRoute: true,
+      }),
       line(roads, { color: mapColours.driven, weight: 4 }),
       ...gaps.map((gap) =>
         line(gap, { color: mapColours.driven, weight: 4, dashArray: '0.1 9', className: 'gap' }),
@@ -56,11 +66,11 @@ export function TrackMap({ offer, track }) {
         pin(latest, {
           kind: 'truck',
           size: 18,
-          label: t('track.truckAt', { point: format.point(latest) }),
+          label: t('track.truckAt', { point: placeInWords(latest, format) }),
           zIndexOffset: 1000,
         }),
     ].filter(Boolean);
-  }, [offer, track, format, t]);
+  }, [offer, planned, track, format, t]);
   useLayers(map, draw);
 
   return <div ref={container} className="map" />;

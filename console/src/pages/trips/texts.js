@@ -98,7 +98,6 @@ export const texts = {
     title: { en: 'Photos', es: 'Fotos' },
     none: { en: 'No photos have arrived.', es: 'No han llegado fotos.' },
     taken: { en: 'Taken: %{time}', es: 'Tomada: %{time}' },
-    at: { en: 'At %{point}', es: 'En %{point}' },
     late: { en: 'After cancellation', es: 'Tras la cancelación' },
   },
   timeline: {
@@ -115,11 +114,11 @@ export const texts = {
       es: 'Algunas posiciones tienen hora dudosa, así que estas cifras pueden variar.',
     },
     driven: { en: 'driven', es: 'recorridos' },
-    lastAt: { en: 'last at %{point}', es: 'última posición: %{point}' },
+    lastAt: { en: 'last position: %{point}', es: 'última posición: %{point}' },
     stops: { en: 'Stops', es: 'Paradas' },
     stop: { en: 'Stop %{number}', es: 'Parada %{number}' },
     pickup: { en: 'Pickup: %{town}', es: 'Cargue: %{town}' },
     delivery: { en: 'Delivery: %{town}', es: 'Entrega: %{town}' },
-    truckAt: { en: 'Truck at %{point}', es: 'Camión en %{point}' },
+    truckAt: { en: 'Truck: %{point}', es: 'Camión: %{point}' },
   },
 };

@@ -27,6 +27,14 @@ function dashesBetween(from, to, count = DASHES) {
   ]);
 }
 
+// As many pieces as there are dashes, so that the map keeps its children when the road arrives.
+function piecesOf(road) {
+  const startOf = (piece) => Math.floor((piece * (road.length - 1)) / DASHES);
+  return Array.from({ length: DASHES }, (_, piece) =>
+    road.slice(startOf(piece), startOf(piece + 1) + 2).map(toCoordinate),
+  );
+}
+
 function drivenLines(path, view) {
   const { roads, gaps } = splitPath(path);
   const dashesOf = ([from, to]) =>
@@ -52,7 +60,7 @@ function Pinned({ at, ...props }) {
  * Children come and go only at the end of the list, which `zIndex` also orders. On Android one that
  * is inserted takes the place of the next, which is then missing after a visit to another screen.
  */
-export function GoogleMap({ view, origin, destination, path, position, stops }) {
+export function GoogleMap({ view, origin, destination, road, path, position, stops }) {
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
   const { south, north, west, east } = view.bounds;
@@ -87,8 +95,8 @@ export function GoogleMap({ view, origin, destination, path, position, stops }) 
       toolbarEnabled={false}
       moveOnMarkerPress={false}
     >
-      {dashesBetween(origin, destination).map((dash, index) => (
-        <Polyline key={index} coordinates={dash} strokeColor={mapColours.route} strokeWidth={2} />
+      {(road ? piecesOf(road) : dashesBetween(origin, destination)).map((line, index) => (
+        <Polyline key={index} coordinates={line} strokeColor={mapColours.route} strokeWidth={2} />
       ))}
       <Pinned at={origin} title={origin.name} zIndex={1}>
         <OriginMark />

@@ -8,7 +8,8 @@ import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { fonts } from '../../design-system';
 import { scaleBarOf, svgLine } from './mapView';
 import { DestinationMark, OriginMark, StopMark, TruckMark } from './marks';
-import { END_FONT_SIZE, layOutLand, layOutNames } from './outlineScene';
+import { END_FONT_SIZE, layOutNames } from './outlineNames';
+import { layOutLand } from './outlineScene';
 
 const PIN_BOX = 40;
 const FOOTNOTE = { fontSize: 9, fill: mapColours.townName };
@@ -34,14 +35,14 @@ function Pinned({ at: { x, y }, children, testID }) {
 }
 
 /** The bundled map: coast, borders and towns. It needs no key and no signal. */
-export function OutlineMap({ view, origin, destination, path, position, stops }) {
+export function OutlineMap({ view, origin, destination, road, path, position, stops }) {
   const { width, height } = view.size;
   const { abroad, home, settlements } = useMemo(() => layOutLand(view), [view]);
   const [driven, unseen] = useMemo(() => {
     const { roads, gaps } = splitPath(path);
     return [roads, gaps].map((lines) => lines.map((line) => svgLine(line, view)).join(''));
   }, [path, view]);
-  const { ends, towns } = layOutNames(view, { origin, destination, path, position });
+  const { ends, towns } = layOutNames(view, { origin, destination, road, path, position, stops });
   const scale = scaleBarOf(view, width / 5);
 
   return (
@@ -52,11 +53,12 @@ export function OutlineMap({ view, origin, destination, path, position, stops })
         <Path d={home} fill={mapColours.home} stroke={mapColours.border} {...ROUNDED} />
         <Path d={settlements} fill={mapColours.settlement} />
         <Path
-          d={svgLine([origin, destination], view)}
+          testID={road ? 'map-road' : undefined}
+          d={svgLine(road ?? [origin, destination], view)}
           fill="none"
           stroke={mapColours.route}
           strokeWidth={2}
-          strokeDasharray="5 7"
+          strokeDasharray={road ? undefined : '5 7'}
           {...ROUNDED}
         />
         {path.length > 1 && (

@@ -1,3 +1,4 @@
+import { pathOf } from '@freight/domain/roads/line';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../design-system';
@@ -28,13 +29,14 @@ function useDrawing() {
 }
 
 /**
- * A route as a dashed line, with the driven `path` and its gaps, the `stops` and the truck's
- * `position`. Points are `{lat, lng}`; the two ends also have a `name`.
- * `label` is what a screen reader says.
+ * A route along its road's `line`, or straight and dashed without one, with the driven `path` and
+ * its gaps, the `stops` and the truck's `position`. Points are `{lat, lng}`; the two ends also have
+ * a `name`. `label` is what a screen reader says.
  */
 export function RouteMap({
   origin,
   destination,
+  line,
   path = NONE,
   position = null,
   stops = NONE,
@@ -43,8 +45,9 @@ export function RouteMap({
 }) {
   const Drawing = useDrawing();
   const [width, setWidth] = useState(0);
+  const road = line ? pathOf(line) : null;
   const { south, north, west, east } = boundsOf(
-    [origin, destination].concat(path, stops, position ?? NONE),
+    [origin, destination].concat(road ?? NONE, path, stops, position ?? NONE),
   );
   const view = useMemo(
     () => fitView({ south, north, west, east }, { width, height }),
@@ -60,7 +63,7 @@ export function RouteMap({
       onLayout={({ nativeEvent }) => setWidth(Math.ceil(nativeEvent.layout.width))}
     >
       {Drawing && width > 0 && (
-        <Drawing {...{ view, origin, destination, path, position, stops }} />
+        <Drawing {...{ view, origin, destination, road, path, position, stops }} />
       )}
     </View>
   );

@@ -27,7 +27,11 @@ export function ListHeading({ count, hasMore, sort, onSort }) {
       <Sheet visible={open} title={t('offers.sortBy')} onClose={() => setOpen(false)}>
         <OptionList
           label={t('offers.sortBy')}
-          options={OFFER_SORTS.map((value) => ({ value, label: t(`offers.sorts.${value}`) }))}
+          options={OFFER_SORTS.map((value) => ({
+            value,
+            label: t(`offers.sorts.${value}`),
+            description: value === 'netPerKm' && t('offers.netPerKmHelp'),
+          }))}
           value={sort}
           onChange={(value) => {
             setOpen(false);

@@ -17,15 +17,18 @@ function routeWidth({ originCity, destCity }) {
 export const formatPayPerKm = (offer) =>
   t('offers.perKm', { amount: formatMoney(payPerKm(offer), offer.currency) });
 
+const formatNetPerKm = (offer) =>
+  t('offers.netPerKm', { amount: formatMoney(payPerKm(offer, offer.emptyKm), offer.currency) });
+
 /** The head of a list card. With large text or a long name, the pay drops under the route. */
-export function RouteAndPay({ offer }) {
+export function RouteAndPay({ offer, showsNet }) {
   return (
     <View style={styles.row}>
       <Stops offer={offer} style={[styles.stops, { flexBasis: routeWidth(offer) }]} />
       <View style={styles.pay}>
         <Text variant="cardTitle">{formatMoney(offer.payAmount, offer.currency)}</Text>
         <Text variant="label" color="link">
-          {formatPayPerKm(offer)}
+          {showsNet && offer.emptyKm != null ? formatNetPerKm(offer) : formatPayPerKm(offer)}
         </Text>
       </View>
     </View>

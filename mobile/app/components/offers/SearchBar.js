@@ -1,17 +1,20 @@
 import { dateToDay, dayToDate } from '@freight/domain/text/times';
 import { BODY_TYPES } from '@freight/domain/vocabulary';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { formatDay } from '../../content/format';
+import { formatDay, formatDistance } from '../../content/format';
+import { filterName, radiusName } from '../../content/terms';
 import { BarText, colors, radius, shadows, sizes, space, Text } from '../../design-system';
 import { Button, DateField, IconButton, OptionList, Pill, Touchable } from '../base';
 import { Sheet } from '../feedback';
 import { TownSheet } from './TownSheet';
 
 const LISTED_DAYS = 4;
+const RADII_KM = [null, 30, 60, 100];
 
 function daysFrom(today) {
   return Array.from({ length: LISTED_DAYS }, (_, ahead) => {
@@ -22,9 +25,7 @@ function daysFrom(today) {
 }
 
 function TownButton({ label, town, onPress, onClear }) {
-  const text = town
-    ? [town.name, town.department].filter(Boolean).join(', ')
-    : t('offers.anywhere');
+  const text = filterName(town);
   return (
     <View style={styles.end}>
       <Touchable label={`${label}: ${text}`} style={styles.town} onPress={onPress}>
@@ -60,7 +61,7 @@ function MenuPill({ name, chosen, onPress }) {
 }
 
 /** The filters of the Offers list. `onChange` gets those that changed. */
-export function SearchBar({ search, today, onChange }) {
+export function SearchBar({ search, today, onChange, onOpenLanes }) {
   const [open, setOpen] = useState(null);
   const sheetOf = (name) => ({ visible: open === name, onClose: () => setOpen(null) });
   const choose = (name) => (value) => {
@@ -90,6 +91,19 @@ export function SearchBar({ search, today, onChange }) {
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.pills}
         >
+          {search.origin && !search.origin.isUnlisted && (
+            <MenuPill
+              name={t('offers.radius')}
+              chosen={search.origin.radiusKm && `+${formatDistance(search.origin.radiusKm)}`}
+              onPress={() => setOpen('radius')}
+            />
+          )}
+          <Pill
+            icon={Bookmark}
+            title={t('offers.lanes.title')}
+            aria-pressed={undefined}
+            onPress={onOpenLanes}
+          />
           <MenuPill
             name={t('offers.date')}
             chosen={search.date && formatDay(search.date)}
@@ -111,6 +125,19 @@ export function SearchBar({ search, today, onChange }) {
       {['origin', 'destination'].map((end) => (
         <TownSheet key={end} {...sheetOf(end)} title={t(`offers.${end}`)} onChoose={choose(end)} />
       ))}
+      <Sheet {...sheetOf('radius')} title={t('offers.radiusTitle')}>
+        {search.origin && (
+          <OptionList
+            label={t('offers.radiusTitle')}
+            options={RADII_KM.map((radiusKm) => ({
+              value: radiusKm,
+              label: radiusName({ ...search.origin, radiusKm }),
+            }))}
+            value={search.origin.radiusKm ?? null}
+            onChange={(radiusKm) => choose('origin')({ ...search.origin, radiusKm })}
+          />
+        )}
+      </Sheet>
       <Sheet {...sheetOf('bodyType')} title={t('offers.bodyType')}>
         <OptionList
           label={t('offers.bodyType')}

@@ -7,7 +7,8 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { currentFormat, formatDistance, formatMoney } from '../../content/format';
+import { t } from '../../content';
+import { currentFormat, formatMoney } from '../../content/format';
 import { deliveryLine, pickupLine } from '../../content/terms';
 import { Text } from '../../design-system';
 import { DetailRow, RowsCard } from '../base';
@@ -29,11 +30,16 @@ export function Pay({ offer }) {
     <View>
       <Text variant="figure">{formatMoney(offer.payAmount, offer.currency)}</Text>
       <Text color="secondaryText">
-        {`${formatDistance(offer.distanceKm)} · `}
+        {`${currentFormat().loadedDistance(offer)} · `}
         <Text weight="medium" color="link">
           {formatPayPerKm(offer)}
         </Text>
       </Text>
+      {offer.road && (
+        <Text variant="caption" color="secondaryText">
+          {t('offers.driving', { time: currentFormat().drivingTime(offer.road.drivingMinutes) })}
+        </Text>
+      )}
     </View>
   );
 }

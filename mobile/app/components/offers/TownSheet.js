@@ -2,23 +2,15 @@ import { LIMITS } from '@freight/domain/limits';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { sizes } from '../../design-system';
 import { MenuRow, TextField } from '../base';
 import { Sheet } from '../feedback';
+import { useAtlas } from '../maps/useAtlas';
 
 const SUGGESTIONS = 6;
-
-// Loaded only now, to keep the start quick. Without it, a typed name can still be searched.
-function useAtlas() {
-  const [atlas, setAtlas] = useState(null);
-  useEffect(() => {
-    import('../maps/atlas').then(setAtlas, () => {});
-  }, []);
-  return atlas;
-}
 
 const asFilter = ({ name, department, needsDepartment }) =>
   needsDepartment ? { name, department } : { name };
@@ -29,7 +21,7 @@ function TownSearch({ onChoose }) {
   const typed = text.trim();
   const towns =
     (typed ? atlas?.findTowns(typed, SUGGESTIONS) : atlas?.TOWNS.slice(0, SUGGESTIONS)) ?? [];
-  const asTyped = typed ? { name: typed } : null;
+  const asTyped = typed ? { name: typed, isUnlisted: true } : null;
   return (
     <>
       <TextField

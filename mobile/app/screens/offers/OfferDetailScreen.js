@@ -16,7 +16,7 @@ import { OfferSkeleton } from '../../components/offers/OfferSkeleton';
 import { CargoCard, Pay, Schedule } from '../../components/offers/Terms';
 import { VehicleChoice } from '../../components/offers/VehicleChoice';
 import { t } from '../../content';
-import { formatDistance } from '../../content/format';
+import { currentFormat } from '../../content/format';
 import { platesOf, routeName } from '../../content/terms';
 import { BarText, space, tones } from '../../design-system';
 import { useAccept } from '../../hooks/offers/useAccept';
@@ -24,8 +24,7 @@ import { useOffer } from '../../hooks/offers/useOffer';
 import { useVehicleChoice } from '../../hooks/offers/useVehicleChoice';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
-import { emptyKm } from '../../services/features/offers/figures';
-import { selectPosition } from '../../services/features/offers/slice';
+import { selectEmptyKm } from '../../services/features/offers/slice';
 import { selectLoad } from '../../services/kernel/sync/slice';
 import { selectActiveTrips } from '../../services/features/trips/selectors';
 
@@ -64,7 +63,7 @@ function ChosenVehicle({ choice, onChange, onGoToVehicles }) {
 
 function OfferDetail({ offer, navigation }) {
   const online = useOnline();
-  const position = useSelector(selectPosition);
+  const emptyKm = useSelector((state) => selectEmptyKm(state, offer.id));
   const ownTrip = useSelector(selectActiveTrips).find((trip) => trip.offerId === offer.id);
   const choice = useVehicleChoice(offer);
   const [accept, accepting] = useAccept(offer, choice);
@@ -126,7 +125,7 @@ function OfferDetail({ offer, navigation }) {
       <RouteMap
         origin={{ ...originOf(offer), name: offer.originCity }}
         destination={{ ...destinationOf(offer), name: offer.destCity }}
-        height={180}
+        line={offer.road?.line}
         label={t('offers.map', { origin: offer.originCity, destination: offer.destCity })}
       />
       <Card>
@@ -135,11 +134,11 @@ function OfferDetail({ offer, navigation }) {
         <Schedule offer={offer} />
       </Card>
       <CargoCard offer={offer}>
-        {position && (
+        {emptyKm != null && (
           <DetailRow
             icon={LocateFixed}
             label={t('offers.emptyLabel')}
-            value={formatDistance(emptyKm(offer, position))}
+            value={currentFormat().roughDistance(emptyKm)}
             note={t('offers.emptyNote')}
           />
         )}

@@ -3,32 +3,31 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, contentStyle, IconButton, pullToRefresh, Screen } from '../../components/base';
-import { EmptyState, ErrorState, Notice, toast } from '../../components/feedback';
+import { EmptyState, ErrorState, Notice, Sheet, toast } from '../../components/feedback';
 import { ListHeading } from '../../components/offers/ListHeading';
 import { MoreRows } from '../../components/offers/MoreRows';
 import { OfferCard } from '../../components/offers/OfferCard';
 import { OfferSkeleton } from '../../components/offers/OfferSkeleton';
 import { SearchBar } from '../../components/offers/SearchBar';
 import { t } from '../../content';
-import { formatAge, formatDistance } from '../../content/format';
+import { formatAge } from '../../content/format';
 import { radius, shadows, space } from '../../design-system';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { usePaging } from '../../hooks/usePaging';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { emptyKm } from '../../services/features/offers/figures';
 import { hasFilters, NO_FILTERS, searchKey } from '../../services/features/offers/search';
 import {
   selectHasNewOffers,
   selectOfferList,
-  selectPosition,
   selectSavedSearch,
   selectSearch,
 } from '../../services/features/offers/slice';
+import { SavedLanes } from './SavedLanes';
 
 function NoOffers({ list, search, load }) {
   const { changeSearch } = useCommands().offers;
@@ -71,12 +70,12 @@ export function OffersScreen({ navigation }) {
   const { offers } = useCommands();
   const search = useSelector(selectSearch);
   const list = useSelector(selectOfferList);
-  const position = useSelector(selectPosition);
   const hasNews = useSelector(selectHasNewOffers);
   const online = useOnline();
   const today = useToday();
   const load = useRefresher('offers');
   const paging = usePaging(offers.loadMore);
+  const [areLanesOpen, setLanesOpen] = useState(false);
   const rows = useRef(null);
   useScrollToTop(rows);
 
@@ -89,11 +88,14 @@ export function OffersScreen({ navigation }) {
     (offerId) => navigation.navigate('OfferDetail', { offerId }),
     [navigation],
   );
-  const away = (offer) =>
-    position && t('offers.empty', { distance: formatDistance(emptyKm(offer, position)) });
 
   async function sortBy(sort) {
     if (!(await offers.sortBy(sort))) toast(t('offers.nearestNeedsLocation'), { tone: 'error' });
+  }
+
+  function chooseLane(ends) {
+    setLanesOpen(false);
+    offers.changeSearch(ends);
   }
 
   function refreshFromTop() {
@@ -128,13 +130,30 @@ export function OffersScreen({ navigation }) {
         />
       }
     >
-      <SearchBar search={search} today={today} onChange={offers.changeSearch} />
+      <SearchBar
+        search={search}
+        today={today}
+        onChange={offers.changeSearch}
+        onOpenLanes={() => setLanesOpen(true)}
+      />
+      <Sheet
+        visible={areLanesOpen}
+        title={t('offers.lanes.title')}
+        onClose={() => setLanesOpen(false)}
+      >
+        <SavedLanes search={search} onChoose={chooseLane} />
+      </Sheet>
       <FlatList
         ref={rows}
         data={list?.offers}
         keyExtractor={(offer) => offer.id}
         renderItem={({ item }) => (
-          <OfferCard offer={item} away={away(item)} today={today} onOpen={open} />
+          <OfferCard
+            offer={item}
+            showsNet={search.sort === 'netPerKm'}
+            today={today}
+            onOpen={open}
+          />
         )}
         initialNumToRender={4}
         windowSize={9}

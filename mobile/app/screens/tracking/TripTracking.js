@@ -4,6 +4,7 @@ import { isRunning } from '@freight/domain/tripFlow';
 import { useFocusEffect } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import SignalLow from 'lucide-react-native/icons/signal-low';
 import { useCallback } from 'react';
@@ -11,6 +12,7 @@ import { useSelector } from 'react-redux';
 import { Button, Card, Chip, Fact } from '../../components/base';
 import { Notice } from '../../components/feedback';
 import { RouteMap } from '../../components/maps/RouteMap';
+import { useWhereabouts } from '../../components/maps/useAtlas';
 import { ownFigures, TrackFigures } from '../../components/tracking/TrackFigures';
 import { t } from '../../content';
 import { formatAge, formatDistance, formatNumber } from '../../content/format';
@@ -76,11 +78,13 @@ function ServedTracking({ status, track, now }) {
 }
 
 /** The live map and its figures: this phone's own while it drives the trip, else the server's. */
-export function TripTracking({ trip: { id, status, offer } }) {
+export function TripTracking({ trip: { id, status, offer, road } }) {
   const { tracking } = useCommands();
   const { own, trouble, now } = useOwnTracking();
   const track = useSelector((state) => selectKnownTrack(state, id));
   const isOwn = own?.serviceId === id;
+  const position = isOwn ? own.position : track?.latest;
+  const place = useWhereabouts(position);
 
   useFocusEffect(
     useCallback(
@@ -95,12 +99,18 @@ export function TripTracking({ trip: { id, status, offer } }) {
       <RouteMap
         origin={{ ...originOf(offer), name: origin }}
         destination={{ ...destinationOf(offer), name: destination }}
+        line={road?.line}
         path={isOwn ? own.path : track?.path}
-        position={isOwn ? own.position : track?.latest}
+        position={position}
         stops={track?.stops}
         label={t('tracking.map', { origin, destination })}
       />
       <Card>
+        {place && (
+          <Fact icon={MapPin} color="text">
+            {place}
+          </Fact>
+        )}
         {isOwn ? (
           <OwnTracking {...{ own, trouble, now }} />
         ) : (

@@ -10,6 +10,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Divider, Section } from '../../components/base';
+import { useWhereabouts } from '../../components/maps/useAtlas';
 import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
 import { t } from '../../content';
 import { formatTakenAt } from '../../content/format';
@@ -28,19 +29,15 @@ const neededKinds = (trip, isDriver) =>
 const photosOf = (trip, kind) =>
   trip.photos.filter((photo) => photo.kind === kind && !photo.refusal);
 
-const captionOf = ({ lat, lng, ...photo }) =>
-  [formatTakenAt(photo), lat != null && `${lat.toFixed(4)}, ${lng.toFixed(4)}`]
-    .filter(Boolean)
-    .join(' · ');
-
 function TripPhoto({ trip, photo, isDriver }) {
   const remove = usePhotoRemoval(useCommands().trips.removePhoto);
+  const place = useWhereabouts(photo);
   const mayRemove = isDriver && !removePhotoRefusal(trip, photo);
   return (
     <PhotoThumbnail
       mediaId={photo.mediaId}
       label={t(`labels.photoKind.${photo.kind}`)}
-      caption={captionOf(photo)}
+      caption={[formatTakenAt(photo), place].filter(Boolean).join(' · ')}
       size={TILE}
       style={styles.photo}
       onRemove={mayRemove ? () => remove(trip.id, photo.id) : undefined}

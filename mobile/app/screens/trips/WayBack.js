@@ -1,15 +1,12 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { destinationOf } from '@freight/domain/distance';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { Section } from '../../components/base';
 import { OfferCard } from '../../components/offers/OfferCard';
 import { t } from '../../content';
-import { formatDistance } from '../../content/format';
 import { Text } from '../../design-system';
 import { noting } from '../../device/errorLog';
 import { useCommands, useOnline } from '../../hooks/useCore';
-import { emptyKm } from '../../services/features/offers/figures';
 import { selectWayBack } from '../../services/features/offers/slice';
 
 /** Open loads near the trip's destination. Until they have loaded, there is no such section. */
@@ -25,10 +22,6 @@ export function WayBack({ trip }) {
   );
   if (!offers) return null;
 
-  function away(offer) {
-    const km = emptyKm(offer, destinationOf(trip.offer));
-    return km >= 1 && t('trips.fromDelivery', { distance: formatDistance(km) });
-  }
   return (
     <Section title={t('trips.wayBack')}>
       <Text variant="caption" color="secondaryText">
@@ -40,7 +33,6 @@ export function WayBack({ trip }) {
         <OfferCard
           key={offer.id}
           offer={offer}
-          away={away(offer)}
           onOpen={(offerId) => navigation.push('OfferDetail', { offerId })}
         />
       ))}

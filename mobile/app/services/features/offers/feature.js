@@ -1,15 +1,14 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 
-import { selectTrip } from '../trips/selectors.js';
 import { notifierFeature } from '../notifier/feature.js';
 import { trackingFeature } from '../tracking/feature.js';
 import { tripsFeature } from '../trips/feature.js';
 import { keepOffersCached } from './cache.js';
 import { spareHintsOnTheRoad } from './hints.js';
 import { startListing } from './listing.js';
+import { startSavedLanes } from './savedLanes.js';
 import { offerActions, offersSlice } from './slice.js';
 import { startWatching } from './watching.js';
-import { bestForWayBack, wayBackParams } from './wayBack.js';
 
 const CLOSING_REFUSALS = ['offer_taken', 'offer_withdrawn', 'offer_expired'];
 
@@ -18,11 +17,11 @@ async function start(session) {
   const closedDuringFetches = new Set();
 
   // A slow answer may still list an offer that was taken while it travelled.
-  async function fetchOpenOffers(params) {
+  async function fetchOpenOffers(params, path = '/offers') {
     const closed = new Set();
     closedDuringFetches.add(closed);
     try {
-      const { items, nextCursor } = await api.get('/offers', params);
+      const { items, nextCursor } = await api.get(path, params);
       return { offers: items.filter(({ id }) => !closed.has(id)), nextCursor };
     } finally {
       closedDuringFetches.delete(closed);
@@ -47,6 +46,7 @@ async function start(session) {
 
   return {
     ...startListing(session, { fetchOpenOffers }),
+    ...startSavedLanes(session),
     reloadOffer,
     watch,
 
@@ -63,9 +63,7 @@ async function start(session) {
     },
 
     async loadWayBack(serviceId) {
-      const trip = selectTrip(store.getState(), serviceId);
-      const page = await fetchOpenOffers(wayBackParams(trip));
-      const offers = bestForWayBack(trip, page.offers);
+      const { offers } = await fetchOpenOffers({}, `/services/${serviceId}/way-back`);
       store.dispatch(offerActions.wayBackLoaded({ serviceId, offers }));
     },
   };

@@ -1,10 +1,15 @@
 import { LIMITS } from '@freight/domain/limits';
+import { SORTS_BY_POSITION } from '@freight/domain/vocabulary';
 
 import { createSharedWork } from '../../kernel/sync/sharedWork.js';
+import { waitAtMost } from '../../kernel/timing.js';
 import { DEFAULT_SEARCH, searchKey, searchParams } from './search.js';
 import { offerActions, selectOfferList, selectSearch } from './slice.js';
 
 const PAGE = 20;
+const POSITION_WAIT_MS = 200;
+
+const needsPosition = ({ sort }) => SORTS_BY_POSITION.includes(sort);
 
 // About a kilometre: enough for an empty distance, and no address in the server's logs.
 const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) });
@@ -14,12 +19,11 @@ export function startListing({ device, clock, store, refreshers }, { fetchOpenOf
   const latestAsks = new Map();
   const sharePage = createSharedWork();
   let stopWaiting = () => {};
+  let position = null;
 
   async function locate() {
     const found = await device.location.lastKnownPlace();
-    const position = found && roughly(found);
-    store.dispatch(offerActions.positionFound(position));
-    return position;
+    position = found && roughly(found);
   }
 
   function changeSearch(changes) {
@@ -38,10 +42,11 @@ export function startListing({ device, clock, store, refreshers }, { fetchOpenOf
     latestAsks.set(key, ask);
     store.dispatch(offerActions.newsFetched());
 
-    const locating = locate();
-    const measuredFrom = search.sort === 'nearest' ? await locating : undefined;
-    if (measuredFrom === null) {
-      if (selectSearch(store.getState()).sort === 'nearest')
+    // Any list shows the empty drive, but only those that are sorted by it wait for a slow answer.
+    await (needsPosition(search) ? locate() : waitAtMost(POSITION_WAIT_MS, locate()));
+    const measuredFrom = position;
+    if (needsPosition(search) && !measuredFrom) {
+      if (needsPosition(selectSearch(store.getState())))
         changeSearch({ sort: DEFAULT_SEARCH.sort });
       return;
     }
@@ -71,9 +76,9 @@ export function startListing({ device, clock, store, refreshers }, { fetchOpenOf
     await sharePage(list.key + list.nextCursor, () => loadPage(list));
   }
 
-  /** Returns false when the phone will not say where it is. Only this sort asks for permission. */
+  /** Returns false when the phone will not say where it is. Only this asks for permission. */
   async function sortBy(sort) {
-    if (sort === 'nearest' && !(await device.location.findPlace())) return false;
+    if (needsPosition({ sort }) && !(await device.location.findPlace())) return false;
     changeSearch({ sort });
     return true;
   }

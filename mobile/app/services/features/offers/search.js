@@ -1,4 +1,4 @@
-/** `origin` and `destination` are `{name, department?}`; `date` is a `YYYY-MM-DD` day. */
+/** Each end is `{name, department?}`, and `origin` may have a `radiusKm`. `date` is `YYYY-MM-DD`. */
 export const NO_FILTERS = {
   origin: null,
   destination: null,
@@ -11,12 +11,29 @@ export const DEFAULT_SEARCH = { ...NO_FILTERS, sort: 'pickup' };
 
 export const hasFilters = (search) => Object.keys(NO_FILTERS).some((name) => search[name]);
 
-/** A search as `GET /offers` takes it. */
-export const searchParams = ({ origin, destination, bodyType, date, fitsMyVehicles, sort }) => ({
+/** A search's two ends, as the server takes them. */
+export const laneOf = ({ origin, destination }) => ({
   origin: origin?.name,
-  originDepartment: origin?.department,
+  originDepartment: origin?.department ?? undefined,
+  originRadiusKm: origin?.radiusKm ?? undefined,
   destination: destination?.name,
-  destDepartment: destination?.department,
+  destDepartment: destination?.department ?? undefined,
+});
+
+export const endsOf = (lane) => ({
+  origin: lane.origin
+    ? { name: lane.origin, department: lane.originDepartment, radiusKm: lane.originRadiusKm }
+    : null,
+  destination: lane.destination
+    ? { name: lane.destination, department: lane.destDepartment }
+    : null,
+});
+
+export const isSameLane = (a, b) => JSON.stringify(laneOf(a)) === JSON.stringify(laneOf(b));
+
+/** A search as `GET /offers` takes it. */
+export const searchParams = ({ bodyType, date, fitsMyVehicles, sort, ...ends }) => ({
+  ...laneOf(ends),
   bodyType: bodyType ?? undefined,
   date: date ?? undefined,
   fitsMyVehicles: fitsMyVehicles || undefined,

@@ -18,6 +18,12 @@ const findListed = (state, id) =>
     .flatMap((list) => list.offers)
     .find((offer) => offer.id === id);
 
+// The empty distance comes with the list, and holds for as long as the pickup stays where it is.
+function relisted({ emptyKm, originLat, originLng }, offer) {
+  const hasMoved = offer.originLat !== originLat || offer.originLng !== originLng;
+  return hasMoved ? offer : { ...offer, emptyKm };
+}
+
 export const offersSlice = createSlice({
   name: 'offers',
   initialState: {
@@ -28,7 +34,6 @@ export const offersSlice = createSlice({
     wayBack: {},
     // The offers on a detail screen, by id, whatever their status; null when there is no such offer.
     watched: {},
-    position: null,
     hasNews: false,
   },
   reducers: {
@@ -37,9 +42,6 @@ export const offersSlice = createSlice({
     },
     searchChanged(state, { payload: changes }) {
       Object.assign(state.search, changes);
-    },
-    positionFound(state, { payload: position }) {
-      state.position = position;
     },
     listLoaded(state, { payload: list }) {
       const others = state.lists.filter(({ key }) => key !== list.key);
@@ -57,7 +59,9 @@ export const offersSlice = createSlice({
       state.wayBack[serviceId] = { offers };
     },
     offerWatched(state, { payload: id }) {
-      state.watched[id] = findListed(state, id) ?? state.watched[id];
+      const listed = findListed(state, id);
+      // A copy that was watched before has its road too.
+      if (listed && listed.version !== state.watched[id]?.version) state.watched[id] = listed;
     },
     offerLoaded(state, { payload: offer }) {
       if (state.watched[offer.id]?.version > offer.version) return;
@@ -65,7 +69,7 @@ export const offersSlice = createSlice({
       if (offer.status !== 'open') return unlist(state, offer.id);
       for (const { offers } of listsOf(state)) {
         const index = offers.findIndex(({ id }) => id === offer.id);
-        if (offers[index]?.version < offer.version) offers[index] = offer;
+        if (offers[index]?.version < offer.version) offers[index] = relisted(offers[index], offer);
       }
     },
     offerMissed(state, { payload: id }) {
@@ -85,7 +89,6 @@ export const offersSlice = createSlice({
 export const offerActions = offersSlice.actions;
 
 export const selectSearch = (state) => state.offers.search;
-export const selectPosition = (state) => state.offers.position;
 export const selectHasNewOffers = (state) => state.offers.hasNews;
 
 /** The list of the current search, or undefined while the phone has none. */
@@ -93,6 +96,9 @@ export function selectOfferList({ offers: { lists, search } }) {
   const key = searchKey(search);
   return lists.find((list) => list.key === key);
 }
+
+export const selectEmptyKm = (state, id) =>
+  selectOfferList(state)?.offers.find((offer) => offer.id === id)?.emptyKm;
 
 /** The latest search that can be shown without a connection. */
 export const selectSavedSearch = (state) =>

@@ -27,6 +27,7 @@ export function createApi({ send, tokens, now }) {
     request,
     get,
     post: (url, data = {}) => request({ method: 'post', url, data }),
+    patch: (url, data) => request({ method: 'patch', url, data }),
     put: (url, data) => request({ method: 'put', url, data }),
     delete: (url) => request({ method: 'delete', url }),
     /** The sign-in by which the server knows this phone. */
