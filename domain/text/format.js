@@ -23,7 +23,7 @@ export function createFormat({ language, region, now }) {
     /** An estimate, so to five minutes, and to half an hour from two hours on. */
     drivingTime(minutes) {
       const step = minutes < 120 ? 5 : 30;
-      return `≈\u00a0${times.duration(Math.max(step, Math.round(minutes / step) * step))}`;
+      return `~${times.duration(Math.max(step, Math.round(minutes / step) * step))}`;
     },
     /** "12 km from Ibagué", for the atlas's `whereabouts`. */
     whereabouts: ({ town, km }) =>

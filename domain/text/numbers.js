@@ -31,7 +31,7 @@ export function numberFormats({ language, region }) {
   }
 
   const distance = (km, decimals = km < 10 ? 1 : 0) => `${number(km, decimals)} km`;
-  const roughDistance = (km) => `≈\u00a0${distance(km, 0)}`;
+  const roughDistance = (km) => `~${distance(km, 0)}`;
 
   return {
     number,

@@ -1,5 +1,7 @@
+import { townsNamed } from '@freight/domain/atlas/search';
 import { offerRefusal } from '@freight/domain/eligibility';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { foldText } from '@freight/domain/foldText';
+import { and, eq, gte, lt, or, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { offers } from '../db/schema/offers.js';
 import { trips } from '../db/schema/trips.js';
@@ -29,6 +31,12 @@ function hasStatus(status, now) {
   return and(eq(offers.status, 'open'), compare(offers.pickupTo, new Date(now)));
 }
 
+// A town is stored under one of its names.
+function matches(search) {
+  const texts = new Set([search, ...townsNamed(search).map((town) => town.name)].map(foldText));
+  return or(...[...texts].map((text) => mentions(text, searchedText)));
+}
+
 /** Newest first. */
 export async function listOffers({ db, now }, { status, search, limit, cursor }) {
   const at = now();
@@ -37,11 +45,7 @@ export async function listOffers({ db, now }, { status, search, limit, cursor })
   });
   const rows = await selectOffers(db)
     .where(
-      and(
-        status ? hasStatus(status, at) : undefined,
-        search ? mentions(search, searchedText) : undefined,
-        where,
-      ),
+      and(status ? hasStatus(status, at) : undefined, search ? matches(search) : undefined, where),
     )
     .orderBy(...orderBy)
     .limit(limit + 1);

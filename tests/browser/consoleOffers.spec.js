@@ -32,7 +32,7 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
 
   await fillIn(page, typedOffer(day));
   await expect(field(page, 'Distance (km)')).toHaveValue('');
-  await expect(field(page, 'Distance (km)')).toHaveAccessibleDescription(/≈\s439 km, ≈\s13 h 30/);
+  await expect(field(page, 'Distance (km)')).toHaveAccessibleDescription(/~439 km, ~13 h 30/);
   const deadline = await field(page, 'Deliver by').inputValue();
   await fillIn(page, { 'Deliver by': `${day}T12:00` });
   await expect(page.getByText('No truck could deliver by then')).toBeVisible();

@@ -49,7 +49,7 @@ test('filters narrow the list, and sorts order it', async ({ page, server }) => 
     await expect(offerCard(page).first()).toContainText(fact);
   }
   await expect(offerCard(page).first()).toContainText(
-    '≈ 461 km empty · 415 km loadedFlatbed · 12,000 kg · Sugar',
+    '~461 km empty · 415 km loadedFlatbed · 12,000 kg · Sugar',
   );
 
   for (const [sort, ...order] of [
@@ -120,7 +120,7 @@ test('a radius widens the origin, the lane is saved, and its load shows the road
   await expectCards(page, 'Funza');
 
   await offerCard(page).click();
-  await expect(page.getByText(/≈\s1\d h.* of driving/)).toBeVisible();
+  await expect(page.getByText(/~1\d h.* of driving/)).toBeVisible();
   await expect(page.getByTestId('map-road')).toHaveAttribute('d', /(L[^L]+){10}/);
 });
 

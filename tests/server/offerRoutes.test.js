@@ -130,6 +130,8 @@ test('a filter finds a town under each of its names, and its neighbours within a
   await assertFinds({ origin: 'Robles' }, 'La Paz, Cesar');
   await assertFinds({ origin: 'Bogotá', originDepartment: 'Cundinamarca' }, 'Bogotá');
   await assertFinds({ origin: 'Bogotá', originRadiusKm: 30 }, 'Bogotá', 'Funza', '25473');
+  const inConsole = await allPages(agent, '/ops/offers?search=Santiago+de+Cali');
+  assert.ok(idsOf(inConsole).includes(ids['Santiago de Cali']));
   await assertSays(agent.get('/offers?origin=La+Paz&originRadiusKm=30'), 'origin', /Several/);
 });
 

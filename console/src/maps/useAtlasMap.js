@@ -38,10 +38,18 @@ function drawLand(map) {
   draw(HOME_RINGS, mapColours.home);
 }
 
+function boxesOfControls(container) {
+  const { x, y } = container.getBoundingClientRect();
+  return [...container.querySelectorAll('.leaflet-control')].map((control) => {
+    const { left, right, top, bottom } = control.getBoundingClientRect();
+    return { left: left - x, right: right - x, top: top - y, bottom: bottom - y };
+  });
+}
+
 function keepTownsNamed(map) {
   const names = L.layerGroup().addTo(map);
   map.on('moveend redrawn', () => {
-    const occupied = [];
+    const occupied = boxesOfControls(map.getContainer());
     const lines = [];
     map.eachLayer((layer) => {
       if (layer.options.isRoute) lines.push(layer.getLatLngs());

@@ -23,6 +23,7 @@ export const offers = {
     within: 'Up to %{km} km around %{town}',
     lanes: {
       title: 'My lanes',
+      why: 'Save the lanes that you usually drive. You can then be notified of those alone.',
       from: 'From %{origin}',
       to: 'To %{destination}',
       howToSave:
@@ -58,6 +59,7 @@ export const offers = {
     perKm: '%{amount}/km',
     netPerKm: '%{amount}/km with empty',
     empty: '%{distance} empty',
+    pickupNearby: 'Pickup nearby',
     loaded: '%{distance} loaded',
     driving: '%{time} of driving, plus rest',
     emptyLabel: 'Empty to pickup',
@@ -130,6 +132,7 @@ export const offers = {
     within: 'Hasta %{km} km alrededor de %{town}',
     lanes: {
       title: 'Mis rutas',
+      why: 'Guarda las rutas que sueles hacer. Luego puedes recibir avisos solo de ellas.',
       from: 'Desde %{origin}',
       to: 'Hacia %{destination}',
       howToSave:
@@ -166,6 +169,7 @@ export const offers = {
     perKm: '%{amount}/km',
     netPerKm: '%{amount}/km con vacío',
     empty: '%{distance} en vacío',
+    pickupNearby: 'Cargue cerca',
     loaded: '%{distance} con carga',
     driving: '%{time} de conducción, más descansos',
     emptyLabel: 'En vacío hasta el cargue',

@@ -78,6 +78,7 @@ export function SavedLanes({ search, onChoose }) {
           ))}
         </View>
       )}
+      {items.length === 0 && <Text>{t('offers.lanes.why')}</Text>}
       <SaveSearch search={search} lanes={items} />
       {items.length > 0 && (
         <>
