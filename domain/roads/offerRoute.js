@@ -7,7 +7,7 @@ import { toTenths } from './unmapped.js';
 
 const ENDS = ['origin', 'dest'];
 const POINTS = ENDS.flatMap((end) => [`${end}Lat`, `${end}Lng`]);
-const JUDGED = [...POINTS, 'distanceKm', 'pickupFrom', 'deliveryBy'];
+const JUDGED = [...POINTS, 'pickupFrom', 'deliveryBy'];
 
 /** The place at an offer's `origin` or `dest`. */
 export const placeAt = (terms, end) => ({
@@ -42,6 +42,11 @@ function withPlaces(typed, ends) {
   return hasAny(problems) ? { problems } : { terms };
 }
 
+function judged(terms, road) {
+  const problems = impossibilities(terms, road);
+  return hasAny(problems) ? { problems } : { terms };
+}
+
 function withDistance(terms) {
   const road = roadOf(terms);
   const isDistanceApproximate = terms.distanceKm == null;
@@ -49,13 +54,8 @@ function withDistance(terms) {
     const code = road.source === 'no_road' ? 'distance_no_road' : 'distance_same_place';
     return { problems: { distanceKm: { code } } };
   }
-  const whole = {
-    ...terms,
-    distanceKm: terms.distanceKm ?? road.distanceKm,
-    isDistanceApproximate,
-  };
-  const problems = impossibilities(whole, road);
-  return hasAny(problems) ? { problems } : { terms: whole };
+  const distanceKm = terms.distanceKm ?? road.distanceKm;
+  return judged({ ...terms, distanceKm, isDistanceApproximate }, road);
 }
 
 /**
@@ -89,9 +89,11 @@ export function editTerms(before, edits) {
   if (problems) return { problems };
 
   const hasChanged = (name) => terms[name] !== before[name];
-  if (!JUDGED.some(hasChanged)) return { terms };
-  const followsRoad = before.isDistanceApproximate && !hasChanged('distanceKm');
-  return withDistance(followsRoad ? { ...terms, distanceKm: null } : terms);
+  if (hasChanged('distanceKm')) return withDistance(terms);
+  if (before.isDistanceApproximate && POINTS.some(hasChanged)) {
+    return withDistance({ ...terms, distanceKm: null });
+  }
+  return JUDGED.some(hasChanged) ? judged(terms, roadOf(terms)) : { terms };
 }
 
 /** An approximate distance as the road now gives it. An entered one stands. */

@@ -153,6 +153,7 @@ test('stored offers get their towns, and a straight line becomes the road while 
   const read = async ({ id }) => distanceOf(await driver.ok.get(`/offers/${id}`));
   assert.deepEqual(await read(straight), [460.6, true]);
   assert.deepEqual(await read(entered), [480, false]);
+  await agent.ok.patch(`/ops/offers/${service.offer.id}`, { deliveryBy: make.timeIn(4 * DAY) });
   assert.deepEqual(await read(service.offer), [300, true]);
   assert.ok((await found({ destination: 'Cali' })).includes(entered.id));
 

@@ -70,7 +70,7 @@ export function TrackMap({ offer, road, track }) {
           zIndexOffset: 1000,
         }),
     ].filter(Boolean);
-  }, [offer, planned, track, format, t]);
+  }, [offer, road, planned, track, format, t]);
   useLayers(map, draw);
 
   return <div ref={container} className="map" />;
