@@ -35,6 +35,10 @@ export const rateAfter = ({ rate, distanceKm }, emptyKm) =>
   sql`(${rate} * ${distanceKm} / (${distanceKm} + ${emptyKm}))`;
 export const farRate = (table) => rateAfter(table, sql.raw(String(FAR_KM)));
 
+/** A cancellation gave the offer back after its pickup window, so nobody can take it as it is. */
+export const needsNewTimes = ({ status, pickupTo, reopenedAt }) =>
+  sql`(${status} = 'open' and ${pickupTo} < ${reopenedAt})`;
+
 export const offers = pgTable(
   'offers',
   {
@@ -46,6 +50,7 @@ export const offers = pgTable(
     termsVersion: version(),
     createdAt: instant().notNull(),
     insertedIn: insertedIn(),
+    reopenedAt: instant(),
 
     // For searching: the place names without case or accents, and a sort key.
     originKey: text().notNull(),
@@ -94,6 +99,7 @@ export const offers = pgTable(
       index('unplaced_offers')
         .on(table.id)
         .where(sql`${table.isDistanceApproximate} is null`),
+      index('offers_needing_times').on(table.createdAt, table.id).where(needsNewTimes(table)),
       index('offers_by_age').on(table.createdAt, table.id),
       index('closed_offers_by_age')
         .on(table.status, table.createdAt, table.id)

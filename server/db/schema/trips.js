@@ -1,6 +1,7 @@
 import { ACTIVE_STATUSES, RUNNING_STATUSES } from '@freight/domain/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   jsonb,
@@ -37,6 +38,9 @@ export const trips = pgTable(
     cancelReason: text(),
     cancelNote: text(),
     cancelledBy: text(),
+    deliveredBy: text(),
+    // Since when an agent has had to decide: on work after a cancellation, or terms after a delivery.
+    unsettledSince: instant(),
     driverLastHeardAt: instant(),
     version: version(),
     // Which phone tracks the trip from when: see domain/tracking/turns.js.
@@ -68,6 +72,9 @@ export const trips = pgTable(
       .on(table.driverId)
       .where(isOneOf(table.status, ACTIVE_STATUSES)),
     index('active_trips_by_owner').on(table.ownerId).where(isOneOf(table.status, ACTIVE_STATUSES)),
+    index('unsettled_trips')
+      .on(table.offerId)
+      .where(sql`${table.unsettledSince} is not null`),
     index('trips_by_end')
       .on(table.endedAt, table.id)
       .where(sql`${table.endedAt} is not null`),
@@ -88,6 +95,8 @@ export const tripEvents = pgTable(
     ...trueTime(),
     // The sign-in that sent the tap without its true time, which the server then works out.
     untimedBy: uuid(),
+    // Null in what 0.1.0 stored.
+    authorId: userReference(),
   },
   (table) => [primaryKey({ columns: [table.serviceId, table.status] })],
 );
@@ -101,6 +110,7 @@ export const tripPhotos = pgTable(
     mediaId: uuid()
       .notNull()
       .references(() => media.id),
+    source: text(),
     takenAt: instant().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -123,7 +133,7 @@ export const removedTripPhotos = pgTable(
   (table) => [primaryKey({ columns: [table.serviceId, table.id] })],
 );
 
-/** Terms that operations changed, as `{payAmount: {from, to}}`. `version` is the trip's, after. */
+/** Every change of a trip's terms, as `{payAmount: {from, to}}`. `version` is the trip's, after. */
 export const tripChanges = pgTable(
   'trip_changes',
   {
@@ -132,6 +142,32 @@ export const tripChanges = pgTable(
     version: version(),
     occurredAt: instant().notNull(),
     fields: jsonb().notNull(),
+    cause: text().notNull().default('edit'),
+    // Null when a delivery undid later changes, and in what 0.1.0 stored.
+    authorId: userReference(),
+    awaitsDriver: boolean().notNull().default(false),
+    acknowledgedAt: instant(),
   },
-  (table) => [index('trip_changes_by_trip').on(table.serviceId)],
+  (table) => [
+    index('trip_changes_by_trip').on(table.serviceId),
+    index('unacknowledged_changes')
+      .on(table.serviceId, table.occurredAt)
+      .where(sql`${table.awaitsDriver}`),
+  ],
+);
+
+/** An agent's decisions, a recorded delivery among them. `version` is the trip's, before. */
+export const tripSettlements = pgTable(
+  'trip_settlements',
+  {
+    id: uuid().notNull(),
+    serviceId: tripReference().notNull(),
+    version: version(),
+    outcome: text().notNull(),
+    note: text().notNull(),
+    authorId: userReference().notNull(),
+    authorName: text(),
+    occurredAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.serviceId, table.id] })],
 );
