@@ -52,7 +52,10 @@ export async function startBackend() {
     async restart() {
       const options = storage.carryOver(backend.server);
       await backend.server.stop();
-      backend.server = await startServer({ ...options, now: backend.now() });
+      const next = await startServer({ ...options, now: backend.now() });
+      // Time may have been passed while it started.
+      next.clock.set(backend.now());
+      backend.server = next;
     },
     async stop() {
       await backend.server.stop();

@@ -1,5 +1,6 @@
 import { ACCESS_TOKEN_MS } from '../../../server/subjects/auth/accessTokens.js';
 import { DAY, HOUR } from '../../support/fixtures.js';
+import { MINUTE } from '../../support/tracks.js';
 import { choose } from './scenario.js';
 
 const SKEWS_MS = [0, HOUR / 6, -HOUR / 6, 5 * HOUR, -5 * HOUR, 400 * DAY, -400 * DAY];
@@ -30,7 +31,9 @@ async function switchAccount({ world, seat }) {
     if (seat.isDead) return;
     person.ledger.warnOfLoss(unsent);
     await core.signOut();
-    seat.person = world.people.find((other) => world.seats.every((each) => each.person !== other));
+    if (seat.isSecondPhone) return;
+    const holders = world.seats.filter((each) => !each.isSecondPhone).map((each) => each.person);
+    seat.person = world.people.find((other) => !holders.includes(other));
   });
   seat.isLeaving = false;
   await seat.openApp();
@@ -57,7 +60,12 @@ export const FAULTS = {
   leaveOrReturn: ({ seat: { phone } }) => phone.setActive(!phone.hardware.isActive),
   killAtWrite: ({ seat, pick }) => (seat.writesToLive = pick % 10),
   fillDisk,
-  skewClock: ({ seat, pick }) => (seat.skewMs = choose(SKEWS_MS, pick)),
+  skewClock: ({ seat, pick }) => seat.clock.skew(choose(SKEWS_MS, pick)),
+  sleep: ({ seat, pick }) => seat.clock.sleep((3 + (pick % 45)) * MINUTE),
+  reboot({ seat, pick }) {
+    seat.kill();
+    seat.clock.reboot((1 + (pick % 20)) * MINUTE);
+  },
   expireTokens: ({ world }) => world.backend.passTime(ACCESS_TOKEN_MS + 1000),
   restartServer,
   switchAccount,

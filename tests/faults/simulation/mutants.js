@@ -10,6 +10,31 @@ export const MUTANTS = {
     from: 'committed.push(show)',
     to: 'show()',
   },
+  'trust-the-clock': {
+    file: 'mobile/app/services/kernel/clock/clock.js',
+    from: 'at: new Date(at).toISOString()',
+    to: 'at: shownAt',
+  },
+  'no-gps-time': {
+    file: 'mobile/app/services/kernel/clock/clock.js',
+    from: '? ofNow : null',
+    to: '? ofNow : ofNow',
+  },
+  'no-uptime': {
+    file: 'domain/time/phoneClock.js',
+    from: '!hasRebooted && isNear(gained, 0)',
+    to: 'true',
+  },
+  'every-phone-tracks': {
+    file: 'domain/tracking/verdicts.js',
+    from: 'sessionId === trackerAt(trip.turns, at)',
+    to: 'true',
+  },
+  'repeat-refused': {
+    file: 'domain/tripFlow.js',
+    from: 'TRIP_ORDER.indexOf(status) > 0 &&',
+    to: 'false &&',
+  },
 };
 
 let mutant;

@@ -6,6 +6,7 @@ import { bookedOnce } from './invariants/bookedOnce.js';
 import { agrees, queuesEmpty } from './invariants/inStep.js';
 import { keptPrivate } from './invariants/keptPrivate.js';
 import { savedOnce } from './invariants/savedOnce.js';
+import { trueRecord } from './invariants/trueRecord.js';
 import { scenarioOf } from './scenario.js';
 import { readServer } from './serverState.js';
 import { USER_ACTIONS } from './userActions.js';
@@ -25,7 +26,7 @@ async function act(world, seat, { name, mishap = 'none', pick }) {
   const { phone, person } = seat;
   const { commands } = phone;
   const canTap = () => phone.commands === commands && !seat.isLeaving;
-  const turn = { world, phone, person, pick, commands, canTap };
+  const turn = { world, seat, phone, person, pick, commands, canTap };
   MISHAPS[mishap]({ seat, pick });
   const action = seat.attempt(() => USER_ACTIONS[name](turn));
   world.actions.push(action);
@@ -90,6 +91,7 @@ async function check(world, server) {
   }
   for (const [person, held] of server) {
     for await (const violation of savedOnce(person, held)) report(world, person, [violation]);
+    report(world, person, trueRecord(world, person, held));
   }
   const trips = [...server].flatMap(([person, held]) =>
     held.trips.filter(({ driverId }) => driverId === person.id),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-const PHONES = 3;
-const STEPS = 42;
+const PHONES = 4;
+const STEPS = 52;
 
 // How often each kind of step comes. The names are those of userActions, agentActions and faults.
 const WEIGHTS = {
@@ -11,7 +11,8 @@ const WEIGHTS = {
   photographIncident: 3,
   removePhoto: 3,
   cancelTrip: 1.5,
-  drive: 6,
+  drive: 16,
+  takeOver: 4,
   sendMessage: 8,
   sendPhotoMessage: 2,
   addVehicle: 2,
@@ -31,7 +32,9 @@ const WEIGHTS = {
   leaveOrReturn: 2,
   killAtWrite: 2.5,
   fillDisk: 1,
-  skewClock: 2,
+  skewClock: 6,
+  sleep: 1.5,
+  reboot: 1,
   expireTokens: 1,
   restartServer: 0.3,
 };

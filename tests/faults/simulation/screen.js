@@ -9,16 +9,20 @@ import {
 
 const flag = (deed, name) => deed && (deed[name] = true);
 
-function readTrips(state, ledger) {
+function readTrips(state, ledger, signIn) {
   for (const { id: serviceId, events, photos } of Object.values(selectTripsById(state))) {
     ledger.note('trip', serviceId, { isShown: true });
     for (const { id, status, occurredAt } of events.filter((event) => event.pending)) {
-      ledger.note('step', id, { serviceId, status, occurredAt, isShown: true });
+      ledger.note('step', id, { serviceId, status, occurredAt, signIn, isShown: true });
     }
     for (const { lat } of photos) flag(ledger.find('photo', lat), 'isShown');
   }
+  for (const { id, payload } of state.outbox.filter(({ type }) => type === ENTRIES.takeOver)) {
+    ledger.note('takeOver', id, { occurredAt: payload.occurredAt, signIn, isShown: true });
+  }
   const refused = selectTripRefusals(state).flatMap((entry) => [entry, ...entry.setAside]);
-  for (const { id, type, payload } of refused) {
+  for (const { id, type, payload, refusal } of refused) {
+    if (refusal.code === 'step_out_of_order') flag(ledger.find('step', id), 'isOutOfOrder');
     if (type === ENTRIES.addPhoto) flag(ledger.find('photo', payload.lat), 'isRefused');
     else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
     else {
@@ -45,7 +49,8 @@ function readVehicles(state, ledger) {
 
 function readTracking(state, ledger) {
   const serviceId = selectOwnTracking(state)?.serviceId;
-  flag(ledger.find('ping', state.tracking.logs[serviceId]?.lastPing?.lat), 'isShown');
+  const deed = ledger.find('ping', state.tracking.logs[serviceId]?.lastPing?.lat);
+  if (deed) Object.assign(deed, { serviceId, isShown: true });
 }
 
 /** Reads every state that this run of the app shows, through the screens' selectors, into the model. */
@@ -55,6 +60,7 @@ export function watchScreen(world, seat) {
     if (store !== seat.phone.core.store || !seat.isSignedIn()) return;
     const state = store.getState();
     const { ledger } = world.people.find(({ id }) => id === state.session.userId);
-    for (const read of [readTrips, readChat, readVehicles, readTracking]) read(state, ledger);
+    for (const read of [readTrips, readChat, readVehicles, readTracking])
+      read(state, ledger, seat.signIn);
   });
 }

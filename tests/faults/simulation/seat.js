@@ -1,4 +1,5 @@
 import { startPhone } from '../../support/phone.js';
+import { fitClock } from './phoneClock.js';
 import { watchScreen } from './screen.js';
 
 const TIMING = { firstRetry: 5, longestRetry: 60, lastSendBeforeSignOut: 40, socketHeadStart: 100 };
@@ -22,7 +23,9 @@ export async function startSeat(world, person) {
     person,
     isDead: false,
     isLeaving: false,
-    skewMs: 0,
+    clock: fitClock(world, hardware),
+    /** Stands for the present session, by which the server tells phones apart. */
+    signIn: { hasEnded: false },
     ...UNHARMED,
     spare: () => Object.assign(seat, UNHARMED),
     isSignedIn: () => !seat.isDead && phone.state.session.status === 'signedIn',
@@ -35,6 +38,12 @@ export async function startSeat(world, person) {
         }
       }),
 
+    kill() {
+      Object.assign(seat, { writesToLive: Infinity, diesAtCommit: false, isDead: true });
+      phone.kill();
+      die();
+    },
+
     async openApp() {
       if (seat.isDead) {
         const ready = phone.launch();
@@ -42,18 +51,16 @@ export async function startSeat(world, person) {
         await seat.attempt(() => ready);
       }
       if (seat.isDead || seat.isSignedIn()) return;
+      seat.signIn.hasEnded = true;
+      seat.signIn = { hasEnded: false };
       await seat.attempt(() => phone.core.signIn(seat.person.user.authSubject));
     },
   };
 
-  hardware.now = () => world.backend.now() + seat.skewMs;
   hardware.beforeWrite = (write) => {
     hardware.isDiskFull = (seat.writesToFail -= 1) >= 0;
     const isFatal = (seat.writesToLive -= 1) < 0 || (seat.diesAtCommit && write === 'commit');
-    if (!isFatal) return;
-    Object.assign(seat, { writesToLive: Infinity, diesAtCommit: false, isDead: true });
-    phone.kill();
-    die();
+    if (isFatal) seat.kill();
   };
 
   beginLife();

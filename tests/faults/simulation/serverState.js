@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { pings } from '../../../server/db/schema/pings.js';
+import { trips as tripRows } from '../../../server/db/schema/trips.js';
 import { threadOf } from '../../support/chat.js';
 
 /** What the server holds for a person. Pings come from the table, since some are for operations only. */
@@ -10,18 +11,20 @@ async function holdingsOf({ agent, backend }, person) {
     threadOf(agent, person),
   ]);
   const driven = trips.filter(({ driverId }) => driverId === person.id);
-  const isDriven = inArray(
-    pings.serviceId,
-    driven.map(({ id }) => id),
-  );
+  const ids = driven.map(({ id }) => id);
+  const { db } = backend.server.context;
+  const trackOf = async (id) => [id, await agent.ok.get(`/services/${id}/track`)];
+  const rows = await db.select().from(tripRows).where(inArray(tripRows.id, ids));
   return {
     ...{ trips, vehicles, trailers, messages },
     photos: driven.flatMap((trip) => trip.photos),
-    pings: await backend.server.context.db.select().from(pings).where(isDriven),
+    turns: Object.fromEntries(rows.map(({ id, turns }) => [id, turns])),
+    tracks: Object.fromEntries(await Promise.all(ids.map(trackOf))),
+    pings: await db.select().from(pings).where(inArray(pings.serviceId, ids)),
   };
 }
 
-/** A map from each person to `{trips, vehicles, trailers, messages, photos, pings}`. */
+/** A map from each person to `{trips, vehicles, trailers, messages, photos, turns, tracks, pings}`. */
 export async function readServer(world) {
   const entryOf = async (person) => [person, await holdingsOf(world, person)];
   return new Map(await Promise.all(world.people.map(entryOf)));

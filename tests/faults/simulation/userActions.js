@@ -6,6 +6,7 @@ import {
 } from '../../../mobile/app/services/features/accounts/selectors.js';
 import { selectMessages } from '../../../mobile/app/services/features/chat/selectors.js';
 import { selectOfferList } from '../../../mobile/app/services/features/offers/slice.js';
+import { selectTripTrackedElsewhere } from '../../../mobile/app/services/features/tracking/selectors.js';
 import {
   selectActiveTrips,
   selectTripRefusals,
@@ -14,10 +15,11 @@ import { pictureNumber } from './pictures.js';
 import { choose } from './scenario.js';
 
 const FIX_EVERY_MS = 61_000;
+const MOST_FIXES = 3;
 const MOST_TAPS = 4;
 const UNKNOWN_PHONE = '+573209999999';
 
-// Each action gets `{world, phone, commands, person, pick, canTap}`, and does what the screen lets it.
+// Each action gets `{world, seat, phone, commands, person, pick, canTap}`, and does what the screen lets it.
 
 async function doing(deed, command) {
   await command;
@@ -28,8 +30,8 @@ const newPicture = (world) => pictureNumber(world.nextSerial());
 const newPlace = (world) => ({ lat: (4600 + world.nextSerial()) / 1000, lng: -74.08 });
 const ownTrips = ({ phone, person }) =>
   selectActiveTrips(phone.state).filter(({ driverId }) => driverId === person.id);
-const ownVehicles = ({ phone, person }) =>
-  selectVehicles(phone.state).filter(({ ownerId }) => ownerId === person.id);
+const ownVehicles = ({ seat, phone, person }) =>
+  selectVehicles(phone.state).filter(({ ownerId }) => ownerId === person.id && !seat.isSecondPhone);
 
 async function acceptOneOf(offers, { phone, commands, pick }) {
   const vehicles = selectVehicles(phone.state).filter(({ status }) => status === 'approved');
@@ -91,11 +93,22 @@ async function cancelTrip({ phone, commands, pick }) {
   if (trip) await commands.trips.cancel(trip.id, { reason: 'vehicle_breakdown' });
 }
 
-async function drive({ world, phone, person }) {
-  world.backend.passTime(FIX_EVERY_MS);
-  const place = newPlace(world);
-  person.ledger.note('ping', place.lat);
-  await phone.hardware.gps.deliver([{ ...place, time: phone.hardware.now(), accuracyM: 5 }]);
+/** A few fixes, on GPS time or the phone's, from wherever the person's truck has got to. */
+async function drive({ world, seat, phone, person, pick, canTap }) {
+  for (let left = 1 + (pick % MOST_FIXES); left > 0 && canTap(); left -= 1) {
+    world.backend.passTime(FIX_EVERY_MS);
+    const place = { lat: (4600 + 5 * (person.fixes += 1)) / 1000, lng: -74.08 };
+    const gpsTime = world.backend.now();
+    person.ledger.note('ping', place.lat, { time: gpsTime, signIn: seat.signIn });
+    const time = pick % 8 < 4 ? gpsTime : phone.hardware.now();
+    await phone.hardware.gps.deliver([{ ...place, time, accuracyM: 5 }]);
+  }
+}
+
+async function takeOver(turn) {
+  const trip = selectTripTrackedElsewhere(turn.phone.state);
+  if (trip) await turn.commands.trips.takeOver(trip.id);
+  await drive(turn);
 }
 
 async function write({ world, phone, commands, person }, jpeg) {
@@ -159,6 +172,7 @@ export const USER_ACTIONS = {
   removePhoto,
   cancelTrip,
   drive,
+  takeOver,
   sendMessage: (turn) => write(turn),
   sendPhotoMessage: (turn) => write(turn, newPicture(turn.world)),
   addVehicle,

@@ -34,11 +34,11 @@ async function makePeople(url, make) {
   ]);
   luis.employer = marta;
   return Object.entries({ ana, marta, luis, bruno }).map(([name, person]) =>
-    Object.assign(person, { name, ledger: createLedger() }),
+    Object.assign(person, { name, fixes: 0, ledger: createLedger() }),
   );
 }
 
-/** New people, trucks and offers on the backend, with one person more than there are phones. */
+/** New people, trucks and offers, with a phone for each person but one, and a second for Ana. */
 export async function createWorld(backend, { fates }) {
   // The offers of the seed before expire.
   backend.passTime((OFFER_HOURS + 1) * HOUR);
@@ -56,6 +56,8 @@ export async function createWorld(backend, { fates }) {
     actions: [],
     /** What went wrong while the steps ran, as opposed to what is found after them. */
     violations: new Set(),
+    /** When each time that a phone's clock showed really was. */
+    trueTimes: new Map(),
     /** Marks what a user makes, so that it can be told apart without trusting the app's ids. */
     nextSerial: () => (serial += 1),
     async publishOffer(requiredBodyType) {
@@ -66,10 +68,11 @@ export async function createWorld(backend, { fates }) {
   };
   for (const bodyType of BODY_TYPES_ON_OFFER) await world.publishOffer(bodyType);
   // Accepting needs a connection, so two begin with a trip that they can run without one.
-  const [ana, , luis] = world.people;
+  const [ana, marta, luis] = world.people;
   await make.tryAccept(ana, world.offers[0]);
   await make.tryAccept(luis, world.offers[1], { trailerId: luis.trailer.id });
-  world.seats = await Promise.all(fates.map((_, index) => startSeat(world, world.people[index])));
+  world.seats = await Promise.all([ana, marta, luis, ana].map((one) => startSeat(world, one)));
+  world.seats.at(-1).isSecondPhone = true;
   world.seats.forEach((seat, index) => world.network.disturb(seat.phone.link, fates[index]));
   return world;
 }

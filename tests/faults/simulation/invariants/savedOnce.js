@@ -19,14 +19,35 @@ function* checkKind(ledger, kind, storedMarks, deeds = ledger.all(kind)) {
 
 function* checkSteps(ledger, trips) {
   const events = trips.flatMap((trip) => trip.events);
+  // The same step, taken on the driver's other phone, stands for this one.
+  const isTakenElsewhere = ({ serviceId, status, signIn }) =>
+    trips
+      .find(({ id }) => id === serviceId)
+      ?.events.map(({ id }) => ledger.find('step', id))
+      .some((other) => other?.status === status && other.signIn !== signIn);
   yield* checkCounts(
-    ledger.all('step'),
+    ledger.all('step').filter((deed) => !isTakenElsewhere(deed)),
     events.map(({ id }) => id),
   );
+  for (const deed of ledger.all('step').filter(isTakenElsewhere)) {
+    if (deed.isOutOfOrder) yield `refused: ${describe(deed)}, which another phone had taken`;
+  }
   for (const { id, occurredAt } of events) {
     const deed = ledger.find('step', id);
     if (deed && deed.occurredAt !== occurredAt) yield `altered: the time of ${describe(deed)}`;
   }
+}
+
+// A phone that knows nothing of the driver's own end of the trip records on, and that is not kept.
+function* checkPings(ledger, { trips, pings }) {
+  function isAfterEndElsewhere({ serviceId, signIn, time }) {
+    const trip = trips.find(({ id, endedAt }) => id === serviceId && endedAt);
+    const end = ledger.find('step', trip?.events.at(-1).id);
+    return end && end.signIn !== signIn && time > Date.parse(trip.statusChangedAt);
+  }
+  const owed = ledger.all('ping').filter((deed) => !isAfterEndElsewhere(deed));
+  const marks = pings.map(({ lat }) => lat);
+  yield* checkKind(ledger, 'ping', marks, owed);
 }
 
 function* checkPhotos(ledger, photos) {
@@ -80,7 +101,8 @@ export async function* savedOnce(person, held) {
   yield* checkCounts(ledger.all('trip'), marks(held.trips, 'id'));
   yield* checkSteps(ledger, held.trips);
   yield* checkPhotos(ledger, held.photos);
-  yield* checkKind(ledger, 'ping', marks(held.pings, 'lat'));
+  yield* checkPings(ledger, held);
+  yield* checkCounts(ledger.all('takeOver'), marks(Object.values(held.turns).flat(), 'id'));
   yield* checkKind(ledger, 'message', marks(held.messages, 'text'));
   yield* checkVehicles(ledger, held.vehicles);
   yield* checkPictures(person, held);
