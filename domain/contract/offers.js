@@ -74,7 +74,9 @@ export const Lanes = pageOf(Lane).extend({ limitsNotifications: flag, version: i
 export const OfferRow = AgentOffer.extend({
   serviceId: id.nullable(),
   serviceStatus: oneOf(TRIP_STATUSES).nullable(),
+  unsettledServiceId: id.nullable().describe('A service of this offer that an agent must settle'),
   isExpired: flag,
+  needsNewTimes: flag.describe('A cancellation gave it back after its pickup window'),
   isEditable: flag,
 });
 

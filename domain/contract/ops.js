@@ -1,9 +1,16 @@
 import { TRIP_STATUSES } from '../vocabulary.js';
 import { Offer } from './offers.js';
 import { flag, id, instant, integer, listOf, number, oneOf, Point, shape, text } from './shapes.js';
+import { Service } from './trips.js';
 import { Contact } from './users.js';
 
-export const Summary = shape({ waiting: integer, silent: integer, unanswered: integer });
+export const Summary = shape({
+  waiting: integer,
+  silent: integer,
+  unanswered: integer,
+  unsettled: integer,
+  needingTimes: integer,
+});
 
 export const ServiceRow = shape({
   id,
@@ -23,7 +30,14 @@ export const ServiceRow = shape({
   positionAgeSeconds: integer.nullable(),
   isSilent: flag,
   hasMockedPositions: flag,
-  hasLateProof: flag.describe('Photos or pings came after it was cancelled'),
+  hasLateProof: flag.describe('Steps, photos or pings came after it was cancelled'),
+  ...Service.pick({ deliveredBy: true, unsettledSince: true }).shape,
+  unacknowledgedSince: instant
+    .nullable()
+    .describe('The oldest change that awaits the driver of an active service'),
+  rival: shape({ id, status: oneOf(TRIP_STATUSES), plate: text })
+    .nullable()
+    .describe('Another service that has the same load, or is unsettled and may have it'),
 });
 
 const TruckGroup = Point.extend({

@@ -1,4 +1,12 @@
-import { CANCEL_REASONS, PHOTO_KINDS, TRIP_STATUSES } from '../vocabulary.js';
+import {
+  CANCEL_REASONS,
+  CHANGE_CAUSES,
+  OUTCOMES,
+  PHONE_SOURCES,
+  PHOTO_KINDS,
+  PHOTO_SOURCES,
+  TRIP_STATUSES,
+} from '../vocabulary.js';
 import { Trailer, Vehicle } from './fleet.js';
 import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
@@ -22,6 +30,11 @@ export const ServicePhoto = shape({
   id,
   serviceId: id,
   ...takenPhoto,
+  source: oneOf(PHOTO_SOURCES)
+    .nullable()
+    .describe(
+      'From the gallery or operations, it has no place, and its times are those of adding it',
+    ),
   lat: number.nullable(),
   lng: number.nullable(),
   receivedAt: instant,
@@ -36,7 +49,22 @@ export const ServiceEvent = shape({
   ...trueTime,
 });
 
-export const TermsChange = shape({ id, occurredAt: instant, fields: changesTo(terms) });
+export const TermsChange = shape({
+  id,
+  occurredAt: instant,
+  fields: changesTo(terms),
+  cause: oneOf(CHANGE_CAUSES).describe('`delivery` undoes edits that the delivery came before'),
+  awaitsDriver: flag.describe('Whether the driver has yet to acknowledge it'),
+  acknowledgedAt: instant.nullable(),
+});
+
+export const Settlement = shape({
+  id,
+  occurredAt: instant,
+  outcome: oneOf(['delivered', ...OUTCOMES]),
+  note: text,
+  authorName: text.nullable(),
+});
 
 export const Service = shape({
   id,
@@ -53,6 +81,12 @@ export const Service = shape({
   cancelReason: oneOf(CANCEL_REASONS).nullable(),
   cancelNote: text.nullable(),
   cancelledBy: canceller.nullable(),
+  deliveredBy: oneOf(['driver', 'operations']).nullable().describe('Who recorded the delivery'),
+  unsettledSince: instant
+    .nullable()
+    .describe(
+      'Since when an agent must decide: on work after its cancellation, or edits that missed its delivery',
+    ),
   driverLastHeardAt: instant.nullable(),
   tracker: shape({ sessionId: id, phoneModel: text.nullable() })
     .nullable()
@@ -65,8 +99,9 @@ export const Service = shape({
   vehicle: Vehicle.pick({ plate: true, bodyType: true, brand: true, capacityKg: true }),
   trailer: Trailer.pick({ plate: true, trailerType: true, capacityKg: true }).nullable(),
   photos: listOf(ServicePhoto),
-  events: listOf(ServiceEvent),
+  events: listOf(ServiceEvent).describe('In the order of the states, with the present one last'),
   changes: listOf(TermsChange),
+  settlements: listOf(Settlement),
 });
 
 export const AddedPhoto = ServicePhoto.partial({ at: true, isDoubtful: true }).extend({
@@ -84,6 +119,8 @@ export const news = {
   [NEWS.serviceAssigned]: ServiceNews,
   [NEWS.serviceChanged]: ServiceNews.extend({ fields: listOf(text) }),
   [NEWS.serviceCancelled]: ServiceNews.extend({ cancelledBy: canceller }),
+  [NEWS.serviceSettled]: ServiceNews.extend({ outcome: Settlement.shape.outcome }),
+  [NEWS.workAfterCancellation]: ServiceNews,
 };
 
 const clockState = { era: number, setBack: number, skipped: number };
@@ -97,7 +134,8 @@ export const stamp = shape({
 
 // An entry's subject is the service's id.
 export const entries = {
-  [ENTRIES.step]: shape({ status, occurredAt: instant, stamp }),
+  [ENTRIES.acknowledge]: shape({ changeId: id, occurredAt: instant, stamp }),
+  [ENTRIES.step]: shape({ status, occurredAt: instant, stamp, lastChangeId: id.nullish() }),
   [ENTRIES.takeOver]: shape({ occurredAt: instant, stamp }),
   [ENTRIES.cancel]: shape({
     reason: oneOf(CANCEL_REASONS),
@@ -105,6 +143,12 @@ export const entries = {
     occurredAt: instant,
     stamp,
   }),
-  [ENTRIES.addPhoto]: shape({ ...takenPhoto, lat: number.nullish(), lng: number.nullish(), stamp }),
+  [ENTRIES.addPhoto]: shape({
+    ...takenPhoto,
+    source: oneOf(PHONE_SOURCES).optional(),
+    lat: number.nullish(),
+    lng: number.nullish(),
+    stamp,
+  }),
   [ENTRIES.removePhoto]: shape({ photoId: id }),
 };

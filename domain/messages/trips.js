@@ -12,6 +12,10 @@ export const tripMessages = {
     en: 'This offer is taken. Cancel its service to withdraw it.',
     es: 'La oferta está tomada. Cancela su servicio para retirarla.',
   },
+  offer_unsettled: {
+    en: 'This load may be on a truck. Settle its cancelled service first.',
+    es: 'Puede que esta carga ya vaya en un camión. Resuelve primero su servicio cancelado.',
+  },
   currency_fixed: {
     en: 'A taken offer keeps its currency. Cancel its service to change it.',
     es: 'Una oferta tomada conserva su moneda. Cancela su servicio para cambiarla.',
@@ -79,6 +83,27 @@ export const tripMessages = {
   service_delivered: {
     en: 'This service is already delivered',
     es: 'Este servicio ya fue entregado',
+  },
+  service_moved_on: {
+    en: 'Something new arrived on this service after you opened it. Look at it, then decide again.',
+    es: 'Llegó algo nuevo a este servicio después de que lo abriste. Revísalo y decide de nuevo.',
+  },
+  nothing_to_settle: {
+    en: 'This service has nothing of that kind to settle',
+    es: 'Este servicio no tiene nada de ese tipo por resolver',
+  },
+  second_service: {
+    en: 'Another service has this load. Cancel it first.',
+    es: 'Otro servicio tiene esta carga. Cancélalo primero.',
+  },
+  delivered_by_another: {
+    en: 'Another service has already delivered this load',
+    es: 'Otro servicio ya entregó esta carga',
+  },
+  time_in_future: { en: 'That time has not come yet', es: 'Esa hora aún no ha llegado' },
+  delivery_before_step: {
+    en: 'Enter a time after the driver’s last step',
+    es: 'Escribe una hora posterior al último paso del conductor',
   },
   cancel_needs_support: {
     en: 'Contact support to cancel',

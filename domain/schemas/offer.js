@@ -37,7 +37,8 @@ export function readRegionTime(value, region) {
   return isPlausibleTime(time) ? new Date(time).toISOString() : null;
 }
 
-const regionTime = (region) => typed((value) => readRegionTime(value, region), 'time_invalid');
+export const regionTime = (region) =>
+  typed((value) => readRegionTime(value, region), 'time_invalid');
 
 const BUILDERS = { ...fields, phoneNumber, regionTime };
 

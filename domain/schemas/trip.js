@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CANCEL_REASONS, PHOTO_KINDS, TRIP_STATUSES } from '../vocabulary.js';
+import { CANCEL_REASONS, PHONE_SOURCES, PHOTO_KINDS, TRIP_STATUSES } from '../vocabulary.js';
 import {
   choice,
   id,
@@ -33,7 +33,19 @@ export const tapFields = { occurredAt: instant, ...trueTimeFields };
 // Only ever shown, so it is no reason to refuse a step.
 const phoneModel = line.optional().catch(undefined);
 
-export const stepSchema = record({ id, status: choice(TRIP_STATUSES), ...tapFields, phoneModel });
+export const stepSchema = record({
+  id,
+  status: choice(TRIP_STATUSES),
+  ...tapFields,
+  phoneModel,
+  lastChangeId: id.nullish(),
+});
+
+export const acknowledgeSchema = record({
+  changeId: id,
+  ...tapFields,
+  occurredAt: optional(instant),
+});
 
 export const takeOverSchema = record({ id, ...tapFields, phoneModel });
 
@@ -44,12 +56,11 @@ export const cancelSchema = record({
   ...tapFields,
 });
 
-export const opsCancelSchema = record({ id, note, reopen: z.boolean('choice_required') });
-
 export const tripPhotoSchema = record({
   id,
   kind: choice(PHOTO_KINDS),
   mediaId: photoId,
+  source: optional(choice(PHONE_SOURCES)),
   takenAt: instant,
   ...trueTimeFields,
   lat: optional(latitude),

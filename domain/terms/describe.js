@@ -1,5 +1,5 @@
 // Terms in words. `format` is a `createFormat`, which also sets the language.
-import { sideOf } from './access.js';
+import { termsBefore } from './changes.js';
 import { TERM_FIELDS } from './fields.js';
 
 const NONE = '—';
@@ -38,11 +38,9 @@ export function describeDifferences(before, after, format, { fields = TERM_FIELD
   return [...new Set(lines)];
 }
 
-const undo = (terms, change) => ({ ...terms, ...sideOf(change.fields, 'from') });
-
 /** The lines of one of a service's `changes`. The later ones are undone to find its currency. */
 export function describeChange({ offer, changes }, change, format) {
   const later = changes.slice(changes.findIndex(({ id }) => id === change.id) + 1);
-  const after = later.reduceRight(undo, offer);
-  return describeDifferences(undo(after, change), after, format);
+  const after = termsBefore(offer, later);
+  return describeDifferences(termsBefore(after, [change]), after, format);
 }

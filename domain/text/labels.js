@@ -30,6 +30,29 @@ export const LABELS = {
     delivery_document: { en: 'Signed delivery document', es: 'Documento de entrega firmado' },
     incident: { en: 'Incident photo', es: 'Foto de novedad' },
   },
+  photoSource: {
+    camera: { en: 'Camera', es: 'Cámara' },
+    gallery: { en: 'From the gallery', es: 'De la galería' },
+    signature: { en: 'Signed on the screen', es: 'Firmado en pantalla' },
+    operations: { en: 'From operations', es: 'De operaciones' },
+  },
+  changeCause: {
+    edit: { en: 'Changed by operations', es: 'Cambio de operaciones' },
+    delivery: { en: 'Back to the terms at delivery', es: 'Vuelven las condiciones de la entrega' },
+    settlement: { en: 'Terms as settled', es: 'Condiciones definitivas' },
+  },
+  outcome: {
+    delivered: { en: 'Delivery recorded by operations', es: 'Entrega registrada por operaciones' },
+    stays_cancelled: { en: 'Settled: it stays cancelled', es: 'Resuelto: sigue cancelado' },
+    terms_kept: {
+      en: 'Settled: the terms at delivery stand',
+      es: 'Resuelto: quedan las condiciones de la entrega',
+    },
+    terms_changed: {
+      en: 'Settled: the changed terms apply',
+      es: 'Resuelto: se aplican los cambios',
+    },
+  },
   cancelReason: {
     vehicle_breakdown: { en: 'Vehicle breakdown', es: 'Vehículo varado' },
     personal: { en: 'Personal reasons', es: 'Motivos personales' },

@@ -4,11 +4,15 @@ import { timeFixes } from '../time/fixes.js';
 import { runsOf } from '../time/runs.js';
 import { AFTER_OWN_END_MS } from '../time/taps.js';
 import { CLOCK_SLACK_MS, isNear } from '../time/trueTime.js';
+import { isActive, wasEndedByOthers } from '../tripFlow.js';
 import { trackerAt } from './turns.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 
-const endedByDriver = (trip) => trip.status === 'delivered' || trip.cancelledBy === 'driver';
+const endedByDriver = (trip) => !isActive(trip.status) && !wasEndedByOthers(trip);
+
+// An agent records a delivery some time after it was made.
+const closedAt = (trip) => (trip.status === 'delivered' ? trip.statusChangedAt : trip.endedAt);
 
 export const isLive = (ping) => isNear(ping.at, ping.receivedAt);
 
@@ -37,9 +41,8 @@ export function judgePing(trip, ping) {
   ping.isDoubtful ||= !isPossible;
   ping.counts = isPossible && (!sessionId || sessionId === trackerAt(trip.turns, at));
   ping.afterCancellation =
-    trip.status === 'cancelled' &&
-    !endedByDriver(trip) &&
-    (ping.isDoubtful ? receivedAt : Math.min(at, receivedAt)) > trip.endedAt;
+    wasEndedByOthers(trip) &&
+    (ping.isDoubtful ? receivedAt : Math.min(at, receivedAt)) > closedAt(trip);
 }
 
 // Left to count, a ping dated ahead would hold the marker until its time came.

@@ -97,11 +97,13 @@ test("the viewer names its photo, and closes by its button and by Android's Back
   expect(onClose).toHaveBeenCalledTimes(2);
 });
 
-test('the signature pad reports an empty page, and its page is told to lay the paper', () => {
-  const [pad, onEmpty] = [{ current: null }, jest.fn()];
-  render(<SignaturePad ref={pad} onEmpty={onEmpty} />);
+test('the signature pad takes neither an empty page nor one tap, and has its page lay the paper', () => {
+  const [pad, onProblem] = [{ current: null }, jest.fn()];
+  render(<SignaturePad ref={pad} onProblem={onProblem} />);
   pad.current.submit();
-  expect(onEmpty).toHaveBeenCalledTimes(1);
+  hardware.signature = { strokes: [{ points: [{ x: 80, y: 80 }] }] };
+  pad.current.submit();
+  expect(onProblem.mock.calls).toEqual([['empty'], ['tooLittle']]);
   expect(screen.UNSAFE_getByType(WebView).props.injectedJavaScript).toBe(PAGE_SCRIPT);
 });
 

@@ -1,8 +1,20 @@
 import { ACTIVE_STATUSES } from '@freight/domain/vocabulary';
-import { eq, or } from 'drizzle-orm';
+import { eq, isNotNull, or, sql } from 'drizzle-orm';
 import { isOneOf } from './schema/columns.js';
-import { trips } from './schema/trips.js';
+import { tripChanges, trips } from './schema/trips.js';
 
 export const isActiveTrip = isOneOf(trips.status, ACTIVE_STATUSES);
 
+/** An offer has at most one such trip. */
+export const isLiveTrip = sql`${trips.status} <> 'cancelled'`;
+
+export const isUnsettledTrip = isNotNull(trips.unsettledSince);
+
 export const involves = (userId) => or(eq(trips.driverId, userId), eq(trips.ownerId, userId));
+
+/** A column for queries on `trips`: the oldest change that the driver of an active one has not seen. */
+export const unacknowledgedSince = sql`(case when ${isActiveTrip} then (
+  select min(${tripChanges.occurredAt}) from ${tripChanges}
+  where ${tripChanges.serviceId} = ${trips.id} and ${tripChanges.awaitsDriver}) end)`.mapWith(
+  tripChanges.occurredAt,
+);

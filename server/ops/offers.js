@@ -1,9 +1,11 @@
 import { townsNamed } from '@freight/domain/atlas/search';
 import { offerRefusal } from '@freight/domain/eligibility';
 import { foldText } from '@freight/domain/foldText';
+import { isActive } from '@freight/domain/tripFlow';
 import { and, eq, gte, lt, or, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
-import { offers } from '../db/schema/offers.js';
+import { isLiveTrip } from '../db/conditions.js';
+import { needsNewTimes, offers } from '../db/schema/offers.js';
 import { trips } from '../db/schema/trips.js';
 import { Refusal } from '../platform/errors.js';
 import { presentOfferToAgent } from '../subjects/offers/present.js';
@@ -12,20 +14,30 @@ import { mentions } from './mentions.js';
 // As in the index `offers_by_text`. No search matches across the separator.
 export const searchedText = sql`(${offers.originKey} || chr(1) || ${offers.destKey} || chr(1) || ${offers.shipperName})`;
 
+const unsettledServiceId = sql`(select unsettled.id from trips unsettled
+  where unsettled.offer_id = ${offers.id} and unsettled.unsettled_since is not null limit 1)`;
+
 const selectOffers = (db) =>
   db
-    .select({ ...presentOfferToAgent(offers), serviceId: trips.id, serviceStatus: trips.status })
+    .select({
+      ...presentOfferToAgent(offers),
+      serviceId: trips.id,
+      serviceStatus: trips.status,
+      unsettledServiceId,
+      needsNewTimes: sql`${needsNewTimes(offers)} is true`,
+    })
     .from(offers)
-    .leftJoin(trips, and(eq(trips.offerId, offers.id), sql`${trips.status} <> 'cancelled'`));
+    .leftJoin(trips, and(eq(trips.offerId, offers.id), isLiveTrip));
 
 const present = (offer, now) => ({
   ...offer,
   isExpired: offer.status === 'open' && offerRefusal(offer, now) !== null,
-  isEditable: offer.status !== 'withdrawn' && offer.serviceStatus !== 'delivered',
+  isEditable: offer.status === 'open' || isActive(offer.serviceStatus),
 });
 
 // An offer that nobody took in time is still stored as open.
 function hasStatus(status, now) {
+  if (status === 'needs_times') return needsNewTimes(offers);
   if (status !== 'open' && status !== 'expired') return eq(offers.status, status);
   const compare = status === 'open' ? gte : lt;
   return and(eq(offers.status, 'open'), compare(offers.pickupTo, new Date(now)));

@@ -37,7 +37,7 @@ export async function opsRoutes(app, { context }) {
 
   list(
     '/ops/summary',
-    'How many records, trucks and threads need an agent',
+    'How many records, trucks, threads, services and offers need an agent',
     {},
     summarise,
     Summary,
@@ -46,7 +46,7 @@ export async function opsRoutes(app, { context }) {
   list(
     '/ops/offers',
     'Offers in any status, newest first; `search` is a town or a shipper',
-    { ...searchable, status: optional(choice([...OFFER_STATUSES, 'expired'])) },
+    { ...searchable, status: optional(choice([...OFFER_STATUSES, 'expired', 'needs_times'])) },
     listOffers,
     pageOf(OfferRow),
   );

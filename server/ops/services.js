@@ -3,10 +3,10 @@ import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { positions } from '../db/schema/pings.js';
-import { tripPhotos, trips } from '../db/schema/trips.js';
+import { tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
-import { isActiveTrip } from '../db/conditions.js';
+import { isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
 import { mentions } from './mentions.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 
@@ -16,10 +16,19 @@ const owners = alias(users, 'owners');
 const plate = sql`${trips.vehicle} ->> 'plate'`;
 const epochMs = (time) => sql`(date_part('epoch', ${time}) * 1000)`;
 
-const hasLateProof = sql`(${trips.status} = 'cancelled' and (
-  ${positions.anyAfterCancellation} is true or exists (
-    select from ${tripPhotos}
-    where ${tripPhotos.serviceId} = ${trips.id} and ${tripPhotos.receivedAt} > ${trips.endedAt})))`;
+const cameAfterEnd = (table) => sql`exists (
+  select from ${table} where ${table.serviceId} = ${trips.id} and ${table.receivedAt} > ${trips.endedAt})`;
+
+const hasLateProof = sql`(${trips.status} = 'cancelled' and (${positions.anyAfterCancellation} is true
+  or ${cameAfterEnd(tripPhotos)} or ${cameAfterEnd(tripEvents)}))`;
+
+// The live one first: it is what an agent must deal with before a delivery can be recorded.
+const rival = sql`(
+  select json_build_object('id', other.id, 'status', other.status, 'plate', other.vehicle ->> 'plate')
+  from trips other
+  where other.offer_id = ${trips.offerId} and other.id <> ${trips.id}
+    and (other.status <> 'cancelled' or other.unsettled_since is not null)
+  order by other.status = 'cancelled' limit 1)`;
 
 // One descending number puts the silent trucks first, longest silent on top, and then the rest by
 // their accept. Ordering those by position too would shuffle the table at every ping.
@@ -30,6 +39,7 @@ const urgency = (now) =>
 
 const SECTIONS = {
   active: (now) => ({ where: isActiveTrip, key: urgency(now), cursorValue: z.int() }),
+  unsettled: () => ({ where: isUnsettledTrip, key: trips.unsettledSince }),
   flagged: () => ({ where: or(positions.anyMocked, hasLateProof), key: trips.acceptedAt }),
   history: () => ({ where: isNotNull(trips.endedAt), key: trips.endedAt }),
 };
@@ -53,6 +63,10 @@ function selectRows(db, now) {
       isSilent: isSilentAt(now),
       hasMockedPositions: sql`${positions.anyMocked} is true`,
       hasLateProof,
+      deliveredBy: trips.deliveredBy,
+      unsettledSince: trips.unsettledSince,
+      unacknowledgedSince,
+      rival,
     })
     .from(trips)
     .leftJoin(positions, eq(positions.serviceId, trips.id))

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import pageWith from 'react-native-signature-canvas/h5/html.js';
 import application from 'react-native-signature-canvas/h5/js/app.js';
 import pad from 'react-native-signature-canvas/h5/js/signature_pad.js';
-import { INK } from '../../mobile/app/components/photos/ink.js';
+import { INK, signatureProblem } from '../../mobile/app/components/photos/ink.js';
 import { PAGE_SCRIPT, PAGE_STYLE } from '../../mobile/app/components/photos/signaturePage.js';
 
 const VALUES = {
@@ -17,17 +17,28 @@ const VALUES = {
   overlayHeight: 0,
 };
 
-test("the phone's signature is dark ink on opaque white paper", async ({ page }) => {
+test("the phone's signature is more than a tap, in dark ink on opaque white paper", async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 358, height: 360 });
   await page.setContent(
     pageWith(pad + application).replace(/<%(\w+)%>/g, (_, name) => VALUES[name] ?? null),
   );
   await page.addScriptTag({ content: PAGE_SCRIPT });
   await expect(page.locator('canvas')).toHaveAttribute('width', '358');
+  const readStrokes = () =>
+    new Promise((postMessage) => {
+      globalThis.ReactNativeWebView = { postMessage };
+      globalThis.getData();
+    });
+  const problem = async () => signatureProblem(JSON.parse(await page.evaluate(readStrokes)));
+  await page.mouse.click(200, 100);
+  expect(await problem()).toBe('tooLittle');
   await page.mouse.move(50, 180);
   await page.mouse.down();
   await page.mouse.move(300, 180, { steps: 10 });
   await page.mouse.up();
+  expect(await problem()).toBe(null);
 
   const { paper, ink } = await page.evaluate(async () => {
     const picture = new globalThis.Image();

@@ -36,13 +36,16 @@ async function openTrip({ page, server }, status = 'loading') {
     expect(bytes.length).toBeLessThanOrEqual(LIMITS.photoBytes);
     return describePicture(bytes);
   }
-  return { make, driver, service, next, add: button(page, 'Add loading photo') };
+  const add = button(page, 'Add loading photo');
+  // The eighth place is kept for an incident.
+  const addAny = () => (seen.size < 7 ? add : button(page, 'Add incident photo'));
+  return { make, driver, service, next, add, addAny };
 }
 
 test('all eight orientations arrive upright, without EXIF', async ({ page, server }) => {
-  const { add, next } = await openTrip({ page, server });
+  const { addAny, next } = await openTrip({ page, server });
   for (const orientation of [1, 2, 3, 4, 5, 6, 7, 8]) {
-    await addPhoto(page, add, testCard({ width: 400, height: 2000, orientation }));
+    await addPhoto(page, addAny(), testCard({ width: 400, height: 2000, orientation }));
     expect(await next()).toEqual({ width: 320, height: 1600, corners: UPRIGHT, hasExif: false });
   }
 });
@@ -50,9 +53,9 @@ test('all eight orientations arrive upright, without EXIF', async ({ page, serve
 test('real photos keep their shape', async ({ page, server }) => {
   test.skip(!process.env.FIELD_DATA, 'FIELD_DATA is not set');
   const folder = path.join(process.env.FIELD_DATA, 'photos');
-  const { add, next } = await openTrip({ page, server });
+  const { addAny, next } = await openTrip({ page, server });
   for (const name of readdirSync(folder)) {
-    await addPhoto(page, add, path.join(folder, name));
+    await addPhoto(page, addAny(), path.join(folder, name));
     const [width, height] = name.startsWith('Portrait') ? [1067, 1600] : [1600, 1067];
     expect(await next(), name).toMatchObject({ width, height, hasExif: false });
   }
@@ -73,6 +76,7 @@ test('a photo is turned and cropped as the screen showed it', async ({ page, ser
     height: 600,
     corners: ['blue', 'blue', 'yellow', 'yellow'],
   });
+  await expect(text(page, 'From the gallery')).toBeVisible();
 });
 
 test('a denied camera or a file that is no picture is explained', async ({ page, server }) => {
@@ -93,17 +97,24 @@ test('a denied camera or a file that is no picture is explained', async ({ page,
   expect((await next()).corners).toEqual(UPRIGHT);
 });
 
-test('a signature is stored on white, and an empty one is refused', async ({ page, server }) => {
+test('a signature is stored on white, and neither an empty pad nor one tap is one', async ({
+  page,
+  server,
+}) => {
   const { next } = await openTrip({ page, server }, 'in_transit');
   const add = button(page, 'Add signed document');
   await add.click();
   await button(page, 'Sign on the screen').click();
   await button(page, 'Use signature').click();
   await expect(page.getByText('Nothing is signed yet')).toBeVisible();
+  await page.getByRole('img', { name: 'Signing area' }).click();
+  await button(page, 'Use signature').click();
+  await expect(page.getByText('Sign again')).toBeVisible();
   await button(page.getByRole('dialog'), 'Back').click();
-  await button(page.getByRole('dialog'), 'Close').click();
+  await button(page, 'Discard').click();
 
   await addSignature(page, add);
+  await expect(text(page, 'Signed on the screen')).toBeVisible();
   expect((await next()).corners).toEqual(Array(4).fill('white'));
 });
 
@@ -138,5 +149,5 @@ test('a refused photo is no proof until it is sent again, and a full service say
   await openService(page, service);
   await expect(text(page, 'Photos · 8 of 10')).toBeVisible();
   await button(page, 'Add incident photo').click();
-  await expect(dialog(page)).toContainText('No room for another photo');
+  await expect(dialog(page)).toContainText(/No room for another photo.*Remove one/);
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { isPings, startDrivingPhone } from '../support/drivingPhone.js';
 import { HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';
+import { refuseSteps } from '../support/refusals.js';
 import { MINUTE, timesOf } from '../support/tracks.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -119,8 +120,8 @@ test('pings alone keep the wake-ups coming', async (t) => {
 
 test('a refusal during a wake-up takes the place of the warning, and ends the wake-ups', async (t) => {
   const trip = await deliverAndPocket(t);
-  const cancellation = { id: crypto.randomUUID(), note: 'Load recalled', reopen: false };
-  await (await make.agent()).ok.post(`/ops/services/${trip.id}/cancel`, cancellation);
+  await make.cancelAsAgent(trip);
+  trip.phone.link.intercept = refuseSteps;
   await trip.wake();
   assert.equal(trip.tray.get('unsent-proof').title, 'Something you saved was not accepted');
   assert.equal(trip.wakeUps.isRequested, false);

@@ -8,6 +8,7 @@ import {
   nextStatus,
   removePhotoRefusal,
   stepRefusal,
+  takePhotoRefusal,
 } from '@freight/domain/tripFlow';
 import { PHOTO_KINDS, TRIP_ORDER, TRIP_STATUSES } from '@freight/domain/vocabulary';
 import fc from 'fast-check';
@@ -64,6 +65,9 @@ test('whatever a driver has tapped, the trip can be delivered, with its proof an
     add(trip, kind) {
       if (!addPhotoRefusal(trip, kind)) trip.photos.push({ kind });
     },
+    take(trip, kind) {
+      if (!takePhotoRefusal(trip, kind)) trip.photos.push({ kind });
+    },
     remove(trip, kind) {
       const place = trip.photos.findIndex((photo) => photo.kind === kind);
       if (place >= 0 && !removePhotoRefusal(trip, { kind })) trip.photos.splice(place, 1);
@@ -74,7 +78,7 @@ test('whatever a driver has tapped, the trip can be delivered, with its proof an
     },
   };
   const tap = fc.tuple(
-    fc.constantFrom('add', 'add', 'add', 'remove', 'step'),
+    fc.constantFrom('add', 'add', 'take', 'take', 'remove', 'step'),
     fc.constantFrom(...PHOTO_KINDS),
   );
   fc.assert(
@@ -82,7 +86,7 @@ test('whatever a driver has tapped, the trip can be delivered, with its proof an
       const trip = { status: 'assigned', photos: [] };
       for (const [name, kind] of tapped) taps[name](trip, kind);
       for (const status of TRIP_ORDER.slice(TRIP_ORDER.indexOf(trip.status) + 1)) {
-        for (const kind of missingPhotoKinds(status, trip.photos)) taps.add(trip, kind);
+        for (const kind of missingPhotoKinds(status, trip.photos)) taps.take(trip, kind);
         taps.step(trip);
       }
       assert.equal(trip.status, 'delivered');
@@ -107,4 +111,8 @@ test('loading time runs between the taps, and is never negative', () => {
   assert.equal(loadingMinutes([arrived], now), 480);
   assert.equal(loadingMinutes([arrived, departed('13:30')], now), 330);
   assert.equal(loadingMinutes([arrived, departed('07:00')], now), 0);
+  const ended = (status, time) => ({ status, occurredAt: at(time) });
+  assert.equal(loadingMinutes([arrived, ended('cancelled', '09:00')], now), 60);
+  assert.equal(loadingMinutes([arrived, ended('cancelled', '07:00')], now), null);
+  assert.equal(loadingMinutes([arrived, ended('delivered', '15:00')], now), null);
 });

@@ -77,6 +77,10 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'GET /services/:id': [404, () => get(trip)],
     'POST /services/:id/status': [404, () => post(`${trip}/status`, make.stepInput('in_transit'))],
     'POST /services/:id/tracker': [404, () => post(`${trip}/tracker`, make.stepInput())],
+    'POST /services/:id/acknowledge': [
+      404,
+      () => post(`${trip}/acknowledge`, { changeId: randomUUID() }),
+    ],
     'POST /services/:id/cancel': [404, () => post(`${trip}/cancel`, make.cancelInput())],
     'POST /services/:id/photos': [
       404,

@@ -127,7 +127,7 @@ test('an accept races a withdrawal, and one wins', () =>
   }));
 
 test('a step, a cancel and a change of terms race without a deadlock', () =>
-  assertEndsIn(['ok cancel_needs_support ok', 'service_cancelled ok ok'], async () => {
+  assertEndsIn(['ok cancel_needs_support ok', 'ok ok ok', 'ok ok offer_unsettled'], async () => {
     const { owner, driver } = await make.ownerAndDriver();
     const { id, offerId } = await make.service(driver, 'en_route_pickup');
     return [
@@ -135,6 +135,19 @@ test('a step, a cancel and a change of terms race without a deadlock', () =>
       owner.post(`/services/${id}/cancel`, make.cancelInput()),
       agent.patch(`/ops/offers/${offerId}`, { payAmount: '3000000' }),
     ];
+  }));
+
+test('a late step races a second accept, and the load is off the board either way', () =>
+  assertEndsIn(['ok ok', 'ok offer_taken'], async () => {
+    const [first, second] = await times(2, () => make.driverWithTruck());
+    const { id, offerId } = await make.service(first, 'en_route_pickup');
+    await make.cancelAsAgent({ id });
+    const step = first.post(`/services/${id}/status`, make.stepInput('loading'));
+    const isOffTheBoard = async (reply) => {
+      assert.equal((await agent.ok.get(`/offers/${offerId}`)).status, 'taken');
+      return reply;
+    };
+    return [step.then(isOffTheBoard), make.tryAccept(second, { id: offerId, version: 1 })];
   }));
 
 test('two owners hire each other at once without a deadlock', () =>

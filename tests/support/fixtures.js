@@ -186,6 +186,23 @@ export function fixturesFor({ url, context }) {
     ...overrides,
   });
 
+  /** An agent's `cancel`, `deliver` or `settle`. Gives the reply, whatever its status. */
+  const decide = async (action, { id }, input) =>
+    (await agent()).post(`/ops/services/${id}/${action}`, {
+      id: randomUUID(),
+      note: 'Agreed by phone',
+      ...input,
+    });
+
+  const cancelAsAgent = (service, overrides) =>
+    decide('cancel', service, { reopen: true, ...overrides });
+
+  const deliverAsAgent = (service, overrides) =>
+    decide('deliver', service, { occurredAt: timeIn(), ...overrides });
+
+  const settle = (service, outcome, overrides) =>
+    decide('settle', service, { outcome, ...overrides });
+
   const benefitInput = (overrides) => ({
     partnerName: 'Estaciones La Ruta',
     category: 'fuel',
@@ -235,6 +252,9 @@ export function fixturesFor({ url, context }) {
     driveTo,
     service,
     cancelInput,
+    cancelAsAgent,
+    deliverAsAgent,
+    settle,
     benefitInput,
     benefit,
     logLine,

@@ -23,3 +23,10 @@ export function tally(replies) {
   }
   return counts;
 }
+
+/** For a phone's `link.intercept`: answers every step with a refusal in the server's shape. */
+export function refuseSteps({ path }) {
+  if (!path.endsWith('/status')) return undefined;
+  const body = JSON.stringify({ code: 'refused', message: 'Not today' });
+  return { status: 409, headers: { 'content-type': 'application/json' }, body };
+}

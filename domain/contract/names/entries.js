@@ -1,5 +1,6 @@
 /** The types of entry in a phone's outbox. They are stored, so a value never changes. */
 export const ENTRIES = {
+  acknowledge: 'trip.acknowledge',
   addPhoto: 'trip.addPhoto',
   cancel: 'trip.cancel',
   delete: 'account.delete',

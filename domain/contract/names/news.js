@@ -4,7 +4,9 @@ export const NEWS = {
   serviceAssigned: 'service_assigned',
   serviceCancelled: 'service_cancelled',
   serviceChanged: 'service_changed',
+  serviceSettled: 'service_settled',
   supportReply: 'support_reply',
   trailerReviewed: 'trailer_reviewed',
   vehicleReviewed: 'vehicle_reviewed',
+  workAfterCancellation: 'work_after_cancellation',
 };

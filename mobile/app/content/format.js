@@ -1,6 +1,7 @@
 import { DEFAULT_REGION } from '@freight/domain/region';
 import { createFormat } from '@freight/domain/text/format';
 import { atOf } from '@freight/domain/time/trueTime';
+import { wasTakenElsewhere } from '@freight/domain/tripFlow';
 import { currentLanguage, t } from './index.js';
 
 let region = DEFAULT_REGION;
@@ -45,6 +46,9 @@ export const formatAge = formatOf('age');
 export const formatPhone = formatOf('phone');
 export const formatNationalId = formatOf('nationalId');
 
-/** When a photo was taken, with a warning if that is only a guess. */
-export const formatTakenAt = (photo) =>
-  formatDateTime(atOf(photo)) + (photo.isDoubtful ? ` · ${t('clock.doubtful')}` : '');
+/** When a photo was taken or, if that is unknown, added; with a warning if it is only a guess. */
+export function formatTakenAt(photo) {
+  const time = formatDateTime(atOf(photo));
+  const said = wasTakenElsewhere(photo) ? t('trips.addedAt', { time }) : time;
+  return photo.isDoubtful ? `${said} · ${t('clock.doubtful')}` : said;
+}

@@ -31,6 +31,7 @@ export const photos = {
       clear: 'Clear',
       use: 'Use signature',
       empty: 'Nothing is signed yet. Sign in the box first.',
+      tooLittle: 'That is too small to be a signature. Sign again.',
     },
     discard: {
       crop: 'Discard this photo?',
@@ -105,6 +106,7 @@ export const photos = {
       clear: 'Borrar',
       use: 'Usar firma',
       empty: 'Todavía no hay firma. Firma primero en el recuadro.',
+      tooLittle: 'Ese trazo es muy pequeño para ser una firma. Firma de nuevo.',
     },
     discard: {
       crop: '¿Descartar esta foto?',

@@ -57,7 +57,33 @@ export const trips = {
     loadingTime: 'Time loading: %{duration}',
     loadingSoFar: 'Loading for %{duration} so far',
     receivedLater: 'Received: %{time}',
-    changed: 'Changed by operations',
+    byOperations: 'Recorded by operations',
+    addedAt: 'Added: %{time}',
+
+    changes: {
+      banner: 'The terms of your service changed. See how.',
+      chip: 'New terms',
+      help: 'Read them, and let operations know that you have.',
+      unseen: 'The driver has not acknowledged this yet.',
+      acknowledge: 'Got it',
+      ask: 'Ask support',
+    },
+    keptAnyway:
+      'Your steps and photos came after that. They are kept with their times, and operations sees them.',
+    unsettled: {
+      chip: 'Being settled',
+      ask: 'Ask what to do with the load',
+      cancelled: {
+        title: 'Operations has to settle this service',
+        message:
+          'Loading had begun. The steps and photos are kept, and an agent will decide what becomes of the load and the pay.',
+      },
+      delivered: {
+        title: 'The terms at delivery stand',
+        message:
+          'Operations made changes that the driver did not have at the delivery. An agent will settle them.',
+      },
+    },
 
     proof: {
       waiting: {
@@ -75,7 +101,10 @@ export const trips = {
     neededFor: 'Needed for “%{step}”',
     photos: 'Photos · %{count} of %{limit}',
     noRoom: 'No room for another photo',
-    noRoomHelp: 'Remove one, or send this one to support in the chat.',
+    noRoomWhy:
+      'A service holds %{limit} photos, with places kept for the required ones and for an incident.',
+    noRoomRemove: 'Remove one, or send this one to support in the chat.',
+    noRoomChat: 'Send this one to support in the chat.',
     add: 'Add',
     photoNames: {
       loading: 'Loading',
@@ -121,6 +150,8 @@ export const trips = {
     continue: 'Continue',
     cancelQuestion: 'Cancel this service?',
     cancelHelp: 'The offer opens again for other trucks. This cannot be undone.',
+    cancelLateHelp:
+      'The pickup window has passed, so no other truck can take the load until operations sets new times. This cannot be undone.',
     mayBeFurther: 'Without signal, the driver may be further along than you see.',
     cancelConfirm: 'Yes, cancel it',
     keepService: 'Keep service',
@@ -129,6 +160,7 @@ export const trips = {
       move: '“%{step}” was not accepted',
       photo: 'A photo was not sent',
       removal: 'A photo was not removed',
+      other: 'An update was not accepted',
       setAside: 'Also not applied: %{steps}.',
     },
   },
@@ -190,7 +222,33 @@ export const trips = {
     loadingTime: 'Tiempo de cargue: %{duration}',
     loadingSoFar: 'Llevas %{duration} en cargue',
     receivedLater: 'Recibido: %{time}',
-    changed: 'Cambio de operaciones',
+    byOperations: 'Registrado por operaciones',
+    addedAt: 'Agregada: %{time}',
+
+    changes: {
+      banner: 'Cambiaron las condiciones de tu servicio. Revísalas.',
+      chip: 'Nuevas condiciones',
+      help: 'Léelas y confírmale a operaciones que las viste.',
+      unseen: 'El conductor aún no confirma que las vio.',
+      acknowledge: 'Ya las vi',
+      ask: 'Tengo dudas',
+    },
+    keptAnyway:
+      'Tus pasos y fotos llegaron después. Quedaron guardados con sus horas y operaciones los ve.',
+    unsettled: {
+      chip: 'Por resolver',
+      ask: 'Preguntar qué hacer con la carga',
+      cancelled: {
+        title: 'Operaciones debe resolver este servicio',
+        message:
+          'El cargue ya había empezado. Los pasos y las fotos están guardados, y un agente decidirá qué pasa con la carga y el pago.',
+      },
+      delivered: {
+        title: 'Valen las condiciones de la entrega',
+        message:
+          'Operaciones hizo cambios que el conductor no tenía al entregar. Un agente los resolverá.',
+      },
+    },
 
     proof: {
       waiting: {
@@ -208,7 +266,10 @@ export const trips = {
     neededFor: 'Necesario para «%{step}»',
     photos: 'Fotos · %{count} de %{limit}',
     noRoom: 'No cabe otra foto',
-    noRoomHelp: 'Quita alguna o envía esta por el chat de soporte.',
+    noRoomWhy:
+      'Un servicio admite %{limit} fotos, con cupos reservados para las obligatorias y para una novedad.',
+    noRoomRemove: 'Quita alguna o envía esta por el chat de soporte.',
+    noRoomChat: 'Envía esta por el chat de soporte.',
     add: 'Agregar',
     photoNames: {
       loading: 'Cargue',
@@ -255,6 +316,8 @@ export const trips = {
     continue: 'Continuar',
     cancelQuestion: '¿Cancelar este servicio?',
     cancelHelp: 'La oferta vuelve a abrirse para otros vehículos. No se puede deshacer.',
+    cancelLateHelp:
+      'Ya pasó el horario de cargue, así que nadie más puede tomar la carga hasta que operaciones fije otro. No se puede deshacer.',
     mayBeFurther: 'Sin señal, el conductor puede ir más adelante de lo que ves.',
     cancelConfirm: 'Sí, cancelarlo',
     keepService: 'Conservar servicio',
@@ -263,6 +326,7 @@ export const trips = {
       move: 'No se aceptó «%{step}»',
       photo: 'Una foto no se envió',
       removal: 'Una foto no se quitó',
+      other: 'No se aceptó un cambio',
       setAside: 'Tampoco se aplicó: %{steps}.',
     },
   },

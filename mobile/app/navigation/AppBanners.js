@@ -1,4 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { BannersContext } from '../components/feedback/Banner';
@@ -6,11 +7,13 @@ import { t } from '../content';
 import { useClockWarning } from '../hooks/useClockWarning';
 import { useUpdate } from '../hooks/useUpdate';
 import { selectStuck } from '../services/features/diagnostics/selectors';
+import { selectChangedTrips } from '../services/features/trips/selectors';
 import { navigationRef } from './navigationRef';
 
-/** Has every screen say that work is stuck, that the app must be updated, or the clock put right. */
+/** Has every screen tell of stuck work, changed terms, a needed update, or a wrong clock. */
 export function AppBanners({ children }) {
   const count = useSelector((state) => selectStuck(state).length);
+  const serviceId = useSelector((state) => selectChangedTrips(state)[0]?.id);
   const askToUpdate = useUpdate();
   const banners = [
     count > 0 && {
@@ -18,6 +21,13 @@ export function AppBanners({ children }) {
       icon: TriangleAlert,
       text: t('problems.stuck.count', { count }),
       onPress: () => navigationRef.navigate('Stuck', undefined, { pop: true }),
+    },
+    serviceId && {
+      serviceId,
+      tone: 'warning',
+      icon: PencilLine,
+      text: t('trips.changes.banner'),
+      onPress: () => navigationRef.navigate('TripDetail', { serviceId }, { pop: true }),
     },
     askToUpdate && {
       tone: 'warning',

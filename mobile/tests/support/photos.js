@@ -20,7 +20,8 @@ export async function addPhoto(name) {
 export async function addSignature(name) {
   await tap(name);
   await tap('Sign on the screen');
-  hardware.signature = testCard();
+  const points = [20, 90, 160].map((x) => ({ x, y: x % 70 }));
+  hardware.signature = { picture: testCard(), strokes: [{ points }] };
   await tap('Use signature');
   await untilGone('Use signature');
 }

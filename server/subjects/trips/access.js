@@ -21,11 +21,17 @@ export const loadTrip = async (db, viewer, id) =>
 export const lockTrip = async (tx, viewer, id) =>
   onlyTrip(await lockRows(tx, trips, isTripOf(viewer, id)));
 
-export async function lockTripAsDriver(tx, user, id) {
-  const trip = await lockTrip(tx, user, id);
+export function requireDriver(user, trip) {
   if (trip.driverId !== user.id) throw new Refusal(403, 'driver_only');
   return trip;
 }
+
+export const lockTripAsDriver = async (tx, user, id) =>
+  requireDriver(user, await lockTrip(tx, user, id));
+
+/** Refuses a decision that names a version other than the trip's. */
+export const requireSeen = (trip, version = trip.version) =>
+  refuseIf(version !== trip.version && 'service_moved_on');
 
 /** Throws the 409 for a rule's verdict, if it has one. */
 export function refuseIf(code) {

@@ -1,14 +1,9 @@
 import { NEWS } from '@freight/domain/contract/names/news';
-import { distanceByRoad } from '@freight/domain/roads/offerRoute';
 import { cancelRefusal, isActive } from '@freight/domain/tripFlow';
-import { offers } from '../../db/schema/offers.js';
-import { revise, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
-import { announceOffer } from '../offers/hints.js';
-import { lockOffer } from '../offers/records.js';
-import { loadTrip, lockTrip, refuseIf } from './access.js';
-import { notifyAboutTrip } from './notify.js';
-import { announceService, loadService } from './read.js';
+import { refuseIf, requireSeen } from './access.js';
+import { releaseOffer } from './offerOfTrip.js';
+import { onTrip } from './onTrip.js';
 import { enterStatus, hasEvent, recordEvent } from './steps.js';
 
 function roleOn(trip, user) {
@@ -17,37 +12,23 @@ function roleOn(trip, user) {
   throw new Refusal(403, 'driver_only');
 }
 
-function cancel(context, user, serviceId, { asAgent, id, reason, note, reopen, ...tap }) {
-  return transact(context, async (tx, afterCommit) => {
-    const offer = await lockOffer(tx, (await loadTrip(tx, user, serviceId)).offerId);
-    const trip = await lockTrip(tx, user, serviceId);
+function cancel(context, user, serviceId, { asAgent, ...request }) {
+  return onTrip(context, user, serviceId, async (held, service) => {
+    const { trip } = held;
+    const tap = { ...request, status: 'cancelled' };
     const cancelledBy = asAgent ? 'operations' : roleOn(trip, user);
-    const before = await loadService(tx, user, serviceId);
-    if (hasEvent(before, { id, status: 'cancelled' })) return before;
+    if (hasEvent(service, tap)) return;
     if (!(asAgent && isActive(trip.status))) refuseIf(cancelRefusal(trip));
+    requireSeen(trip, request.version);
 
-    const event = await recordEvent(tx, context, user, before, { ...tap, id, status: 'cancelled' });
-    await enterStatus(tx, user, trip, event, {
+    await enterStatus(held, await recordEvent(held, service, tap), {
       cancelledBy,
-      cancelReason: reason,
-      cancelNote: note,
+      cancelReason: request.reason,
+      cancelNote: request.note,
     });
-    const freed = await revise(
-      tx,
-      offers,
-      offer,
-      reopen ? { status: 'open', distanceKm: distanceByRoad(offer) } : { status: 'withdrawn' },
-    );
-    await announceService(tx, context, afterCommit, serviceId);
-    afterCommit(() => announceOffer(context, offer, freed));
-    afterCommit(
-      await notifyAboutTrip(tx, context, trip, {
-        userIds: [trip.driverId, trip.ownerId].filter((userId) => userId !== user.id),
-        kind: NEWS.serviceCancelled,
-        data: { cancelledBy },
-      }),
-    );
-    return loadService(tx, user, serviceId);
+    await releaseOffer(held, request);
+    const others = [trip.driverId, trip.ownerId].filter((userId) => userId !== user.id);
+    await held.notify(NEWS.serviceCancelled, { cancelledBy }, others);
   });
 }
 

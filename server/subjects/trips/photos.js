@@ -2,11 +2,11 @@ import { declaredIn } from '@freight/domain/contract/trim';
 import { ServicePhoto } from '@freight/domain/contract/trips';
 import { addPhotoRefusal, removePhotoRefusal } from '@freight/domain/tripFlow';
 import { and, eq } from 'drizzle-orm';
-import { removedTripPhotos, tripPhotos, trips } from '../../db/schema/trips.js';
-import { revise, transact } from '../../platform/database/transact.js';
+import { removedTripPhotos, tripPhotos } from '../../db/schema/trips.js';
 import { requireOwnMedia } from '../media/store.js';
-import { lockTripAsDriver, refuseIf } from './access.js';
-import { announceService, loadService } from './read.js';
+import { refuseIf, requireDriver } from './access.js';
+import { holdIfLoaded } from './offerOfTrip.js';
+import { onTrip } from './onTrip.js';
 import { timeLoneTap } from './times.js';
 
 const CONFLICTS = { trip_photos_pkey: ['id_reused'] };
@@ -19,11 +19,14 @@ async function wasRemoved(tx, serviceId, id) {
 }
 
 /** Taken in every state, since proof from a phone that was offline is still proof. */
-export function addPhoto(context, user, serviceId, photo) {
-  async function add(tx, afterCommit) {
-    const trip = await lockTripAsDriver(tx, user, serviceId);
-    const service = await loadService(tx, user, serviceId);
-    if (photoOf(service, photo.id) || (await wasRemoved(tx, serviceId, photo.id))) return service;
+export async function addPhoto(context, user, serviceId, sent) {
+  // Where a picture was picked says nothing of where it was taken.
+  const photo = sent.source === 'gallery' ? { ...sent, lat: null, lng: null } : sent;
+
+  async function add(held, service) {
+    const { tx } = held;
+    const trip = requireDriver(user, held.trip);
+    if (photoOf(service, photo.id) || (await wasRemoved(tx, serviceId, photo.id))) return;
     refuseIf(addPhotoRefusal(service, photo.kind));
     await requireOwnMedia(tx, user.id, [photo.mediaId]);
 
@@ -35,28 +38,24 @@ export function addPhoto(context, user, serviceId, photo) {
     await tx
       .insert(tripPhotos)
       .values({ ...photo, ...time, serviceId, takenAt: new Date(photo.takenAt), receivedAt });
-    await revise(tx, trips, trip, { driverLastHeardAt: receivedAt });
-    return announceService(tx, context, afterCommit, serviceId);
+    await held.reviseTrip({ driverLastHeardAt: receivedAt });
+    await holdIfLoaded(held, photo);
   }
-  return transact(context, add, CONFLICTS).then((service) => ({
-    ...(photoOf(service, photo.id) ??
-      declaredIn(ServicePhoto, { ...photo, serviceId, at: undefined })),
-    service,
-  }));
+  const service = await onTrip(context, user, serviceId, add, CONFLICTS);
+  const asSent = declaredIn(ServicePhoto, { ...photo, serviceId, at: undefined });
+  return { ...(photoOf(service, photo.id) ?? asSent), service };
 }
 
 /** Also succeeds for a photo that has not arrived, which is then never stored. */
 export function removePhoto(context, user, serviceId, photoId) {
-  return transact(context, async (tx, afterCommit) => {
-    const trip = await lockTripAsDriver(tx, user, serviceId);
-    const service = await loadService(tx, user, serviceId);
+  return onTrip(context, user, serviceId, async ({ tx, trip, reviseTrip }, service) => {
+    requireDriver(user, trip);
     const photo = photoOf(service, photoId);
     if (photo) refuseIf(removePhotoRefusal(service, photo));
     await tx.insert(removedTripPhotos).values({ serviceId, id: photoId }).onConflictDoNothing();
-    if (!photo) return service;
+    if (!photo) return;
 
     await tx.delete(tripPhotos).where(eq(tripPhotos.id, photoId));
-    await revise(tx, trips, trip, { driverLastHeardAt: new Date(context.now()) });
-    return announceService(tx, context, afterCommit, serviceId);
+    await reviseTrip({ driverLastHeardAt: new Date(context.now()) });
   });
 }

@@ -1,18 +1,30 @@
 import { declaredIn } from '@freight/domain/contract/trim';
-import { Service, ServicePhoto } from '@freight/domain/contract/trips';
+import {
+  Service,
+  ServiceEvent,
+  ServicePhoto,
+  Settlement,
+  TermsChange,
+} from '@freight/domain/contract/trips';
 import { roadOfOffer } from '@freight/domain/roads/offerRoute';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../../platform/database/json.js';
-import { tripChanges, tripEvents, tripPhotos, trips } from '../../db/schema/trips.js';
+import {
+  tripChanges,
+  tripEvents,
+  tripPhotos,
+  trips,
+  tripSettlements,
+} from '../../db/schema/trips.js';
 import { sessions, users } from '../../db/schema/users.js';
 import { driverLastHeardAt } from './lastHeard.js';
 
 /** A trip's rows in another table, as a JSON array. */
-function childRows(table, names, order) {
-  const row = jsonObject(Object.fromEntries(names.map((name) => [name, table[name]])));
+function childRows(table, shape, order) {
+  const row = jsonObject(declaredIn(shape, table));
   return sql`(
     select coalesce(json_agg(${row} order by ${order}), '[]')
     from ${table} where ${table.serviceId} = ${trips.id})`;
@@ -31,18 +43,16 @@ const SERVICE_COLUMNS = {
   driverName: users.fullName,
   driverLastHeardAt,
   tracker,
-  photos: childRows(
-    tripPhotos,
-    Object.keys(declaredIn(ServicePhoto, tripPhotos)),
-    sql`${tripPhotos.at}, ${tripPhotos.id}`,
-  ),
+  photos: childRows(tripPhotos, ServicePhoto, sql`${tripPhotos.at}, ${tripPhotos.id}`),
   // By state, since steps can share a time.
   events: childRows(
     tripEvents,
-    ['id', 'status', 'occurredAt', 'receivedAt', 'at', 'isDoubtful'],
-    sql`array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
+    ServiceEvent,
+    sql`${tripEvents.status} = ${trips.status},
+      array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
   ),
-  changes: childRows(tripChanges, ['id', 'occurredAt', 'fields'], tripChanges.version),
+  changes: childRows(tripChanges, TermsChange, tripChanges.version),
+  settlements: childRows(tripSettlements, Settlement, tripSettlements.version),
 };
 
 /**

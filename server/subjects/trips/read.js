@@ -36,7 +36,7 @@ export async function listServices(db, viewer, { section, limit, cursor }) {
 }
 
 /** The Service as a transaction left it, which its people and the agents get after the commit. */
-export async function announceService(tx, { realtime }, afterCommit, id) {
+export async function announceService(tx, { realtime }, afterCommit, id, viewer) {
   const [row] = await selectServices(tx).where(eq(trips.id, id));
   const service = presentService(row);
   afterCommit(() => {
@@ -44,5 +44,5 @@ export async function announceService(tx, { realtime }, afterCommit, id) {
       andAgents: true,
     });
   });
-  return service;
+  return viewer?.isAgent ? presentService(row, viewer) : service;
 }

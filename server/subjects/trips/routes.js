@@ -1,10 +1,11 @@
 import { pageOf } from '@freight/domain/contract/shapes';
 import { AddedPhoto, Service } from '@freight/domain/contract/trips';
 import { id, idParams } from '@freight/domain/schemas/fields';
+import { deliverSchema, opsCancelSchema, settleSchema } from '@freight/domain/schemas/settlement';
 import {
   acceptSchema,
+  acknowledgeSchema,
   cancelSchema,
-  opsCancelSchema,
   stepSchema,
   takeOverSchema,
   tripListSchema,
@@ -12,8 +13,10 @@ import {
 } from '@freight/domain/schemas/trip';
 import { acceptOffer } from './accept.js';
 import { cancelTrip, cancelTripAsAgent } from './cancel.js';
+import { acknowledgeChanges } from './changeTerms.js';
 import { addPhoto, removePhoto } from './photos.js';
 import { listServices, loadService } from './read.js';
+import { recordDelivery, settleTrip } from './settle.js';
 import { advanceTrip } from './steps.js';
 import { announceEndedTrackers, takeOverTracking } from './tracker.js';
 
@@ -53,10 +56,28 @@ export async function tripRoutes(app, { context }) {
   post('/services/:id/cancel', 'Cancel before loading', cancelSchema, cancelTrip);
   post('/services/:id/photos', 'Attach an uploaded photo', tripPhotoSchema, addPhoto, AddedPhoto);
   post(
+    '/services/:id/acknowledge',
+    'Acknowledge a change of terms, and those before it',
+    acknowledgeSchema,
+    acknowledgeChanges,
+  );
+  post(
     '/ops/services/:id/cancel',
     'Cancel in any active state',
-    opsCancelSchema,
+    opsCancelSchema(context),
     cancelTripAsAgent,
+  );
+  post(
+    '/ops/services/:id/deliver',
+    'Record the delivery of an active or cancelled service',
+    deliverSchema(context),
+    recordDelivery,
+  );
+  post(
+    '/ops/services/:id/settle',
+    'Settle work after a cancellation, or edits that missed a delivery',
+    settleSchema(context),
+    settleTrip,
   );
 
   app.delete(

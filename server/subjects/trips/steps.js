@@ -1,9 +1,16 @@
-import { isActive, isStepTaken, stepRefusal } from '@freight/domain/tripFlow';
-import { tripEvents, trips } from '../../db/schema/trips.js';
-import { revise, transact } from '../../platform/database/transact.js';
+import {
+  isActive,
+  isStepTaken,
+  lateStepRefusal,
+  stepRefusal,
+  wasEndedByOthers,
+} from '@freight/domain/tripFlow';
+import { tripEvents } from '../../db/schema/trips.js';
 import { Refusal } from '../../platform/errors.js';
-import { lockTripAsDriver, refuseIf } from './access.js';
-import { announceService, loadService } from './read.js';
+import { refuseIf, requireDriver } from './access.js';
+import { restoreTermsAt } from './changeTerms.js';
+import { holdIfLoaded } from './offerOfTrip.js';
+import { onTrip } from './onTrip.js';
 import { arrivingTap, timeEvent } from './times.js';
 import { turnOfStep } from './tracker.js';
 
@@ -17,17 +24,17 @@ export function hasEvent(service, { id, status }) {
   return event !== undefined;
 }
 
-/** Stores a tap on a locked trip with its phone's time, its arrival and its true time. */
-export async function recordEvent(tx, context, user, service, { id, status, ...tap }) {
+/** Stores a tap on a held trip with its author, its phone's time, its arrival and its true time. */
+export async function recordEvent({ tx, context, user }, service, { id, status, ...tap }) {
   const arriving = { id, serviceId: service.id, status, ...arrivingTap(context, user, tap) };
   const event = await timeEvent(tx, service, arriving);
-  await tx.insert(tripEvents).values(event);
+  await tx.insert(tripEvents).values({ ...event, authorId: user.id });
   return event;
 }
 
-/** Moves a locked trip into a recorded event's state. */
-export const enterStatus = (tx, user, trip, { status, at, receivedAt }, values) =>
-  revise(tx, trips, trip, {
+/** Moves a held trip into a recorded event's state. */
+export const enterStatus = ({ user, trip, reviseTrip }, { status, at, receivedAt }, values) =>
+  reviseTrip({
     ...values,
     status,
     statusChangedAt: at,
@@ -35,15 +42,25 @@ export const enterStatus = (tx, user, trip, { status, at, receivedAt }, values) 
     ...(user.id === trip.driverId && { driverLastHeardAt: receivedAt }),
   });
 
+/**
+ * A step that comes after others ended the trip is kept, and changes no state. Refusing it would
+ * have the phone set aside the steps behind it, and hide where the load is.
+ */
 export function advanceTrip(context, user, serviceId, step) {
-  async function advance(tx, afterCommit) {
-    const trip = await lockTripAsDriver(tx, user, serviceId);
-    const service = await loadService(tx, user, serviceId);
-    if (hasEvent(service, step) || isStepTaken(service, step.status)) return service;
-    refuseIf(stepRefusal(service, step.status));
-    const event = await recordEvent(tx, context, user, service, step);
-    await enterStatus(tx, user, trip, event, turnOfStep(trip, user, { ...step, ...event }));
-    return announceService(tx, context, afterCommit, serviceId);
+  async function advance(held, service) {
+    const { status, lastChangeId } = step;
+    const trip = requireDriver(user, held.trip);
+    if (hasEvent(service, step) || isStepTaken(service, status)) return;
+    const isLate = wasEndedByOthers(trip);
+    refuseIf(isLate ? lateStepRefusal(service, status) : stepRefusal(service, status));
+
+    const event = await recordEvent(held, service, step);
+    const turn = turnOfStep(trip, user, { ...step, ...event });
+    const deliveredBy = status === 'delivered' ? 'driver' : null;
+    if (isLate) await held.reviseTrip({ ...turn, driverLastHeardAt: event.receivedAt });
+    else await enterStatus(held, event, { ...turn, deliveredBy });
+    await holdIfLoaded(held, event);
+    if (deliveredBy) await restoreTermsAt(held, service, { ...event, lastChangeId });
   }
-  return transact(context, advance, CONFLICTS);
+  return onTrip(context, user, serviceId, advance, CONFLICTS);
 }

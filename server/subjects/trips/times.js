@@ -55,7 +55,9 @@ export async function timeLoneTap(tx, context, user, trip, request, notBefore = 
 export async function timeEvent(tx, service, event) {
   const isOfTrip = eq(tripEvents.serviceId, service.id);
   const place = ({ status }) => TRIP_STATUSES.indexOf(status);
-  const earlier = await tx.select().from(tripEvents).where(isOfTrip);
+  const stored = await tx.select().from(tripEvents).where(isOfTrip);
+  // Someone else's end of the trip says nothing of when an offline driver tapped.
+  const earlier = stored.filter((row) => place(row) < place(event));
   const rows = [...earlier.sort((a, b) => place(a) - place(b)), event];
 
   const contacts = new Map();

@@ -9,7 +9,7 @@ import { lockOffer, termColumns } from '../../subjects/offers/records.js';
 import { changeTerms } from '../../subjects/trips/changeTerms.js';
 
 /** Changes an offer's terms, or withdraws it. On a taken offer, the new terms reach its trip. */
-export function editOffer(context, id, { status, version, ...edits }) {
+export function editOffer(context, agent, id, { status, version, ...edits }) {
   return transact(context, async (tx, afterCommit) => {
     const offer = await lockOffer(tx, id);
     const before = termsOf(offer);
@@ -25,7 +25,8 @@ export function editOffer(context, id, { status, version, ...edits }) {
     // The rules between fields need the whole offer.
     parseInput(offerSchema(context), terms);
 
-    if (offer.status === 'taken') await changeTerms(tx, context, afterCommit, id, changes);
+    if (offer.status === 'taken')
+      await changeTerms(tx, context, afterCommit, { agent, offer, changes });
     const edited = await revise(tx, offers, offer, {
       ...termColumns(terms),
       status,

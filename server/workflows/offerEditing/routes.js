@@ -15,7 +15,7 @@ export async function offerEditingRoutes(app, { context }) {
         reply: SavedOffer,
       },
     },
-    async ({ params, body, headers }) =>
-      presentSavedOffer(await editOffer(context, params.id, body), headers),
+    async ({ user, params, body, headers }) =>
+      presentSavedOffer(await editOffer(context, user, params.id, body), headers),
   );
 }

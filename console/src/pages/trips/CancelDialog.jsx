@@ -1,5 +1,4 @@
-import { choice } from '@freight/domain/schemas/fields';
-import { opsCancelSchema } from '@freight/domain/schemas/trip';
+import { choice, note, record } from '@freight/domain/schemas/fields';
 import { Dialog } from '../../components/Dialog';
 import { Form, SelectField, TextField } from '../../components/Form';
 import { useConsole } from '../../hooks/useConsole';
@@ -9,7 +8,7 @@ import { texts } from './texts';
 
 const OUTCOMES = ['reopen', 'withdraw'];
 
-const schema = opsCancelSchema.pick({ note: true }).extend({ outcome: choice(OUTCOMES) });
+const schema = record({ note, outcome: choice(OUTCOMES) });
 
 export function CancelDialog({ service, onCancelled, onClose }) {
   const t = useTexts(texts);

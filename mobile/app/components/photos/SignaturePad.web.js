@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import Pad from 'signature_pad';
-import { INK } from './ink';
+import { INK, signatureProblem } from './ink';
 
 const SHARPNESS = 2;
 const STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
-export function SignaturePad({ ref, onBegin, onSigned, onEmpty }) {
+export function SignaturePad({ ref, onBegin, onSigned, onProblem }) {
   const canvas = useRef(null);
   const pad = useRef(null);
   const begin = useEffectEvent(onBegin);
@@ -31,7 +31,8 @@ export function SignaturePad({ ref, onBegin, onSigned, onEmpty }) {
   }, []);
 
   async function submit() {
-    if (pad.current.toData().length === 0) return onEmpty();
+    const problem = signatureProblem(pad.current.toData());
+    if (problem) return onProblem(problem);
     const blob = await new Promise((resolve) => canvas.current.toBlob(resolve));
     return onSigned(URL.createObjectURL(blob));
   }

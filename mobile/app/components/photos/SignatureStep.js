@@ -11,12 +11,17 @@ import { Stage } from './Stage';
 
 export function SignatureStep({ saving, error, onBegin, onSigned, onBack }) {
   const pad = useRef(null);
-  const [isEmpty, setEmpty] = useState(false);
-  const problem = isEmpty ? t('photos.signature.empty') : error;
+  const [flaw, setFlaw] = useState(null);
+  const problem = flaw ? t(`photos.signature.${flaw}`) : error;
 
   function begin() {
-    setEmpty(false);
+    setFlaw(null);
     onBegin();
+  }
+
+  function askAgain(found) {
+    pad.current.clear();
+    setFlaw(found);
   }
 
   const controls = (
@@ -43,12 +48,7 @@ export function SignatureStep({ saving, error, onBegin, onSigned, onBack }) {
           <Text color="secondaryText">{t('photos.signature.help')}</Text>
         </BarText>
         <View role="img" aria-label={t('photos.signature.pad')} style={styles.paper}>
-          <SignaturePad
-            ref={pad}
-            onBegin={begin}
-            onEmpty={() => setEmpty(true)}
-            onSigned={onSigned}
-          />
+          <SignaturePad ref={pad} onBegin={begin} onProblem={askAgain} onSigned={onSigned} />
           <View style={styles.line} />
         </View>
         {/* Laid over the page, so that the paper never moves under the pen. */}

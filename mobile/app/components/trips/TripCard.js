@@ -2,6 +2,8 @@ import { isActive, nextStatus } from '@freight/domain/tripFlow';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Headset from 'lucide-react-native/icons/headset';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +11,7 @@ import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
 import { deliveryLine, pickupLine, platesOf } from '../../content/terms';
 import { space } from '../../design-system';
-import { hasStuckPhoto } from '../../services/features/trips/progress';
+import { hasStuckPhoto, unacknowledgedChanges } from '../../services/features/trips/progress';
 import { Card, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
 import { RouteAndPay } from '../offers/RouteAndPay';
 
@@ -25,6 +27,15 @@ export function TripCard({ trip, isDriver, onPress }) {
     <Card testID={`service-${trip.id}`} onPress={onPress}>
       <View style={styles.chips}>
         <StatusChip status={trip.status} />
+        {trip.deliveredBy === 'operations' && (
+          <Chip tone="neutral" icon={Headset} label={t('trips.byOperations')} />
+        )}
+        {Boolean(trip.unsettledSince) && (
+          <Chip tone="warning" icon={Headset} label={t('trips.unsettled.chip')} />
+        )}
+        {unacknowledgedChanges(trip).length > 0 && (
+          <Chip tone="warning" icon={PencilLine} label={t('trips.changes.chip')} />
+        )}
         {isStuck && <Chip tone="error" icon={CircleAlert} label={t('trips.refused.photo')} />}
         {!isStuck && trip.unsent > 0 && <WaitingChip />}
       </View>

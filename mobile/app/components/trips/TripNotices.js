@@ -1,16 +1,15 @@
-import { describeChange } from '@freight/domain/terms/describe';
 import { isActive } from '@freight/domain/tripFlow';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Eye from 'lucide-react-native/icons/eye';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Headset from 'lucide-react-native/icons/headset';
 import { t } from '../../content';
-import { currentFormat, formatAge } from '../../content/format';
+import { formatAge } from '../../content/format';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { Notice } from '../feedback';
-import { cancellationReason, cancellationTitle } from './Timeline';
+import { cancellationReason, cancellationTitle, signedNote } from './Timeline';
 
 export const lastHeardLine = ({ driverLastHeardAt }, now) =>
   driverLastHeardAt
@@ -40,7 +39,7 @@ export function ProofNotice({ trip, online }) {
       />
     );
   }
-  if (trip.status !== 'delivered') return null;
+  if (trip.status !== 'delivered' || trip.deliveredBy === 'operations') return null;
   return (
     <Notice
       tone="success"
@@ -53,24 +52,28 @@ export function ProofNotice({ trip, online }) {
 
 /** What happened to the trip that its viewer did not do. */
 export function TripNotices({ trip, isDriver, now }) {
-  if (trip.status === 'cancelled') {
-    return <Notice icon={Ban} title={cancellationTitle(trip)} message={cancellationReason(trip)} />;
-  }
-  if (!isActive(trip.status)) return null;
-  const change = trip.changes.at(-1);
-  // Once the driver has taken another step, the timeline is enough.
-  const isNews = change && Date.parse(change.occurredAt) >= Date.parse(trip.statusChangedAt);
+  const { status, unsettledSince, settlements = [] } = trip;
+  const decided = settlements.filter(
+    (settlement) =>
+      settlement.outcome === 'delivered' || (!unsettledSince && settlement === settlements.at(-1)),
+  );
   return (
     <>
-      {isNews && (
-        <Notice
-          tone="warning"
-          icon={PencilLine}
-          title={t('offers.termsChanged')}
-          message={describeChange(trip, change, currentFormat()).join('\n')}
-        />
+      {status === 'cancelled' && (
+        <Notice icon={Ban} title={cancellationTitle(trip)} message={cancellationReason(trip)} />
       )}
-      {!isDriver && (
+      {decided.map((settlement) => (
+        <Notice
+          key={settlement.id}
+          icon={Headset}
+          title={t(`labels.outcome.${settlement.outcome}`)}
+          message={signedNote(settlement)}
+        />
+      ))}
+      {Boolean(unsettledSince) && (
+        <Notice tone="warning" icon={Headset} {...t(`trips.unsettled.${status}`)} />
+      )}
+      {isActive(status) && !isDriver && (
         <Notice
           icon={Eye}
           title={t('trips.watching', { name: trip.driverName })}

@@ -10,10 +10,14 @@ import { messageFor } from '../useAction';
 
 const DRAFT = 'photo-capture';
 
-/** The time and place of this moment. The place is filled in if it comes in time, never awaited. */
-function stampNow(clock) {
+/**
+ * The time and place of this moment. The place is filled in if it comes in time, never awaited. A
+ * picture from the gallery was taken elsewhere, and gets none.
+ */
+function stampNow(clock, source) {
   const mark = clock.mark();
   const stamp = { takenAt: mark.shownAt, clockStamp: mark.stamp };
+  if (source === 'gallery') return stamp;
   device.location.lastKnownPlace().then((place) => Object.assign(stamp, place));
   return stamp;
 }
@@ -69,7 +73,7 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
     forget();
   }
 
-  async function review(uri, source, stamp = stampNow(clock)) {
+  async function review(uri, source, stamp = stampNow(clock, source)) {
     // A shot can arrive after the user has left the camera.
     if (state.get()?.step !== source) return discard(uri);
     const opening = enter('opening');
@@ -99,7 +103,7 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
   }
 
   async function save(uri, edit) {
-    const { receiver, saving, photo, source, stamp = stampNow(clock) } = state.get();
+    const { receiver, saving, photo, source, stamp = stampNow(clock, source) } = state.get();
     if (saving) return;
     change({ saving: true, error: null });
     let finished;
@@ -107,7 +111,7 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
       finished = await finishPhoto(uri, edit);
       // First, so that a kill just after the save cannot offer the same photo again.
       await forget();
-      await receiver.current({ uri: finished, ...stamp });
+      await receiver.current({ uri: finished, source, ...stamp });
       end();
     } catch (error) {
       if (finished) discard(finished);
@@ -145,7 +149,7 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
       state.update(() => ({ purpose, receiver, signature, route: currentRoute(), step: 'source' }));
     },
 
-    choose: (source) => state.get()?.step === 'source' && enter(source),
+    choose: (source) => state.get()?.step === 'source' && enter(source, { source }),
     shot: (uri) => review(uri, 'camera'),
     signed: (uri) => save(uri).finally(() => discard(uri)),
     markSigned: () => change({ isSigned: true }),

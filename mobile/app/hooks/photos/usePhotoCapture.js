@@ -4,8 +4,8 @@ export const CaptureContext = createContext(null);
 
 /**
  * Returns `open({signature})`, which takes the user from choosing a source to a finished JPEG and
- * calls `onPicture({uri, takenAt, lat?, lng?})`. If that rejects, its message is shown and the
- * photo stays on screen for another try. `purpose` names this place across restarts, so that a
+ * calls `onPicture({uri, source, takenAt, lat?, lng?})`. If that rejects, its message is shown and
+ * the photo stays on screen for another try. `purpose` names this place across restarts, so that a
  * capture which the system cut short comes back to it.
  */
 export function usePhotoCapture(purpose, onPicture) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { missingPhotoKinds, nextStatus, stepRefusal } from '@freight/domain/tripFlow';
+import { missingPhotoKinds, nextStatus, soundPhotos, stepRefusal } from '@freight/domain/tripFlow';
 import Camera from 'lucide-react-native/icons/camera';
 import Route from 'lucide-react-native/icons/route';
 import { useSelector } from 'react-redux';
@@ -60,7 +60,7 @@ export function useNextStep(trip, addPhoto) {
   return useAction(async () => {
     const status = nextStatus(trip.status);
     // A refused photo is no proof, and the time to take another is before driving off.
-    const photos = trip.photos.filter((photo) => !photo.refusal);
+    const photos = soundPhotos(trip);
     const refusal = stepRefusal({ ...trip, photos }, status, {
       driverIsOnAnotherTrip: Boolean(running),
     });
@@ -68,6 +68,6 @@ export function useNextStep(trip, addPhoto) {
     if (missingKind) return askForPhoto(refusal, missingKind);
     if (refusal === 'driver_busy') return pointToRunningTrip();
     if (status === 'en_route_pickup' && !(await mayStart(trip))) return;
-    if (await confirmStep(status)) await trips.advance(trip.id, status);
+    if (await confirmStep(status)) await trips.advance(trip.id, status, trip);
   });
 }

@@ -1,4 +1,5 @@
-import { addPhotoRefusal } from '@freight/domain/tripFlow';
+import { LIMITS } from '@freight/domain/limits';
+import { removePhotoRefusal, soundPhotos, takePhotoRefusal } from '@freight/domain/tripFlow';
 import Images from 'lucide-react-native/icons/images';
 import { inform } from '../../components/feedback';
 import { t } from '../../content';
@@ -12,6 +13,14 @@ function useCaptureOf(serviceId, kind) {
   );
 }
 
+function canMakeRoom(trip, kind) {
+  const photos = soundPhotos(trip);
+  const without = (photo) => ({ photos: photos.filter((other) => other !== photo) });
+  return photos.some(
+    (photo) => !removePhotoRefusal(trip, photo) && !takePhotoRefusal(without(photo), kind),
+  );
+}
+
 /** Returns `addPhoto(kind)`. A full service says so before the photo is taken, not after. */
 export function useTripCapture(trip) {
   const captures = {
@@ -21,13 +30,14 @@ export function useTripCapture(trip) {
     incident: useCaptureOf(trip.id, 'incident'),
   };
   return (kind) => {
-    const refusal = addPhotoRefusal(trip, kind);
-    if (!refusal) return captures[kind]({ signature: kind === 'delivery_document' });
+    const hasRoom = !takePhotoRefusal(trip, kind);
+    if (hasRoom) return captures[kind]({ signature: kind === 'delivery_document' });
+    const advice = t(canMakeRoom(trip, kind) ? 'trips.noRoomRemove' : 'trips.noRoomChat');
     return inform({
       icon: Images,
       tone: 'warning',
       title: t('trips.noRoom'),
-      message: `${t(`messages.${refusal}`)}. ${t('trips.noRoomHelp')}`,
+      message: `${t('trips.noRoomWhy', { limit: LIMITS.photosPerTrip })} ${advice}`,
     });
   };
 }

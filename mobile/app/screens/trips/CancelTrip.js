@@ -7,6 +7,7 @@ import { confirm } from '../../components/feedback';
 import { CancelSheet } from '../../components/trips/CancelSheet';
 import { lastHeardLine } from '../../components/trips/TripNotices';
 import { t } from '../../content';
+import { trueNow } from '../../content/format';
 import { space } from '../../design-system';
 import { useAction } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
@@ -28,11 +29,14 @@ export function CancelTrip({ trip, isDriver, now, onOpen }) {
 
   const [cancel, busy] = useAction(async (why) => {
     setAsking(false);
+    const isPastPickup = Date.parse(trip.offer.pickupTo) < trueNow();
     const isSure = await confirm({
       destructive: true,
       icon: Ban,
       title: t('trips.cancelQuestion'),
-      message: [t('trips.cancelHelp'), warning].filter(Boolean).join('\n'),
+      message: [t(isPastPickup ? 'trips.cancelLateHelp' : 'trips.cancelHelp'), warning]
+        .filter(Boolean)
+        .join('\n'),
       confirmLabel: t('trips.cancelConfirm'),
       cancelLabel: t('trips.keepService'),
     });

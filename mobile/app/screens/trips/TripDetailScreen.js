@@ -1,19 +1,21 @@
-import { isActive, nextStatus } from '@freight/domain/tripFlow';
+import { eventOf, isActive, nextStatus } from '@freight/domain/tripFlow';
+import Headset from 'lucide-react-native/icons/headset';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Truck from 'lucide-react-native/icons/truck';
-import { useEffect, useRef } from 'react';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, DetailRow, Screen, Section } from '../../components/base';
 import { EmptyState, ErrorState, SkeletonCards } from '../../components/feedback';
-import { useOverlayPresented } from '../../components/feedback/Overlay';
+import { BannersContext } from '../../components/feedback/Banner';
 import { CargoCard } from '../../components/offers/Terms';
 import { Timeline } from '../../components/trips/Timeline';
 import { ProofNotice, TripNotices } from '../../components/trips/TripNotices';
 import { TripSummary } from '../../components/trips/TripSummary';
 import { t } from '../../content';
 import { platesOf, routeName } from '../../content/terms';
-import { motion, STATUS_ICONS } from '../../design-system';
+import { STATUS_ICONS } from '../../design-system';
+import { useAttention } from '../../hooks/trips/useAttention';
 import { useNextStep } from '../../hooks/trips/useNextStep';
 import { useTrip } from '../../hooks/trips/useTrip';
 import { useTripCapture } from '../../hooks/trips/useTripCapture';
@@ -30,6 +32,7 @@ import { CancelTrip } from './CancelTrip';
 import { RoadButtons, SupportContacts } from './contacts';
 import { StuckPhotos } from './StuckPhotos';
 import { NeededPhotos, OtherPhotos } from './TripPhotos';
+import { UnseenChanges } from './UnseenChanges';
 import { WayBack } from './WayBack';
 
 function NextStepButton({ trip, onAddPhoto }) {
@@ -64,6 +67,16 @@ function NextLoadButton({ trip: { status, offer }, navigation }) {
   );
 }
 
+const isLeftLoaded = (trip) => Boolean(trip.unsettledSince) && !eventOf(trip, 'delivered');
+
+const SupportButton = ({ trip, navigation }) => (
+  <Button
+    icon={Headset}
+    title={t('trips.unsettled.ask')}
+    onPress={() => navigation.navigate('Chat', { serviceId: trip.id })}
+  />
+);
+
 function TripDetail({ trip, reload, navigation }) {
   const commands = useCommands();
   const isDriver = trip.driverId === useUserId();
@@ -72,30 +85,18 @@ function TripDetail({ trip, reload, navigation }) {
   const addPhoto = useTripCapture(trip);
   const active = isActive(trip.status);
   const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
+  const page = useAttention(trip);
 
-  // What a new state or a refused photo asks for is at the top.
-  const page = useRef(null);
-  useEffect(() => {
-    page.current.scrollTo({ y: 0, animated: false });
-  }, [trip.status]);
-  const isStuck = hasStuckPhoto(trip);
-  const isCovered = useOverlayPresented();
-  useEffect(() => {
-    if (!isStuck || isCovered) return undefined;
-    // After a moment, as a browser first scrolls back to what had the focus before a dialog.
-    const timer = setTimeout(() => page.current.scrollTo({ y: 0, animated: false }), motion.normal);
-    return () => clearTimeout(timer);
-  }, [isStuck, isCovered]);
-
+  const Afterwards = isLeftLoaded(trip) ? SupportButton : NextLoadButton;
   const footer = active ? (
     isDriver && <NextStepButton trip={trip} onAddPhoto={addPhoto} />
   ) : (
-    <NextLoadButton trip={trip} navigation={navigation} />
+    <Afterwards trip={trip} navigation={navigation} />
   );
   const photos = { trip, isDriver, onAdd: addPhoto };
   const proof = <ProofNotice trip={trip} online={online} />;
   // On the road it comes and goes with every tap, so there it must not push the buttons about.
-  const proofLeads = !active || isStuck;
+  const proofLeads = !active || hasStuckPhoto(trip);
   // The delivery's photos are hours away for most of the drive.
   const mapLeads = trip.status === 'in_transit';
 
@@ -112,6 +113,7 @@ function TripDetail({ trip, reload, navigation }) {
       onBack={navigation.goBack}
     >
       <TripNotices trip={trip} isDriver={isDriver} now={now} />
+      <UnseenChanges trip={trip} isDriver={isDriver} />
       {proofLeads && proof}
       <StuckPhotos trip={trip} />
       <OtherPhoneNotice serviceId={trip.id} />
@@ -146,7 +148,14 @@ function TripDetail({ trip, reload, navigation }) {
 
 export function TripDetailScreen({ navigation, route }) {
   const { trip, fetch, reload } = useTrip(route.params.serviceId);
-  if (trip) return <TripDetail key={trip.id} trip={trip} reload={reload} navigation={navigation} />;
+  const banners = useContext(BannersContext);
+  if (trip) {
+    return (
+      <BannersContext value={banners.filter(({ serviceId }) => serviceId !== trip.id)}>
+        <TripDetail key={trip.id} trip={trip} reload={reload} navigation={navigation} />
+      </BannersContext>
+    );
+  }
   return (
     <Screen title={t('trips.title')} onBack={navigation.goBack}>
       {fetch === 'pending' && <SkeletonCards count={2} />}

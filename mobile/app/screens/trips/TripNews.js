@@ -1,5 +1,6 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -14,6 +15,7 @@ import { useCommands } from '../../hooks/useCore';
 import { movesTrip } from '../../services/features/trips/entryTypes';
 import {
   selectAcceptOutcomes,
+  selectCancelledMeanwhile,
   selectTripRefusals,
   selectTripsById,
 } from '../../services/features/trips/selectors';
@@ -26,7 +28,8 @@ const tripLink = (serviceId) => ({
 
 function refusalTitle(entry) {
   if (movesTrip(entry)) return t('trips.refused.move', { step: stepName(entry) });
-  return t(entry.type === ENTRIES.addPhoto ? 'trips.refused.photo' : 'trips.refused.removal');
+  if (entry.type === ENTRIES.addPhoto) return t('trips.refused.photo');
+  return t(entry.type === ENTRIES.removePhoto ? 'trips.refused.removal' : 'trips.refused.other');
 }
 
 function refusalNews(entry, trip, commands) {
@@ -47,6 +50,15 @@ function refusalNews(entry, trip, commands) {
   };
 }
 
+const cancellationNews = (trip, commands) => ({
+  key: `${trip.id} cancelled`,
+  look: { icon: Ban, tone: 'warning' },
+  title: t('messages.service_cancelled'),
+  message: `${t('chat.about', { route: routeName(trip.offer) })}\n\n${t('trips.keptAnyway')}`,
+  link: tripLink(trip.id),
+  dismiss: () => commands.dismissCancellation(trip.id),
+});
+
 function acceptNews({ offerId, serviceId, outcome }, commands) {
   const particulars = {
     unknown: { look: { icon: CloudOff, tone: 'warning' } },
@@ -64,7 +76,7 @@ function acceptNews({ offerId, serviceId, outcome }, commands) {
   };
 }
 
-/** Tells of refused steps and of accepts whose reply was lost, on whichever screen the user is. */
+/** Tells of refused or late steps, and of accepts whose reply was lost, on any screen. */
 export function TripNews() {
   const navigation = useNavigation();
   const commands = useCommands().trips;
@@ -73,6 +85,7 @@ export function TripNews() {
   const [leaving, setLeaving] = useState(null);
   const next = [
     ...useSelector(selectAcceptOutcomes).map((outcome) => acceptNews(outcome, commands)),
+    ...useSelector(selectCancelledMeanwhile).map((trip) => cancellationNews(trip, commands)),
     ...useSelector(selectTripRefusals).map((entry) =>
       refusalNews(entry, trips[entry.subject], commands),
     ),

@@ -4,6 +4,7 @@ import {
   missingPhotoKinds,
   nextStatus,
   removePhotoRefusal,
+  soundPhotos,
 } from '@freight/domain/tripFlow';
 import { PHOTO_KINDS } from '@freight/domain/vocabulary';
 import Camera from 'lucide-react-native/icons/camera';
@@ -26,22 +27,31 @@ const neededKinds = (trip, isDriver) =>
   isDriver ? missingPhotoKinds(nextStatus(trip.status), []) : [];
 
 // One that was lost or refused is shown apart, with what can be done about it.
-const photosOf = (trip, kind) =>
-  trip.photos.filter((photo) => photo.kind === kind && !photo.refusal);
+const photosOf = (trip, kind) => soundPhotos(trip).filter((photo) => photo.kind === kind);
 
-function TripPhoto({ trip, photo, isDriver }) {
+function TripPhoto({ trip, photo, isDriver, isNamed }) {
   const remove = usePhotoRemoval(useCommands().trips.removePhoto);
   const place = useWhereabouts(photo);
   const mayRemove = isDriver && !removePhotoRefusal(trip, photo);
+  const source = photo.source && t(`labels.photoSource.${photo.source}`);
+  const time = formatTakenAt(photo);
   return (
-    <PhotoThumbnail
-      mediaId={photo.mediaId}
-      label={t(`labels.photoKind.${photo.kind}`)}
-      caption={[formatTakenAt(photo), place].filter(Boolean).join(' · ')}
-      size={TILE}
-      style={styles.photo}
-      onRemove={mayRemove ? () => remove(trip.id, photo.id) : undefined}
-    />
+    <View style={[styles.captioned, { width: TILE * textScale() }]}>
+      <PhotoThumbnail
+        mediaId={photo.mediaId}
+        label={t(`labels.photoKind.${photo.kind}`)}
+        caption={[source, time, place].filter(Boolean).join(' · ')}
+        size={TILE}
+        style={styles.photo}
+        onRemove={mayRemove ? () => remove(trip.id, photo.id) : undefined}
+      />
+      {isNamed && <Text variant="label">{t(`trips.photoNames.${photo.kind}`)}</Text>}
+      {[source, isNamed && time].filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" color="secondaryText">
+          {line}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -114,18 +124,14 @@ export function OtherPhotos({ trip, isDriver, onAdd }) {
   const mayAdd = isDriver && isActive(trip.status);
   if (photos.length === 0 && !mayAdd) return null;
   return (
-    <Section title={t('trips.photos', { count: trip.photos.length, limit: LIMITS.photosPerTrip })}>
+    <Section
+      title={t('trips.photos', { count: soundPhotos(trip).length, limit: LIMITS.photosPerTrip })}
+    >
       <Card style={styles.card}>
         {photos.length > 0 && (
           <View style={styles.tiles}>
             {photos.map((photo) => (
-              <View key={photo.id} style={[styles.captioned, { width: TILE * textScale() }]}>
-                <TripPhoto trip={trip} photo={photo} isDriver={isDriver} />
-                <Text variant="label">{t(`trips.photoNames.${photo.kind}`)}</Text>
-                <Text variant="caption" color="secondaryText">
-                  {formatTakenAt(photo)}
-                </Text>
-              </View>
+              <TripPhoto key={photo.id} trip={trip} photo={photo} isDriver={isDriver} isNamed />
             ))}
           </View>
         )}

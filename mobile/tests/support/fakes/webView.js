@@ -7,8 +7,11 @@ export function WebView({ ref, onMessage, source }) {
   useImperativeHandle(ref, () => ({
     injectJavaScript(script) {
       if (script.startsWith('clearSignature')) hardware.signature = null;
+      if (script.startsWith('getData')) {
+        onMessage({ nativeEvent: { data: JSON.stringify(hardware.signature?.strokes ?? []) } });
+      }
       if (!script.startsWith('readSignature')) return;
-      const picture = hardware.signature?.toString('base64');
+      const picture = hardware.signature?.picture.toString('base64');
       onMessage({ nativeEvent: { data: picture ? `data:image/png;base64,${picture}` : 'EMPTY' } });
     },
   }));

@@ -25,6 +25,11 @@ const DESCRIBERS = {
   [NEWS.serviceAssigned]: tripNews,
   [NEWS.serviceChanged]: tripNews,
   [NEWS.serviceCancelled]: tripNews,
+  [NEWS.workAfterCancellation]: tripNews,
+  [NEWS.serviceSettled]: (data, kind) => ({
+    ...tripNews(data, kind),
+    body: `${routeOf(data)} · ${t(`labels.outcome.${data.outcome}`)}`,
+  }),
   [NEWS.supportReply]: ({ senderName: name, text }) => ({
     key: 'chat',
     title: name ? t('notifications.agentReply', { name }) : t('notifications.supportReply'),

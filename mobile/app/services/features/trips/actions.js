@@ -1,17 +1,18 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import {
-  addPhotoRefusal,
   cancelRefusal,
   removePhotoRefusal,
   stepRefusal,
+  takePhotoRefusal,
 } from '@freight/domain/tripFlow';
 
 import { refuseWith } from '../../kernel/errors.js';
-import { movesTrip } from './entryTypes.js';
+import { LATE_STEPS, movesTrip } from './entryTypes.js';
+import { unacknowledgedChanges } from './progress.js';
 import { selectDrivenTrip, selectTrip } from './selectors.js';
 
 /** What a user does to a trip. Each is checked and saved in one transaction, then sent. */
-export function createTripActions({ userId, clock, store, db, outbox, media }) {
+export function createTripActions({ userId, clock, store, db, outbox, records, media }) {
   const endListeners = [];
 
   function tapNow() {
@@ -53,8 +54,16 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
 
   function queuePhoto(tx, serviceId, kind, mediaId, picture) {
     const tap = tapNow();
-    const { takenAt = tap.occurredAt, clockStamp: stamp = tap.stamp, lat, lng } = picture;
-    const payload = { kind, mediaId, takenAt: new Date(takenAt).toISOString(), stamp, lat, lng };
+    const { takenAt = tap.occurredAt, clockStamp: stamp = tap.stamp, source, lat, lng } = picture;
+    const payload = {
+      kind,
+      mediaId,
+      takenAt: new Date(takenAt).toISOString(),
+      stamp,
+      source,
+      lat,
+      lng,
+    };
     return queueStamped(tx, {
       type: ENTRIES.addPhoto,
       subject: serviceId,
@@ -67,15 +76,20 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
     /** `listener(tx, serviceId, tappedAt)` joins the transaction of the tap that ends a trip. */
     onEnd: (listener) => void endListeners.push(listener),
 
-    /** Enters `status`. Naming the state makes a second tap change nothing. */
-    advance(serviceId, status) {
+    /**
+     * Enters `status`. Naming the state makes a second tap change nothing. A delivery is made under
+     * the terms of `shown`, the trip as the driver was asked about it.
+     */
+    advance(serviceId, status, shown) {
       const tap = tapNow();
       return db.transaction(async (tx) => {
         const trip = drivenTrip(serviceId);
         if (trip.status === status) return;
         const driverIsOnAnotherTrip = Boolean(selectDrivenTrip(store.getState()));
         refuseWith(stepRefusal(trip, status, { driverIsOnAnotherTrip }));
-        await queueMove(tx, ENTRIES.step, serviceId, { status, ...tap });
+        const lastChangeId = (shown ?? trip).changes.at(-1)?.id ?? null;
+        const terms = status === 'delivered' && { lastChangeId };
+        await queueMove(tx, ENTRIES.step, serviceId, { status, ...tap, ...terms });
       });
     },
 
@@ -86,6 +100,15 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
         if (trip.status === 'cancelled') return;
         refuseWith(cancelRefusal(trip));
         await queueMove(tx, ENTRIES.cancel, serviceId, payload);
+      });
+    },
+
+    /** The driver has read this change, and those before it. One that came meanwhile still waits. */
+    acknowledge(serviceId, changeId) {
+      const payload = { changeId, ...tapNow() };
+      return db.transaction(async (tx) => {
+        if (!unacknowledgedChanges(drivenTrip(serviceId)).some(({ id }) => id === changeId)) return;
+        await queueStamped(tx, { type: ENTRIES.acknowledge, subject: serviceId, payload });
       });
     },
 
@@ -100,7 +123,7 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
 
     addPhoto: (serviceId, kind, picture) =>
       media.keep(picture, (tx, mediaId) => {
-        refuseWith(addPhotoRefusal(drivenTrip(serviceId), kind));
+        refuseWith(takePhotoRefusal(drivenTrip(serviceId), kind));
         return queuePhoto(tx, serviceId, kind, mediaId, picture);
       }),
 
@@ -109,6 +132,7 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
       media.keep(picture, async (tx, mediaId) => {
         const entry = outbox.find(photoId);
         refuseWith(!entry?.refusal && 'not_found');
+        refuseWith(takePhotoRefusal(knownTrip(entry.subject), entry.payload.kind));
         await queuePhoto(tx, entry.subject, entry.payload.kind, mediaId, picture);
         await outbox.remove(tx, entry);
       }),
@@ -127,6 +151,8 @@ export function createTripActions({ userId, clock, store, db, outbox, media }) {
         });
         if (outbox.find(photoId)) await outbox.remove(tx, outbox.find(photoId));
       }),
+
+    dismissCancellation: (serviceId) => records.save(LATE_STEPS, { id: serviceId, isTold: true }),
 
     /** The user has read a refusal. For a step, the taps that were set aside go with it. */
     dismissRefusal: (entryId) =>

@@ -5,3 +5,6 @@ export const movesTrip = (entry) => entry.type === ENTRIES.step || entry.type ==
 
 /** The refusal code of a step that was never sent, because one before it was refused. */
 export const SET_ASIDE = 'set_aside';
+
+/** The kind of record, `{id, isTold}`, of a trip whose steps were kept after its cancellation. */
+export const LATE_STEPS = 'lateSteps';

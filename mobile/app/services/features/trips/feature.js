@@ -1,20 +1,22 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
+import { takePhotoRefusal } from '@freight/domain/tripFlow';
 
 import { startAccepting } from './accepting.js';
 import { createTripActions } from './actions.js';
 import { startFetchingTrips } from './fetching.js';
+import { selectTrip } from './selectors.js';
 import { tripsSlice } from './slice.js';
 import { defineTripWrites } from './writes.js';
 
-// Proof is kept until the server has it, so a refused photo is offered again at every start.
-async function requeueRefusedPhotos({ db, outbox }) {
-  const refused = outbox
-    .entries()
-    .filter((entry) => entry.type === ENTRIES.addPhoto && entry.refusal);
-  if (refused.length === 0) return;
-  await db.transaction(async (tx) => {
-    for (const entry of refused) await outbox.setRefusal(tx, entry, null);
-  });
+// Proof is kept until the server has it, so a refused photo is offered again at every start, if its
+// place has not been taken.
+async function requeueRefusedPhotos({ db, store, outbox }) {
+  for (const entry of outbox.entries()) {
+    if (entry.type !== ENTRIES.addPhoto || !entry.refusal) continue;
+    const trip = selectTrip(store.getState(), entry.subject);
+    if (trip && takePhotoRefusal(trip, entry.payload.kind)) continue;
+    await db.transaction((tx) => outbox.setRefusal(tx, entry, null));
+  }
 }
 
 export const tripsFeature = {

@@ -1,43 +1,12 @@
-import { ENTRIES } from '@freight/domain/contract/names/entries';
-import { cancelRefusal, isActive, isRunning, nextStatus } from '@freight/domain/tripFlow';
+import { isActive, isRunning } from '@freight/domain/tripFlow';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { likeliestAt } from '../../kernel/clock/selectors.js';
 import { selectOutbox } from '../../kernel/outbox/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
 import { selectUserId } from '../../kernel/session/slice.js';
-import { isOfTrip, movesTrip, SET_ASIDE } from './entryTypes.js';
-
-// A step takes the tracking from any other phone, which leaves it to this one.
-function moved(trip, { id, payload: { occurredAt, stamp } }, status) {
-  const at = likeliestAt(occurredAt, stamp);
-  const event = { id, status, occurredAt, at, receivedAt: null, pending: true };
-  return { ...trip, status, statusChangedAt: at, tracker: null, events: [...trip.events, event] };
-}
-
-// An entry that no longer fits, because the trip moved on without it, changes nothing.
-function withEntry(trip, entry) {
-  const { id, type, payload, refusal } = entry;
-  if (type === ENTRIES.addPhoto) {
-    if (trip.photos.some((photo) => photo.id === id)) return trip;
-    const at = likeliestAt(payload.takenAt, payload.stamp);
-    const photo = { id, serviceId: trip.id, ...payload, at, pending: true, refusal };
-    return { ...trip, photos: [...trip.photos, photo] };
-  }
-  if (refusal) return trip;
-  if (type === ENTRIES.takeOver) return { ...trip, tracker: null };
-  if (type === ENTRIES.removePhoto) {
-    return { ...trip, photos: trip.photos.filter((photo) => photo.id !== payload.photoId) };
-  }
-  if (type === ENTRIES.step && nextStatus(trip.status) === payload.status) {
-    return moved(trip, entry, payload.status);
-  }
-  if (type === ENTRIES.cancel && !cancelRefusal(trip)) {
-    const why = { cancelReason: payload.reason, cancelNote: payload.note ?? null };
-    return { ...moved(trip, entry, 'cancelled'), ...why };
-  }
-  return trip;
-}
+import { isOfTrip, LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
+import { withEntry } from './pending.js';
+import { unacknowledgedChanges } from './progress.js';
 
 /**
  * Trips by id as the user sees them: what the server confirmed, plus what is queued. Queued events
@@ -80,6 +49,24 @@ export const selectEndedTrips = createSelector([selectTripsById], (trips) =>
 /** The trip that this user is driving now, queued steps included. */
 export const selectDrivenTrip = createSelector([selectActiveTrips, selectUserId], (trips, userId) =>
   trips.find((trip) => trip.driverId === userId && isRunning(trip.status)),
+);
+
+/** The trips, running ones first, that this user drives on terms that they have yet to acknowledge. */
+export const selectChangedTrips = createSelector(
+  [selectActiveTrips, selectEndedTrips, selectUserId],
+  (active, ended, userId) =>
+    [...active, ...ended].filter(
+      (trip) => trip.driverId === userId && unacknowledgedChanges(trip).length > 0,
+    ),
+);
+
+/** Trips whose steps from this phone met a cancellation, which the driver has not yet been told. */
+export const selectCancelledMeanwhile = createSelector(
+  [(state) => selectRecords(state, LATE_STEPS), selectTripsById],
+  (late, trips) =>
+    Object.values(late)
+      .filter(({ id, isTold }) => !isTold && trips[id]?.status === 'cancelled')
+      .map(({ id }) => trips[id]),
 );
 
 /** Refused outbox entries of trips, for the user to see; `setAside` holds the taps lost with each. */

@@ -1,7 +1,13 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
-import { isActive, isRequiredKind, isRunning, missingPhotoKinds } from '@freight/domain/tripFlow';
+import {
+  isActive,
+  isRequiredKind,
+  isRunning,
+  missingPhotoKinds,
+  wasEndedByOthers,
+} from '@freight/domain/tripFlow';
 
-import { movesTrip, SET_ASIDE } from './entryTypes.js';
+import { LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
 export function defineTripWrites({ userId, device, clock, api, outbox, records, refreshers }) {
@@ -17,6 +23,13 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
       return api.post(`/services/${subject}/${route}`, { id, ...fields, ...time, ...more() });
     };
   const thisPhone = () => ({ phoneModel: device.identify().model });
+
+  async function confirmStep(tx, trip) {
+    await saveTrip(tx, trip);
+    const isLate = trip.status === 'cancelled' && wasEndedByOthers(trip);
+    if (!isLate || records.get(LATE_STEPS, trip.id)) return;
+    await records.put(tx, LATE_STEPS, { id: trip.id, isTold: false });
+  }
 
   async function setAsideLaterMoves(tx, refused) {
     for (const entry of queuedOf(outbox.entries(), refused.subject).filter(movesTrip)) {
@@ -58,7 +71,7 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
     lane: 'actions',
     mustWait: (entry, queue) => waitsItsTurn(entry, queue) || waitsForPhoto(entry, queue.all),
     send: sendTap('status', thisPhone),
-    confirm: saveTrip,
+    confirm: confirmStep,
     onRefused: setAsideLaterMoves,
   });
 
@@ -74,6 +87,13 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
   outbox.define(ENTRIES.takeOver, {
     lane: 'takeOver',
     send: sendTap('tracker', thisPhone),
+    confirm: saveTrip,
+    onRefused: reload,
+  });
+
+  outbox.define(ENTRIES.acknowledge, {
+    lane: 'acknowledgements',
+    send: sendTap('acknowledge'),
     confirm: saveTrip,
     onRefused: reload,
   });
