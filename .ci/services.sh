@@ -83,3 +83,11 @@ start_seaweedfs() {
   disown
   node .ci/create-bucket.js || { tail -40 "$scratch/seaweedfs.log"; return 1; }
 }
+
+# The tests start it themselves. conda-forge has no build of it.
+install_pgbouncer() {
+  PATH=$PATH:/usr/sbin
+  command -v pgbouncer >/dev/null || install_from_debian pgbouncer
+  TEST_PGBOUNCER=$(command -v pgbouncer)
+  export TEST_PGBOUNCER
+}

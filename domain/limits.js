@@ -10,6 +10,7 @@ export const LIMITS = {
   noteCharacters: 1000,
   lineCharacters: 120,
   pageRows: 200,
+  socketsPerAccount: 30,
   lanes: 5,
   silentMinutes: 15,
   minCapacityKg: 500,

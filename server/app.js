@@ -24,6 +24,9 @@ async function api(app, { context, routeTable }) {
   guardRoutes(app, context);
   context.realtime.attach(app.server, await limitRates(app, context.settings));
   compressJson(app);
+  if (context.settings.metricsToken) {
+    (await import('./platform/http/metrics.js')).serveMetrics(app, context);
+  }
   for (const routes of ROUTES) app.register(routes, { context });
 }
 

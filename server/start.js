@@ -6,30 +6,34 @@ import { checkFolderMark, keepOnce, markFolder } from './platform/database/marks
 import { openDatabase } from './platform/database/open.js';
 import { StartError } from './platform/errors.js';
 import { createLog } from './platform/log.js';
-import { openPhotoStore } from './subjects/media/photoStores.js';
+import { openWatchedStore } from './subjects/media/watchedStore.js';
 import { placeStoredOffers } from './subjects/offers/placeStored.js';
 import { createRealtime } from './platform/realtime/realtime.js';
 import { scheduleRetention } from './workflows/retention.js';
+import { createSeals } from './platform/seals.js';
 import { createSwitches } from './platform/switches.js';
 
 // A phone sends again whatever is cut off, so stopping need not wait for a slow upload.
 const STOP_GRACE_MS = 8000;
 const UNUSABLE_FOLDER_CODES = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC'];
 
-async function createContext({ settings, database: { db, prepareStatement }, now, log, onBreach }) {
+async function createContext({ settings, database, now, log, onBreach }) {
+  const { db, pool, prepareStatement } = database;
   // Always partly the database's own, so that a token is worth nothing against another database,
   // a demo's included, even under the same SIGNING_KEY.
   const kept = await keepOnce(db, 'signing_key', randomBytes(32).toString('hex'));
   const key = kept + (settings.signingKey ?? '');
   const accessTokens = createAccessTokens({ key, opsEmails: settings.opsEmails, now });
-  const sessions = createSessions({ db, now, accessTokens });
+  const seals = createSeals(key);
+  const sessions = createSessions({ db, now, accessTokens, seals });
   await sessions.loadRevocations();
 
   const switches = settings.isDemo ? createSwitches() : undefined;
   const realtime = createRealtime({ sessions, switches, now, log, onBreach });
-  const photoStore = await openPhotoStore(settings);
+  const photoStore = await openWatchedStore({ db, settings, log });
   return {
     db,
+    pool,
     prepareStatement,
     region: settings.region,
     now,
@@ -38,6 +42,7 @@ async function createContext({ settings, database: { db, prepareStatement }, now
     onBreach,
     photoStore,
     realtime,
+    seals,
     sessions,
     switches,
   };
@@ -90,6 +95,7 @@ export async function start(settings, { now = Date.now, prepare, onBreach } = {}
     await placeStoredOffers(database.db);
 
     const context = await createContext({ settings, database, now, log, onBreach });
+    teardown.push(context.photoStore.stop);
     const app = await buildApp(context);
     teardown.push(() => closeApp(app, context.realtime));
 

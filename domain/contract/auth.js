@@ -2,7 +2,10 @@ import { EVENTS } from './names/events.js';
 import { flag, Nothing, shape, text } from './shapes.js';
 import { User } from './users.js';
 
-export const Refreshed = shape({ accessToken: text });
+export const Refreshed = shape({
+  accessToken: text,
+  signOutToken: text.describe('Ends this session at `/auth/sign-out`, and can do nothing else'),
+});
 export const SignedIn = Refreshed.extend({ refreshToken: text, isNew: flag, user: User });
 export const SignedOut = shape({ signedOut: flag });
 

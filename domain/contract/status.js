@@ -1,6 +1,9 @@
-import { flag, integer, oneOf, shape, text } from './shapes.js';
+import { flag, integer, listOf, oneOf, shape, text } from './shapes.js';
 
-export const Health = shape({ status: oneOf(['ok']) });
+export const Health = shape({
+  status: oneOf(['ok', 'degraded']),
+  failing: listOf(oneOf(['photos'])).optional(),
+});
 
 export const Config = shape({
   country: text,

@@ -58,6 +58,10 @@ export const requestMessages = {
     en: 'Too many requests. Wait a moment and try again.',
     es: 'Demasiadas solicitudes. Espera un momento e inténtalo de nuevo.',
   },
+  too_many_sockets: {
+    en: `This account has reached its limit of ${LIMITS.socketsPerAccount} open connections. Close the app somewhere else.`,
+    es: `Esta cuenta llegó a su límite de ${LIMITS.socketsPerAccount} conexiones abiertas. Cierra la app en otro lugar.`,
+  },
   unavailable: {
     en: 'The server is not available right now. Try again shortly.',
     es: 'El servidor no está disponible ahora. Inténtalo de nuevo en un momento.',

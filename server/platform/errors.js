@@ -19,7 +19,7 @@ export const refusalOf = (problems) => new Refusal(400, Object.values(problems)[
 /** Something the server depends on is out of reach, so the client should try again later. */
 export class Outage extends Error {}
 
-/** A reason not to start, worded for the operator and printed without a stack. */
+/** Why a command cannot go on, worded for the operator and printed without a stack. */
 export class StartError extends Error {}
 
 const fallbackMessage = (issue) => (issue.input === undefined ? 'value_missing' : 'value_invalid');
@@ -57,7 +57,7 @@ const PASSING_MESSAGE =
 // Answering 500 would have a phone retry it for ever.
 const UNSTORABLE_CODE = /^22[0-9A-Z]{3}$/;
 
-const rootCause = (error) => (error.cause instanceof Error ? rootCause(error.cause) : error);
+export const rootCause = (error) => (error.cause instanceof Error ? rootCause(error.cause) : error);
 
 /** What the client is told about any error. */
 export function toRefusal(error) {

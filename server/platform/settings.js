@@ -43,6 +43,7 @@ const environment = z.object({
   GOOGLE_CLIENT_IDS: listOf(z.string()),
   OPS_EMAILS: listOf(z.email('must be email addresses separated by commas').toLowerCase()),
   SIGNING_KEY: z.string().min(32, 'must be at least 32 characters long').optional(),
+  METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters long').optional(),
   TRUSTED_PROXIES: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges'),
   ),
@@ -128,6 +129,7 @@ export function readSettings(command, variables) {
     googleKeysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
     opsEmails: isDemo ? [...env.OPS_EMAILS, TEST_AGENT_EMAIL] : env.OPS_EMAILS,
     signingKey: env.SIGNING_KEY,
+    metricsToken: env.METRICS_TOKEN,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL ?? (isDemo ? 'warn' : 'info'),
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,

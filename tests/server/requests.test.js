@@ -170,3 +170,16 @@ test('a user past the rate limit is told when to retry, and slows nobody else', 
   assert.equal((await socket.emitWithAck('message:send', {})).error.status, 429);
   assert.equal((await luis.get('/me')).status, 200);
 });
+
+test('failed sign-ins from one address are limited, and lock no valid token out', async (t) => {
+  const server = await startServer({ env: { RATE_LIMIT_PER_MINUTE: '10' } });
+  t.after(server.stop);
+  const post = (route, body) => server.anonymous.post(`/auth/${route}`, body);
+  for (let sent = 0; sent < 10; sent += 1) await post('refresh', { refreshToken: `bad ${sent}` });
+  assert.equal((await post('refresh', { refreshToken: 'bad' })).status, 429);
+  assert.equal((await post('google', { idToken: 'bad' })).status, 429);
+
+  const { refreshToken } = await server.signIn('ana');
+  assert.equal((await post('refresh', { refreshToken })).status, 200);
+  assert.equal((await post('sign-out', { refreshToken })).status, 200);
+});

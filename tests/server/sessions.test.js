@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { LIMITS } from '@freight/domain/limits';
 import { sessions } from '../../server/db/schema/users.js';
 import { connectSocket, createClient } from '../support/client.js';
+import { fixturesFor } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -59,6 +61,51 @@ describe('sessions', () => {
     server.clock.advance(90 * DAY);
     const { status, body } = await refresh(ana);
     assert.deepEqual([status, body.code], [401, 'refresh_refused']);
+  });
+
+  test('a session that may hold proof lasts until it is used after the service’s end', async () => {
+    const make = fixturesFor(server);
+    const inDrawer = await server.signIn('hauler');
+    server.clock.advance(2 * DAY);
+    const driver = await make.driverWithTruck('hauler');
+    const { id } = await make.service(driver, 'in_transit');
+
+    server.clock.advance(91 * DAY);
+    assert.equal((await refresh(driver)).status, 200);
+    assert.equal((await refresh(inDrawer)).body.code, 'refresh_refused');
+
+    server.clock.advance(MINUTE);
+    const cancellation = { id: crypto.randomUUID(), note: 'No word', reopen: false };
+    await (await server.signIn('agent')).ok.post(`/ops/services/${id}/cancel`, cancellation);
+    server.clock.advance(400 * DAY);
+    assert.equal((await refresh(driver)).status, 200);
+    server.clock.advance(91 * DAY);
+    assert.equal((await refresh(driver)).body.code, 'refresh_refused');
+  });
+
+  test('a sign-out token ends its own session, and does nothing else', async () => {
+    const [ana, luis] = await Promise.all(['ana', 'luis'].map(server.signIn));
+    const { signOutToken } = ana;
+    assert.equal((await refresh({ refreshToken: signOutToken })).status, 401);
+    assert.equal(await statusWith({ accessToken: signOutToken }), 401);
+
+    const mixed = `${luis.signOutToken.split('.')[0]}.${signOutToken.split('.')[1]}`;
+    for (const token of [mixed, 'junk', signOutToken]) {
+      await server.anonymous.ok.post('/auth/sign-out', { signOutToken: token });
+    }
+    assert.deepEqual([(await refresh(ana)).status, (await refresh(luis)).status], [401, 200]);
+  });
+
+  test('an account’s sockets are capped, and closing one makes room', async () => {
+    const { accessToken } = await server.signIn('many');
+    const open = () => connectSocket(server.url, accessToken).catch(({ data }) => data.code);
+    const outcomes = await Promise.all(Array.from({ length: LIMITS.socketsPerAccount + 5 }, open));
+    const sockets = outcomes.filter((outcome) => outcome !== 'too_many_sockets');
+    assert.equal(sockets.length, LIMITS.socketsPerAccount);
+    (await (await server.signIn('ana')).connect()).close();
+
+    sockets[0].close();
+    await waitFor(async () => (await open()).connected);
   });
 
   test('refresh tokens are stored only as hashes', async () => {

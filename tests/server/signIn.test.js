@@ -14,7 +14,7 @@ describe('signing in with Google', () => {
   before(async () => {
     google = await startGoogle();
     server = await startServer({
-      env: { ...PRODUCTION_ENV, LOG_LEVEL: 'silent' },
+      env: { ...PRODUCTION_ENV, OPS_EMAILS: `${AGENT_EMAIL},desk@gmail.com`, LOG_LEVEL: 'silent' },
       settings: { googleKeysUrl: google.keysUrl, isDemo: false },
     });
   });
@@ -69,9 +69,11 @@ describe('signing in with Google', () => {
     }
   });
 
-  test('an agent is a listed address that Google has verified', async () => {
-    const agent = await signInWith({ sub: '7', email: AGENT_EMAIL.toUpperCase() });
-    const claimant = await signInWith({ sub: '8', email: AGENT_EMAIL, email_verified: false });
-    assert.deepEqual([agent.user.isAgent, claimant.user.isAgent], [true, false]);
+  test('an agent is a listed address that Google vouches for', async () => {
+    const isAgent = async (claims) => (await signInWith(claims)).user.isAgent;
+    assert.equal(await isAgent({ email: AGENT_EMAIL.toUpperCase() }), true);
+    assert.equal(await isAgent({ email: 'Desk@GMail.com', hd: undefined }), true);
+    assert.equal(await isAgent({ email: AGENT_EMAIL, email_verified: false }), false);
+    assert.equal(await isAgent({ email: AGENT_EMAIL, hd: undefined }), false);
   });
 });

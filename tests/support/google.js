@@ -27,6 +27,7 @@ export async function startGoogle() {
         sub: '1001',
         email: 'ana@example.com',
         email_verified: true,
+        hd: 'example.com',
         exp: Math.floor(Date.now() / 1000) + 3600,
         ...claims,
       })

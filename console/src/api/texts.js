@@ -4,8 +4,8 @@ export const texts = {
     es: 'El servidor no respondió. Revisa tu conexión e inténtalo de nuevo.',
   },
   notAnAgent: {
-    en: 'This account is not an operations agent. Ask for its address to be added.',
-    es: 'Esta cuenta no es de un agente de operaciones. Pide que agreguen su correo.',
+    en: 'This account is not an operations agent. Ask for its address to be added. It must be a Gmail or Google Workspace one.',
+    es: 'Esta cuenta no es de un agente de operaciones. Pide que agreguen su correo, que debe ser de Gmail o de Google Workspace.',
   },
   sessionEnded: {
     en: 'Your session has ended. Sign in again.',

@@ -24,9 +24,12 @@ export async function checkFolderMark(settings) {
   checkMark(`The folder ${settings.dataDir}`, mark.trim(), settings);
 }
 
-export const markFolder = (settings) => writeDurably(markFile(settings), `${kindOf(settings)}\n`);
+export async function markFolder(settings) {
+  if (!existsSync(markFile(settings)))
+    await writeDurably(markFile(settings), `${kindOf(settings)}\n`);
+}
 
-async function readMeta(db, key) {
+export async function readMeta(db, key) {
   const [row] = await db.select().from(meta).where(eq(meta.key, key));
   return row?.value;
 }

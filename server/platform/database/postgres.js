@@ -30,6 +30,21 @@ function safeTransactions(pool, options) {
   };
 }
 
+// A pooler in transaction mode lends a second client the connection that the first has just used.
+// Locks, prepared statements and LISTEN would then fail, now and then and without a word.
+async function requireOwnSessions(pool) {
+  const processOf = async (client) => (await client.query('select pg_backend_pid() id')).rows[0].id;
+  const first = await pool.connect();
+  try {
+    if ((await processOf(first)) !== (await processOf(pool))) return;
+    throw new Error(
+      'its pooler shares connections. Set pool_mode to session, or connect directly.',
+    );
+  } finally {
+    first.release();
+  }
+}
+
 export async function connect(settings, options, log) {
   const connection = {
     connectionString: settings.databaseUrl,
@@ -43,7 +58,8 @@ export async function connect(settings, options, log) {
     idleTimeoutMillis: 5 * 60_000,
     query_timeout: QUERY_TIMEOUT_MS,
     // A server that vanishes in mid-transaction must not hold its row locks against the others.
-    idle_in_transaction_session_timeout: 60_000,
+    // PgBouncer refuses this as a parameter of the connection.
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = '60s'`),
   });
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', ignoreErrorEvents);
@@ -56,7 +72,7 @@ export async function connect(settings, options, log) {
   }
 
   try {
-    await pool.query('select 1');
+    await requireOwnSessions(pool);
   } catch (error) {
     await pool.end();
     throw new StartError(`Cannot use the database at DATABASE_URL: ${error.message || error.code}`);

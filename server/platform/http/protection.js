@@ -47,3 +47,14 @@ export async function limitRates(app, settings) {
   const count = app.createRateLimit();
   return async (user) => (await count({ user, routeOptions: {} })).isExceeded;
 }
+
+/** Returns `count(key, reply)`, which throws a 429 with that `code` once the key is past `limit`. */
+export function createCounter(app, limit = {}, code = 'rate_limited') {
+  const count = app.createRateLimit({ ...limit, keyGenerator: ({ key }) => key });
+  return async (key, reply) => {
+    const { isExceeded, ttlInSeconds } = await count({ key, routeOptions: {} });
+    if (!isExceeded) return;
+    reply.header('retry-after', ttlInSeconds);
+    throw new Refusal(429, code);
+  };
+}

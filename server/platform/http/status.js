@@ -2,7 +2,7 @@ import { Config, Health } from '@freight/domain/contract/status';
 import { sql } from 'drizzle-orm';
 
 export async function statusRoutes(app, { context }) {
-  const { db, region, settings } = context;
+  const { db, photoStore, region, settings } = context;
   const config = { public: true, rateLimit: false };
 
   app.get(
@@ -10,7 +10,10 @@ export async function statusRoutes(app, { context }) {
     { config, schema: { summary: '200 while the database answers', reply: Health } },
     async () => {
       await db.execute(sql`select 1`);
-      return { status: 'ok' };
+      // Still a 200: a load balancer must go on sending it pings and steps.
+      return photoStore.isFailing()
+        ? { status: 'degraded', failing: ['photos'] }
+        : { status: 'ok' };
     },
   );
 

@@ -21,10 +21,17 @@ export function createRealtime({ sessions, switches, now, log, onBreach }) {
     maxHttpBufferSize: LIMITS.jsonBytes,
     // A weak signal, or an upload that fills it, delays the heartbeat's answer.
     pingTimeout: 60_000,
+    // How long a connection may stay without having signed in.
+    connectTimeout: 20_000,
     allowRequest: (request, decide) => decide(null, !switches?.current.offline),
   });
   let isOverLimit;
   let forward;
+
+  function requireRoomFor(user) {
+    const open = io.sockets.adapter.rooms.get(userRoom(user.id))?.size;
+    if (open >= LIMITS.socketsPerAccount) throw new Refusal(429, 'too_many_sockets');
+  }
 
   io.use((socket, next) => {
     const { auth, headers } = socket.handshake;
@@ -32,6 +39,7 @@ export function createRealtime({ sessions, switches, now, log, onBreach }) {
     socket.data.language = languageOf(asked);
     try {
       Object.assign(socket.data, sessions.authenticate(auth.token));
+      requireRoomFor(socket.data.user);
       next();
     } catch (refusal) {
       const data = errorBody(refusal, socket.data.language);

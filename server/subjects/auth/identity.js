@@ -6,6 +6,14 @@ const TEST_USER = { email: null, givenName: null };
 const TEST_AGENT = { email: TEST_AGENT_EMAIL, givenName: 'Andrea' };
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
+// The address decides who is an agent. Google vouches only for Gmail and Workspace addresses: any
+// other was verified once, and its mailbox may have changed hands since.
+function vouchedEmail({ email, email_verified: isVerified, hd: workspace }) {
+  const address = email?.toLowerCase();
+  const isVouched = isVerified === true && address && (workspace || address.endsWith('@gmail.com'));
+  return isVouched ? address : null;
+}
+
 /** Returns `identify(idToken)`, which gives `{subject, email, givenName}` or refuses. */
 export function createIdentifier({ settings, now }) {
   let googleKeys;
@@ -32,9 +40,11 @@ export function createIdentifier({ settings, now }) {
         currentDate: new Date(now()),
         clockTolerance: 60,
       });
-      // The address decides who is an agent, so one that Google has not verified is left out.
-      const email = payload.email_verified === true ? payload.email?.toLowerCase() : null;
-      return { subject: payload.sub, email: email ?? null, givenName: payload.given_name ?? null };
+      return {
+        subject: payload.sub,
+        email: vouchedEmail(payload),
+        givenName: payload.given_name ?? null,
+      };
     } catch (error) {
       throw error instanceof errors.JOSEError ? new Refusal(401, 'sign_in_failed') : error;
     }

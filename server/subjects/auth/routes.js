@@ -1,16 +1,31 @@
 import { Refreshed, SignedIn, SignedOut } from '@freight/domain/contract/auth';
 import { deviceSchema as device } from '@freight/domain/schemas/diagnostics';
 import { z } from 'zod';
+import { Refusal } from '../../platform/errors.js';
+import { createCounter } from '../../platform/http/protection.js';
 import { presentUser } from '../users/present.js';
 import { createIdentifier } from './identity.js';
+import { hashOf } from './sessions.js';
 
 const token = z.string().min(1, 'value_missing').max(8192);
-const withRefreshToken = z.object({ refreshToken: token });
+const eitherToken = z
+  .object({ refreshToken: token.optional(), signOutToken: token.optional() })
+  .refine((body) => body.refreshToken || body.signOutToken, {
+    path: ['refreshToken'],
+    error: 'value_missing',
+  });
 
 export async function authRoutes(app, { context }) {
   const { sessions } = context;
   const identify = createIdentifier(context);
-  const config = { public: true };
+  // A carrier puts thousands of phones behind one address, so only failures count against it.
+  const config = { public: true, rateLimit: false };
+  const [countUse, countFailure] = [createCounter(app), createCounter(app)];
+  const countingFailures = (handle) => (request, reply) =>
+    handle(request.body, reply).catch(async (error) => {
+      if (error instanceof Refusal) await countFailure(request.ip, reply);
+      throw error;
+    });
 
   app.post(
     '/auth/google',
@@ -22,12 +37,13 @@ export async function authRoutes(app, { context }) {
         reply: SignedIn,
       },
     },
-    async ({ body }) => {
+    countingFailures(async (body, reply) => {
       const person = await identify(body.idToken);
+      await countUse(person.subject, reply);
       const { user: row, ...tokens } = await sessions.open(person, body.device);
       const user = presentUser(row, sessions.authenticate(tokens.accessToken).user);
       return { ...tokens, isNew: user.isNew, user };
-    },
+    }),
   );
 
   app.post(
@@ -36,21 +52,24 @@ export async function authRoutes(app, { context }) {
       config,
       schema: {
         summary: 'Get a new access token',
-        body: withRefreshToken.extend({ device }),
+        body: z.object({ refreshToken: token, device }),
         reply: Refreshed,
       },
     },
-    async ({ body }) => ({ accessToken: await sessions.refresh(body.refreshToken, body.device) }),
+    countingFailures(async (body, reply) => {
+      await countUse(hashOf(body.refreshToken), reply);
+      return sessions.refresh(body.refreshToken, body.device);
+    }),
   );
 
   app.post(
     '/auth/sign-out',
     {
       config,
-      schema: { summary: 'End this device’s session', body: withRefreshToken, reply: SignedOut },
+      schema: { summary: 'End this device’s session', body: eitherToken, reply: SignedOut },
     },
-    async ({ body }) => {
-      await sessions.close(body.refreshToken);
+    async ({ body, ip }, reply) => {
+      if (!(await sessions.close(body))) await countFailure(ip, reply);
       return { signedOut: true };
     },
   );

@@ -3,19 +3,19 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import { sessions, users } from '../../db/schema/users.js';
 import { Refusal } from '../../platform/errors.js';
 import { ACCESS_TOKEN_MS } from './accessTokens.js';
+import { canRefresh } from './expiry.js';
 
-const IDLE_LIMIT_MS = 90 * 24 * 3_600_000;
 // Longer than any access token lives, with room for servers whose clocks differ.
 const REVOCATION_MEMORY_MS = 2 * ACCESS_TOKEN_MS;
 
-const hashOf = (refreshToken) => createHash('sha256').update(refreshToken).digest('hex');
+export const hashOf = (refreshToken) => createHash('sha256').update(refreshToken).digest('hex');
 const holds = (refreshToken) => eq(sessions.refreshTokenHash, hashOf(refreshToken));
 
 /**
  * One session for each device. Its refresh token never rotates, so a lost reply signs nobody out.
  * Recently revoked sessions are held in memory, so that a request needs no look-up.
  */
-export function createSessions({ db, now, accessTokens }) {
+export function createSessions({ db, now, accessTokens, seals }) {
   const revokedAtById = new Map();
   const listeners = [];
 
@@ -32,6 +32,17 @@ export function createSessions({ db, now, accessTokens }) {
       .set({ revokedAt: new Date(now()) })
       .where(and(condition, isNull(sessions.revokedAt)))
       .returning(revocation);
+
+  const tokensOf = (session) => ({
+    accessToken: accessTokens.issue(session),
+    signOutToken: `${session.sessionId}.${seals.of(['sign-out', session.sessionId])}`,
+  });
+
+  function isEndedBy({ refreshToken, signOutToken }) {
+    if (refreshToken) return holds(refreshToken);
+    const [id, seal = ''] = signOutToken.split('.');
+    return seals.fits(seal, ['sign-out', id]) && eq(sessions.id, id);
+  }
 
   return {
     /** `{user, expiresAt}` for a live access token; otherwise a 401. */
@@ -62,8 +73,7 @@ export function createSessions({ db, now, accessTokens }) {
             lastUsedAt: createdAt,
           })
           .returning({ id: sessions.id });
-        const accessToken = accessTokens.issue({ userId: user.id, sessionId: id, email });
-        return { accessToken, refreshToken, user };
+        return { ...tokensOf({ userId: user.id, sessionId: id, email }), refreshToken, user };
       });
     },
 
@@ -75,22 +85,25 @@ export function createSessions({ db, now, accessTokens }) {
         .where(
           and(
             holds(refreshToken),
-            isNull(sessions.revokedAt),
-            gt(sessions.lastUsedAt, new Date(now() - IDLE_LIMIT_MS)),
+            canRefresh(now()),
             eq(users.id, sessions.userId),
             isNull(users.deletedAt),
           ),
         )
         .returning({ userId: sessions.userId, sessionId: sessions.id, email: users.email });
-      if (live) return accessTokens.issue(live);
+      if (live) return tokensOf(live);
 
       // A phone wipes itself on `refresh_refused`, so a wrong or restored database must not say it.
       const isKnown = (await db.$count(sessions, holds(refreshToken))) > 0;
       throw new Refusal(401, isKnown ? 'refresh_refused' : 'refresh_unknown');
     },
 
-    async close(refreshToken) {
-      noteRevoked(await revoke(db, holds(refreshToken)));
+    /** Takes either of a session's lasting tokens. Tells whether that ended one. */
+    async close(tokens) {
+      const condition = isEndedBy(tokens);
+      const rows = condition ? await revoke(db, condition) : [];
+      noteRevoked(rows);
+      return rows.length > 0;
     },
 
     /** Revokes within a transaction. Call what it returns after the commit. */

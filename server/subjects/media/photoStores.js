@@ -1,11 +1,12 @@
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { Outage, StartError } from '../../platform/errors.js';
+import { Outage } from '../../platform/errors.js';
 import { writeDurably } from '../../platform/files.js';
 
 const S3_TIMEOUT_MS = 10_000;
-// A new store may allocate its space on the first write.
-const S3_FIRST_WRITE_MS = 60_000;
+
+/** What the server writes to learn whether it can. */
+export const CHECK_KEY = 'write-check';
 
 function memoryStore() {
   const photos = new Map();
@@ -43,21 +44,22 @@ async function s3Store({ bucketUrl, ...credentials }) {
       });
       const bytes = Buffer.from(await response.arrayBuffer());
       if (response.ok) return bytes;
-      if (response.status === 404 && method !== 'PUT') return null;
+      if (await meansAbsent(method, key, response.status)) return null;
       throw new Error(`The photo store answered ${method} with ${response.status}`);
     } catch (cause) {
       throw new Outage('The photo store failed', { cause });
     }
   }
 
-  // Wrong keys or a missing bucket should stop the start, not a driver's first upload.
-  await send('PUT', 'write-check', Buffer.from('ok'), S3_FIRST_WRITE_MS).catch(({ cause }) => {
-    const reason = cause.cause?.code ?? cause.message;
-    throw new StartError(`Cannot write to the bucket at S3_BUCKET_URL: ${reason}`);
-  });
+  // To keys that may not list the bucket, AWS answers 403 for a missing object. Reading one that is
+  // known to be there tells that from keys that no longer work.
+  async function meansAbsent(method, key, status) {
+    if (status === 404) return method !== 'PUT';
+    return status === 403 && method === 'GET' && key !== CHECK_KEY && send('GET', CHECK_KEY);
+  }
 
   return {
-    put: (key, bytes) => send('PUT', key, bytes),
+    put: (key, bytes, timeoutMs) => send('PUT', key, bytes, timeoutMs),
     get: (key) => send('GET', key),
     remove: (key) => send('DELETE', key),
   };
