@@ -129,6 +129,7 @@ export const removedTripPhotos = pgTable(
   {
     serviceId: tripReference().notNull(),
     id: uuid().notNull(),
+    notedAt: instant().notNull().defaultNow(),
   },
   (table) => [primaryKey({ columns: [table.serviceId, table.id] })],
 );

@@ -54,6 +54,7 @@ export const appliedSaves = pgTable(
   {
     userId: userReference().notNull(),
     id: uuid().notNull(),
+    notedAt: instant().notNull().defaultNow(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
