@@ -84,6 +84,7 @@ export const location = {
   async clearLeftNotice() {},
 
   async lastKnownPlace() {
+    // Some browsers cannot be asked about a permission.
     const access = await readAccess().catch(() => null);
     return access === 'granted' ? ask(QUICK_ANSWER_MS) : null;
   },
