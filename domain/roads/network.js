@@ -22,11 +22,18 @@ export function createNetwork({ links, listed }) {
   const ways = [];
   const waysFrom = (town) => (ways[placeOf(town)] ??= graph.waysFrom(town));
 
+  // Searched from the larger town, whose ways are the likelier to be known already.
+  function hopsBetween(from, to) {
+    if (placeOf(from) <= placeOf(to)) return hopsTo(to, waysFrom(from));
+    const back = hopsTo(from, waysFrom(to));
+    return back.map(({ link }, step) => ({ town: back[step - 1]?.town ?? to, link })).reverse();
+  }
+
   /** Every town from the first of `towns` through the others, with the `km` and `minutes` so far. */
   function through([start, ...towns]) {
     const steps = [{ town: start, km: 0, minutes: 0 }];
     for (const next of towns) {
-      for (const { town, link } of hopsTo(next, waysFrom(steps.at(-1).town))) {
+      for (const { town, link } of hopsBetween(steps.at(-1).town, next)) {
         const { km, minutes } = steps.at(-1);
         // A route names towns that lie off its road, and the truck does not go in and out again.
         const passed = steps.findIndex((step) => step.town === town);
