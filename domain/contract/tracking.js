@@ -41,21 +41,32 @@ const Position = Point.extend({
   ageSeconds: integer,
 });
 
-export const LatestPosition = shape({ latest: Position.nullable() });
+const progress = {
+  distanceKm: number,
+  stoppedSince: instant.nullable().describe('Null unless the truck was at a stop at its last fix'),
+};
+const span = { from: instant, to: instant };
+
+export const LatestPosition = shape({ latest: Position.nullable(), ...progress });
 
 const countForAgents = integer.optional().describe('For agents only');
 
 export const Track = LatestPosition.extend({
-  distanceKm: number,
+  lastFixAt: instant.nullable().describe('Later than `latest` while fixes are too poor to show'),
   isDoubtful: flag.describe('Whether the time of some ping could not be established'),
-  path: listOf(Point),
-  stops: listOf(Point.extend({ from: instant, to: instant })),
+  path: listOf(
+    Point.extend({
+      isAfterGap: flag.optional().describe('Present when no fix saw the way to this point'),
+    }),
+  ),
+  stops: listOf(Point.extend(span)),
+  gaps: listOf(shape(span)),
   mockedPings: countForAgents,
   pingsAfterCancellation: countForAgents,
 });
 
 export const events = {
-  [EVENTS.servicePosition]: Position.extend({ serviceId: id }),
+  [EVENTS.servicePosition]: Position.extend({ serviceId: id, ...progress }),
 };
 
 export const requests = {

@@ -1,11 +1,13 @@
 // The true times of fixes whose phone told only what its clock showed as it sent them. A fix may
 // carry that clock, an earlier setting of it, or GPS time. All the fixes of a run carry the same one.
-import { metresBetween } from '../distance.js';
+import { metresBetween, offsetBetween } from '../distance.js';
+import { isPoor } from '../tracking/places.js';
 import { reachIn, runsOf } from './runs.js';
 import { CLOCK_SLACK_MS, isNear, spellsOf, trueTime } from './trueTime.js';
 
 const RECENT_MS = 10 * 60_000;
-const DRIVEN = { fixes: 5, metres: 1000 };
+const DRIVEN = { fixes: 5, metres: 1000, step: 100 };
+const LEAST_SLOT_MS = 60_000;
 const MOST_LANDMARKS = 40;
 
 // What speaks for an offset, and against it.
@@ -21,6 +23,7 @@ function describeRun(fixes, spell, offsets) {
   };
 }
 
+const stepMsOf = (run) => Math.round((run.last.shown - run.first.shown) / (run.fixes.length - 1));
 const leadsTo = (run, next) => metresBetween(run.last, next.first) <= reachIn(CLOCK_SLACK_MS / 2);
 const isAhead = (run, offset) => offset > run.largestOffset + CLOCK_SLACK_MS;
 
@@ -39,15 +42,39 @@ function freshness(run, offset) {
   return Math.abs(age) <= RECENT_MS ? WEIGHTS.recent : 0;
 }
 
+/** The slots of time in which the run goes on at a steady pace. */
+function drivingSlots({ fixes }, slotMs) {
+  const legs = fixes.slice(1).map((fix, at) => offsetBetween(fixes[at], fix));
+  const steady = fixes.filter((fix, at) => {
+    const [leg, next] = [legs[at - 1], legs[at]];
+    if (!leg || !next || isPoor(fix)) return false;
+    const metres = Math.hypot(leg.east, leg.north);
+    return (
+      metres >= DRIVEN.step && Math.hypot(next.east - leg.east, next.north - leg.north) < metres / 2
+    );
+  });
+  return new Set(steady.map(({ shown }) => Math.floor(shown / slotMs)));
+}
+
+// Stale and wild positions also make runs that overlap, but only one of those drives at a time.
+function driveAtOnce(run, other) {
+  const slotMs = Math.max(LEAST_SLOT_MS, stepMsOf(run), stepMsOf(other));
+  const [slots, others] = [drivingSlots(run, slotMs), drivingSlots(other, slotMs)];
+  const isShared = (slot) => slots.has(slot) && others.has(slot);
+  return [...slots].some((slot) => [slot, slot + 1, slot + 2].every(isShared));
+}
+
+const sharesMinutes = (run, next) =>
+  fitWith(run, run.spell.offset, next) < 0 && (run.spell !== next.spell || driveAtOnce(run, next));
+
 // A clock set back with no signal shows only in the road: it goes on from a place not yet reached.
 function unseenOffsets(run, others) {
   if (!run.isDriven) return [];
   const { offset } = run.spell;
-  const stepMs = Math.round((run.last.shown - run.first.shown) / (run.fixes.length - 1));
   return others
     .filter((next) => next.isDriven && leadsTo(run, next))
-    .filter((next) => fitWith(run, offset, next) < 0 || isAhead(run, offset))
-    .map((next) => next.first.shown + next.offset - stepMs - run.last.shown)
+    .filter((next) => sharesMinutes(run, next) || isAhead(run, offset))
+    .map((next) => next.first.shown + next.offset - stepMsOf(run) - run.last.shown)
     .filter((unseen) => unseen < offset - CLOCK_SLACK_MS && !isAhead(run, unseen));
 }
 
@@ -87,7 +114,9 @@ export function timeFixes(fixes, notBefore) {
     const newestSure = new Map(
       runs.filter((run) => !run.isDoubtful).map((run) => [run.spell, run]),
     );
-    for (const run of [...runs, ...runs]) {
+    // The surest go last, so that a run that is still misplaced cannot drag them along.
+    const inTurn = [...runs].sort((a, b) => freshness(a, a.offset) - freshness(b, b.offset));
+    for (const run of [...inTurn, ...inTurn]) {
       const model = newestSure.get(run.spell);
       const others = landmarks.filter((other) => other !== run);
       place(run, { others, usualOffset: model === run ? null : model?.offset, notBefore });

@@ -1,60 +1,72 @@
-// Which positions to believe, and how far they go. The phone and the server both follow this.
-// A point is `{lat, lng, time, accuracyM}`, with `time` in epoch milliseconds.
-import { metresBetween } from '../distance.js';
-
-const POOR_ACCURACY_M = 100;
-const TOP_SPEED_MPS = 200 / 3.6;
-const LEAST_STEP_M = 50;
-const RIVAL_POINTS = 3;
-const RIVAL_MS = 2 * 60_000;
+// Where the truck is, how far it has gone and whether it stands, from points in order of time. The
+// phone and the server both follow this. An odometer is small, and is stored as JSON.
+import { metresOf, stopOf } from './mileage.js';
+import { isPoor, isSameSpot, PAUSE_MS, placeOf } from './places.js';
+import { conclude, NEW_SIEVE, sift } from './sieve.js';
 
 /**
- * `latest` is the last point believed, and `counted` the last that added distance. `rival` follows
- * points that agree with each other but not with `latest`.
+ * `time` is the last point's. Good fixes go through `fine`. The poor ones since the last of those go
+ * through `rough`, which only tells whether the truck stands.
  */
-export const NEW_ODOMETER = { latest: null, counted: null, rival: null, metres: 0 };
+export const NEW_ODOMETER = { time: null, fine: NEW_SIEVE, rough: null };
 
-export const isPoor = (point) => point.accuracyM > POOR_ACCURACY_M;
+/** Sorts points by time. Of those that share one, the same comes first whichever arrived first. */
+export const inOrder = (a, b) =>
+  a.time - b.time || (a.accuracyM ?? 0) - (b.accuracyM ?? 0) || a.lat - b.lat || a.lng - b.lng;
 
-const marginM = (from, to) => (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
+const withoutCorners = (log) => log && { ...log, corner() {} };
 
-const isReachable = (from, to) =>
-  metresBetween(from, to) - marginM(from, to) <= (TOP_SPEED_MPS * (to.time - from.time)) / 1000;
-
-/** Believes the point without measuring the way there. */
-export const relocate = ({ metres }, point) => ({
-  latest: point,
-  counted: point,
-  rival: null,
-  metres,
-});
-
-// One jump is noise. Jumps that agree for minutes mean that `latest` was the wrong one.
-function doubt(odometer, point) {
-  const { rival } = odometer;
-  if (rival && point.time <= rival.last.time) return odometer;
-  if (!rival || !isReachable(rival.last, point)) {
-    return { ...odometer, rival: { since: point.time, points: 1, last: point } };
-  }
-  const points = rival.points + 1;
-  if (points >= RIVAL_POINTS && point.time - rival.since >= RIVAL_MS) {
-    return relocate(odometer, point);
-  }
-  return { ...odometer, rival: { since: rival.since, points, last: point } };
+function roughAfter(fine, { accuracyM }) {
+  const mileage = conclude(fine);
+  const held = mileage ? [{ ...mileage.place, from: mileage.stay.from, accuracyM }] : [];
+  return { ...NEW_SIEVE, held };
 }
 
-/** The odometer after the next point. The point was believed if it is the result's `latest`. */
-export function follow(odometer, point) {
-  const { latest, counted, metres } = odometer;
-  if (isPoor(point) || point.time <= latest?.time) return odometer;
-  if (!latest) return relocate(odometer, point);
-  if (!isReachable(latest, point)) return doubt(odometer, point);
-
-  // A parked phone wanders within its accuracy, which would add up to kilometres a day.
-  const stepM = metresBetween(counted, point);
-  return stepM < Math.max(LEAST_STEP_M, marginM(counted, point))
-    ? { latest: point, counted, rival: null, metres }
-    : { latest: point, counted: point, rival: null, metres: metres + stepM };
+/** What the poor fixes say, once there has been nothing better for a while. */
+function concludeRough({ time, fine, rough }, log) {
+  const hasBetter = time - fine.held.at(-1)?.to < PAUSE_MS;
+  return rough && !hasBetter ? conclude(rough, withoutCorners(log)) : null;
 }
 
-export const kilometresOf = (odometer) => Math.round(odometer.metres / 10) / 100;
+// Indoors, the only fix that claims to be good may be a cached one from somewhere else.
+function isCached({ fine, rough }, point) {
+  const [good, poor] = [fine.held.at(-1), rough.held.at(-1)];
+  const isCopy = good?.fixes === 1 && good.lat === point.lat && good.lng === point.lng;
+  return isCopy && poor.fixes > 1 && !isSameSpot(poor, placeOf(point));
+}
+
+/** The odometer after the next point, or the same one if that is no later. See `pass` for `log`. */
+export function follow(odometer, point, log) {
+  const { fine, rough } = odometer;
+  const { time } = point;
+  if (odometer.time !== null && time <= odometer.time) return odometer;
+  if (isPoor(point)) {
+    return {
+      time,
+      fine,
+      rough: sift(rough ?? roughAfter(fine, point), point, withoutCorners(log)),
+    };
+  }
+  if (rough && isCached(odometer, point)) return { time, fine, rough };
+  if (rough && log) logOpenStop(concludeRough(odometer, log), log);
+  return { time, fine: sift(fine, point, log), rough: null };
+}
+
+function logOpenStop(mileage, log) {
+  const stop = mileage && stopOf(mileage.stay);
+  if (stop) log?.stop(stop);
+  return stop;
+}
+
+/** `latest` is the last point believed, and `stop` the one that the truck is still at, or null. */
+export function readOdometer(odometer, log) {
+  const [fine, rough] = [conclude(odometer.fine, log), concludeRough(odometer, log)];
+  const [fineStop, roughStop] = [logOpenStop(fine, log), logOpenStop(rough, log)];
+  const hasLeft = rough?.stay.from > fine?.stay.to;
+  return {
+    latest: fine?.place.last ?? null,
+    distanceKm: fine ? Math.round(metresOf(fine) / 10) / 100 : 0,
+    lastFixAt: odometer.time,
+    stop: roughStop ?? (hasLeft ? null : fineStop),
+  };
+}

@@ -61,13 +61,20 @@ test("as a trip goes on, Google's map gains children only at the end of its list
 
   const line = [BOGOTA, IBAGUE, CALI].map(({ lat, lng }) => [lat, lng]);
   screen.rerender(route({ line, position: IBAGUE, path: [BOGOTA, IBAGUE], stops: [IBAGUE] }));
-  expect(children().map((child) => atFirst.indexOf(child))).toEqual([...atFirst.keys(), -1]);
+  expect(children().map((child) => atFirst.indexOf(child))).toEqual([...atFirst.keys(), -1, -1]);
   const road = screen.getAllByTestId('line').filter((child) => layerOf(child) === 0);
   expect([road[0], road.at(-1)].map(({ props }) => props.coordinates)).toEqual([
     [BOGOTA, IBAGUE].map(coordinateOf),
     [IBAGUE, CALI].map(coordinateOf),
   ]);
   expect(truck()).toMatchObject({ opacity: 1, coordinate: coordinateOf(IBAGUE) });
+
+  const path = [BOGOTA, IBAGUE, { ...CALI, isAfterGap: true }];
+  screen.rerender(route({ line, position: CALI, path, stops: [IBAGUE] }));
+  const added = children().slice(atFirst.length);
+  expect(added.some((child) => atFirst.includes(child))).toBe(false);
+  // The road, the stop, and the gap's dashes.
+  expect(added.length).toBeGreaterThan(6);
   await waitFor(() => expect(truck().tracksViewChanges).toBe(false));
 });
 

@@ -9,8 +9,8 @@ import { tripEvents, trips } from '../db/schema/trips.js';
 
 export const isRunningTrip = isOneOf(trips.status, RUNNING_STATUSES);
 
-/** When the truck was last located or, if it never was, when the server learnt that it set off. */
-export const lastSignAt = sql`coalesce(${positions.seenAt}, (
+/** When the truck last had a fix, however poor, or else when the server learnt that it set off. */
+export const lastSignAt = sql`coalesce(${positions.lastFixAt}, (
   select ${tripEvents.receivedAt} from ${tripEvents}
   where ${tripEvents.serviceId} = ${trips.id} and ${tripEvents.status} = 'en_route_pickup'))`;
 

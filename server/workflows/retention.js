@@ -3,6 +3,7 @@ import { media } from '../db/schema/media.js';
 import { pings, positions } from '../db/schema/pings.js';
 import { eraseOldLogLines } from '../subjects/diagnostics/erase.js';
 import { eraseUnusedMedia } from '../subjects/media/store.js';
+import { forgetTracks } from '../subjects/tracking/keptTrack.js';
 import { repeat } from '../platform/repeat.js';
 
 const DAY_MS = 24 * 3_600_000;
@@ -18,8 +19,9 @@ async function deletePingsBefore(db, cutoff, signal) {
       with deleted as (
         delete from ${pings}
         where ctid = any(array(select ctid from ${pings} where ${isOld} limit ${PINGS_PER_STATEMENT}))
-        returning 1
-      ) select count(*)::int as count from deleted`);
+        returning service_id
+      ) select count(*)::int as count, json_agg(distinct service_id) as trips from deleted`);
+    if (rows[0].trips) await forgetTracks(db, rows[0].trips);
     total += rows[0].count;
     if (rows[0].count < PINGS_PER_STATEMENT) break;
     // The embedded database runs on this thread, so requests get a turn between statements.

@@ -75,6 +75,9 @@ test('the owner sees how old the position is, and sees it move', async ({ page, 
   await send([{ ...north(45_000), time: Date.now() }]);
   await expect(text(page, 'just now', { exact: true })).toBeVisible();
   await expect(text(page, 'No recent position')).toBeHidden();
+  await expect(text(page, '45 km', { exact: true })).toBeVisible();
+  await expect(text(page, /^No positions for 1[56] min/)).toBeVisible();
+  await expect(page.getByTestId('map-gap')).toBeAttached();
 });
 
 test('at a desk where the location prompt is ignored, the demo simulates the drive', async ({
@@ -102,4 +105,12 @@ test('at a desk where the location prompt is ignored, the demo simulates the dri
   const distanceKm = async () => (await driver.ok.get(`/services/${service.id}/track`)).distanceKm;
   await expect.poll(distanceKm).toBeGreaterThan(1);
   expect((await storedPings(driver, service.id)).every((ping) => ping.mocked)).toBe(true);
+
+  await button(page, 'Stop simulating').click();
+  await expect(text(page, 'Location is not allowed yet')).toBeVisible();
+  await button(page, 'Simulate the drive').click();
+  await expect(text(page, 'Simulated drive')).toBeVisible();
+  await page.reload();
+  await bar(page).click();
+  await expect(button(page, 'Simulate the drive')).toBeVisible();
 });

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { buildTrack } from '@freight/domain/tracking/track';
+import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
 import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
 import { MIGRATIONS } from '../../mobile/app/services/kernel/storage/migrations.js';
 import { linesOn } from '../support/chat.js';
@@ -78,6 +80,22 @@ test('the server still has every ping and photo that the release stored', async 
   }
 });
 
+test('a stored trip gets its track and its figures', async () => {
+  const id = RELEASED.services.inTransit;
+  const points = (await storedPings(agent, id)).map((ping) => ({
+    ...ping,
+    time: Date.parse(ping.at),
+  }));
+  const { distanceKm, path } = buildTrack(points);
+  const track = await agent.ok.get(`/services/${id}/track`);
+  const position = await agent.ok.get(`/services/${id}/position`);
+  assert.ok(distanceKm > 0);
+  assert.deepEqual(
+    [track.path, track.distanceKm, position.distanceKm],
+    [path, distanceKm, distanceKm],
+  );
+});
+
 test('a phone that is updated with its queue full', async (t) => {
   const hardware = releasedHardware(server.clock.now);
   const bodiesOf = (...query) => hardware.database.all(...query).map((row) => JSON.parse(row.body));
@@ -86,6 +104,7 @@ test('a phone that is updated with its queue full', async (t) => {
     id,
     bodiesOf('SELECT body FROM pings WHERE serviceId = ? ORDER BY seq', id).map(describePing),
   ]);
+  const [{ odometer }] = bodiesOf('SELECT body FROM trackLogs WHERE serviceId = ?', startedOnPhone);
   const files = new Map(hardware.keptFiles);
   const phone = await startPhone(server.url, { hardware, isOffline: true });
   t.after(phone.stop);
@@ -105,6 +124,11 @@ test('a phone that is updated with its queue full', async (t) => {
       'Gracias 👍: sent',
       ...written.map((text) => `${text}: queued`),
     ]);
+    const { position, distanceKm } = selectOwnTracking(phone.state);
+    assert.deepEqual(
+      [position, distanceKm],
+      [odometer.latest, Math.round(odometer.metres / 10) / 100],
+    );
     const cachedIds = phone.state.offers.lists.flatMap(({ offers }) => offers.map(({ id }) => id));
     assert.ok(cachedIds.includes(RELEASED.offers.straightLine));
     assert.equal((await phone.commands.drafts.read('vehicle:new')).brand, 'Hino');

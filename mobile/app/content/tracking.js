@@ -53,11 +53,18 @@ export const tracking = {
     beforeStart: 'The truck shows here once the trip starts',
     stale: 'No recent position',
     staleHelp: 'The phone may have no signal. What it records arrives when it reconnects.',
+    weakHelp: 'The phone is sending, but its positions are too vague to show.',
+    gaps: {
+      one: 'No positions for %{duration}. That stretch is dotted, and counted as a straight line.',
+      other:
+        'No positions for %{duration} in all. Those %{count} stretches are dotted, and counted as straight lines.',
+    },
     openTrip: 'Open the running service',
     simulate: 'Simulate the drive',
     simulateInstead:
       'This browser has not shared its location. In the demo you can simulate the drive instead: a made-up truck follows the route.',
     simulated: 'Simulated drive',
+    stopSimulating: 'Stop simulating',
     service: { title: 'Trip in progress', body: 'Sharing your location until the service ends' },
     unsentProof: {
       title: 'Your proof has not been sent yet',
@@ -123,11 +130,19 @@ export const tracking = {
     beforeStart: 'El camión se verá aquí cuando inicie el viaje',
     stale: 'No hay una posición reciente',
     staleHelp: 'Puede que el teléfono no tenga señal. Lo que registre llegará al reconectarse.',
+    weakHelp:
+      'El teléfono está reportando, pero sus posiciones son muy imprecisas para mostrarlas.',
+    gaps: {
+      one: 'Sin posiciones durante %{duration}. Ese tramo va punteado y se cuenta en línea recta.',
+      other:
+        'Sin posiciones durante %{duration} en total. Esos %{count} tramos van punteados y se cuentan en línea recta.',
+    },
     openTrip: 'Abrir el servicio en curso',
     simulate: 'Simular el viaje',
     simulateInstead:
       'Este navegador no compartió su ubicación. En la demostración puedes simular el viaje: un camión ficticio recorre la ruta.',
     simulated: 'Viaje simulado',
+    stopSimulating: 'Detener la simulación',
     service: {
       title: 'Viaje en curso',
       body: 'Compartiendo tu ubicación hasta que termine el servicio',

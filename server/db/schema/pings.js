@@ -4,10 +4,11 @@ import {
   doublePrecision,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   real,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns.js';
@@ -57,7 +58,14 @@ export const positions = pgTable('positions', {
   recordedAt: instant(),
   at: instant(),
   seenAt: instant(),
-  rival: jsonb(),
+  // The JSON of `domain/tracking/odometer.js`. The next three are its reading, for lists of trips.
+  odometer: text(),
+  distanceKm: doublePrecision().notNull().default(0),
+  // Null unless the truck was at a stop at `lastFixAt`, the time of its last fix of any quality.
+  stoppedSince: instant(),
+  lastFixAt: instant(),
+  // From this time on there are pings that the odometer and the kept tracks have yet to take in.
+  changedFrom: instant(),
   revision: integer().notNull(),
   heardAt: instant().notNull(),
   anyMocked: boolean().notNull(),
@@ -68,3 +76,18 @@ export const positions = pgTable('positions', {
   // Below the trip's `trackingVersion`, its pings are due to be judged again.
   judgedVersion: integer().notNull().default(0),
 });
+
+/** A trip's track as far as `through`, to go on from. It can always be made again from the pings. */
+export const tracks = pgTable(
+  'tracks',
+  {
+    serviceId: uuid()
+      .notNull()
+      .references(() => positions.serviceId, { onDelete: 'cascade' }),
+    // False for the track that leaves out the pings after a cancellation.
+    isWhole: boolean().notNull(),
+    through: instant().notNull(),
+    track: json().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.serviceId, table.isWhole, table.through] })],
+);

@@ -1,23 +1,9 @@
 import { gzipSync } from 'node:zlib';
+import { watchLoad } from '../load.js';
 
 // A reply that fits in one packet gains nothing.
 const SMALLEST_WORTHWHILE = 1400;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
-const BUSY_UTILISATION = 0.6;
-const SAMPLE_MS = 250;
-
-function watchLoad() {
-  let last = performance.eventLoopUtilization();
-  let isBusy = false;
-  return () => {
-    const since = performance.eventLoopUtilization(last);
-    if (since.idle + since.active >= SAMPLE_MS) {
-      last = performance.eventLoopUtilization();
-      isBusy = since.utilization > BUSY_UTILISATION;
-    }
-    return isBusy;
-  };
-}
 
 /**
  * Drivers pay for their data, and gzip makes a page of offers a quarter of its size. It also adds

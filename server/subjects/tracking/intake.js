@@ -1,8 +1,9 @@
 import { Refusal } from '../../platform/errors.js';
 import { claimTracking } from '../trips/tracker.js';
 import { claimOf, contradictsMarker, isFromTracker, judgeBatch, needsTheOthers } from './batch.js';
-import { moveMarker, openMarker, positionOf } from './marker.js';
-import { reviewPings } from './review.js';
+import { keepTrack } from './keptTrack.js';
+import { closeMarker, moveMarker, openMarker } from './marker.js';
+import { loadReviewedPosition } from './review.js';
 import { shareRuns } from './sharedRuns.js';
 import { prepareStatements } from './statements.js';
 
@@ -17,7 +18,7 @@ function refusalFor(trip, user) {
 
 /** Adds the job's batch to `batches` and moves the marker, unless a claim must be settled first. */
 function takeBatch(job, trip, marker, batches) {
-  const markerAt = marker.odometer.latest?.time ?? 0;
+  const markerAt = marker.odometer.time ?? 0;
   const batch = judgeBatch(trip, marker.clockOffset, job);
   const claim = !job.hasClaimed && claimOf(trip, batch, markerAt);
   if (claim) return { claim };
@@ -39,13 +40,8 @@ function takeBatch(job, trip, marker, batches) {
 }
 
 /** Returns `receive(user, serviceId, body)`, which resolves with the reply after the commit. */
-export function createIntake(context, announce) {
+export function createIntake(context, announce, keeper) {
   const statements = prepareStatements(context.prepareStatement);
-
-  function announceMove(trip, { hasMoved, odometer: { latest } }) {
-    const userIds = trip.status === 'cancelled' ? [] : [trip.driverId, trip.ownerId];
-    if (hasMoved) announce({ serviceId: trip.id, userIds, latest, seenAt: latest.seenAt });
-  }
 
   async function storeAll(jobs) {
     const found = await statements.readTrips(jobs.map((job) => job.serviceId));
@@ -61,8 +57,12 @@ export function createIntake(context, announce) {
       return takeBatch(job, trip, markers.get(trip), batches);
     });
 
-    if (batches.length > 0) await statements.store(batches, [...markers.values()].map(positionOf));
-    for (const [trip, marker] of markers) announceMove(trip, marker);
+    if (batches.length === 0) return outcomes;
+    await statements.store(batches, [...markers.values()].map(closeMarker));
+    for (const [trip, marker] of markers) {
+      announce(trip, marker.columns);
+      keeper.note(trip, marker);
+    }
     return outcomes;
   }
 
@@ -77,8 +77,9 @@ export function createIntake(context, announce) {
       await claimTracking(context, user, serviceId, outcome.claim);
       outcome = await submit({ ...job, hasClaimed: true }, size);
     }
-    const marker = outcome.misdatedTrip && (await reviewPings(context, serviceId));
-    if (marker) announceMove(outcome.misdatedTrip, marker);
+    const trip = outcome.misdatedTrip;
+    const reviewed = trip && (await loadReviewedPosition(context, trip));
+    if (reviewed) announce(trip, (await keepTrack(context.db, reviewed)).position);
     return outcome.reply;
   };
 }

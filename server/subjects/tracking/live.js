@@ -1,6 +1,6 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { userRoom } from '../../platform/realtime/realtime.js';
-import { presentPosition } from './present.js';
+import { presentPosition, presentProgress } from './present.js';
 
 const GATHER_MS = 200;
 const EVERY_POSITION = 'positions';
@@ -15,10 +15,18 @@ export function startLivePositions({ realtime, now }) {
   let timer = null;
 
   function flush() {
-    for (const { serviceId, userIds, latest, seenAt } of gathered.values()) {
+    for (const [serviceId, { trip, position }] of gathered) {
+      const userIds =
+        trip.status === 'cancelled' || position.anyAfterCancellation
+          ? []
+          : [trip.driverId, trip.ownerId];
       const rooms = [...userIds.map(userRoom), EVERY_POSITION, roomOf(serviceId)];
-      const position = { serviceId, ...presentPosition(latest, seenAt, now()) };
-      realtime.toRooms(rooms, EVENTS.servicePosition, position);
+      const event = {
+        serviceId,
+        ...presentPosition(position, now()),
+        ...presentProgress(position),
+      };
+      realtime.toRooms(rooms, EVENTS.servicePosition, event);
     }
     gathered.clear();
     timer = null;
@@ -35,8 +43,11 @@ export function startLivePositions({ realtime, now }) {
   });
 
   return {
-    announce(move) {
-      if (!(gathered.get(move.serviceId)?.seenAt > move.seenAt)) gathered.set(move.serviceId, move);
+    /** `position` has the columns of `positions`. */
+    announce(trip, position) {
+      if (!position.seenAt || gathered.get(trip.id)?.position.lastFixAt > position.lastFixAt)
+        return;
+      gathered.set(trip.id, { trip, position });
       timer ??= setTimeout(flush, GATHER_MS);
     },
     stop: () => clearTimeout(timer),

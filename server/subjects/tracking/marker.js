@@ -1,40 +1,70 @@
-import { follow, NEW_ODOMETER } from '@freight/domain/tracking/odometer';
+import { follow, inOrder, NEW_ODOMETER, readOdometer } from '@freight/domain/tracking/odometer';
 
 /** A trip's row in `positions`, to be moved by its pings. */
 export function openMarker(trip) {
-  const { lat, lng, accuracyM, time = null, recordedAt, seenAt, rival = null } = trip;
-  const latest = time === null ? null : { lat, lng, accuracyM, time, recordedAt, seenAt };
+  const odometer = trip.odometer ? JSON.parse(trip.odometer) : { ...NEW_ODOMETER, time: trip.time };
   return {
     serviceId: trip.id,
-    odometer: { ...NEW_ODOMETER, latest, counted: latest, rival },
+    odometer,
+    openedAt: odometer.time,
+    changedFrom: trip.changedFrom,
     revision: (trip.revision ?? 0) + 1,
     judgedVersion: trip.trackingVersion,
     clockOffset: trip.clockOffset,
     heardAt: trip.acceptedAt,
-    hasMoved: false,
+    receivedAt: 0,
     anyMocked: false,
     anyDoubtful: false,
     anyAfterCancellation: false,
   };
 }
 
-/** Moves the marker along judged pings, which are in order of true time. */
+export const pointOf = ({ lat, lng, accuracyM, at, shown, receivedAt }) => ({
+  lat,
+  lng,
+  accuracyM,
+  time: at,
+  recordedAt: shown,
+  seenAt: Math.min(at, receivedAt),
+});
+
+/** Moves the marker along judged pings. Those behind it, as a backlog is, are left to the keeper. */
 export function moveMarker(marker, pings) {
+  const points = [];
   for (const ping of pings) {
+    marker.receivedAt = ping.receivedAt;
     marker.anyMocked ||= ping.mocked;
     marker.anyDoubtful ||= ping.isDoubtful;
     marker.anyAfterCancellation ||= ping.afterCancellation;
-    if (!ping.counts) continue;
-    const { lat, lng, accuracyM, at, shown, receivedAt } = ping;
-    const seenAt = Math.min(at, receivedAt);
-    const point = { lat, lng, accuracyM, time: at, recordedAt: shown, seenAt };
-    marker.odometer = follow(marker.odometer, point);
-    marker.hasMoved ||= marker.odometer.latest === point;
+    if (ping.counts) points.push(pointOf(ping));
+  }
+  for (const point of points.sort(inOrder)) {
+    const next = follow(marker.odometer, point);
+    if (next === marker.odometer)
+      marker.changedFrom = Math.min(marker.changedFrom ?? Infinity, point.time);
+    marker.odometer = next;
   }
 }
 
-// In place: on the ping route, copying the marker took 3% of the server's time.
-export function positionOf(marker) {
-  const { latest, rival } = marker.odometer;
-  return Object.assign(marker, latest, { rival });
+/** What `positions` holds of an odometer and its reading. Times are milliseconds. */
+export const columnsOf = (odometer, { latest, distanceKm, stop }, receivedAt) => ({
+  odometer: JSON.stringify(odometer),
+  lat: latest?.lat ?? null,
+  lng: latest?.lng ?? null,
+  accuracyM: latest?.accuracyM ?? null,
+  distanceKm,
+  at: latest?.time,
+  recordedAt: latest?.recordedAt,
+  seenAt: latest?.seenAt,
+  stoppedSince: stop?.from,
+  lastFixAt: odometer.time && Math.min(odometer.time, receivedAt),
+});
+
+/** Gives a marker that has moved its `columns`. */
+export function closeMarker(marker) {
+  const hasMoved = marker.odometer.time !== marker.openedAt;
+  marker.columns = hasMoved
+    ? columnsOf(marker.odometer, readOdometer(marker.odometer), marker.receivedAt)
+    : {};
+  return marker;
 }

@@ -1,11 +1,12 @@
-import { Ping } from '@freight/domain/contract/tracking';
+import { LatestPosition, Ping } from '@freight/domain/contract/tracking';
 import { declaredIn } from '@freight/domain/contract/trim';
-import { buildTrack } from '@freight/domain/tracking/track';
+import { describeTrack, NEW_TRACK } from '@freight/domain/tracking/track';
 import { and, eq, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { pings } from '../../db/schema/pings.js';
-import { presentPosition } from './present.js';
-import { loadReviewedPosition, milliseconds } from './review.js';
+import { keepTrack } from './keptTrack.js';
+import { presentPosition, presentProgress, presentTrack } from './present.js';
+import { loadReviewedPosition } from './review.js';
 
 const visibleTo = (viewer, trip) =>
   and(
@@ -15,46 +16,45 @@ const visibleTo = (viewer, trip) =>
 
 const countWhere = (flag) => sql`count(*) filter (where ${flag})`.mapWith(Number);
 
-// As one JSON value, since tens of thousands of rows are slow to pass through the driver.
-async function loadPoints(db, viewer, trip) {
-  const row = sql`array[${pings.lat}, ${pings.lng}, ${pings.accuracyM},
-    ${milliseconds(pings.at)}, ${milliseconds(pings.recordedAt)}, ${milliseconds(pings.receivedAt)}]`;
-  const [{ rows, ...flagged }] = await db
+async function countFlagged(db, trip, position) {
+  if (!position?.anyMocked && !position?.anyAfterCancellation) {
+    return { mockedPings: 0, pingsAfterCancellation: 0 };
+  }
+  const [counts] = await db
     .select({
-      rows: sql`coalesce(json_agg(${row} order by ${pings.at}, ${pings.id})
-        filter (where ${pings.counts}), '[]')`,
       mockedPings: countWhere(pings.mocked),
       pingsAfterCancellation: countWhere(pings.afterCancellation),
     })
     .from(pings)
-    .where(visibleTo(viewer, trip));
-  const points = rows.map(([lat, lng, accuracyM, time, recordedAt, receivedAt]) => {
-    return { lat, lng, accuracyM, time, recordedAt, seenAt: Math.min(time, receivedAt) };
-  });
-  return { points, flagged };
+    .where(eq(pings.serviceId, trip.id));
+  return counts;
+}
+
+const seesAll = (viewer, position) => viewer.isAgent || !position?.anyAfterCancellation;
+
+async function trackFor({ db, now }, viewer, position) {
+  const kept = position && (await keepTrack(db, position, seesAll(viewer, position)));
+  return presentTrack(describeTrack(kept?.track ?? NEW_TRACK), now());
 }
 
 export async function readTrack(context, viewer, trip) {
   const position = await loadReviewedPosition(context, trip);
-  const { points, flagged } = await loadPoints(context.db, viewer, trip);
-  const { latest, distanceKm, path, stops } = buildTrack(points);
   return {
-    latest: latest && presentPosition(latest, latest.seenAt, context.now()),
-    distanceKm,
+    ...(await trackFor(context, viewer, position)),
     isDoubtful: position?.anyDoubtful ?? false,
-    path,
-    stops: stops.map((stop) => ({ ...stop, from: new Date(stop.from), to: new Date(stop.to) })),
-    ...(viewer.isAgent && flagged),
+    ...(viewer.isAgent && (await countFlagged(context.db, trip, position))),
   };
 }
 
-/** The latest position alone, from one row. */
+/** The latest position and the figures that go with it, from one row. */
 export async function readPosition(context, viewer, trip) {
-  const marker = await loadReviewedPosition(context, trip);
-  if (marker?.anyAfterCancellation && !viewer.isAgent) {
-    return { latest: (await readTrack(context, viewer, trip)).latest };
+  let position = await loadReviewedPosition(context, trip);
+  if (position?.changedFrom) ({ position } = await keepTrack(context.db, position));
+  if (!seesAll(viewer, position)) {
+    return declaredIn(LatestPosition, await trackFor(context, viewer, position));
   }
-  return { latest: marker?.at ? presentPosition(marker, marker.seenAt, context.now()) : null };
+  const latest = position?.at ? presentPosition(position, context.now()) : null;
+  return { latest, ...presentProgress(position ?? {}) };
 }
 
 export async function listPings(context, viewer, trip, { limit, cursor }) {

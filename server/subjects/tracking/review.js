@@ -4,7 +4,6 @@ import { judgeTrip } from '@freight/domain/tracking/verdicts';
 import { eq, sql } from 'drizzle-orm';
 import { pings, positions } from '../../db/schema/pings.js';
 import { trips } from '../../db/schema/trips.js';
-import { moveMarker, openMarker } from './marker.js';
 
 const VERDICT = ['at', 'isDoubtful', 'counts', 'afterCancellation'];
 
@@ -30,46 +29,37 @@ const saveVerdicts = (tx, serviceId, changed) =>
       as new(id uuid, at float8, "isDoubtful" bool, counts bool, "afterCancellation" bool)
     where ${pings.serviceId} = ${serviceId} and ${pings.id} = new.id`);
 
-async function replaceMarker(tx, trip, judged, revision) {
-  const marker = openMarker(trip);
-  moveMarker(marker, judged);
-  const { latest, rival } = marker.odometer;
-  const { lat = null, lng = null, accuracyM = null } = latest ?? {};
-  const dateOf = (name) => latest && new Date(latest[name]);
-  await tx
-    .update(positions)
-    .set({
-      ...{ lat, lng, accuracyM, rival, revision },
-      ...{ at: dateOf('time'), recordedAt: dateOf('recordedAt'), seenAt: dateOf('seenAt') },
-      judgedVersion: marker.judgedVersion,
-      anyDoubtful: marker.anyDoubtful,
-      anyAfterCancellation: marker.anyAfterCancellation,
-    })
-    .where(eq(positions.serviceId, trip.id));
-  return marker;
-}
-
 const isDue = (position, trip) => position?.judgedVersion < trip.trackingVersion;
 
-/** Gives the new marker, or nothing if another request has just done the work. */
-export function reviewPings({ db }, serviceId) {
+function reviewPings({ db }, serviceId) {
   return db.transaction(async (tx) => {
     // Batches wait for this lock, so none is stored unseen.
     const isOfTrip = eq(positions.serviceId, serviceId);
     const [position] = await tx.select().from(positions).where(isOfTrip).for('update');
     const [row] = await tx.select().from(trips).where(eq(trips.id, serviceId));
-    if (!isDue(position, row)) return null;
+    if (!isDue(position, row)) return;
 
     const trip = { ...row, acceptedAt: row.acceptedAt.getTime(), endedAt: row.endedAt?.getTime() };
     const stored = await loadPings(tx, serviceId);
     const judged = stored.map((ping) => ({ ...ping }));
     judgeTrip(trip, judged);
-    const changed = judged.filter((ping, at) =>
-      VERDICT.some((key) => ping[key] !== stored[at][key]),
-    );
+    const isChanged = (_, at) => VERDICT.some((key) => judged[at][key] !== stored[at][key]);
+    const changed = judged.filter(isChanged);
     if (changed.length > 0) await saveVerdicts(tx, serviceId, changed);
-    judged.sort((a, b) => a.at - b.at);
-    return replaceMarker(tx, trip, judged, position.revision + 1);
+    const changedFrom = [...changed, ...stored.filter(isChanged)].reduce(
+      (earliest, { at }) => (earliest && earliest <= at ? earliest : new Date(at)),
+      position.changedFrom,
+    );
+    await tx
+      .update(positions)
+      .set({
+        changedFrom,
+        revision: position.revision + 1,
+        judgedVersion: trip.trackingVersion,
+        anyDoubtful: judged.some((ping) => ping.isDoubtful),
+        anyAfterCancellation: judged.some((ping) => ping.afterCancellation),
+      })
+      .where(isOfTrip);
   });
 }
 

@@ -4,13 +4,15 @@ import { idParams } from '@freight/domain/schemas/fields';
 import { pingBatchSchema, pingListSchema } from '@freight/domain/schemas/ping';
 import { loadTrip } from '../trips/access.js';
 import { createIntake } from './intake.js';
+import { startKeeper } from './keeper.js';
 import { startLivePositions } from './live.js';
 import { listPings, readPosition, readTrack } from './read.js';
 
 export async function trackingRoutes(app, { context }) {
   const live = startLivePositions(context);
-  app.addHook('onClose', async () => live.stop());
-  const receive = createIntake(context, live.announce);
+  const keeper = startKeeper(context, live.announce);
+  app.addHook('onClose', () => keeper.stop().then(live.stop));
+  const receive = createIntake(context, live.announce, keeper);
 
   app.post(
     '/services/:id/pings',
@@ -41,12 +43,12 @@ export async function trackingRoutes(app, { context }) {
   );
   get(
     '/services/:id/track',
-    { summary: 'Latest position, distance, path and stops', reply: Track },
+    { summary: 'Latest position, distance, path, stops and gaps', reply: Track },
     readTrack,
   );
   get(
     '/services/:id/position',
-    { summary: 'The latest position alone', reply: LatestPosition },
+    { summary: 'The latest position and the distance', reply: LatestPosition },
     readPosition,
   );
 }

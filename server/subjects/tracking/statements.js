@@ -10,18 +10,23 @@ const READ_TRIPS = `
     ${toMs('t.status_changed_at')} as "statusChangedAt",
     case when t.ended_at is not null then (select ${toMs('e.occurred_at')} from trip_events e
       where e.service_id = t.id and e.status = t.status) end as "endShown",
-    p.lat, p.lng, p.accuracy_m as "accuracyM", ${toMs('p.at')} as time,
-    ${toMs('p.recorded_at')} as "recordedAt", ${toMs('p.seen_at')} as "seenAt", p.rival, p.revision,
+    p.odometer, ${toMs('p.at')} as time, ${toMs('p.changed_from')} as "changedFrom", p.revision,
     p.clock_offset::float8 as "clockOffset"
   from trips t left join positions p on p.service_id = t.id
   where t.id = any($1::uuid[])`;
 
-// If another server wrote the row after it was read, the later fix wins.
-const TAKES_OVER = `excluded.revision > old.revision or old.at is null or excluded.at > old.at`;
+// If another run wrote the row after it was read, the later fix wins until the track is made anew.
+const IS_AS_READ = 'excluded.revision > old.revision';
+const TAKES_OVER = `excluded.odometer is not null
+  and (${IS_AS_READ} or old.at is null or excluded.at > old.at)`;
 
-const MARKER = ['lat', 'lng', 'accuracy_m', 'at', 'recorded_at', 'seen_at', 'rival']
-  .map((name) => `${name} = case when ${TAKES_OVER} then excluded.${name} else old.${name} end`)
-  .join(',\n    ');
+const READING = [
+  ...['odometer', 'lat', 'lng', 'accuracy_m', 'distance_km'],
+  ...['at', 'recorded_at', 'seen_at', 'stopped_since', 'last_fix_at'],
+];
+const NEW_READING = READING.map(
+  (name) => `${name} = case when ${TAKES_OVER} then excluded.${name} else old.${name} end`,
+).join(',\n    ');
 
 /** The parameters of STORE_PINGS: an array for each field, in this order. Times are milliseconds. */
 export const STORED_FIELDS = {
@@ -32,10 +37,14 @@ export const STORED_FIELDS = {
     ...{ mocked: 'bool', isDoubtful: 'bool', counts: 'bool', afterCancellation: 'bool' },
   },
   marker: {
-    ...{ serviceId: 'uuid', lat: 'float8', lng: 'float8', accuracyM: 'real', rival: 'jsonb' },
-    ...{ revision: 'int', judgedVersion: 'int', clockOffset: 'int8' },
+    ...{ serviceId: 'uuid', revision: 'int', judgedVersion: 'int', clockOffset: 'int8' },
     ...{ anyMocked: 'bool', anyDoubtful: 'bool', anyAfterCancellation: 'bool' },
-    ...{ time: 'float8', recordedAt: 'float8', seenAt: 'float8', heardAt: 'float8' },
+    ...{ heardAt: 'float8', changedFrom: 'float8' },
+  },
+  reading: {
+    ...{ odometer: 'text', lat: 'float8', lng: 'float8', accuracyM: 'real', distanceKm: 'float8' },
+    ...{ at: 'float8', recordedAt: 'float8', seenAt: 'float8' },
+    ...{ stoppedSince: 'float8', lastFixAt: 'float8' },
   },
 };
 
@@ -48,9 +57,10 @@ function arrayOf(kind, name) {
   return `($${index + 1}::${PARAMETERS[index].type}[])`;
 }
 
-function rowsOf(kind) {
-  const names = Object.keys(STORED_FIELDS[kind]);
-  return `unnest(${names.map((name) => arrayOf(kind, name))}) as ${kind}(${names})`;
+function rowsOf(...kinds) {
+  const fields = PARAMETERS.filter(({ kind }) => kinds.includes(kind));
+  const arrays = fields.map(({ kind, name }) => arrayOf(kind, name));
+  return `unnest(${arrays}) as given(${fields.map(({ name }) => name)})`;
 }
 
 const ofBatch = (name) => `${arrayOf('batch', name)}[batch]`;
@@ -66,17 +76,19 @@ export const STORE_PINGS = `
     from ${rowsOf('ping')}
     on conflict do nothing
   )
-  insert into positions as old (service_id, lat, lng, accuracy_m, rival, revision, judged_version,
-    clock_offset, any_mocked, any_doubtful, any_after_cancellation, at, recorded_at, seen_at, heard_at)
-  select serviceId, lat, lng, accuracyM, rival, revision, judgedVersion,
-    clockOffset, anyMocked, anyDoubtful, anyAfterCancellation,
-    ${['time', 'recordedAt', 'seenAt', 'heardAt'].map(fromMs)}
-  from ${rowsOf('marker')}
+  insert into positions as old (service_id, revision, judged_version, clock_offset, any_mocked,
+    any_doubtful, any_after_cancellation, ${READING}, heard_at, changed_from)
+  select serviceId, revision, judgedVersion, clockOffset, anyMocked, anyDoubtful,
+    anyAfterCancellation, odometer, lat, lng, accuracyM, coalesce(distanceKm, 0),
+    ${['at', 'recordedAt', 'seenAt', 'stoppedSince', 'lastFixAt', 'heardAt', 'changedFrom'].map(fromMs)}
+  from ${rowsOf('marker', 'reading')}
   order by serviceId
   on conflict (service_id) do update set
-    ${MARKER},
+    ${NEW_READING},
+    changed_from = case when ${IS_AS_READ}
+      then least(old.changed_from, excluded.changed_from) else 'epoch' end,
     revision = old.revision + 1,
-    judged_version = case when excluded.revision > old.revision
+    judged_version = case when ${IS_AS_READ}
       then least(old.judged_version, excluded.judged_version) else 0 end,
     clock_offset = coalesce(excluded.clock_offset, old.clock_offset),
     heard_at = greatest(old.heard_at, excluded.heard_at),
@@ -85,15 +97,20 @@ export const STORE_PINGS = `
     any_after_cancellation = old.any_after_cancellation or excluded.any_after_cancellation`;
 
 // Only checked ids, numbers, booleans and our own JSON come here, so nothing else needs quoting.
-function element(value) {
+function element(value, type) {
   if (value == null) return 'null';
-  return typeof value === 'object' ? JSON.stringify(JSON.stringify(value)) : value;
+  return type === 'text' ? JSON.stringify(value) : value;
 }
 
-const column = (rows, name) => `{${rows.map((row) => element(row[name])).join()}}`;
+const column = (rows, { name, type }) => `{${rows.map((row) => element(row[name], type)).join()}}`;
 
 function storeParameters(batches, markers) {
-  const rows = { batch: batches, ping: [], marker: markers };
+  const rows = {
+    batch: batches,
+    ping: [],
+    marker: markers,
+    reading: markers.map(({ columns }) => columns),
+  };
   batches.forEach(({ pings }, index) => {
     for (const ping of pings) {
       ping.batch = index + 1;
@@ -101,7 +118,7 @@ function storeParameters(batches, markers) {
       rows.ping.push(ping);
     }
   });
-  return PARAMETERS.map(({ kind, name }) => column(rows[kind], name));
+  return PARAMETERS.map((field) => column(rows[field.kind], field));
 }
 
 export function prepareStatements(prepare) {

@@ -13,6 +13,7 @@ export function Track({ service, row }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const query = useSWR(`/services/${service.id}/track`);
+  const lengthOf = ({ from, to }) => format.duration((Date.parse(to) - Date.parse(from)) / 60_000);
   return (
     <Card title={t('track.title')}>
       <Loadable query={query}>
@@ -32,11 +33,23 @@ export function Track({ service, row }) {
               <ol aria-label={t('track.stops')}>
                 {track.stops.map(({ from, to, ...point }, index) => (
                   <li key={from}>
-                    {t('track.stop', { number: index + 1 })}:{' '}
-                    {format.duration((Date.parse(to) - Date.parse(from)) / 60_000)}
+                    {t('track.stop', { number: index + 1 })}: {lengthOf({ from, to })}
                     <span className="muted">
                       {' '}
                       · {format.window(from, to)} · {placeInWords(point, format)}
+                    </span>
+                  </li>
+                ))}
+              </ol>
+            )}
+            {track.gaps.length > 0 && (
+              <ol aria-label={t('track.gaps')}>
+                {track.gaps.map((gap) => (
+                  <li key={gap.from}>
+                    {t('track.gap', { duration: lengthOf(gap) })}
+                    <span className="muted">
+                      {' '}
+                      · {format.window(gap.from, gap.to)} · {t('track.gapDrawn')}
                     </span>
                   </li>
                 ))}

@@ -116,6 +116,12 @@ export const texts = {
     driven: { en: 'driven', es: 'recorridos' },
     lastAt: { en: 'last position: %{point}', es: 'última posición: %{point}' },
     stops: { en: 'Stops', es: 'Paradas' },
+    gaps: { en: 'Gaps', es: 'Tramos sin posiciones' },
+    gap: { en: 'No positions for %{duration}', es: 'Sin posiciones durante %{duration}' },
+    gapDrawn: {
+      en: 'dotted, and counted as a straight line',
+      es: 'punteado y contado en línea recta',
+    },
     stop: { en: 'Stop %{number}', es: 'Parada %{number}' },
     pickup: { en: 'Pickup: %{town}', es: 'Cargue: %{town}' },
     delivery: { en: 'Delivery: %{town}', es: 'Entrega: %{town}' },

@@ -115,7 +115,7 @@ export function GoogleMap({ view, origin, destination, road, path, position, sto
             strokeColor={mapColours.driven}
             strokeWidth={4}
             lineCap="butt"
-            zIndex={1}
+            zIndex={2}
           />
         ))}
         {stops.map((stop, index) => (

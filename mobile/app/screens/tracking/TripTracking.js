@@ -7,37 +7,42 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import SignalLow from 'lucide-react-native/icons/signal-low';
+import Square from 'lucide-react-native/icons/square';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, Card, Chip, Fact } from '../../components/base';
 import { Notice } from '../../components/feedback';
 import { RouteMap } from '../../components/maps/RouteMap';
 import { useWhereabouts } from '../../components/maps/useAtlas';
+import { Gaps } from '../../components/tracking/Gaps';
 import { ownFigures, TrackFigures } from '../../components/tracking/TrackFigures';
 import { t } from '../../content';
 import { formatAge, formatDistance, formatNumber } from '../../content/format';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline } from '../../hooks/useCore';
 import { useCanSimulate, useOwnTracking, worksInBackground } from '../../hooks/useTracking';
-import { selectKnownTrack } from '../../services/features/tracking/selectors';
+import { hasOnlyPoorFixes, selectKnownTrack } from '../../services/features/tracking/selectors';
 
 function OwnTracking({ own, trouble, now }) {
   const { tracking } = useCommands();
-  const canSimulate = useCanSimulate() && !own.isSimulated;
-  const [simulate] = useAction(() => tracking.simulate(own.serviceId));
+  const canSimulate = useCanSimulate();
+  const [switchSimulation] = useAction(() =>
+    own.isSimulated ? tracking.stopSimulating() : tracking.simulate(own.serviceId),
+  );
   const status = t(own.isSimulated ? 'tracking.simulated' : 'tracking.active');
   return (
     <>
       {!trouble && <Chip tone="success" icon={LocateFixed} label={status} />}
       <TrackFigures figures={ownFigures(own, now)} />
+      <Gaps gaps={own.track.gaps} />
       {!worksInBackground && <Fact icon={Info}>{t('tracking.webOnly')}</Fact>}
       {canSimulate && (
         <Button
           compact
           variant="secondary"
-          icon={Play}
-          title={t('tracking.simulate')}
-          onPress={simulate}
+          icon={own.isSimulated ? Square : Play}
+          title={t(own.isSimulated ? 'tracking.stopSimulating' : 'tracking.simulate')}
+          onPress={switchSimulation}
         />
       )}
     </>
@@ -47,7 +52,9 @@ function OwnTracking({ own, trouble, now }) {
 function ServedTracking({ status, track, now }) {
   const isOnline = useOnline();
   if (status === 'assigned') return <Fact icon={Info}>{t('tracking.beforeStart')}</Fact>;
+  const isWeak = track && hasOnlyPoorFixes(track, now);
   if (!track?.latest) {
+    if (isWeak) return <Fact icon={SignalLow}>{t('tracking.weakHelp')}</Fact>;
     const absence = track
       ? 'tracking.noPosition'
       : isOnline
@@ -58,20 +65,21 @@ function ServedTracking({ status, track, now }) {
   const { latest, distanceKm, stops } = track;
   const figures = {
     [t('tracking.driven')]: formatDistance(distanceKm),
-    [t('tracking.lastFix')]: formatAge(latest.localTime, now),
+    [t('tracking.lastFix')]: formatAge(latest.time, now),
     [t('tracking.stops')]: formatNumber(stops.length),
   };
   return (
     <>
-      {isRunning(status) && isOnline && now - latest.localTime > SILENT_AFTER_MS && (
+      {isRunning(status) && isOnline && now - latest.time > SILENT_AFTER_MS && (
         <Notice
           icon={SignalLow}
           tone="warning"
-          title={t('tracking.stale')}
-          message={t('tracking.staleHelp')}
+          title={t(isWeak ? 'tracking.trouble.weak' : 'tracking.stale')}
+          message={t(isWeak ? 'tracking.weakHelp' : 'tracking.staleHelp')}
         />
       )}
       <TrackFigures figures={figures} />
+      <Gaps gaps={track.gaps} />
       {track.isDoubtful && <Fact icon={Info}>{t('clock.doubtfulTrack')}</Fact>}
     </>
   );
@@ -81,9 +89,10 @@ function ServedTracking({ status, track, now }) {
 export function TripTracking({ trip: { id, status, offer, road } }) {
   const { tracking } = useCommands();
   const { own, trouble, now } = useOwnTracking();
-  const track = useSelector((state) => selectKnownTrack(state, id));
+  const known = useSelector((state) => selectKnownTrack(state, id));
   const isOwn = own?.serviceId === id;
-  const position = isOwn ? own.position : track?.latest;
+  const track = isOwn ? own.track : known;
+  const position = track?.latest;
   const place = useWhereabouts(position);
 
   useFocusEffect(
@@ -100,7 +109,7 @@ export function TripTracking({ trip: { id, status, offer, road } }) {
         origin={{ ...originOf(offer), name: origin }}
         destination={{ ...destinationOf(offer), name: destination }}
         line={road?.line}
-        path={isOwn ? own.path : track?.path}
+        path={track?.path}
         position={position}
         stops={track?.stops}
         label={t('tracking.map', { origin, destination })}

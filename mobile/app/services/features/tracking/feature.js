@@ -8,7 +8,7 @@ import { followTracker } from './phones.js';
 import { createRecorder, isUsable } from './recorder.js';
 import { isLocationBarred, selectServedTrack, selectTrackedTrip } from './selectors.js';
 import { startSending } from './sender.js';
-import { startSimulation } from './simulation.js';
+import { createSimulation } from './simulation.js';
 import { trackingSlice } from './slice.js';
 import { createWatcher } from './watching.js';
 
@@ -56,7 +56,7 @@ async function startTracking(session) {
     },
     dismissInterruption: deliveries.dismissInterruption,
     watch: createWatcher(session, recorder),
-    simulate: startSimulation(session, { logbook, follower, take }),
+    ...createSimulation(session, { logbook, follower, take }),
   };
 }
 

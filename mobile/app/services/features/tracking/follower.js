@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { t } from '../../../content/index.js';
 import { waitAtMost } from '../../kernel/timing.js';
 import { isOfTrip } from '../trips/entryTypes.js';
-import { selectTrackedTrip } from './selectors.js';
+import { isSimulated, selectTrackedTrip } from './selectors.js';
 import { accessRead } from './slice.js';
 
 const UNSENT_PROOF = 'unsent-proof';
@@ -71,7 +71,7 @@ export function followTrips(session, logbook) {
     if (!serviceId) {
       if (await location.isStarted()) await windDown();
       if (device.appState.isActive()) await location.clearLeftNotice(notice());
-    } else if (logbook.get(serviceId).isSimulated) {
+    } else if (isSimulated(store.getState(), serviceId)) {
       await location.stop();
     } else if (device.appState.isActive()) {
       // Without "always" this still gives fixes while the app is open. Asking again would prompt.

@@ -1,15 +1,14 @@
-import { NEW_ODOMETER } from '@freight/domain/tracking/odometer';
-
 import { selectLog } from './selectors.js';
 import { logRemoved, logSaved } from './slice.js';
 
 const newLog = (serviceId) => ({
   serviceId,
   lastPing: null,
-  odometer: NEW_ODOMETER,
-  trail: [],
+  // See `ownTrack.js`.
+  earlier: null,
+  track: null,
   waiting: 0,
-  // When the last batch went, and the time of the newest believed position that has gone.
+  // When the last batch went, and the time of the newest ping that has gone.
   sentAt: null,
   sharedAt: null,
   // The time of this phone's own Delivered or Cancel, which came after every ping that it holds.
@@ -19,7 +18,6 @@ const newLog = (serviceId) => ({
   // `{from, to}` of the last time that the system kept the app from recording, until it is dismissed.
   interruption: null,
   isOver: false,
-  isSimulated: false,
 });
 
 /** One small log for each trip that this phone tracks. It is all that a cold start needs to go on. */

@@ -1,13 +1,10 @@
-import { followLive } from '@freight/domain/tracking/clock';
-import { NEW_ODOMETER } from '@freight/domain/tracking/odometer';
 import { isPingDue } from '@freight/domain/tracking/sampling';
-import { simplifyPath } from '@freight/domain/tracking/track';
 
+import { describeLog, goingOnFrom, withPoint } from './ownTrack.js';
 import { selectTrackedTrip, startedAtOf } from './selectors.js';
 import { fixArrived } from './slice.js';
 
-const TRAIL_POINTS = 300;
-const WORTH_ADOPTING_M = 200;
+const WORTH_ADOPTING_KM = 0.2;
 
 const degrees = (angle) => Number(angle.toFixed(6));
 // Phones report a negative speed or accuracy when they do not know it.
@@ -28,17 +25,12 @@ const cleaned = (fix) => ({
   mocked: fix.mocked || undefined,
 });
 
-const shortened = (trail) =>
-  trail.length > TRAIL_POINTS ? simplifyPath(trail, TRAIL_POINTS / 2) : trail;
-
-function withPing(log, { lat, lng, time, accuracyM }, now) {
-  const point = { lat, lng, time, accuracyM };
-  const odometer = followLive(log.odometer, point, now);
-  // Until the truck has covered some distance, an earlier point can only have been outvoted.
-  const behind = odometer.metres > 0 ? log.trail : [];
-  const trail = odometer.counted === point ? shortened([...behind, { lat, lng }]) : log.trail;
-  return { ...log, lastPing: point, odometer, trail, waiting: log.waiting + 1 };
-}
+const withPing = (log, { lat, lng, time, accuracyM, mocked }) => ({
+  ...log,
+  ...withPoint(log, { lat, lng, time, accuracyM }),
+  lastPing: { lat, lng, time, mocked },
+  waiting: log.waiting + 1,
+});
 
 /** Turns the device's fixes into saved pings. Deliveries may overlap, repeat or be out of order. */
 export function createRecorder({ device, clock, db, store }, logbook) {
@@ -67,7 +59,7 @@ export function createRecorder({ device, clock, db, store }, logbook) {
       const ping = { id: device.uuid(), ...fields };
       const row = [trip.id, JSON.stringify(ping)];
       await tx.run('INSERT INTO pings (serviceId, body) VALUES (?, ?)', row);
-      log = withPing(log, fix, now);
+      log = withPing(log, fix);
     }
     if (log !== before) {
       await logbook.put(tx, log);
@@ -88,14 +80,11 @@ export function createRecorder({ device, clock, db, store }, logbook) {
     },
 
     /** After a change of phone in mid-trip, the server knows of more road than this log does. */
-    async adopt(serviceId, { distanceKm, path, latest }) {
-      const metres = distanceKm * 1000;
-      if (metres < logbook.get(serviceId).odometer.metres + WORTH_ADOPTING_M) return;
-      await logbook.change(serviceId, ({ odometer, lastPing }) => ({
-        // The road since this phone's last ping may be in that distance already.
-        odometer: { ...(lastPing?.time >= latest.localTime ? odometer : NEW_ODOMETER), metres },
-        trail: shortened(path),
-      }));
-    },
+    adopt: (serviceId, served) =>
+      logbook.change(serviceId, (log) =>
+        served.distanceKm >= describeLog(log).distanceKm + WORTH_ADOPTING_KM
+          ? goingOnFrom(served)
+          : {},
+      ),
   };
 }

@@ -1,32 +1,33 @@
 import { atOf } from '@freight/domain/time/trueTime';
-import { kilometresOf, NEW_ODOMETER } from '@freight/domain/tracking/odometer';
 import { SILENT_AFTER_MS } from '@freight/domain/tracking/sampling';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectRecords } from '../../kernel/records/slice.js';
 import { selectDrivenTrip } from '../trips/selectors.js';
+import { describeLog } from './ownTrack.js';
 
 /** What `device.location.readAccess` last said, or null. */
 export const selectAccess = (state) => state.tracking.access;
 
 export const isLocationBarred = (state) => ![null, 'granted'].includes(selectAccess(state));
 
+export const isSimulated = (state, serviceId) => state.tracking.simulatedId === serviceId;
+
 export const selectLog = (state, serviceId) => state.tracking.logs[serviceId];
 
-/** The server's track of a trip that is being watched. `latest.localTime` is by this phone's clock. */
+/** The server's track of a trip that is being watched. */
 export const selectServedTrack = (state, serviceId) => state.tracking.served[serviceId];
 
+const selectOwnTrack = createSelector(
+  ['earlier', 'track'].map((part) => (state, serviceId) => selectLog(state, serviceId)?.[part]),
+  (earlier, track) => describeLog({ earlier, track }),
+);
+
 /** The server's track, or this phone's if that goes further, as after a delivery with no signal. */
-export const selectKnownTrack = createSelector([selectServedTrack, selectLog], (served, log) => {
-  const latest = log?.odometer.latest;
-  if (!latest || served?.distanceKm >= kilometresOf(log.odometer)) return served;
-  return {
-    latest: { ...latest, localTime: latest.time },
-    distanceKm: kilometresOf(log.odometer),
-    path: log.trail,
-    stops: served?.stops ?? [],
-  };
-});
+export function selectKnownTrack(state, serviceId) {
+  const [served, own] = [selectServedTrack(state, serviceId), selectOwnTrack(state, serviceId)];
+  return !own.latest || served?.distanceKm >= own.distanceKm ? served : own;
+}
 
 /** The trip being driven, if another of the driver's phones tracks it. */
 export function selectTripTrackedElsewhere(state) {
@@ -47,20 +48,23 @@ export const startedAtOf = (trip) =>
 
 /** The tracked trip as this phone knows it, with or without signal; null when there is none. */
 export const selectOwnTracking = createSelector(
-  [selectTrackedTrip, (state) => state.tracking],
-  (trip, { access, beganAt, lastFixAt, logs }) => {
+  [
+    selectTrackedTrip,
+    (state) => state.tracking,
+    (state) => selectOwnTrack(state, selectTrackedTrip(state)?.id),
+  ],
+  (trip, { access, beganAt, lastFixAt, simulatedId, logs }, track) => {
     if (!trip) return null;
     const log = logs[trip.id];
-    const odometer = log?.odometer ?? NEW_ODOMETER;
     return {
       serviceId: trip.id,
       startedAt: Math.max(startedAtOf(trip), beganAt),
-      access: log?.isSimulated ? 'granted' : access,
-      isSimulated: Boolean(log?.isSimulated),
+      access: simulatedId === trip.id ? 'granted' : access,
+      isSimulated: simulatedId === trip.id,
       lastFixAt: lastFixAt ?? log?.lastPing?.time ?? null,
-      position: odometer.latest,
-      path: log?.trail ?? [],
-      distanceKm: kilometresOf(odometer),
+      position: track.latest,
+      track,
+      distanceKm: track.distanceKm,
       interruption: log?.interruption ?? null,
       waiting: log?.waiting ?? 0,
     };
@@ -74,3 +78,7 @@ export function troubleOf({ access, startedAt, lastFixAt, position }, now) {
   if (isLongAgo(lastFixAt)) return 'silent';
   return isLongAgo(position?.time) ? 'weak' : null;
 }
+
+/** Whether a served track's phone is alive with nothing to show. The track may be minutes old. */
+export const hasOnlyPoorFixes = ({ latest, lastFixAt }, now) =>
+  lastFixAt - (latest?.time ?? 0) > SILENT_AFTER_MS / 2 && now - lastFixAt < 2 * SILENT_AFTER_MS;

@@ -25,7 +25,7 @@ export function startSending(session, logbook, deliveries) {
   function holdLeftMs(log) {
     if (!isTracked(log) || flushing.has(log.serviceId)) return 0;
     if (log.waiting >= LIMITS.pingsPerBatch) return 0;
-    const hasNews = (log.odometer.latest?.time ?? null) !== log.sharedAt;
+    const hasNews = (log.lastPing?.time ?? null) !== log.sharedAt;
     const since = hasNews ? log.sharedAt : log.sentAt;
     const fixes = deliveries.last();
     const heldMs = Math.max(clock.now(), fixes.newest) - since;
@@ -35,7 +35,7 @@ export function startSending(session, logbook, deliveries) {
   const isResting = (log) => Math.abs(device.now() - restingSince.get(log.serviceId)) < REST_MS;
   const readyLogs = () => withPings().filter((log) => !isResting(log));
 
-  async function sendBatch({ serviceId, odometer, endTappedAt }) {
+  async function sendBatch({ serviceId, lastPing, endTappedAt }) {
     const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
     const saved = rows.map((row) => JSON.parse(row.body));
     const batch = await timedPings(clock, saved);
@@ -55,7 +55,7 @@ export function startSending(session, logbook, deliveries) {
       await tx.run(`DELETE FROM pings WHERE seq IN (${sent.map(() => '?')})`, sent);
       const log = logbook.get(serviceId);
       const waiting = rows.length === 0 ? 0 : log.waiting - rows.length;
-      const sharedAt = odometer.latest?.time ?? null;
+      const sharedAt = lastPing?.time ?? null;
       const isOver = log.isOver || hasEnded;
       await logbook.put(tx, { ...log, waiting, sentAt, sharedAt, isOver, stuckAt: null });
     });

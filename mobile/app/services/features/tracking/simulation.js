@@ -1,12 +1,16 @@
 import { destinationOf, metresBetween, originOf } from '@freight/domain/distance';
 
 import { selectRegion } from '../../kernel/session/slice.js';
-import { selectTrackedTrip } from './selectors.js';
+import { isSimulated, selectTrackedTrip } from './selectors.js';
+import { simulationChanged } from './slice.js';
 
 const SPEED_MPS = 70 / 3.6;
 const APPROACH_DEGREES = 0.1;
 const APPROACH_TICKS = 15;
 const ROUTE_TICKS = 90;
+// Longer steps would be gaps in the track.
+const STEP_M = { least: 250, most: 5000 };
+const ON_THE_ROAD_M = 100;
 const PARKED_MS = 60_000;
 
 /** The point that far along the straight line to `target`, or the target if it is nearer. */
@@ -18,47 +22,71 @@ export function stepTowards(from, target, metres) {
   };
 }
 
+/** The end of the road's stretch that the truck is on, or else the road's start. */
+function nextBend(road, at) {
+  const detoursM = road
+    .slice(1)
+    .map(
+      (bend, index) =>
+        metresBetween(road[index], at) + metresBetween(at, bend) - metresBetween(road[index], bend),
+    );
+  return road[detoursM.findLastIndex((metres) => metres <= ON_THE_ROAD_M) + 1];
+}
+
 // Its clock runs ahead of the real one, since the server believes no truck above 200 km/h.
-function nextFix({ status, offer }, last, now) {
+function nextFix({ status, offer, road }, last, now) {
   const origin = originOf(offer);
   const yard = { lat: origin.lat - APPROACH_DEGREES, lng: origin.lng };
-  const [start, target, ticks] =
+  const bends = road?.line?.map(([lat, lng]) => ({ lat, lng })) ?? [];
+  const [way, ticks] =
     status === 'in_transit'
-      ? [origin, destinationOf(offer), ROUTE_TICKS]
-      : [yard, origin, APPROACH_TICKS];
-  if (!last) return { ...start, time: now };
+      ? [[origin, ...bends, destinationOf(offer)], ROUTE_TICKS]
+      : [[yard, origin], APPROACH_TICKS];
+  if (!last) return { ...way[0], time: now };
 
-  const stepM = Math.max(250, metresBetween(start, target) / ticks);
-  const place = stepTowards(last, target, stepM);
+  const evenM = metresBetween(way[0], way.at(-1)) / ticks;
+  const stepM = Math.min(STEP_M.most, Math.max(STEP_M.least, evenM));
+  const place = stepTowards(last, nextBend(way, last), stepM);
   const drivenMs = (metresBetween(last, place) / SPEED_MPS) * 1000;
   return { ...place, time: Math.max(now, last.time + Math.max(drivenMs, PARKED_MS)) };
 }
 
-/** On a demo server only: made-up fixes, marked as mocked, in place of the device's. */
-export function startSimulation({ device, config, scope, store }, { logbook, follower, take }) {
+/**
+ * On a demo server only: made-up fixes, marked as mocked, in place of the device's. They go on until
+ * they are stopped or the app is.
+ */
+export function createSimulation(
+  { device, clock, config, scope, store },
+  { logbook, follower, take },
+) {
   let timer = null;
   let lastFixAt = 0;
 
   async function tick() {
     const trip = selectTrackedTrip(store.getState());
-    const log = trip && logbook.get(trip.id);
-    if (!log?.isSimulated) return;
-    const fix = nextFix(trip, log.lastPing, device.now());
-    const isParked = log.lastPing && metresBetween(log.lastPing, fix) < 1;
+    if (!trip || !isSimulated(store.getState(), trip.id)) return;
+    const { lastPing } = logbook.get(trip.id);
+    // A first drive begins by the pickup, wherever the desk is.
+    const last = lastPing?.mocked ? lastPing : null;
+    const fix = nextFix(trip, last, clock.now());
+    const isParked = last && metresBetween(last, fix) < 1;
     if (isParked && device.now() - lastFixAt < PARKED_MS) return;
     lastFixAt = device.now();
     await take([{ ...fix, accuracyM: 5, mocked: true }]);
   }
 
-  const run = () => (timer ??= setInterval(tick, config.timing.simulationTick));
+  function switchTo(serviceId) {
+    clearInterval(timer);
+    if (serviceId) timer = setInterval(tick, config.timing.simulationTick);
+    store.dispatch(simulationChanged(serviceId));
+    return follower.align();
+  }
   scope.onClose(() => clearInterval(timer));
-  if (logbook.list().some((log) => log.isSimulated)) run();
 
-  return async function simulate(serviceId) {
-    if (!selectRegion(store.getState()).testSignIn) return;
-    // The drive begins by the pickup, wherever the desk is.
-    await logbook.change(serviceId, () => ({ isSimulated: true, lastPing: null }));
-    follower.align();
-    run();
+  return {
+    async simulate(serviceId) {
+      if (selectRegion(store.getState()).testSignIn) await switchTo(serviceId);
+    },
+    stopSimulating: () => switchTo(null),
   };
 }

@@ -2,7 +2,14 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const trackingSlice = createSlice({
   name: 'tracking',
-  initialState: { access: null, beganAt: 0, lastFixAt: null, logs: {}, served: {} },
+  initialState: {
+    access: null,
+    beganAt: 0,
+    lastFixAt: null,
+    simulatedId: null,
+    logs: {},
+    served: {},
+  },
   reducers: {
     accessRead(state, { payload: access }) {
       state.access = access;
@@ -22,12 +29,8 @@ export const trackingSlice = createSlice({
     trackFetched(state, { payload: { serviceId, track } }) {
       state.served[serviceId] = track;
     },
-    positionHeard(state, { payload: { serviceId, latest } }) {
-      const track = state.served[serviceId];
-      if (!track || track.latest?.recordedAt === latest.recordedAt) return;
-      if (track.latest?.seenAt > latest.seenAt) return;
-      track.latest = latest;
-      track.path.push({ lat: latest.lat, lng: latest.lng });
+    simulationChanged(state, { payload: serviceId }) {
+      state.simulatedId = serviceId;
     },
   },
 });
@@ -39,5 +42,5 @@ export const {
   logSaved,
   logRemoved,
   trackFetched,
-  positionHeard,
+  simulationChanged,
 } = trackingSlice.actions;

@@ -25,4 +25,16 @@ export const MIGRATIONS = [
   CREATE INDEX pingsByTrip ON pings (serviceId, seq);
   CREATE TABLE trackLogs (serviceId TEXT PRIMARY KEY, body TEXT NOT NULL);
   `,
+  `
+  UPDATE trackLogs SET body = json_set(
+    json_remove(body, '$.odometer', '$.trail', '$.isSimulated'),
+    '$.earlier', json_object(
+      'latest', json_extract(body, '$.odometer.latest'),
+      'distanceKm', json_extract(body, '$.odometer.metres') / 1000.0,
+      'path', json_extract(body, '$.trail'),
+      'stops', json_array(),
+      'gaps', json_array()
+    )
+  );
+  `,
 ];
