@@ -13,6 +13,7 @@ import { tripRoutes } from './subjects/trips/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
 import { accountDeletionRoutes } from './workflows/accountDeletion/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
+import { profileEditingRoutes } from './workflows/profileEditing/routes.js';
 import { wayBackRoutes } from './workflows/wayBack/routes.js';
 
 /** The API, as Fastify plugins that each take `{context}`. */
@@ -31,6 +32,7 @@ export const ROUTES = [
   diagnosticsRoutes,
   opsRoutes,
   offerEditingRoutes,
+  profileEditingRoutes,
   wayBackRoutes,
   accountDeletionRoutes,
 ];

@@ -3,7 +3,10 @@ import { BODY_TYPES, ROLES } from '../vocabulary.js';
 import { ENTRIES } from './names/entries.js';
 import { date, id, integer, listOf, oneOf, shape, text, variants } from './shapes.js';
 
-const form = (fields) => shape({ values: shape(fields) });
+function form(fields) {
+  const seen = Object.entries(fields).map(([name, field]) => [name, field.nullish()]);
+  return shape({ values: shape(fields), seen: shape(Object.fromEntries(seen)).optional() });
+}
 
 export const entries = {
   [ENTRIES.save]: variants('kind', {

@@ -28,6 +28,14 @@ export const accountMessages = {
     en: 'Another approved record has this plate. Reject that one first, or reject this one.',
     es: 'Otro registro aprobado tiene esta placa. Primero rechaza aquel, o rechaza este.',
   },
+  edit_clash: {
+    en: 'Someone else changed this too. Compare both versions and choose.',
+    es: 'Alguien más también cambió esto. Compara las dos versiones y elige.',
+  },
+  changed_meanwhile: {
+    en: 'This was changed to %{value} after you saw it',
+    es: 'Esto cambió a %{value} después de que lo viste',
+  },
   record_changed: {
     en: 'This changed after you opened it. Look at it again.',
     es: 'El registro cambió después de que lo abriste. Revísalo de nuevo.',

@@ -60,6 +60,9 @@ export const photoId = z.guid(says('id_invalid', 'photo_required')).toLowerCase(
 /** Names one save of a form. The server applies it once, however late a copy of it arrives. */
 export const saveId = id.optional();
 
+/** The record as the author of an edit saw it. See domain/edits/merge. */
+export const seen = z.record(z.string(), z.unknown(), 'value_invalid').nullish();
+
 export const wholeNumber = (least, most, message) =>
   typed(readWholeNumber, message).refine((number) => number >= least && number <= most, message);
 

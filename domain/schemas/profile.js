@@ -10,6 +10,7 @@ import {
   photoId,
   record,
   saveId,
+  seen,
   typed,
 } from './fields.js';
 import { phoneNumber } from './phone.js';
@@ -26,6 +27,7 @@ const neededToDrive = (field, message = 'required') =>
 export function profileSchema({ region, now }) {
   return record({
     saveId,
+    seen,
     fullName: line,
     nationalId,
     phone: phoneNumber(region),

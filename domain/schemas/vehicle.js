@@ -11,6 +11,7 @@ import {
   photoId,
   record,
   saveId,
+  seen,
   typed,
 } from './fields.js';
 import { phoneNumber } from './phone.js';
@@ -19,6 +20,7 @@ export function vehicleSchema({ region, now }) {
   const nextYear = () => Number(regionDate(now(), region).slice(0, 4)) + 1;
   return record({
     saveId,
+    seen,
     plate: typed(readPlate, 'plate_invalid'),
     bodyType: choice(BODY_TYPES),
     brand: line,

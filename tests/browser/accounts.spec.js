@@ -1,3 +1,4 @@
+import { editableIn } from '@freight/domain/edits/editable';
 import { fixturesFor } from '../support/fixtures.js';
 import { button, dialog, signIn, signOut, tab, text } from './support/app.js';
 import { addPhotoTo, field, fillIn, fillVehicle, openNewForm } from './support/forms.js';
@@ -158,4 +159,66 @@ test('an owner assigns a driver by phone, confirms the name, and is warned of th
   await button(page, 'Save and send to review').click();
   await expect(card).toContainText('Pending review');
   await expect.poll(() => vehiclesOf(luis)).toMatchObject([{ driverId: luis.id }]);
+});
+
+test('a vehicle’s form merges with another phone’s save, and shows both values of a clash', async ({
+  page,
+  context,
+  server,
+}) => {
+  const make = fixturesFor(server);
+  const ana = await make.person('ana');
+  const { id, plate } = await make.vehicle(ana);
+  const card = page.getByRole('button', { name: plate });
+  const clash = page.getByRole('alert').filter({ hasText: 'Saved now' });
+  async function saveElsewhere(changes) {
+    const [vehicle] = await vehiclesOf(ana);
+    await ana.ok.put(`/vehicles/${id}`, { ...editableIn('vehicle', vehicle), ...changes });
+  }
+  async function expectSaved(fields) {
+    await button(page, 'Save').click();
+    await expect.poll(() => vehiclesOf(ana)).toMatchObject([fields]);
+    await expect(field(page, 'Brand')).toHaveCount(0);
+    await card.click();
+  }
+  await openVehicles(page, 'ana');
+
+  await card.click();
+  await fillIn(page, { Brand: 'Hino' });
+  await saveElsewhere({ capacityKg: 12_000 });
+  await expectSaved({ brand: 'Hino', capacityKg: 12_000 });
+
+  await fillIn(page, { Brand: 'Mack' });
+  await saveElsewhere({ brand: 'Volvo' });
+  await button(page, 'Save').click();
+  await expect(clash).toContainText(/Volvo.*Mack/);
+  await button(page, 'Brand: Use mine').click();
+  await expectSaved({ brand: 'Mack' });
+
+  await fillIn(page, { Capacity: '11.000' });
+  await button(page, 'Back').click();
+  await card.click();
+  await expect(text(page, 'We kept the changes')).toBeVisible();
+  await saveElsewhere({ capacityKg: 13_000, modelYear: 2020 });
+  await page.reload();
+  await tab(page, 'Vehicles').click();
+  await card.click();
+  await expect(clash).toContainText(/13000 kg.*11.000 kg/);
+  await expect(field(page, 'Model year')).toHaveValue('2020');
+  await button(page, 'Capacity: Use mine').click();
+  await expectSaved({ capacityKg: 11_000, modelYear: 2020 });
+
+  await context.setOffline(true);
+  await fillIn(page, { 'Insurance expiry date': make.dateIn(100), Brand: 'Foton' });
+  await button(page, 'Save').click();
+  await expect(card).toContainText('Waiting to send');
+  await saveElsewhere({ insuranceExpiry: make.dateIn(200) });
+  await context.setOffline(false);
+  await expect(card).toContainText('Someone else changed this too');
+  await card.click();
+  await expect(clash).toBeInViewport();
+  await button(page, 'Insurance expiry date: Keep saved').click();
+  await expectSaved({ brand: 'Foton', insuranceExpiry: make.dateIn(200) });
+  await expect(field(page, 'Brand')).toHaveValue('Foton');
+  await expect(text(page, 'We kept the changes')).toBeHidden();
 });

@@ -67,6 +67,32 @@ test('a version that the agent has not seen cannot be approved', async ({ page, 
   await expect(page.getByText(`${plate} is approved.`)).toBeVisible();
 });
 
+test('Approve waits for the documents, and a second click does not reach the next record', async ({
+  page,
+  make,
+}) => {
+  const owner = await make.person();
+  await make.vehicle(owner);
+  const next = await make.trailer(owner);
+  await page.route('**/media/*', (route) => route.abort(), { times: 1 });
+  await page.clock.install();
+  await openConsole(page, 'review');
+  await expect(button(page, 'Reject')).toBeEnabled();
+  await expect(button(page, 'Approve')).toBeDisabled();
+  await button(page, 'Not loaded. Try again').click();
+
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Approve').click();
+  await expectPicture(region(page, next.plate).locator('img'));
+  await expect(button(page, 'Approve')).toBeDisabled();
+  await page.clock.resume();
+  await expect(button(page, 'Approve')).toBeEnabled();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.reload();
+  await expect(region(page, next.plate)).toBeVisible();
+});
+
 test('a phone that was claimed falsely is released for its real holder', async ({ page, make }) => {
   const impostor = await make.person('impostor', { phone: '+573001234567' });
   await openConsole(page, 'people');

@@ -1,3 +1,12 @@
+const WRITES = ['main', 'danger'];
+
+// The second half of a double-click lands on whatever has taken the first one's place.
+function ignoreRepeat(event) {
+  if (event.detail < 2) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
 /** `kind` is `main` (one a page), `plain`, `danger` or `quiet`. */
 export function Button({ kind = 'plain', icon: Icon, isBusy, disabled, children, ...rest }) {
   return (
@@ -6,6 +15,7 @@ export function Button({ kind = 'plain', icon: Icon, isBusy, disabled, children,
       className={`button ${kind}`}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
+      onClickCapture={WRITES.includes(kind) ? ignoreRepeat : undefined}
       {...rest}
     >
       {Icon && <Icon size={18} />}

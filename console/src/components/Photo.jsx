@@ -31,7 +31,7 @@ function usePhotoUrl(mediaId) {
 }
 
 /** A thumbnail that opens at full size. */
-export function Photo({ mediaId, title, children }) {
+export function Photo({ mediaId, title, onShown, children }) {
   const t = useTexts(texts);
   const { url, hasFailed, retry } = usePhotoUrl(mediaId);
   const [isOpen, setOpen] = useState(false);
@@ -48,7 +48,7 @@ export function Photo({ mediaId, title, children }) {
           disabled={!url}
           onClick={() => setOpen(true)}
         >
-          {url && <img src={url} alt="" />}
+          {url && <img src={url} alt="" onLoad={onShown} onError={onShown} />}
         </button>
       )}
       {children && <figcaption>{children}</figcaption>}

@@ -1,4 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { IDENTITY_FIELDS, LICENCE_FIELDS } from '@freight/domain/identity';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { trailers, vehicles } from '../../db/schema/fleet.js';
 import {
   differences,
   isEmpty,
@@ -34,4 +36,27 @@ export function reviewRecord(context, kind, id, agent, { status, rejectReason, v
   }
 
   return transact(context, review, { [`${name}s_approved_plate`]: ['plate_taken'] });
+}
+
+async function raiseVersions(tx, table, condition) {
+  const rows = await lockRows(tx, table, and(condition, isNull(table.deletedAt)));
+  if (rows.length === 0) return;
+  const ids = rows.map(({ id }) => id);
+  await tx
+    .update(table)
+    .set({ version: sql`${table.version} + 1` })
+    .where(inArray(table.id, ids));
+}
+
+/**
+ * A reviewer sees a record with its owner and its driver's licence. So `changes` to those make a
+ * new version of the record, and a verdict on the old one is refused. The user must be locked.
+ */
+export async function outdateReviews(tx, userId, changes) {
+  const touches = (fields) => fields.some((name) => name in changes);
+  const drives = eq(vehicles.driverId, userId);
+  if (touches(IDENTITY_FIELDS)) {
+    await raiseVersions(tx, vehicles, or(drives, eq(vehicles.ownerId, userId)));
+    await raiseVersions(tx, trailers, eq(trailers.ownerId, userId));
+  } else if (touches(LICENCE_FIELDS)) await raiseVersions(tx, vehicles, drives);
 }

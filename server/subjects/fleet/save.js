@@ -1,3 +1,4 @@
+import { editableIn } from '@freight/domain/edits/editable';
 import { and, eq } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/fleet.js';
 import {
@@ -7,6 +8,7 @@ import {
   revise,
   transact,
 } from '../../platform/database/transact.js';
+import { mergeOrRefuse } from '../../platform/edits.js';
 import { Refusal } from '../../platform/errors.js';
 import { requireOwnMedia } from '../media/store.js';
 import { isRepeatedSave, lockCaller, noteEarlyDeletion, wasDeletedEarly } from '../users/saves.js';
@@ -40,16 +42,19 @@ async function chooseDriver({ caller, holder, driverPhone, row, countLookup }) {
  * phone number is resolved, and throws when the user has tried too many.
  */
 export function saveRecord(context, kind, { id, user, input, countLookup }) {
-  const { saveId, driverPhone, ...values } = input;
+  const { saveId, seen, ...mine } = input;
 
   async function save(tx) {
-    const { caller, holder } = await lockCaller(tx, user.id, driverPhone);
+    const { caller, holder } = await lockCaller(tx, user.id, mine.driverPhone);
     const row = await lockOwnRecord(tx, kind, id, user.id);
     const isDeleted = row ? row.deletedAt : await wasDeletedEarly(tx, user.id, id);
     if (isDeleted) throw new Refusal(409, 'record_deleted');
     if ((await isRepeatedSave(tx, user.id, saveId)) && row) return;
 
-    if (kind === VEHICLES) {
+    const current = seen && row && editableIn(kind.name, await loadRecord(tx, kind, id, user));
+    const { driverPhone, ...values } = current ? mergeOrRefuse({ seen, mine, current }) : mine;
+    // Otherwise the driver was changed, or left, since the author looked, and that stands.
+    if (kind === VEHICLES && driverPhone === mine.driverPhone) {
       values.driverId = await chooseDriver({ caller, holder, driverPhone, row, countLookup });
     }
     // Only a new `saveId` tells sending a rejected record again from a replay of the first save.

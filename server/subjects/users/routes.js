@@ -1,31 +1,9 @@
-import { declaredIn } from '@freight/domain/contract/trim';
-import { Claims, User } from '@freight/domain/contract/users';
-import { idParams } from '@freight/domain/schemas/fields';
-import { profileSchema, releaseSchema } from '@freight/domain/schemas/profile';
+import { User } from '@freight/domain/contract/users';
 import { presentUser } from './present.js';
-import { loadUser, releaseClaims, saveProfile } from './profile.js';
+import { loadUser } from './profile.js';
 
 export async function userRoutes(app, { context }) {
   app.get('/me', { schema: { summary: 'The signed-in user', reply: User } }, async ({ user }) =>
     presentUser(await loadUser(context.db, user.id), user),
-  );
-
-  app.put(
-    '/me',
-    { schema: { summary: 'Save the profile', body: profileSchema(context), reply: User } },
-    async ({ user, body }) => presentUser(await saveProfile(context, user.id, body), user),
-  );
-
-  app.post(
-    '/ops/users/:id/release',
-    {
-      schema: {
-        summary: 'Free a phone or national ID that this user claimed falsely',
-        params: idParams,
-        body: releaseSchema(context),
-        reply: Claims,
-      },
-    },
-    async ({ params, body }) => declaredIn(Claims, await releaseClaims(context, params.id, body)),
   );
 }

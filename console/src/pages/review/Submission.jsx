@@ -1,91 +1,36 @@
 import { reviewSchema } from '@freight/domain/schemas/review';
-import { useState } from 'react';
-import { Link } from 'wouter';
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { Form, TextField } from '../../components/Form';
 import { Notice } from '../../components/Notice';
-import { Facts, PhoneLink } from '../../components/Page';
 import { Photo } from '../../components/Photo';
 import { useAction } from '../../hooks/useAction';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
+import { Details } from './Details';
 import { texts } from './texts';
 
-function Expiry({ date }) {
-  const t = useTexts(texts);
-  const { format, today } = useConsole();
-  return (
-    <>
-      {format.date(date)} {date < today && <Chip tone="error">{t('expired')}</Chip>}
-    </>
-  );
-}
+// Longer than the slowest double-click, whose second half would judge the next record unseen.
+const GLANCE_MS = 1000;
 
-function Person({ person }) {
-  const t = useTexts(texts);
-  const { format } = useConsole();
-  const { nationalId } = person;
-  return (
-    <>
-      <Link href={`/inbox/${person.id}`} title={t('write')}>
-        {person.fullName}
-      </Link>
-      <div className="muted small">
-        {nationalId ? t('nationalId', { number: format.nationalId(nationalId) }) : t('idReleased')}
-      </div>
-      <div className="small">{person.phone && <PhoneLink phone={person.phone} />}</div>
-    </>
-  );
-}
-
-function Documents({ item }) {
-  const t = useTexts(texts);
-  const documents = Object.entries({
-    [t('documents.registration')]: item.registrationPhotoId,
-    [t('documents.insurance')]: item.insurancePhotoId,
-    [t('documents.licence')]: item.driver?.licencePhotoId,
+const documentsOf = (item) =>
+  Object.entries({
+    registration: item.registrationPhotoId,
+    insurance: item.insurancePhotoId,
+    licence: item.driver?.licencePhotoId,
   }).filter(([, mediaId]) => mediaId);
-  return (
-    <div className="photos large">
-      {documents.map(([title, mediaId]) => (
-        <Photo key={title} mediaId={mediaId} title={title}>
-          {title}
-        </Photo>
-      ))}
-    </div>
-  );
-}
 
-function Details({ item }) {
-  const t = useTexts(texts);
-  const { format } = useConsole();
-  const { driver } = item;
-  const isVehicle = item.kind === 'vehicle';
-  const missingDriver = isVehicle && <Chip tone="warning">{t('noDriver')}</Chip>;
-  return (
-    <div className="halves">
-      <Facts
-        facts={{
-          [t('type')]: isVehicle ? format.label('bodyType', item.bodyType) : item.trailerType,
-          [t('model')]: isVehicle && `${item.brand} ${item.modelYear}`,
-          [t('capacity')]: format.weight(item.capacityKg),
-          [t('insuredUntil')]: isVehicle && <Expiry date={item.insuranceExpiry} />,
-        }}
-      />
-      <Facts
-        facts={{
-          [format.label('role', 'owner')]: <Person person={item.owner} />,
-          [format.label('role', 'driver')]: driver ? <Person person={driver} /> : missingDriver,
-          [t('licence')]:
-            driver?.licenceNumber && `${driver.licenceNumber} · ${driver.licenceCategory}`,
-          [t('licenceUntil')]: driver?.licenceExpiry && <Expiry date={driver.licenceExpiry} />,
-        }}
-      />
-    </div>
-  );
+const whatChanged = (item, latest) => (latest.updatedAt === item.updatedAt ? 'people' : 'record');
+
+function useHasLasted(ms) {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setLasted, ms, true);
+    return () => clearTimeout(timer);
+  }, [ms]);
+  return hasLasted;
 }
 
 function RejectDialog({ item, send, onRejected, onClose }) {
@@ -121,6 +66,10 @@ export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }
     await onReviewed('approved');
   });
   const isStale = latest?.version !== item.version && !approval.isBusy;
+  const documents = documentsOf(item);
+  const [shown, setShown] = useState({});
+  const mayJudge = useHasLasted(GLANCE_MS) && !isStale;
+  const mayApprove = mayJudge && documents.every(([name]) => shown[name]);
 
   return (
     <section className="card stack" aria-label={item.plate}>
@@ -129,10 +78,15 @@ export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }
           {format.label('fleetKind', item.kind)} {item.plate}
         </h2>
         <div className="row">
-          <Button kind="danger" disabled={isStale} onClick={() => setRejecting(true)}>
+          <Button kind="danger" disabled={!mayJudge} onClick={() => setRejecting(true)}>
             {t('reject')}
           </Button>
-          <Button kind="main" disabled={isStale} isBusy={approval.isBusy} onClick={approval.run}>
+          <Button
+            kind="main"
+            disabled={!mayApprove}
+            isBusy={approval.isBusy}
+            onClick={approval.run}
+          >
             {t('approve')}
           </Button>
         </div>
@@ -142,14 +96,25 @@ export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }
           tone="warning"
           action={<Button onClick={onShowLatest}>{latest ? t('showNew') : t('next')}</Button>}
         >
-          {latest ? t('changed') : t('gone')}
+          {latest ? t(`changed.${whatChanged(item, latest)}`) : t('gone')}
         </Notice>
       )}
       {approval.problem && !isStale && <Notice tone="error">{approval.problem}</Notice>}
       {item.plateHolder && (
         <Notice tone="warning">{t('plateHeld', { name: item.plateHolder })}</Notice>
       )}
-      <Documents item={item} />
+      <div className="photos large">
+        {documents.map(([name, mediaId]) => (
+          <Photo
+            key={name}
+            mediaId={mediaId}
+            title={t(`documents.${name}`)}
+            onShown={() => setShown((others) => ({ ...others, [name]: true }))}
+          >
+            {t(`documents.${name}`)}
+          </Photo>
+        ))}
+      </div>
       <Details item={item} />
       {isRejecting && (
         <RejectDialog

@@ -35,8 +35,14 @@ export const texts = {
     es: 'Lo leerá el propietario, así que indica qué debe corregir.',
   },
   changed: {
-    en: 'The owner has changed this since you opened it.',
-    es: 'El propietario hizo cambios después de que lo abriste.',
+    record: {
+      en: 'The owner has changed this since you opened it.',
+      es: 'El propietario hizo cambios después de que lo abriste.',
+    },
+    people: {
+      en: 'A name, ID or licence here has changed since you opened it.',
+      es: 'Un nombre, una cédula o la licencia cambió después de que lo abriste.',
+    },
   },
   showNew: { en: 'Show the new version', es: 'Ver la versión nueva' },
   gone: { en: 'This is no longer waiting.', es: 'Ya no está pendiente.' },

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { space } from '../../design-system';
@@ -10,9 +10,8 @@ import { FormContext } from './FormFields';
 
 /** The screen around a `form` from useDraftForm: its notices, its fields and its Save button. */
 export function FormScreen({ form, saveLabel = t('common.save'), children, ...screen }) {
-  const { control, ready, restored, problem } = form;
+  const { ready, restored, problem } = form;
   const scrollRef = useRef(null);
-  const context = useMemo(() => ({ control, scrollRef }), [control]);
 
   useEffect(() => {
     if (problem) scrollRef.current.scrollTo({ y: 0 });
@@ -39,7 +38,7 @@ export function FormScreen({ form, saveLabel = t('common.save'), children, ...sc
         </Notice>
       )}
       {ready ? (
-        <FormContext value={context}>
+        <FormContext value={{ form, scrollRef }}>
           <View style={styles.fields}>{children}</View>
         </FormContext>
       ) : (

@@ -69,7 +69,8 @@ export function FleetCard({ kind, record, userId, today, onPress, children }) {
   );
 }
 
-const reasonOf = ({ fields = {}, message }) => Object.values(fields)[0] ?? message;
+const reasonOf = ({ code, fields = {}, message }) =>
+  code === 'edit_clash' ? message : (Object.values(fields)[0] ?? message);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },

@@ -1,3 +1,4 @@
+import { changedNames } from '@freight/domain/edits/merge';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -5,15 +6,10 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { confirm, toast } from '../../components/feedback';
 import { t } from '../../content';
-import { selectTrailers, selectVehicles } from '../../services/features/accounts/selectors';
-import { isUnchanged } from '../forms/formValues';
+import { selectEditable } from '../../services/features/accounts/selectors';
 import { useDraftForm } from '../forms/useDraftForm';
 import { useCommands } from '../useCore';
 import { useDeleteFromFleet } from './useFleetRemoval';
-
-const SELECTORS = { vehicle: selectVehicles, trailer: selectTrailers };
-
-const find = (state, kind, id) => SELECTORS[kind](state).find((record) => record.id === id);
 
 const agreesToReview = ({ plate }) =>
   confirm({
@@ -31,12 +27,12 @@ const agreesToReview = ({ plate }) =>
  * `check(values, record)` may stop a save by resolving to false or to a refusal.
  * `changesMore(values, record)` says that saving matters although the fields are the same.
  */
-export function useFleetForm({ kind, openedId, schema, valuesOf, check, changesMore }) {
+export function useFleetForm({ kind, openedId, check, changesMore, ...rules }) {
   const navigation = useNavigation();
   const store = useStore();
   const { accounts, drafts, outbox } = useCommands();
   const [id, setId] = useState(openedId);
-  const record = useSelector((state) => find(state, kind, id));
+  const record = useSelector((state) => selectEditable(state, kind, id));
   const draftKey = `${kind}:${id ?? 'new'}`;
   const close = () => navigation.isFocused() && navigation.goBack();
 
@@ -47,28 +43,28 @@ export function useFleetForm({ kind, openedId, schema, valuesOf, check, changesM
     close();
   }
 
-  async function onSave(values) {
+  async function onSave(values, seen) {
     const isStanding = ['approved', 'pending_review'].includes(record?.status);
-    if (isStanding && isUnchanged(record, values) && !changesMore?.(values, record))
-      return closeUnchanged();
+    const isUnchanged = changedNames(record ?? {}, values).length === 0;
+    if (isStanding && isUnchanged && !changesMore?.(values, record)) return closeUnchanged();
     const checked = (await check?.(values, record)) ?? true;
     if (checked !== true) return checked;
     if (record?.status === 'approved' && !(await agreesToReview(record))) return null;
 
-    const saved = await accounts.save({ kind, id, values, draftKey });
+    const saved = await accounts.save({ kind, id, values, seen, draftKey });
     if (saved.refusal) {
       setId(saved.id);
       return saved.refusal;
     }
     const { plate } = values;
-    const isQueued = find(store.getState(), kind, saved.id)?.pending;
+    const isQueued = selectEditable(store.getState(), kind, saved.id)?.pending;
     if (isQueued) toast(t('fleet.savedOnPhone', { plate }), { icon: Clock });
     else toast(t('fleet.sentToReview', { plate }));
     close();
     return null;
   }
 
-  const form = useDraftForm({ draftKey, schema, record, valuesOf, onSave });
+  const form = useDraftForm({ ...rules, kind, draftKey, record, onSave });
   const remove = useDeleteFromFleet({ kind, record, draftKey, onDeleted: close });
   return { kind, form, record, draftKey, remove };
 }

@@ -13,20 +13,8 @@ import { messageFor } from '../useAction';
 import { useCommands, useRegion } from '../useCore';
 import { useFleetForm } from './useFleetForm';
 
-const FIELDS = [
-  'plate',
-  'bodyType',
-  'brand',
-  'modelYear',
-  'capacityKg',
-  'driverPhone',
-  'registrationPhotoId',
-  'insuranceExpiry',
-  'insurancePhotoId',
-];
-
 function valuesOf(vehicle) {
-  const values = formValuesOf(FIELDS, vehicle);
+  const values = formValuesOf(vehicle);
   return { ...values, driver: values.driverPhone ? 'other' : 'self' };
 }
 
@@ -69,6 +57,7 @@ export function useVehicleForm(openedId) {
     openedId,
     schema,
     valuesOf,
+    together: [['driver', 'driverPhone']],
     check: ({ driverPhone }, vehicle) =>
       !driverPhone || driverPhone === vehicle?.driverPhone || confirmDriver(accounts, driverPhone),
     // After its driver has left, saving "Me" gives the vehicle a driver again.

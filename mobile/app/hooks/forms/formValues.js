@@ -6,11 +6,6 @@ function asTyped(name, value) {
   return /phone$/i.test(name) ? formatPhone(value) : String(value);
 }
 
-/** A record's `fields` as a form shows them. */
-export const formValuesOf = (fields, record) =>
-  Object.fromEntries(fields.map((name) => [name, asTyped(name, record?.[name])]));
-
-export const isUnchanged = (record, values) =>
-  Object.entries(values).every(
-    ([name, value]) => String(value ?? '') === String(record[name] ?? ''),
-  );
+/** A record's editable fields as a form shows them. */
+export const formValuesOf = (fields) =>
+  Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, asTyped(name, value)]));

@@ -11,7 +11,6 @@ import { t } from '../../content';
 import { trueNow } from '../../content/format';
 import { space, Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
-import { formValuesOf } from '../../hooks/forms/formValues';
 import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
 import { useToday } from '../../hooks/useToday';
@@ -20,19 +19,7 @@ import { ChatButton } from '../chat/ChatButton';
 import { FormPhoto } from '../photos/FormPhoto';
 
 const DRAFT = 'profile';
-const FIELDS = [
-  'fullName',
-  'nationalId',
-  'phone',
-  'roles',
-  'licenceNumber',
-  'licenceCategory',
-  'licenceExpiry',
-  'licencePhotoId',
-];
 const ROLE_CHOICES = { driver: ['driver'], owner: ['owner'], both: ['driver', 'owner'] };
-
-const valuesOf = (profile) => formValuesOf(FIELDS, profile);
 
 // Setup has no Account tab, and someone who chose the wrong Google account needs a way out.
 function WaysOut() {
@@ -60,11 +47,12 @@ export function ProfileScreen({ navigation, route }) {
   const today = useToday();
   const schema = useMemo(() => profileSchema({ region, now: trueNow }), [region]);
 
-  async function onSave(values) {
+  async function onSave(values, seen) {
     const { refusal } = await accounts.save({
       kind: 'profile',
       id: userId,
       values,
+      seen,
       draftKey: DRAFT,
     });
     if (refusal || isSetup) return refusal;
@@ -73,7 +61,7 @@ export function ProfileScreen({ navigation, route }) {
     return null;
   }
 
-  const form = useDraftForm({ draftKey: DRAFT, schema, record: profile, valuesOf, onSave });
+  const form = useDraftForm({ kind: 'profile', draftKey: DRAFT, schema, record: profile, onSave });
   const onlyOwns = String(form.watch('roles')) === 'owner';
   const roles = Object.entries(ROLE_CHOICES).map(([name, value]) => ({
     value,

@@ -3,18 +3,14 @@ import { useMemo } from 'react';
 import { FormText } from '../../components/forms/FormFields';
 import { t } from '../../content';
 import { useFleetForm } from '../../hooks/accounts/useFleetForm';
-import { formValuesOf } from '../../hooks/forms/formValues';
 import { useRegion } from '../../hooks/useCore';
 import { FormPhoto } from '../photos/FormPhoto';
 import { FleetFormScreen } from './FleetFormScreen';
 
-const valuesOf = (trailer) =>
-  formValuesOf(['plate', 'trailerType', 'capacityKg', 'registrationPhotoId'], trailer);
-
 export function TrailerFormScreen({ route }) {
   const region = useRegion();
   const schema = useMemo(() => trailerSchema({ region }), [region]);
-  const fleetForm = useFleetForm({ kind: 'trailer', openedId: route.params?.id, schema, valuesOf });
+  const fleetForm = useFleetForm({ kind: 'trailer', openedId: route.params?.id, schema });
   return (
     <FleetFormScreen fleetForm={fleetForm}>
       <FormText name="plate" label={t('fleet.trailer.plate')} upperCase />

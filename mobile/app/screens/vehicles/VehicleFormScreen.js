@@ -20,30 +20,34 @@ export function VehicleFormScreen({ route }) {
     { value: 'self', label: t('fleet.driverSelf') },
     { value: 'other', label: t('fleet.driverOther') },
   ];
+  const isStacked = isTextLarge() || form.clashes.length > 0;
   return (
     <FleetFormScreen fleetForm={fleetForm}>
       <FormText name="plate" label={t('fleet.vehicle.plate')} mask={plateMask} upperCase />
       <FormPicker name="bodyType" label={t('fleet.bodyType')} options={bodyTypes} />
       <FormText name="brand" label={t('fleet.brand')} />
-      <View style={isTextLarge() ? styles.stack : styles.pair}>
+      <View style={isStacked ? styles.stack : styles.pair}>
         <FormText
           name="modelYear"
           label={t('fleet.modelYear')}
           inputMode="numeric"
-          style={!isTextLarge() && styles.half}
+          style={!isStacked && styles.half}
         />
         <FormText
           name="capacityKg"
           label={t('fleet.capacity')}
           unit="kg"
           inputMode="numeric"
-          style={!isTextLarge() && styles.half}
+          style={!isStacked && styles.half}
         />
       </View>
       <FormPills
         name="driver"
         label={t('fleet.driver')}
         options={drivers}
+        show={(driver, { driverPhone }) =>
+          driver === 'self' ? t('fleet.driverSelf') : driverPhone
+        }
         hint={!hiresDriver && !ownerDrives && t('fleet.ownerDoesNotDrive')}
       />
       {hiresDriver && (

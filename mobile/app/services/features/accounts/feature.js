@@ -1,5 +1,7 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { editableIn } from '@freight/domain/edits/editable';
+import { seenBeneath } from '@freight/domain/edits/merge';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { refuseWith } from '../../kernel/errors.js';
@@ -7,14 +9,12 @@ import { removeDraft } from '../../kernel/storage/drafts.js';
 import { selectOnline } from '../../kernel/sync/slice.js';
 import { waitAtMost } from '../../kernel/timing.js';
 import { tripsFeature } from '../trips/feature.js';
-import { selectTrailers, selectVehicles } from './selectors.js';
+import { selectEditable } from './selectors.js';
 import { accountsSlice, saveAwaited } from './slice.js';
 import { defineAccountWrites } from './writes.js';
 
 // Long enough for a good connection to put a refusal beside its field, too short to feel stuck.
 const VERDICT_WAIT_MS = 3000;
-
-const FLEET = { vehicle: selectVehicles, trailer: selectTrailers };
 
 const hasFailed = (entry) => entry.refusal || entry.stuck;
 
@@ -23,15 +23,10 @@ const photoIdsIn = (values) =>
     .filter(([field, value]) => field.endsWith('PhotoId') && value)
     .map(([, mediaId]) => mediaId);
 
-function startFetching({ api, socket, records, refreshers }) {
-  const fetchList = (kind) =>
-    records.refetch(kind, () => api.getAll(`/${kind}s`), { isWholeList: true });
-
-  refreshers.define('profile', () =>
-    records.refetch('profile', async () => [await api.get('/me')]),
-  );
-  refreshers.define('fleet', () => Promise.all([fetchList('vehicle'), fetchList('trailer')]));
-  refreshers.define('benefits', () => fetchList('benefit'));
+function startFetching({ socket, records, refreshers }, refetch) {
+  refreshers.define('profile', () => refetch('profile'));
+  refreshers.define('fleet', () => Promise.all([refetch('vehicle'), refetch('trailer')]));
+  refreshers.define('benefits', () => refetch('benefit'));
 
   socket.on(EVENTS.notificationNew, () => refreshers.request('fleet'));
   socket.on(EVENTS.serviceChanged, ({ vehicleId, status }) => {
@@ -42,8 +37,12 @@ function startFetching({ api, socket, records, refreshers }) {
 function start(session) {
   const { device, db, store, api, outbox, records } = session;
   const awaitingVerdict = new Map();
-  defineAccountWrites(session, (entryId) => awaitingVerdict.get(entryId)?.());
-  startFetching(session);
+  const refetch = (kind) =>
+    kind === 'profile'
+      ? records.refetch(kind, async () => [await api.get('/me')])
+      : records.refetch(kind, () => api.getAll(`/${kind}s`), { isWholeList: true });
+  defineAccountWrites(session, { refetch, onVerdict: (id) => awaitingVerdict.get(id)?.() });
+  startFetching(session, refetch);
 
   async function queue(tx, entry, isReplaced = hasFailed) {
     const replaced = outbox
@@ -53,17 +52,26 @@ function start(session) {
     for (const earlier of replaced) await outbox.remove(tx, earlier);
   }
 
+  // A stuck save shows as if it were on its way, and the one that replaces it must carry its changes.
+  function seenOnServer(kind, id, seen) {
+    const shown = selectEditable(store.getState(), kind, id);
+    const fields = shown && (seen ?? editableIn(kind, shown));
+    const stuck = outbox.entries().find((entry) => entry.subject === id && entry.stuck);
+    return stuck ? seenBeneath(stuck.payload, fields) : fields;
+  }
+
   /**
    * Queues a profile, vehicle or trailer, whose `values` have passed its schema, and drops its
-   * draft. Resolves to the record's `id`, and to the `refusal` if the server gave one at once.
+   * draft. `seen` is its fields as the user saw them, by default as they show now.
+   * Resolves to the record's `id`, and to the `refusal` if the server gave one at once.
    */
-  async function save({ kind, id = device.uuid(), values, draftKey }) {
+  async function save({ kind, id = device.uuid(), values, seen, draftKey }) {
     const entryId = device.uuid();
     const verdict = new Promise((resolve) => awaitingVerdict.set(entryId, resolve));
     store.dispatch(saveAwaited(entryId));
     try {
       await db.transaction(async (tx) => {
-        const payload = { kind, values };
+        const payload = { kind, values, seen: seenOnServer(kind, id, seen) };
         await queue(tx, {
           id: entryId,
           type: ENTRIES.save,
@@ -83,7 +91,7 @@ function start(session) {
   }
 
   async function drop(type, { kind, id, draftKey }) {
-    const record = FLEET[kind](store.getState()).find((other) => other.id === id);
+    const record = selectEditable(store.getState(), kind, id);
     refuseWith(record?.busy && `${kind}_busy`);
     // The saves of a record that the server has never confirmed need not be sent just to be undone.
     const isReplaced = (earlier) => hasFailed(earlier) || !records.get(kind, id);

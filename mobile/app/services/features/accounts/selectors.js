@@ -1,4 +1,5 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
+import { changesFrom } from '@freight/domain/edits/merge';
 import { needsTrailer } from '@freight/domain/eligibility';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -10,36 +11,35 @@ import { isProfileSave } from './entryTypes.js';
 
 const compare = (a, b) => (a > b) - (a < b);
 
-function asQueued(kind, record, values, userId) {
-  if (kind === 'profile') return { ...record, ...values };
+function asQueued(record, { kind, values, seen }, userId) {
+  const changes = record && seen ? changesFrom(seen, values) : values;
+  if (kind === 'profile') return { ...record, ...changes };
   const queued = {
     ownerId: userId,
     ...record,
-    ...values,
+    ...changes,
     status: 'pending_review',
     rejectReason: null,
   };
   if (kind === 'trailer') return queued;
-  const driverChanged = !record?.driverId || record.driverPhone !== values.driverPhone;
-  const driver = { driverId: values.driverPhone ? null : userId, driverName: null };
-  return { ...queued, ...(driverChanged && driver), needsTrailer: needsTrailer(values.bodyType) };
+  const driverChanged = !record?.driverId || record.driverPhone !== queued.driverPhone;
+  const driver = { driverId: queued.driverPhone ? null : userId, driverName: null };
+  return { ...queued, ...(driverChanged && driver), needsTrailer: needsTrailer(queued.bodyType) };
 }
 
 function withEntry(record, { id: entryId, type, subject: id, payload, refusal }, userId) {
-  const { kind, values } = payload;
+  const { values, seen } = payload;
   if (refusal) {
     // A refused first save exists only here, so it is listed, with no status, to be corrected.
     const shown = record ?? (values && { id, ownerId: userId, ...values, status: null });
-    return shown && { ...shown, refusal: { ...refusal, entryId, values } };
+    return shown && { ...shown, refusal: { ...refusal, entryId, values, seen } };
   }
-  return type === ENTRIES.save
-    ? { ...asQueued(kind, record, values, userId), id, pending: true }
-    : null;
+  return type === ENTRIES.save ? { ...asQueued(record, payload, userId), id, pending: true } : null;
 }
 
 /**
  * Records as the user sees them: what the server confirmed, plus what is queued (`pending: true`).
- * One whose write was refused has `refusal: {message, fields, entryId, values}`.
+ * One whose write was refused has `refusal: {message, fields, entryId, values, seen}`.
  */
 function selectorOf(kind) {
   return createSelector(
@@ -71,6 +71,11 @@ export const selectTrailers = fleetSelectorOf('trailer');
 const selectProfiles = selectorOf('profile');
 
 export const selectProfile = (state) => selectProfiles(state)[0];
+
+const EDITABLE = { profile: selectProfiles, vehicle: selectVehicles, trailer: selectTrailers };
+
+export const selectEditable = (state, kind, id) =>
+  EDITABLE[kind](state).find((record) => record.id === id);
 
 /** A queued profile lets the user in, once its form has stopped waiting for the server's word. */
 export function selectNeedsProfile(state) {

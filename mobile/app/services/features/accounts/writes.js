@@ -1,4 +1,5 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
+import { seenBeneath } from '@freight/domain/edits/merge';
 
 import { isProfileSave } from './entryTypes.js';
 
@@ -17,7 +18,8 @@ const followsAnother = (entry, { earlier }) =>
   earlier.some((other) => other.subject === entry.subject && !other.refusal);
 
 /** How queued saves and removals reach the server. `onVerdict(entryId)` hears how a save ended. */
-export function defineAccountWrites({ userId, api, outbox, records, refreshers }, onVerdict) {
+export function defineAccountWrites(session, { refetch, onVerdict }) {
+  const { userId, api, outbox, records, refreshers } = session;
   const refreshFleet = (tx) => tx.afterCommit(() => refreshers.request('fleet'));
 
   // The server takes no vehicle before the first profile, so they wait while that is corrected.
@@ -27,7 +29,16 @@ export function defineAccountWrites({ userId, api, outbox, records, refreshers }
   outbox.define(ENTRIES.save, {
     lane: LANE,
     mustWait: (entry, queue) => followsAnother(entry, queue) || awaitsProfile(entry, queue),
-    send: (entry) => api.put(urlOf(entry), { ...entry.payload.values, saveId: entry.id }),
+    async send(entry) {
+      const { kind, values, seen } = entry.payload;
+      try {
+        return await api.put(urlOf(entry), { ...values, seen, saveId: entry.id });
+      } catch (error) {
+        // The form must have the other side's values to show, also if it is opened offline.
+        if (error.code === 'edit_clash') await refetch(kind);
+        throw error;
+      }
+    },
     async confirm(tx, record, entry) {
       await records.put(tx, entry.payload.kind, record);
       // Vehicles carry their driver's name and licence date.
@@ -35,8 +46,13 @@ export function defineAccountWrites({ userId, api, outbox, records, refreshers }
       tx.afterCommit(() => onVerdict(entry.id));
     },
     async onRefused(tx, entry) {
-      const newest = outbox.entries().findLast(({ subject }) => subject === entry.subject);
-      if (newest.id !== entry.id) await outbox.remove(tx, entry);
+      const writes = outbox.entries().filter(({ subject }) => subject === entry.subject);
+      const next = writes[writes.findIndex(({ id }) => id === entry.id) + 1];
+      if (next) await outbox.remove(tx, entry);
+      // The next save was made on top of this one, and now carries its changes too.
+      if (next?.payload.seen) {
+        await outbox.amend(tx, next, { seen: seenBeneath(entry.payload, next.payload.seen) });
+      }
       tx.afterCommit(() => onVerdict(entry.id));
     },
   });

@@ -99,6 +99,8 @@ export async function openOutbox({ device, clock, config, scope, db, store, medi
     add,
     remove,
     setRefusal,
+    /** Changes fields of the payload of an entry that has not been sent. */
+    amend: (tx, entry, fields) => change(tx, entry, { payload: { ...entry.payload, ...fields } }),
 
     /**
      * Sends now, also what is stuck. Given the id of a refused entry or of its photo, queues that
