@@ -9,7 +9,8 @@ export const TEST_AGENT_EMAIL = 'agent@test.invalid';
 // Like the sample people's numbers, it is in a range that no Colombian network has.
 const DEMO_SUPPORT_PHONE = '+573995550100';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
-const DEFAULT_FOLDERS = { demo: 'data/demo', serve: 'data/production' };
+const DEFAULT_FOLDERS = { demo: 'data/demo', production: 'data/production' };
+const TEST_COMMANDS = ['demo', 'stand-in'];
 
 const succeeds = (attempt) => (value) => {
   try {
@@ -91,7 +92,7 @@ function missingSettings(command, env) {
     ...(env.S3_BUCKET_URL ? ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] : []),
   ];
   const missing = required.filter((name) => !env[name]?.length);
-  if (command === 'serve' && !env.DATABASE_URL && !env.DATA_DIR) {
+  if (!TEST_COMMANDS.includes(command) && !env.DATABASE_URL && !env.DATA_DIR) {
     missing.push('DATABASE_URL or DATA_DIR');
   }
   return missing.map((name) => `${name} must be set`);
@@ -104,7 +105,7 @@ function readSupportPhone({ SUPPORT_PHONE, REGION_COUNTRY }) {
   return phone.number;
 }
 
-/** The settings of `demo`, `stand-in` or `serve`. Only the command can turn the test features on. */
+/** The settings of a command. Only the command can turn the test features on. */
 export function readSettings(command, variables) {
   const given = Object.entries(variables)
     .map(([name, value]) => [name, value?.trim()])
@@ -115,9 +116,10 @@ export function readSettings(command, variables) {
     : missingSettings(command, env);
   if (problems.length > 0) throw new StartError([...new Set(problems)].join('\n'));
 
-  const isDemo = command !== 'serve';
+  const isDemo = TEST_COMMANDS.includes(command);
   const needsFolder = !env.DATABASE_URL || !env.S3_BUCKET_URL;
-  const folder = env.DATA_DIR ?? (needsFolder ? DEFAULT_FOLDERS[command] : undefined);
+  const folder =
+    env.DATA_DIR ?? (needsFolder ? DEFAULT_FOLDERS[isDemo ? command : 'production'] : undefined);
   return {
     isDemo,
     port: env.PORT,

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { media } from '../../server/db/schema/media.js';
 import { pings, positions } from '../../server/db/schema/pings.js';
-import { keyOf } from '../../server/subjects/media/store.js';
+import { keyOf } from '../../server/subjects/media/photoStores.js';
 import { REFERENCES } from '../../server/subjects/media/uses.js';
 import { applyRetention } from '../../server/workflows/retention.js';
 import { DAY, fixturesFor } from '../support/fixtures.js';

@@ -17,7 +17,7 @@ export const readRecordedJson = (name) => JSON.parse(readRecorded(name));
 /** `storedAt`, and the ids of the stored `people`, `services` and `offers` by name. */
 export const RELEASED = readRecordedJson('names.json');
 
-function unpackDataFolder(part = '.') {
+export function unpackDataFolder(part = '.') {
   const folder = temporaryFolder();
   const input = brotliDecompressSync(readRecorded('data-folder.tar.br'));
   execFileSync('tar', ['-xf', '-', part], { cwd: folder, input });

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Outage } from '../../platform/errors.js';
@@ -8,6 +9,11 @@ const S3_TIMEOUT_MS = 10_000;
 /** What the server writes to learn whether it can. */
 export const CHECK_KEY = 'write-check';
 
+export const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+// With the hash in the key, no upload can replace the bytes of another, whoever wins a race for an id.
+export const keyOf = ({ id, hash }) => `${id}-${hash}.jpg`;
+
 function memoryStore() {
   const photos = new Map();
   return {
@@ -17,9 +23,10 @@ function memoryStore() {
   };
 }
 
-function diskStore(folder) {
-  const fileOf = (key) => path.join(folder, key.slice(0, 2), key);
+export function diskStore(dataDir) {
+  const fileOf = (key) => path.join(dataDir, 'photos', key.slice(0, 2), key);
   return {
+    fileOf,
     put: (key, bytes) => writeDurably(fileOf(key), bytes),
     get: (key) =>
       readFile(fileOf(key)).catch((error) => {
@@ -68,5 +75,5 @@ async function s3Store({ bucketUrl, ...credentials }) {
 /** `put(key, bytes)` resolves once the bytes are durable; `get(key)` gives them or null; `remove(key)`. */
 export async function openPhotoStore({ s3, dataDir }) {
   if (s3) return s3Store(s3);
-  return dataDir ? diskStore(path.join(dataDir, 'photos')) : memoryStore();
+  return dataDir ? diskStore(dataDir) : memoryStore();
 }

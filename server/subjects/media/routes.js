@@ -6,7 +6,8 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { media } from '../../db/schema/media.js';
 import { parseInput, Refusal } from '../../platform/errors.js';
-import { keyOf, saveMedia } from './store.js';
+import { keyOf } from './photoStores.js';
+import { saveMedia } from './store.js';
 import { isVisibleTo } from './uses.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;

@@ -1,12 +1,9 @@
-import { createHash } from 'node:crypto';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { media } from '../../db/schema/media.js';
 import { Refusal } from '../../platform/errors.js';
 import { isWholeJpeg } from './jpeg.js';
+import { hashOf, keyOf } from './photoStores.js';
 import { isInUse } from './uses.js';
-
-// With the hash in the key, no upload can replace the bytes of another, whoever wins a race for an id.
-export const keyOf = ({ id, hash }) => `${id}-${hash}.jpg`;
 
 async function storeNew({ db, photoStore, now }, photo, jpeg) {
   await photoStore.put(keyOf(photo), jpeg);
@@ -23,7 +20,7 @@ async function storeNew({ db, photoStore, now }, photo, jpeg) {
 /** Stores a JPEG, the bytes before the row. Saving the same photo again changes nothing. */
 export async function saveMedia(context, { id, userId, jpeg }) {
   if (!isWholeJpeg(jpeg)) throw new Refusal(400, 'not_a_jpeg', { file: 'not_a_jpeg' });
-  const hash = createHash('sha256').update(jpeg).digest('hex');
+  const hash = hashOf(jpeg);
   const [known] = await context.db.select().from(media).where(eq(media.id, id));
   const kept = known ?? (await storeNew(context, { id, uploaderId: userId, hash }, jpeg));
   if (kept.hash !== hash || kept.uploaderId !== userId) throw new Refusal(409, 'media_id_taken');
