@@ -1,9 +1,10 @@
 import { regionDate } from '../region.js';
 import { BENEFIT_CATEGORIES } from '../vocabulary.js';
-import { choice, date, line, note, record } from './fields.js';
+import { choice, date, line, note, record, seen } from './fields.js';
 
 export function benefitSchema({ region, now }) {
   return record({
+    seen,
     partnerName: line,
     category: choice(BENEFIT_CATEGORIES),
     discountText: line,

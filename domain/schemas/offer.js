@@ -19,6 +19,7 @@ import {
   optional,
   pageFields,
   record,
+  seen,
   typed,
   version,
 } from './fields.js';
@@ -79,12 +80,16 @@ export function offerSchema({ region }) {
   );
 }
 
-/** Only the fields that were sent. With `version`, the edit is refused if the offer has moved on. */
+/**
+ * Only the fields that were sent. If the offer has moved on, an edit with `seen` is merged, and one
+ * with `version` is refused.
+ */
 export function offerPatchSchema({ region }) {
   return record({
     ...eachTerm(TERMS, (term) => sentTerm(term, region)),
     status: choice(['withdrawn']),
     version,
+    seen,
   }).partial();
 }
 

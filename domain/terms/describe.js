@@ -4,7 +4,7 @@ import { TERM_FIELDS } from './fields.js';
 
 const NONE = '—';
 
-function spell(field, offer, format) {
+export function spellTerm(field, offer, format) {
   const value = field.valueIn(offer);
   return value === null ? NONE : field.show(value, format, offer);
 }
@@ -18,13 +18,13 @@ export function describeTerms(offer, format, { except = [], fields = TERM_FIELDS
       name: field.name,
       group: field.group,
       label: field.label[format.language],
-      text: spell(field, offer, format),
+      text: spellTerm(field, offer, format),
     }));
 }
 
 /** A line for each term that differs between two copies of an offer: "Pay: $900,000 → $950,000". */
 export function describeDifferences(before, after, format, { fields = TERM_FIELDS } = {}) {
-  const sides = (field) => [before, after].map((offer) => spell(field, offer, format));
+  const sides = (field) => [before, after].map((offer) => spellTerm(field, offer, format));
   // The same figure in another currency is another amount.
   const changed = fields.filter(
     (field) => field.valueIn(before) !== field.valueIn(after) || new Set(sides(field)).size > 1,

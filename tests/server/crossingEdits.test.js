@@ -22,6 +22,11 @@ async function fleetForm(kind) {
 
 const profileForm = (person) => formOn(person, 'profile', '/me', person.user);
 
+async function offerForm({ id }) {
+  const seen = await agent.ok.get(`/ops/offers/${id}`);
+  return (changes) => agent.patch(`/ops/offers/${id}`, { seen, ...changes });
+}
+
 // Each opens a form, and gives two changes of one field and a change of another.
 const FORMS = {
   profile: async () => [
@@ -35,6 +40,17 @@ const FORMS = {
     { capacityKg: 12_000 },
     { capacityKg: 11_000 },
     { brand: 'Hino' },
+  ],
+  async benefit() {
+    const benefit = await make.benefit();
+    const save = formOn(agent, 'benefit', `/ops/benefits/${benefit.id}`, benefit);
+    return [save, { code: 'SUR15' }, { code: 'SUR20' }, { validUntil: make.dateIn(60) }];
+  },
+  offer: async () => [
+    await offerForm(await make.offer()),
+    { payAmount: '2600000' },
+    { payAmount: '2400000' },
+    { weightKg: 9000 },
   ],
   trailer: async () => [
     await fleetForm('trailer'),
@@ -108,4 +124,37 @@ test('a verdict is refused once a name, ID or licence that was shown with it has
   assert.deepEqual(await outcomes(driver, { nationalId: '79000111' }), [refused, approved]);
   assert.deepEqual(await outcomes(owner, { fullName: 'Marta Paz' }), [refused, refused]);
   assert.deepEqual(await outcomes(owner, { licenceCategory: 'B1' }), [approved, approved]);
+});
+
+test('an edit made before an offer was taken, or reopened, is not applied after', async () => {
+  const offer = await make.offer();
+  const driver = await make.driverWithTruck();
+  const cut = { payAmount: '2000000' };
+  const whileOpen = await offerForm(offer);
+  const { body: service } = await make.tryAccept(driver, offer);
+
+  const { fields } = await assertRefused(whileOpen(cut), 409, 'edit_clash');
+  assert.deepEqual(Object.keys(fields), ['serviceId']);
+  await assertRefused(
+    whileOpen({ ...cut, seen: null, version: offer.version }),
+    409,
+    'record_changed',
+  );
+  assert.equal((await driver.ok.get(`/services/${service.id}`)).offer.payAmount, '2500000');
+
+  const whileTaken = await offerForm(offer);
+  assert.equal((await whileTaken(cut)).body.payAmount, '2000000');
+  await driver.ok.post(`/services/${service.id}/cancel`, make.cancelInput());
+  assert.equal((await whileTaken(cut)).status, 200);
+  await assertRefused(whileTaken({ weightKg: 7000 }), 409, 'edit_clash');
+});
+
+test('a distance is not merged into another route, nor an amount into another currency', async () => {
+  const save = await offerForm(await make.offer({ distanceKm: null }));
+  await save({ destCity: 'Cali', currency: 'USD' });
+  for (const edit of [{ distanceKm: 450 }, { destLat: 6.25 }, { payAmount: '2600000' }]) {
+    await assertRefused(save(edit), 409, 'edit_clash');
+  }
+  const { body } = await save({ originCity: 'Ibagué' });
+  assert.deepEqual([body.originCity, body.destCity], ['Ibagué', 'Cali']);
 });

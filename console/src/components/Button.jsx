@@ -1,5 +1,3 @@
-const WRITES = ['main', 'danger'];
-
 // The second half of a double-click lands on whatever has taken the first one's place.
 function ignoreRepeat(event) {
   if (event.detail < 2) return;
@@ -7,15 +5,23 @@ function ignoreRepeat(event) {
   event.stopPropagation();
 }
 
-/** `kind` is `main` (one a page), `plain`, `danger` or `quiet`. */
-export function Button({ kind = 'plain', icon: Icon, isBusy, disabled, children, ...rest }) {
+/** `kind` is `main` (one a page), `plain`, `danger` or `quiet`. One that `isDecisive` takes single clicks. */
+export function Button({
+  kind = 'plain',
+  isDecisive = kind === 'main' || kind === 'danger',
+  icon: Icon,
+  isBusy,
+  disabled,
+  children,
+  ...rest
+}) {
   return (
     <button
       type="button"
       className={`button ${kind}`}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      onClickCapture={WRITES.includes(kind) ? ignoreRepeat : undefined}
+      onClickCapture={isDecisive ? ignoreRepeat : undefined}
       {...rest}
     >
       {Icon && <Icon size={18} />}

@@ -16,7 +16,7 @@ export function Form({
   children,
 }) {
   const t = useTexts(texts);
-  const { form, submit, failure, discard, wasRestored } = serverForm;
+  const { form, submit, failure, discard, wasRestored, clashes } = serverForm;
   const { isSubmitting, isDirty } = useFormState({ control: form.control });
   const hasText = isDirty || wasRestored;
 
@@ -40,7 +40,12 @@ export function Form({
         )}
         <div className="row end">
           <Button onClick={leave}>{hasText ? t('discard') : t('back')}</Button>
-          <Button type="submit" kind={submitKind} isBusy={isSubmitting} disabled={isReadOnly}>
+          <Button
+            type="submit"
+            kind={submitKind}
+            isBusy={isSubmitting}
+            disabled={isReadOnly || clashes.length > 0}
+          >
             {submitLabel}
           </Button>
         </div>

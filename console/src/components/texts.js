@@ -15,6 +15,16 @@ export const texts = {
     en: 'An earlier try was saved, without your latest edits. Edit that one, or save again to make a second.',
     es: 'Un intento anterior sí se guardó, sin tus últimos cambios. Edita ese registro, o guarda de nuevo para crear otro.',
   },
+  clash: {
+    help: {
+      en: 'A colleague changed this after you opened it. Choose what stays, then save.',
+      es: 'Un compañero cambió esto después de que lo abriste. Elige qué queda y luego guarda.',
+    },
+    theirs: { en: 'Saved now', es: 'Guardado' },
+    mine: { en: 'Your change', es: 'Tu cambio' },
+    keepTheirs: { en: 'Keep saved', es: 'Dejar lo guardado' },
+    useMine: { en: 'Use mine', es: 'Usar mi cambio' },
+  },
   loading: { en: 'Loading', es: 'Cargando' },
   retry: { en: 'Try again', es: 'Reintentar' },
   outOfDate: {

@@ -1,78 +1,70 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
-import { get, useForm } from 'react-hook-form';
+import { pick } from '@freight/domain/edits/merge';
+import { useState } from 'react';
+import { get } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { draftOf } from '../api/drafts';
 import { useConsole } from './useConsole';
+import { useEdit } from './useEdit';
 
-const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
-
-const changesFrom = (initial, typed) =>
-  Object.fromEntries(Object.entries(typed).filter(([name, value]) => differ(value, initial[name])));
+const asTheyAre = (values) => values;
 
 /**
  * A form checked by the server's own schema. What is typed is kept under `draftName` until it is
  * saved or discarded, so a failed save, a reload or a visit to another page loses nothing.
- * `save(values, {changed, id})` gets the clean values, those of them that were edited, and an id
- * that is the same on every try. What it throws is shown in the form.
+ *
+ * It starts from `initialValues`, or `edits` something that others may change too:
+ * `{record, reload(), valuesOf(record), together?, premises?}`, as in domain/edits.
+ *
+ * `save(values, {changed, seen, id})` gets the clean values, those of them that were edited, the
+ * record as the agent saw it, and an id that is the same on every try. What it throws is shown.
  */
-export function useServerForm({ schema, initialValues, draftName, save, onSaved }) {
+export function useServerForm({ schema, initialValues, edits, draftName, save, onSaved }) {
   const { session } = useConsole();
   const [draft] = useState(() => draftOf(session.agent, draftName));
-  const [restored] = useState(() => draft.read()?.typed ?? {});
   const [id, setId] = useState(() => draft.read()?.id ?? uuid());
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { ...initialValues, ...restored },
-  });
-
-  // When the record is loaded again, the fields that were left alone take its new values.
-  const initial = useRef(initialValues);
-  useEffect(() => {
-    const edited = changesFrom(initial.current, form.getValues());
-    const moved = changesFrom(initial.current, initialValues);
-    initial.current = initialValues;
-    for (const [name, value] of Object.entries(moved)) {
-      if (!(name in edited)) form.setValue(name, value);
-    }
-  });
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => draft.write({ id, typed: changesFrom(initial.current, values) }),
-      }),
-    [form, draft, id],
-  );
-
   const [failure, setFailure] = useState(null);
+  const { record, reload, ...rules } = edits ?? { record: initialValues, valuesOf: asTheyAre };
+  const edit = useEdit({ draft, id, record, rules: { ...rules, schema } });
+  const { form } = edit;
+  const clashes = edits ? edit.clashes : [];
+
+  async function showFailure(error) {
+    if (error.code === 'id_reused') setId(uuid());
+    // If this fails too, the refusal shows, and the next try is refused and loads again.
+    if (error.status === 409) await reload?.().catch(() => {});
+    // A clash is shown with both of its values, from the record that has just been loaded.
+    const fields = (error.code !== 'edit_clash' && error.fields) || {};
+    for (const [name, problem] of Object.entries(fields)) {
+      if (get(form.getValues(), name) !== undefined) form.setError(name, { message: problem });
+    }
+    setFailure(error);
+  }
+
   const validateAndSave = form.handleSubmit(async (values) => {
-    const edited = changesFrom(initial.current, form.getValues());
-    const changed = Object.fromEntries(Object.entries(values).filter(([name]) => name in edited));
+    const changed = pick(values, Object.keys(edit.edited()));
     try {
-      const saved = await save(values, { changed, id });
+      const saved = await save(values, { changed, seen: edit.seen(), id });
       draft.remove();
       onSaved(saved);
     } catch (error) {
-      for (const [name, problem] of Object.entries(error.fields ?? {})) {
-        if (get(initialValues, name) !== undefined) form.setError(name, { message: problem });
-      }
-      if (error.code === 'id_reused') setId(uuid());
-      setFailure(error);
+      await showFailure(error);
     }
   });
 
-  function submit(event) {
-    setFailure(null);
-    return validateAndSave(event);
-  }
-
   return {
-    form,
-    submit,
-    failure,
+    ...edit,
+    schema,
+    record,
+    clashes,
+    failure: clashes.length > 0 ? null : failure,
     discard: draft.remove,
-    wasRestored: Object.keys(restored).length > 0,
+    submit(event) {
+      setFailure(null);
+      return validateAndSave(event);
+    },
+    settle(choice) {
+      setFailure(null);
+      edit.settle(choice);
+    },
   };
 }

@@ -21,7 +21,7 @@ td {
   max-width: 320px;
   border-top: 1px solid var(--card-border);
 }
-tbody tr:hover {
+.table-frame tbody tr:hover {
   background: var(--page);
 }
 .unbroken {
@@ -53,6 +53,26 @@ tbody tr:hover {
   gap: 12px;
   padding: 12px 16px;
   border-radius: 12px;
+}
+
+.clash {
+  align-self: end;
+  width: min(640px, 100%);
+  padding: 16px;
+  border-radius: 16px;
+  scroll-margin-bottom: 80px;
+  table {
+    border-radius: 12px;
+    background: var(--card);
+    color: var(--text);
+  }
+  thead td {
+    border: 0;
+  }
+  tbody th {
+    border-top: 1px solid var(--card-border);
+    white-space: normal;
+  }
 }
 
 .empty {

@@ -2,7 +2,7 @@ import { AgentBenefit, Benefit } from '@freight/domain/contract/benefits';
 import { pageOf } from '@freight/domain/contract/shapes';
 import { benefitSchema } from '@freight/domain/schemas/benefit';
 import { idParams, wholeListSchema } from '@freight/domain/schemas/fields';
-import { endBenefit, listBenefits, saveBenefit } from './benefits.js';
+import { endBenefit, listBenefits, loadBenefit, saveBenefit } from './benefits.js';
 
 export async function benefitRoutes(app, { context }) {
   app.get(
@@ -15,6 +15,12 @@ export async function benefitRoutes(app, { context }) {
       },
     },
     ({ query }) => listBenefits(context, query),
+  );
+
+  app.get(
+    '/ops/benefits/:id',
+    { schema: { summary: 'One benefit', params: idParams, reply: AgentBenefit } },
+    ({ params }) => loadBenefit(context, params.id),
   );
 
   app.put(

@@ -1,5 +1,8 @@
+import { editableIn } from '@freight/domain/edits/editable';
 import { benefitSchema } from '@freight/domain/schemas/benefit';
 import { BENEFIT_CATEGORIES } from '@freight/domain/vocabulary';
+import { useState } from 'react';
+import { Clash } from '../../components/Clash';
 import { Dialog } from '../../components/Dialog';
 import { Form, SelectField, TextField } from '../../components/Form';
 import { useConsole } from '../../hooks/useConsole';
@@ -7,18 +10,41 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
 import { texts } from './texts';
 
+const valuesOf = (fields) =>
+  Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, value ?? '']));
+
+const fieldsFor = (t, format) =>
+  [
+    ['partnerName', t('partner')],
+    ['category', t('category'), (category) => format.label('benefitCategory', category)],
+    ['discountText', t('discount')],
+    ['code', t('code')],
+    ['validUntil', t('validUntil'), format.date],
+    ['instructions', t('instructions')],
+  ].map(([name, label, show = String]) => ({
+    name,
+    label,
+    spell: (benefit) => show(benefit[name]),
+  }));
+
 /** Edits `benefit`, or adds one when it has no id. */
 export function BenefitDialog({ benefit, onSaved, onClose }) {
   const t = useTexts(texts);
   const { session, region, format } = useConsole();
-  const schema = benefitSchema({ region, now: Date.now });
+  const [latest, setLatest] = useState(benefit);
   const serverForm = useServerForm({
-    schema,
-    initialValues: Object.fromEntries(
-      Object.keys(schema.shape).map((name) => [name, benefit[name] ?? '']),
-    ),
+    schema: benefitSchema({ region, now: Date.now }),
+    edits: {
+      record: editableIn('benefit', latest),
+      valuesOf,
+      reload: () => session.get(`/ops/benefits/${benefit.id}`).then(setLatest),
+    },
     draftName: `benefit.${benefit.id ?? 'new'}`,
-    save: (values, { id }) => session.send('PUT', `/ops/benefits/${benefit.id ?? id}`, values),
+    save: (values, { id, seen }) =>
+      session.send('PUT', `/ops/benefits/${benefit.id ?? id}`, {
+        ...values,
+        seen: benefit.id && seen,
+      }),
     onSaved,
   });
 
@@ -40,6 +66,7 @@ export function BenefitDialog({ benefit, onSaved, onClose }) {
           <TextField name="validUntil" label={t('validUntil')} type="date" />
         </div>
         <TextField name="instructions" label={t('instructions')} rows={3} />
+        <Clash serverForm={serverForm} fields={fieldsFor(t, format)} />
       </Form>
     </Dialog>
   );

@@ -1,4 +1,7 @@
+import { pick } from '@freight/domain/edits/merge';
+import { editableInOffer, OFFER_MERGING } from '@freight/domain/edits/offer';
 import { offerSchema } from '@freight/domain/schemas/offer';
+import { describeDifferences } from '@freight/domain/terms/describe';
 import { useId } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import { Link, useLocation } from 'wouter';
@@ -11,6 +14,7 @@ import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
+import { OfferClash } from './OfferClash';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { withWholePlaces } from './RouteFields';
 import { routeOf } from './routeOf';
@@ -18,29 +22,43 @@ import { texts } from './texts';
 
 function OfferEditor({ offer, reload }) {
   const t = useTexts(texts);
-  const { session, region } = useConsole();
+  const { session, region, format } = useConsole();
   const [, navigate] = useLocation();
   const back = offer.serviceId
     ? { href: `/trips/${offer.serviceId}`, label: t('service') }
     : { href: '/offers', label: t('title') };
 
-  // After a refusal the page shows the offer as it is now, and a second try names that version.
-  const patch = (fields) =>
-    session
-      .send('PATCH', `/ops/offers/${offer.id}`, { ...fields, version: offer.version })
-      .finally(reload);
+  const patch = (fields) => session.send('PATCH', `/ops/offers/${offer.id}`, fields);
+
+  async function save(terms, { changed, seen }) {
+    const edits = withWholePlaces(changed, terms);
+    const saved = await patch({ ...edits, seen });
+    const merged = editableInOffer(saved);
+    const expected = { ...seen, ...pick(merged, Object.keys(edits)) };
+    const changes = describeDifferences(expected, merged, format).join('; ');
+    const news = [
+      t('saved', { route: routeOf(saved) }),
+      changes && t('meanwhile.merged', { changes }),
+    ];
+    return news.filter(Boolean).join(' ');
+  }
 
   const serverForm = useServerForm({
     schema: offerSchema({ region }),
-    initialValues: formValuesOf(offer, region),
+    edits: {
+      ...OFFER_MERGING,
+      record: editableInOffer(offer),
+      valuesOf: (terms) => ({ ...formValuesOf(terms, region), serviceId: terms.serviceId }),
+      reload,
+    },
     draftName: `offer.${offer.id}`,
-    save: (terms, { changed }) => patch(withWholePlaces(changed, terms)),
-    onSaved: (saved) =>
-      navigate(back.href, { state: { done: t('saved', { route: routeOf(saved) }) } }),
+    save,
+    onSaved: (done) => navigate(back.href, { state: { done } }),
   });
 
   async function withdraw() {
-    await patch({ status: 'withdrawn' });
+    // After a refusal the page shows the offer as it is now, and a second try names that version.
+    await patch({ status: 'withdrawn', version: offer.version }).finally(reload);
     serverForm.discard();
     navigate('/offers', { state: { done: t('withdrawn', { route: routeOf(offer) }) } });
   }
@@ -77,6 +95,7 @@ function OfferEditor({ offer, reload }) {
         onLeave={() => navigate(back.href)}
       >
         <OfferFields />
+        {offer.isEditable && <OfferClash serverForm={serverForm} />}
       </Form>
     </Page>
   );
@@ -84,12 +103,12 @@ function OfferEditor({ offer, reload }) {
 
 export function EditOfferPage({ id }) {
   const { session } = useConsole();
-  // A key for this visit alone: the form must not start from a cached copy, and the version that a
-  // save names must not move on by itself.
+  // A key for this visit alone: the form must not start from a cached copy, and what a save
+  // names as seen must not move on by itself.
   const query = useSWRImmutable(`visit${useId()}`, () => session.get(`/ops/offers/${id}`));
   return (
     <Loadable query={query}>
-      {(offer) => <OfferEditor offer={offer} reload={() => void query.mutate()} />}
+      {(offer) => <OfferEditor offer={offer} reload={() => query.mutate()} />}
     </Loadable>
   );
 }

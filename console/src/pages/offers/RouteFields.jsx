@@ -1,3 +1,4 @@
+import { PLACES } from '@freight/domain/edits/offer';
 import { messageFor } from '@freight/domain/messages/index';
 import { termField } from '@freight/domain/terms/fields';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -11,14 +12,12 @@ import { useRoad } from './useRoad';
 
 const ENDS = ['origin', 'dest'];
 
-const termsOfEnd = (end) => ['City', 'Department', 'Lat', 'Lng'].map((part) => end + part);
-
 /** The terms that `RouteFields` fills. */
-export const ROUTE_TERMS = [...ENDS.flatMap(termsOfEnd), 'distanceKm'];
+export const ROUTE_TERMS = [...PLACES.flat(), 'distanceKm'];
 
 /** An edit's changes, with the whole of each place that they touch. */
 export function withWholePlaces(changed, terms) {
-  const touched = ENDS.map(termsOfEnd).filter((names) => names.some((name) => name in changed));
+  const touched = PLACES.filter((names) => names.some((name) => name in changed));
   return { ...changed, ...Object.fromEntries(touched.flat().map((name) => [name, terms[name]])) };
 }
 

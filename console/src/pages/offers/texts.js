@@ -56,6 +56,21 @@ export const texts = {
     en: 'A driver has taken this offer. Saving changes the terms of their service, and tells them what changed.',
     es: 'Un conductor ya tomó esta oferta. Al guardar cambian las condiciones de su servicio y se le avisa qué cambió.',
   },
+  meanwhile: {
+    taken: {
+      en: 'A driver accepted this offer while you were editing it, on the terms saved now. Your change would alter their service.',
+      es: 'Un conductor aceptó esta oferta mientras la editabas, con las condiciones guardadas. Tu cambio modificaría su servicio.',
+    },
+    keepMine: { en: 'Keep my change anyway', es: 'Mantener mi cambio de todos modos' },
+    cancelled: {
+      en: 'The service was cancelled while you were editing it. Your change would apply to the offer, and not reach that driver.',
+      es: 'El servicio se canceló mientras lo editabas. Tu cambio se aplicaría a la oferta y no le llegaría a ese conductor.',
+    },
+    merged: {
+      en: 'A colleague’s change was kept too. %{changes}.',
+      es: 'También se conservó el cambio de un compañero. %{changes}.',
+    },
+  },
   openService: { en: 'Open service', es: 'Abrir servicio' },
   optional: { en: 'Optional', es: 'Opcional' },
   timeZone: {
