@@ -26,6 +26,7 @@ const SUBJECTS = [
   'users',
   'notifications',
   'media',
+  'limits',
 ];
 const PROGRAMS = ['domain', 'server', 'mobile', 'console'];
 

@@ -1,6 +1,8 @@
 import { LIMITS } from '@freight/domain/limits';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './subjects/auth/guard.js';
+import { noteLimitHits } from './subjects/limits/hits.js';
+import { limitLookups } from './subjects/limits/lookups.js';
 import { compressJson } from './platform/http/compression.js';
 import {
   answerUnreadable,
@@ -23,6 +25,8 @@ async function api(app, { context, routeTable }) {
   if (context.switches) installSwitches(app, context.switches);
   guardRoutes(app, context);
   context.realtime.attach(app.server, await limitRates(app, context.settings));
+  limitLookups(app);
+  noteLimitHits(app, context);
   compressJson(app);
   if (context.settings.metricsToken) {
     (await import('./platform/http/metrics.js')).serveMetrics(app, context);

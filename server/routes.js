@@ -5,6 +5,7 @@ import { benefitRoutes } from './subjects/benefits/routes.js';
 import { chatRoutes } from './subjects/chat/routes.js';
 import { diagnosticsRoutes } from './subjects/diagnostics/routes.js';
 import { fleetRoutes } from './subjects/fleet/routes.js';
+import { limitRoutes } from './subjects/limits/routes.js';
 import { mediaRoutes } from './subjects/media/routes.js';
 import { newsRoutes } from './subjects/news/routes.js';
 import { offerRoutes } from './subjects/offers/routes.js';
@@ -30,6 +31,7 @@ export const ROUTES = [
   chatRoutes,
   newsRoutes,
   diagnosticsRoutes,
+  limitRoutes,
   opsRoutes,
   offerEditingRoutes,
   profileEditingRoutes,

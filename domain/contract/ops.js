@@ -10,6 +10,8 @@ export const Summary = shape({
   unanswered: integer,
   unsettled: integer,
   needingTimes: integer,
+  limited: integer,
+  arePhotosFailing: flag,
 });
 
 export const ServiceRow = shape({

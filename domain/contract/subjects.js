@@ -4,6 +4,7 @@ import * as benefits from './benefits.js';
 import * as chat from './chat.js';
 import * as diagnostics from './diagnostics.js';
 import * as fleet from './fleet.js';
+import * as limits from './limits.js';
 import * as media from './media.js';
 import * as offers from './offers.js';
 import * as ops from './ops.js';
@@ -19,6 +20,7 @@ const SUBJECTS = [
   chat,
   diagnostics,
   fleet,
+  limits,
   media,
   offers,
   ops,

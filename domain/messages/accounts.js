@@ -16,8 +16,8 @@ export const accountMessages = {
     es: 'Ningún conductor registrado tiene este teléfono. Pídele que primero se registre como conductor.',
   },
   too_many_lookups: {
-    en: 'Too many phone numbers were looked up. Try again in a few minutes.',
-    es: 'Consultaste demasiados teléfonos. Intenta de nuevo en unos minutos.',
+    en: 'Too many phone or ID numbers were tried. Try again in a few minutes.',
+    es: 'Probaste demasiados teléfonos o cédulas. Intenta de nuevo en unos minutos.',
   },
   owner_only: { en: 'Only the owner can do this', es: 'Solo el propietario puede hacer esto' },
   record_deleted: {

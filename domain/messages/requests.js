@@ -58,6 +58,14 @@ export const requestMessages = {
     en: 'Too many requests. Wait a moment and try again.',
     es: 'Demasiadas solicitudes. Espera un momento e inténtalo de nuevo.',
   },
+  storage_full: {
+    en: 'This account has reached its limit of stored photos. Write to support to get more room.',
+    es: 'Esta cuenta llegó a su límite de fotos guardadas. Escribe a soporte para tener más espacio.',
+  },
+  too_many_cancellations: {
+    en: 'You have reached the limit of cancellations in 24 hours. Write to support to accept another load today.',
+    es: 'Llegaste al límite de cancelaciones en 24 horas. Escribe a soporte para aceptar otra carga hoy.',
+  },
   too_many_sockets: {
     en: `This account has reached its limit of ${LIMITS.socketsPerAccount} open connections. Close the app somewhere else.`,
     es: `Esta cuenta llegó a su límite de ${LIMITS.socketsPerAccount} conexiones abiertas. Cierra la app en otro lugar.`,

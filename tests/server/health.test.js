@@ -60,6 +60,7 @@ test('while no photo can be stored the operator is told, and pings and steps flo
 
   assert.deepEqual(await anonymous.ok.get('/health'), { status: 'degraded', failing: ['photos'] });
   assert.match(await scrape(), /^freight_photo_store_up 0$/m);
+  assert.equal((await (await make.agent()).ok.get('/ops/summary')).arePhotosFailing, true);
   const ping = { id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() };
   await driver.ok.post(`/services/${service.id}/pings`, { pings: [ping] });
   await make.driveTo(driver, service, 'loading');

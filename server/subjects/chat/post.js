@@ -6,6 +6,7 @@ import { trips } from '../../db/schema/trips.js';
 import { users } from '../../db/schema/users.js';
 import { lockRows, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
+import { requireRoomToKeep } from '../media/quota.js';
 import { requireOwnMedia } from '../media/store.js';
 import { recordNotification, withdrawNotifications } from '../notifications/record.js';
 import { involves } from '../../db/conditions.js';
@@ -52,6 +53,7 @@ export function postMessage(context, { threadId, senderId }, input) {
     if (repeated?.senderId === senderId) return repeated;
     if (repeated) throw new Refusal(409, 'message_id_taken');
     await requireOwnMedia(tx, senderId, [mediaId]);
+    if (senderId === threadId) await requireRoomToKeep(tx, context, senderId, [mediaId]);
     await requireTripOf(tx, threadId, serviceId);
 
     const seq = thread.lastSeq + 1;

@@ -5,26 +5,13 @@ import { driverLookupSchema } from '@freight/domain/schemas/profile';
 import { reviewSchema } from '@freight/domain/schemas/review';
 import { trailerSchema } from '@freight/domain/schemas/trailer';
 import { vehicleSchema } from '@freight/domain/schemas/vehicle';
-import { Refusal } from '../../platform/errors.js';
 import { lookUpDriver } from './drivers.js';
 import { TRAILERS, VEHICLES } from './kinds.js';
 import { listRecords } from './read.js';
 import { reviewRecord } from './review.js';
 import { deleteRecord, leaveVehicle, saveRecord } from './save.js';
 
-// Enough to set up a fleet, and too few to find out whose numbers are registered.
-const LOOKUP_LIMIT = { max: 40, timeWindow: 10 * 60_000 };
-
 export async function fleetRoutes(app, { context }) {
-  const count = app.createRateLimit(LOOKUP_LIMIT);
-
-  async function countLookup(request, reply) {
-    const { isExceeded, ttlInSeconds } = await count(request);
-    if (!isExceeded) return;
-    reply.header('retry-after', ttlInSeconds);
-    throw new Refusal(429, 'too_many_lookups');
-  }
-
   function addRoutes(kind, body) {
     const { name } = kind;
     const params = idParams;
@@ -56,7 +43,7 @@ export async function fleetRoutes(app, { context }) {
           id: request.params.id,
           user: request.user,
           input: request.body,
-          countLookup: () => countLookup(request, reply),
+          countLookup: () => reply.countLookup(),
         }),
     );
 
@@ -111,7 +98,7 @@ export async function fleetRoutes(app, { context }) {
         querystring: driverLookupSchema(context),
         reply: DriverName,
       },
-      preHandler: countLookup,
+      preHandler: (request, reply) => reply.countLookup(),
     },
     ({ query }) => lookUpDriver(context.db, query.phone),
   );

@@ -10,6 +10,7 @@ import {
 } from '../../platform/database/transact.js';
 import { mergeOrRefuse } from '../../platform/edits.js';
 import { Refusal } from '../../platform/errors.js';
+import { requireRoomToKeep } from '../media/quota.js';
 import { requireOwnMedia } from '../media/store.js';
 import { isRepeatedSave, lockCaller, noteEarlyDeletion, wasDeletedEarly } from '../users/saves.js';
 import { isDriver } from './drivers.js';
@@ -63,6 +64,7 @@ export function saveRecord(context, kind, { id, user, input, countLookup }) {
 
     const documentIds = kind.documents.map((name) => values[name]);
     await requireOwnMedia(tx, user.id, documentIds);
+    await requireRoomToKeep(tx, context, user.id, documentIds);
     const at = new Date(context.now());
     const pending = { ...values, status: 'pending_review', rejectReason: null, updatedAt: at };
     if (row) await revise(tx, kind.table, row, pending);

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { media } from '../../db/schema/media.js';
 import { parseInput, Refusal } from '../../platform/errors.js';
 import { keyOf } from './photoStores.js';
-import { saveMedia } from './store.js';
+import { createUploads } from './quota.js';
 import { isVisibleTo } from './uses.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
@@ -36,6 +36,7 @@ async function readForm(request) {
 }
 
 export async function mediaRoutes(app, { context }) {
+  const save = createUploads(context);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 8, fieldSize: 1024 },
   });
@@ -53,7 +54,7 @@ export async function mediaRoutes(app, { context }) {
     },
     async (request) => {
       const { id, file } = await readForm(request);
-      await saveMedia(context, { id, userId: request.user.id, jpeg: file });
+      await save(request.user, { id, jpeg: file });
       return { id, remoteUrl: `/media/${id}` };
     },
   );

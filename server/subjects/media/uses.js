@@ -1,24 +1,35 @@
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { chatMessages } from '../../db/schema/chat.js';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
 import { media } from '../../db/schema/media.js';
 import { tripPhotos, trips } from '../../db/schema/trips.js';
+import { unplacedPhotos } from '../../db/schema/unplaced.js';
 import { users } from '../../db/schema/users.js';
 
-export const REFERENCES = [
-  users.licencePhotoId,
+const DOCUMENTS = [
   vehicles.registrationPhotoId,
   vehicles.insurancePhotoId,
   trailers.registrationPhotoId,
-  tripPhotos.mediaId,
-  chatMessages.mediaId,
 ];
 
+export const REFERENCES = [
+  users.licencePhotoId,
+  ...DOCUMENTS,
+  tripPhotos.mediaId,
+  chatMessages.mediaId,
+  unplacedPhotos.mediaId,
+];
+
+const isNamedBy = (column, condition) =>
+  sql`exists (select from ${column.table} where ${and(eq(column, media.id), condition)})`;
+
 /** A condition on `media`: some record uses the photo. */
-export const isInUse = or(
-  ...REFERENCES.map(
-    (column) => sql`exists (select from ${column.table} where ${column} = ${media.id})`,
-  ),
+export const isInUse = or(...REFERENCES.map((column) => isNamedBy(column)));
+
+/** A condition on `media`: it is a service's photo, or a document that an agent has approved. */
+export const isProofOrApproved = or(
+  isNamedBy(tripPhotos.mediaId),
+  ...DOCUMENTS.map((column) => isNamedBy(column, eq(column.table.status, 'approved'))),
 );
 
 /**

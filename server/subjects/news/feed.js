@@ -5,7 +5,7 @@ import { offers } from '../../db/schema/offers.js';
 import { heaviestLoads } from '../offers/fit.js';
 import { isOnNotifiedLane } from '../offers/lanes.js';
 
-const OLDEST_NEWS_MS = 30 * 24 * 3_600_000;
+export const OLDEST_NEWS_MS = 30 * 24 * 3_600_000;
 
 // A checkpoint is a PostgreSQL snapshot: the set of transactions that had committed. A time or a
 // serial number is taken before the commit, so paging by one skips a row that commits late.

@@ -11,6 +11,7 @@ import { termsOf } from '../offers/present.js';
 import { announceOffer } from '../offers/hints.js';
 import { lockOffer } from '../offers/records.js';
 import { refuseIf } from './access.js';
+import { requireFewCancellations } from './cancellationLimit.js';
 import { notifyAboutTrip } from './notify.js';
 import { announceService, loadService } from './read.js';
 
@@ -79,6 +80,7 @@ export function acceptOffer(context, user, offerId, request) {
     const tows = needsTrailer(vehicle.bodyType) && trailerId;
     const trailer = tows ? await lockUsable(tx, TRAILERS, trailerId, user) : null;
     refuseIf(vehicleRefusal({ offer, vehicle, trailer, now, region: context.region }));
+    await requireFewCancellations(tx, context, user.id, vehicleId);
 
     // Read again: the truck's last trip may have ended while this waited for its locks.
     const at = new Date(context.now());

@@ -1,11 +1,13 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { chatMessages, chatThreads } from '../../db/schema/chat.js';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
+import { limitHits } from '../../db/schema/limits.js';
 import { media } from '../../db/schema/media.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { savedLanes } from '../../db/schema/offers.js';
 import { pings, positions } from '../../db/schema/pings.js';
 import { tripPhotos, trips } from '../../db/schema/trips.js';
+import { unplacedWork } from '../../db/schema/unplaced.js';
 import { appliedSaves, users } from '../../db/schema/users.js';
 import { lockRows, revise, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
@@ -96,6 +98,8 @@ export async function deleteAccount(context, userId) {
     await eraseDiagnostics(tx, userId);
     await tx.delete(notifications).where(eq(notifications.userId, userId));
     await tx.delete(savedLanes).where(eq(savedLanes.id, userId));
+    await tx.delete(limitHits).where(eq(limitHits.userId, userId));
+    await tx.delete(unplacedWork).where(eq(unplacedWork.userId, userId));
     await tx.delete(appliedSaves).where(eq(appliedSaves.userId, userId));
     await revise(tx, users, caller, { ...ERASED_PROFILE, deletedAt: at });
     afterCommit(await context.sessions.revokeAllOf(tx, userId));

@@ -28,7 +28,7 @@ async function reviseUser(tx, user, changes) {
   return revised;
 }
 
-export function saveProfile(context, userId, { saveId, seen, ...mine }) {
+export function saveProfile(context, userId, { saveId, seen, ...mine }, countLookup) {
   async function save(tx) {
     const { caller } = await lockCaller(tx, userId);
     if (await isRepeatedSave(tx, userId, saveId)) return caller;
@@ -37,6 +37,7 @@ export function saveProfile(context, userId, { saveId, seen, ...mine }) {
     if (!isSame(profile, mine)) parseInput(profileSchema(context), profile);
 
     const changes = differences(caller, profile);
+    if (changes.phone || changes.nationalId) await countLookup?.();
     await requireOwnMedia(tx, userId, [changes.licencePhotoId]);
     return reviseUser(tx, caller, changes);
   }

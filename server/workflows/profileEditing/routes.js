@@ -9,7 +9,8 @@ export async function profileEditingRoutes(app, { context }) {
   app.put(
     '/me',
     { schema: { summary: 'Save the profile', body: profileSchema(context), reply: User } },
-    async ({ user, body }) => presentUser(await saveProfile(context, user.id, body), user),
+    async ({ user, body }, reply) =>
+      presentUser(await saveProfile(context, user.id, body, () => reply.countLookup()), user),
   );
 
   app.post(

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createDatabase, POSTGRES_URL } from '../../support/database.js';
 import { startServer } from '../../support/server.js';
 
-const NO_RATE_LIMIT = { RATE_LIMIT_PER_MINUTE: '1000000' };
+const NO_RATE_LIMIT = { RATE_LIMIT_PER_MINUTE: '1000000', CANCELLATIONS_PER_DAY: '1000' };
 
 // A storage gives the options for a first start, and from a running server those for its next.
 async function onPostgres() {
