@@ -1,8 +1,8 @@
 import { LIMITS } from './limits.js';
-import { isStorableText } from './typed.js';
+import { isStorableText, readNote } from './typed.js';
 
 /** A message's text exactly as typed, or null when it is blank. */
-export const messageText = (typed) => (typed?.trim() ? typed : null);
+export const messageText = (typed) => (typed && readNote(typed) ? typed : null);
 
 /** By code points, so that an emoji counts as one. */
 export const countCharacters = (text) => [...text].length;

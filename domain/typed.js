@@ -1,9 +1,8 @@
 // Values as people type or paste them. Each reader gives the clean value, or null when the text is
 // not one, and leaves its own result unchanged.
 import { foldText } from './foldText.js';
+import { withoutInvisible } from './invisible.js';
 
-// Messengers and contact lists wrap copied text in marks that cannot be seen.
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const APOSTROPHES = /[’´`]/g;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
@@ -15,7 +14,10 @@ export function isStorableText(text) {
 
 /** A name or a label: one line, with single spaces. */
 export const readLine = (text) =>
-  text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  withoutInvisible(text).normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** Free text, which keeps its lines. */
+export const readNote = (text) => withoutInvisible(text).trim();
 
 /** A code or a number, with look-alike digits, dashes and apostrophes made plain. */
 export const readSymbols = (value) =>

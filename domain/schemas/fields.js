@@ -9,6 +9,7 @@ import {
   readDegrees,
   readKilometres,
   readLine,
+  readNote,
   readWholeNumber,
 } from '../typed.js';
 
@@ -48,7 +49,7 @@ const text = (clean, longest, tooLong) =>
 
 export const line = text(readLine, LIMITS.lineCharacters, 'line_too_long');
 
-export const note = text((value) => value.trim(), LIMITS.noteCharacters, 'note_too_long');
+export const note = text(readNote, LIMITS.noteCharacters, 'note_too_long');
 
 export const choice = (values) => z.enum(values, says('choice_invalid', 'choice_required'));
 

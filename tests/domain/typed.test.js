@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { messageRefusal } from '@freight/domain/chat';
 import { readPhone } from '@freight/domain/phone';
 import { DEFAULT_REGION } from '@freight/domain/region';
+import { note } from '@freight/domain/schemas/fields';
 import { readRegionTime } from '@freight/domain/schemas/offer';
 import * as typed from '@freight/domain/typed';
 import fc from 'fast-check';
@@ -103,6 +105,7 @@ const SPELLINGS = {
   ],
   placeKey: [['bogota', 'bogota', ' BOGOTÁ ', 'Bogotá D.C.', 'Bogota\u0301, DC']],
   readLine: [['José Peña', ' Jose\u0301 \t Peña\u200b\n']],
+  readNote: [['Gate 2\n\tDock 4', ' Gate 2\n\tDock 4\n']],
 };
 
 for (const [name, groups] of Object.entries(SPELLINGS)) {
@@ -118,6 +121,33 @@ for (const [name, groups] of Object.entries(SPELLINGS)) {
     });
   });
 }
+
+// Unicode's own lists, so that the readers are not held only to the characters that they name.
+const INVISIBLES = Array.from({ length: 0xe1000 }, (_, code) => String.fromCodePoint(code)).filter(
+  (character) => /[\p{Default_Ignorable_Code_Point}\p{Format}]/u.test(character),
+);
+
+test('a character that cannot be seen changes no value, wherever it is pasted', () => {
+  assert.equal(read('readPhone', '310\ufe0d 555 0142'), '+573105550142');
+  for (const unseen of [...INVISIBLES, '\x02', '\x7f', '\ufffc']) {
+    assert.equal(typed.readLine(`Pe${unseen}ña${unseen}`), 'Peña');
+  }
+  const unseen = fc.constantFrom(
+    ...INVISIBLES.filter((character) => /\p{Assigned}/u.test(character)),
+  );
+  for (const [name, [[clean, spelling]]] of Object.entries(SPELLINGS)) {
+    holds(unseen, fc.nat(spelling.length), (character, at) => {
+      assert.equal(read(name, spelling.slice(0, at) + character + spelling.slice(at)), clean);
+    });
+  }
+});
+
+test('text that shows nothing is blank, and an emoji stays whole', () => {
+  assert.equal(note.safeParse('\u3164\u2800\ufe0f').error.issues[0].message, 'required');
+  assert.equal(messageRefusal({ text: '\u200b\u3164' }), 'message_empty');
+  const emoji = '⚠\ufe0f 👷🏽\u200d♀\ufe0f';
+  assert.equal(typed.readNote(`${emoji}\u200b`), emoji);
+});
 
 test('an amount reads back from the way that any of these countries prints it', () => {
   const locale = fc.constantFrom('es-CO', 'en-US', 'fr-FR', 'de-CH');

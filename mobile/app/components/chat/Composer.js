@@ -1,4 +1,4 @@
-import { countCharacters } from '@freight/domain/chat';
+import { countCharacters, messageText } from '@freight/domain/chat';
 import { LIMITS } from '@freight/domain/limits';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -77,7 +77,7 @@ export function Composer({
   onDetach,
   onSend,
 }) {
-  const isEmpty = !text.trim() && photos.length === 0;
+  const isEmpty = !messageText(text) && photos.length === 0;
   const length = countCharacters(text);
   const isTooLong = length > LIMITS.chatCharacters;
   return (

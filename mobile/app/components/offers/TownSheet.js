@@ -1,4 +1,5 @@
 import { LIMITS } from '@freight/domain/limits';
+import { readLine } from '@freight/domain/typed';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
@@ -18,7 +19,7 @@ const asFilter = ({ name, department, needsDepartment }) =>
 function TownSearch({ onChoose }) {
   const atlas = useAtlas();
   const [text, setText] = useState('');
-  const typed = text.trim();
+  const typed = readLine(text);
   const towns =
     (typed ? atlas?.findTowns(typed, SUGGESTIONS) : atlas?.TOWNS.slice(0, SUGGESTIONS)) ?? [];
   const asTyped = typed ? { name: typed, isUnlisted: true } : null;

@@ -1,4 +1,5 @@
 import { vehicleSchema } from '@freight/domain/schemas/vehicle';
+import { readLine } from '@freight/domain/typed';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
@@ -21,7 +22,7 @@ function valuesOf(vehicle) {
 // To the API no phone means that the owner drives, so an empty box must not pass for that choice.
 const phoneByChoice = ({ driver, driverPhone, ...values }) => ({
   ...values,
-  driverPhone: driver === 'self' ? null : driverPhone.trim() || '?',
+  driverPhone: driver === 'self' ? null : readLine(driverPhone) || '?',
 });
 
 async function confirmDriver(accounts, phone) {
