@@ -17,6 +17,8 @@ const REASONS = {
     whileInUse: 'Your location shows how far each load is and where your trip is now.',
     always:
       'During a trip, your location is shared with operations and the vehicle owner, even when the app is closed or not in use.',
+    motion:
+      'The location service can tell driving from standing. The app does not read or keep your motion activity.',
   },
   es: {
     camera: 'La cámara toma las fotos de tu carga, tus entregas y tus documentos.',
@@ -24,6 +26,8 @@ const REASONS = {
     whileInUse: 'Tu ubicación muestra a qué distancia está cada carga y dónde va tu viaje.',
     always:
       'Durante un viaje, tu ubicación se comparte con operaciones y con el propietario del vehículo, incluso con la app cerrada o sin usar.',
+    motion:
+      'El servicio de ubicación puede distinguir si conduces o estás detenido. La app no lee ni guarda tu actividad física.',
   },
 };
 
@@ -32,6 +36,8 @@ const usageDescriptions = (reasons) => ({
   NSPhotoLibraryUsageDescription: reasons.photos,
   NSLocationWhenInUseUsageDescription: reasons.whileInUse,
   NSLocationAlwaysAndWhenInUseUsageDescription: reasons.always,
+  // Never asked for, but expo-location links Core Motion, and Apple refuses such a build without it.
+  NSMotionUsageDescription: reasons.motion,
 });
 
 const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
@@ -66,7 +72,12 @@ function readBuildNumber() {
 const plugins = ({ variant, allowsHttp, mapsKeys }) => [
   // First, because Expo applies the first plugin's changes last.
   './plugins/withoutUnusedCapabilities.cjs',
-  ['expo-build-properties', { android: { usesCleartextTraffic: allowsHttp } }],
+  './plugins/withLaunchSteps.cjs',
+  // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+  [
+    'expo-build-properties',
+    { android: { usesCleartextTraffic: allowsHttp }, ios: { enableSceneSupport: true } },
+  ],
   ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
   [
     'expo-splash-screen',
@@ -80,7 +91,6 @@ const plugins = ({ variant, allowsHttp, mapsKeys }) => [
       isAndroidForegroundServiceEnabled: true,
       androidForegroundServiceIcon: './assets/notification.png',
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
     },
   ],
   'expo-background-task',

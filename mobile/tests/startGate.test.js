@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { answer, launchApp, openTab, see, tap } from './support/app';
 import { hardware } from './support/hardware';
 import { serverForThisFile } from './support/server';
@@ -16,6 +16,8 @@ async function tapStart(name, gps) {
   await tap('Start to pickup');
   await see(/even when the app is closed or not in use/);
   expect(hardware.gps.prompts).toEqual([]);
+  // Play demands a way to decline, and Apple forbids one.
+  expect(screen.queryAllByText('Not now')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   await answer(DISCLOSURE, 'Continue');
 }
 

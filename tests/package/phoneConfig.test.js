@@ -1,22 +1,24 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
 
 const mobile = new URL('../../mobile/', import.meta.url);
 const expoCli = createRequire(mobile).resolve('expo/bin/cli');
 
+const expo = (command, settings, cwd = mobile) =>
+  promisify(execFile)(process.execPath, [expoCli, ...command], {
+    cwd,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings },
+  });
+
 /** What `expo prebuild` would write for these settings. */
 async function introspect(settings) {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [expoCli, 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: mobile,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings },
-    },
-  );
+  const { stdout } = await expo(['config', '--type', 'introspect', '--json'], settings);
   const config = JSON.parse(stdout);
   const { android, ios } = config._internal.modResults;
   const { manifest } = android.manifest;
@@ -76,7 +78,7 @@ describe('a production build', () => {
     assert.deepEqual(build.infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
   });
 
-  test('asks iOS for location, camera and photos, with reasons in both languages', () => {
+  test('gives iOS a reason, in both languages, for each private thing that it links', () => {
     // The development client removes its local network text from release builds.
     const asked = Object.keys(build.infoPlist).filter(
       (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
@@ -85,6 +87,7 @@ describe('a production build', () => {
       'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     assert.deepEqual(Object.keys(build.config.locales.es.ios).sort(), asked);
@@ -120,6 +123,23 @@ describe('a production build', () => {
     assert.deepEqual(schemes, ['com.example.freight']);
     assert.equal(build.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes[0], 'com.example.freight');
   });
+});
+
+test('the iOS project uses scenes, runs without one, and keeps its documents out of backups', async (t) => {
+  const folder = await mkdtemp(path.join(tmpdir(), 'freight-prebuild-'));
+  t.after(() => rm(folder, { recursive: true }));
+  for (const name of ['package.json', 'app.config.js', 'plugins', 'assets']) {
+    await cp(new URL(name, mobile), path.join(folder, name), { recursive: true });
+  }
+  await symlink(new URL('../node_modules', mobile), path.join(folder, 'node_modules'));
+  await expo(['prebuild', '--platform', 'ios', '--no-install'], {}, folder);
+
+  const read = (name) => readFile(path.join(folder, 'ios/FreightDev', name), 'utf8');
+  assert.match(await read('Info.plist'), /UISceneDelegateClassName/);
+  assert.match(
+    await read('AppDelegate.swift'),
+    /FactoryProvider.*let factory.*isExcludedFromBackup = true.*initializeReactHost.*return super/s,
+  );
 });
 
 test('a development build needs no settings and may reach the demo over http', async () => {

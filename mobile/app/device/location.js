@@ -50,6 +50,8 @@ const isStarted = () => Location.hasStartedLocationUpdatesAsync(TASK);
 export const location = {
   worksInBackground: true,
   hasBatterySaver: isAndroid,
+  // Apple rejects an explanation that can keep the user from its prompt. Play demands a way out.
+  mustReachPrompt: !isAndroid,
 
   /** 'granted' (always, and precise), 'notAsked', 'denied', 'whileInUse', 'approximate' or 'off'. */
   readAccess,

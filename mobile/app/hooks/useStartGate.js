@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { confirm, inform } from '../components/feedback';
 import { t } from '../content';
+import { device } from '../device';
 import { links } from '../device/links';
 import { useCommands } from './useCore';
 import { adviceFor, useCanSimulate, worksInBackground } from './useTracking';
@@ -16,14 +17,15 @@ export function useLocationRequest() {
     const access = await tracking.checkAccess();
     // Access may have been given for another account, so each is told once whatever it is.
     if (access === 'granted' && (await drafts.read(DISCLOSED))) return access;
+    const mayDecline = access === 'granted' || !device.location.mustReachPrompt;
     const isAgreed = await confirm({
       icon: MapPin,
       title: t('tracking.disclosure.title'),
       message: t(`tracking.disclosure.${worksInBackground ? 'phone' : 'web'}`),
       confirmLabel: t('tracking.disclosure.accept'),
-      cancelLabel: t('tracking.disclosure.decline'),
+      cancelLabel: mayDecline ? t('tracking.disclosure.decline') : null,
     });
-    if (!isAgreed) return null;
+    if (!isAgreed && mayDecline) return null;
     await drafts.write(DISCLOSED, true);
     return access === 'granted' ? access : tracking.requestAccess();
   };
