@@ -51,16 +51,23 @@ test('a second phone takes over by itself when the first signs out', async (t) =
   await waitFor(() => second.hardware.gps.isStarted);
 });
 
-test('a second phone that repeats a step offline still gets its delivery through', async (t) => {
-  const { trip, second } = await startTrip(t, { status: 'en_route_pickup' });
+test('a second phone that repeats a step offline still gets its delivery and its road through', async (t) => {
+  const { trip, fixes, second } = await startTrip(t, { status: 'en_route_pickup' });
   second.setOffline(true);
   await trip.phone.tap(trip, 'loading');
   await trip.phone.untilSent();
+  server.clock.advance(MINUTE / 2);
+  await second.tap(trip, 'loading');
+  for (const fix of fixes.slice(1)) {
+    server.clock.set(fix.time);
+    await second.hardware.gps.deliver([fix]);
+  }
   for (const kind of ['loading', 'delivery', 'delivery_document'])
     await second.photograph(trip, kind);
-  for (const status of ['loading', 'in_transit', 'delivered']) await second.tap(trip, status);
+  for (const status of ['in_transit', 'delivered']) await second.tap(trip, status);
 
   second.setOffline(false);
   await second.until((state) => state.outbox.length === 0);
   assert.equal((await trip.driver.ok.get(`/services/${trip.id}`)).status, 'delivered');
+  await waitFor(async () => (await trip.track()).distanceKm === 20);
 });

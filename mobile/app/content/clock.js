@@ -7,6 +7,8 @@ export const clock = {
     doubtful: 'Doubtful time',
     doubtfulStep: "Doubtful time: the phone's clock could not be checked",
     doubtfulTrack: 'Some positions have a doubtful time, so these figures may be off.',
+    undatedTrack:
+      "Positions are arriving with impossible dates. Check the clock of the driver's phone.",
   },
   es: {
     ahead: 'El reloj de este teléfono está adelantado %{amount}',
@@ -16,5 +18,7 @@ export const clock = {
     doubtful: 'Hora dudosa',
     doubtfulStep: 'Hora dudosa: no se pudo comprobar el reloj del teléfono',
     doubtfulTrack: 'Algunas posiciones tienen hora dudosa, así que estas cifras pueden variar.',
+    undatedTrack:
+      'Las posiciones llegan con fechas imposibles. Revisa el reloj del teléfono del conductor.',
   },
 };

@@ -50,5 +50,8 @@ export const formatNationalId = formatOf('nationalId');
 export function formatTakenAt(photo) {
   const time = formatDateTime(atOf(photo));
   const said = wasTakenElsewhere(photo) ? t('trips.addedAt', { time }) : time;
-  return photo.isDoubtful ? `${said} · ${t('clock.doubtful')}` : said;
+  return markDoubt(said, photo.isDoubtful);
 }
+
+export const markDoubt = (time, isDoubtful) =>
+  isDoubtful ? `${time} · ${t('clock.doubtful')}` : time;

@@ -8,15 +8,18 @@ import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { formatDateTime } from '../../content/format';
+import { formatDateTime, markDoubt } from '../../content/format';
 import { deliveryLine, pickupLine, platesOf } from '../../content/terms';
 import { space } from '../../design-system';
 import { hasStuckPhoto, unacknowledgedChanges } from '../../services/features/trips/progress';
 import { Card, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
 import { RouteAndPay } from '../offers/RouteAndPay';
 
-function nextTime({ status, statusChangedAt, offer }) {
-  if (!isActive(status)) return formatDateTime(statusChangedAt);
+function nextTime({ status, statusChangedAt, events, offer }) {
+  if (!isActive(status)) {
+    const isDoubtful = events.find((event) => event.status === status)?.isDoubtful;
+    return markDoubt(formatDateTime(statusChangedAt), isDoubtful);
+  }
   return ['loading', 'in_transit'].includes(status) ? deliveryLine(offer) : pickupLine(offer);
 }
 

@@ -55,6 +55,7 @@ function ServedTracking({ status, track, now }) {
   const isWeak = track && hasOnlyPoorFixes(track, now);
   if (!track?.latest) {
     if (isWeak) return <Fact icon={SignalLow}>{t('tracking.weakHelp')}</Fact>;
+    if (track?.isDoubtful) return <Fact icon={Info}>{t('clock.undatedTrack')}</Fact>;
     const absence = track
       ? 'tracking.noPosition'
       : isOnline

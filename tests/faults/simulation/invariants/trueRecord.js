@@ -3,6 +3,7 @@ import { metresBetween } from '@freight/domain/distance';
 const MINUTE = 60_000;
 const TOLERANCE_MS = 2 * MINUTE;
 
+const isCalledOff = (trip) => trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
 const minutes = (ms) => `${Math.round(ms / MINUTE)} min`;
 
 function* checkTime(name, { at, isDoubtful }, trueTime) {
@@ -11,12 +12,15 @@ function* checkTime(name, { at, isDoubtful }, trueTime) {
     yield `untrue: ${name} is ${minutes(error)} off`;
 }
 
-function* checkTaps({ trueTimes }, { events, photos, statusChangedAt }) {
+function* checkTaps({ trueTimes }, trip) {
+  const { events, photos, statusChangedAt } = trip;
   const truthOf = (shown) => trueTimes.get(Date.parse(shown)) ?? Date.parse(shown);
   for (const event of events)
     yield* checkTime(`step ${event.status}`, event, truthOf(event.occurredAt));
   for (const photo of photos) yield* checkTime('a photo', photo, truthOf(photo.takenAt));
-  const isInOrder = events.every(({ at }, index) => index === 0 || at >= events[index - 1].at);
+  // An offline driver goes on after someone else's cancellation.
+  const own = isCalledOff(trip) ? events.slice(0, -1) : events;
+  const isInOrder = own.every(({ at }, index) => index === 0 || at >= own[index - 1].at);
   if (!isInOrder || statusChangedAt !== events.at(-1).at) yield 'untrue: steps are out of order';
 }
 
@@ -66,14 +70,13 @@ export function* trueRecord(world, { id: personId, ledger }, held) {
       .map((ping) => ({ ...ping, deed: ledger.find('ping', ping.lat) }))
       .filter(({ serviceId, deed }) => serviceId === trip.id && deed);
     const turns = turnsOf(world, ledger, trip, held.turns[trip.id]);
-    const isCalledOff = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
     const isTooLate = ({ deed }) => deed.time > Date.parse(trip.endedAt) + TOLERANCE_MS;
 
     yield* checkTaps(world, trip);
     for (const ping of pings) yield* checkTime('a ping', ping, ping.deed.time);
     if (turns) yield* checkTracker(turns, pings);
     yield* checkDistance(held.tracks[trip.id], pings);
-    if (isCalledOff && pings.some((ping) => isTooLate(ping) && !ping.afterCancellation)) {
+    if (isCalledOff(trip) && pings.some((ping) => isTooLate(ping) && !ping.afterCancellation)) {
       yield 'leaked: a position from after the cancellation';
     }
   }

@@ -7,6 +7,7 @@ import {
   wasEndedByOthers,
 } from '@freight/domain/tripFlow';
 
+import { likeliestAt } from '../../kernel/clock/selectors.js';
 import { LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
@@ -24,7 +25,16 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
     };
   const thisPhone = () => ({ phoneModel: device.identify().model });
 
-  async function confirmStep(tx, trip) {
+  // A step that another phone took first changes nothing, but this one has tracked since its tap.
+  async function keepTrackingAfterRepeat(tx, trip, { id, payload: { status, occurredAt, stamp } }) {
+    const taken = trip.events.find((event) => event.status === status && event.id !== id);
+    if (!(taken?.at < likeliestAt(occurredAt, stamp))) return;
+    const payload = { occurredAt, stamp };
+    await outbox.add(tx, { type: ENTRIES.takeOver, subject: trip.id, payload });
+  }
+
+  async function confirmStep(tx, trip, entry) {
+    await keepTrackingAfterRepeat(tx, trip, entry);
     await saveTrip(tx, trip);
     const isLate = trip.status === 'cancelled' && wasEndedByOthers(trip);
     if (!isLate || records.get(LATE_STEPS, trip.id)) return;
