@@ -23,9 +23,11 @@ export function createSocket({ config, language, tokens, lanes, scope, log, onMi
       scope.assertOpen();
       const endings = ['connect', 'connect_error', 'disconnect'];
       const finish = () => {
+        withdraw();
         for (const event of endings) socket.off(event, finish);
         resolve(socket.connected);
       };
+      const withdraw = scope.onClose(finish);
       for (const event of endings) socket.on(event, finish);
       socket.auth = { token, language };
       socket.connect();
