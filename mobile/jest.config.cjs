@@ -17,14 +17,17 @@ function project(platform) {
     ...assetTransforms
   } = transform;
   const plugins = [require.resolve('./tests/support/importAsRequire.cjs')];
+  // As Metro compiles for a phone. Without it, Babel also rewrites what Hermes runs as it is.
+  const caller = { ...options.caller, engine: 'hermes' };
   return {
     ...preset,
-    transform: { ...assetTransforms, '\\.m?[jt]sx?$': [babel, { ...options, plugins }] },
+    transform: { ...assetTransforms, '\\.m?[jt]sx?$': [babel, { caller, plugins }] },
     testMatch: ['<rootDir>/tests/*.test.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
       '/@react-native/babel-preset/',
     ],
+    testEnvironment: '<rootDir>/tests/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   };
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { checkOutbox, collectBreaches } from '../../../tests/support/contract';
 import { startLink } from '../../../tests/support/link';
 import App from '../../App';
+import { dismissToast } from '../../app/components/feedback/Toast';
 import { setLanguage } from '../../app/content';
 import { device } from '../../app/device';
 import { createCore } from '../../app/services/core';
@@ -21,6 +22,7 @@ afterEach(async () => {
   await running?.core.stop();
   running?.link.stop();
   running = null;
+  dismissToast();
   resetHardware();
   await AsyncStorage.clear();
 });

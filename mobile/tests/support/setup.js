@@ -78,6 +78,9 @@ AppState.addEventListener = (_change, listener) => {
   return { remove: () => hardware.events.off('appState', listener) };
 };
 
+// React takes a stack for every element that it creates, and Jest makes stacks 100 calls deep.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 const EXPECTED_WARNINGS = [
