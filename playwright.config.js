@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/lib/chromium.js';
+import { findTestBrowser } from './scripts/lib/chromium.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
   // Each test runs its own server, database and browser, so more would crowd two cores.
   workers: 2,
+  fullyParallel: true,
+  // Node runs all of it as it is, so Playwright need not compile it.
+  build: { external: ['**/*.js'] },
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -17,6 +20,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findTestBrowser() },
   },
 });
