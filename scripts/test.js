@@ -28,9 +28,9 @@ const SUITES = {
   core: () => runNodeTests('core'),
   faults: () => runNodeTests('faults'),
   upgrade: () => runNodeTests('upgrade'),
+  package: () => withPages(() => runNodeTests('package')),
   phone: () => runTool('jest', [], { workspace: 'mobile' }),
   browser: () => withPages(() => runTool('playwright', ['test'])),
-  package: () => withPages(() => runNodeTests('package')),
 };
 
 async function runSuite(name) {

@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { version } from '../../server/platform/about.js';
 import { offers, users } from '../../server/db/schema/index.js';
 import { createClient, signIn } from '../support/client.js';
-import { createDatabase, POSTGRES_URL } from '../support/database.js';
+import { createDatabase, POSTGRES_URL, runsOnce } from '../support/database.js';
 import { AGENT_EMAIL, PRODUCTION_ENV, startGoogle } from '../support/google.js';
 import { runCommand, spawnServer, temporaryFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
@@ -18,7 +18,7 @@ test.after(() => database?.drop());
 const place = { DATA_DIR: temporaryFolder(), DATABASE_URL: database?.url };
 const env = { ...PRODUCTION_ENV, ...place };
 
-test('the command has help and a version, and names what it cannot use', async (t) => {
+test('the command has help and a version, and names what it cannot use', runsOnce, async (t) => {
   const run = (args, settings) => runCommand(t, args, settings).exited;
   const file = path.join(temporaryFolder(), 'file');
   writeFileSync(file, '');

@@ -9,7 +9,8 @@ import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
-import { findChromium } from '../../scripts/lib/chromium.js';
+import { findTestBrowser } from '../../scripts/lib/chromium.js';
+import { BUILD_CACHE_DIR } from '../../scripts/lib/expo.js';
 import { root } from '../../scripts/lib/run.js';
 import { demoAccount, tab } from '../browser/support/app.js';
 import { fixturesFor } from '../support/fixtures.js';
@@ -20,6 +21,8 @@ const env = Object.fromEntries(
     ([name]) => !/^(npm_config_local_prefix|DATABASE_URL|S3_.*)$/.test(name),
   ),
 );
+// An install from git builds the app. It need not compile again what this checkout just has.
+env.FREIGHT_BUILD_CACHE = BUILD_CACHE_DIR;
 
 const run = (command, args, cwd) =>
   promisify(execFile)(command, args, { cwd, env, maxBuffer: Infinity });
@@ -59,7 +62,7 @@ async function deliverALoad(url) {
 }
 
 async function openBothPages(url) {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({ executablePath: findTestBrowser() });
   try {
     const page = await browser.newPage({ baseURL: url, locale: 'en-US' });
     const missing = [];

@@ -6,6 +6,8 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 export const needsPostgres = { skip: !POSTGRES_URL && 'needs TEST_DATABASE_URL' };
 /** Options for a test that is about the embedded database itself. */
 export const needsEmbedded = { skip: Boolean(POSTGRES_URL) && 'runs on the embedded database' };
+/** Options for a test to which the database makes no difference, in a suite that CI runs on both. */
+export const runsOnce = { skip: Boolean(process.env.SECOND_PASS) && 'ran in the first pass' };
 
 export async function query(connectionString, text, values) {
   const client = new pg.Client({ connectionString });

@@ -5,6 +5,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { UNOPTIMISED_WASM } from '../../scripts/lib/nodeOptions.js';
 import { waitFor } from './waitFor.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
@@ -22,7 +23,7 @@ export function temporaryFolder() {
 
 /** Runs `freight-driver` with only these settings. It is killed when the test `t` ends. */
 export function runCommand(t, args, env) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+  const child = spawn(process.execPath, [...UNOPTIMISED_WASM, CLI, ...args], {
     cwd: temporaryFolder(),
     env: { HOST: '127.0.0.1', PORT: '0', ...env },
   });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runsOnce } from '../../support/database.js';
 import { seedsFrom, simulate } from './simulate.js';
 
 const hasViolations = ({ violations }) => violations.length > 0;
@@ -21,7 +22,7 @@ for (const [mutant, finding] of [
   ['no-deduplication', /^doubled: message/],
   ['show-before-save', /^lost: /],
 ]) {
-  test(`the simulation catches ${mutant}`, async () => {
+  test(`the simulation catches ${mutant}`, runsOnce, async () => {
     const isCaught = ({ violations }) => violations.some((violation) => finding.test(violation));
     const results = await simulate(seedsFrom(1, 50), { mutant, onResult: isCaught });
     assert.ok(results.some(isCaught));
