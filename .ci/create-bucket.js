@@ -1,9 +1,6 @@
-// Waits for the test store to start, and leaves it with a bucket that takes writes.
+// Makes the tests' bucket, and fails unless the store takes a write to it.
 import process from 'node:process';
-import { setTimeout } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
-
-const ATTEMPTS = 90;
 
 const bucket = process.env.TEST_S3_BUCKET_URL;
 const store = new AwsClient({
@@ -17,12 +14,5 @@ const store = new AwsClient({
 const put = (url, body) =>
   store.fetch(url, { method: 'PUT', body, signal: AbortSignal.timeout(5000) });
 
-async function takesWrites() {
-  await put(bucket);
-  return (await put(`${bucket}/ready`, 'ready')).ok;
-}
-
-for (let attempt = 1; !(await takesWrites().catch(() => false)); attempt += 1) {
-  if (attempt === ATTEMPTS) throw new Error('The S3 store did not start.');
-  await setTimeout(1000);
-}
+await put(bucket);
+if (!(await put(`${bucket}/ready`, 'ready')).ok) process.exitCode = 1;
