@@ -76,6 +76,7 @@ test('five cancellations stop the accepts for a day, and operations is shown', a
   const asDriver = ({ id }) => driver.ok.post(`/services/${id}/cancel`, make.cancelInput());
   const tryAccept = async (client) => make.tryAccept(client, await make.offer());
 
+  const { limited } = await agent.ok.get('/ops/summary');
   await acceptAndCancel(1, (service) => make.cancelAsAgent(service));
   await acceptAndCancel(5, asDriver);
   for (const client of [owner, owner, driver]) {
@@ -83,7 +84,7 @@ test('five cancellations stop the accepts for a day, and operations is shown', a
   }
   const [hit, ...others] = await hitsOf(owner);
   assert.deepEqual([hit.kind, hit.count, others], ['cancellations', 2, []]);
-  assert.equal((await agent.ok.get('/ops/summary')).limited, 2);
+  assert.equal((await agent.ok.get('/ops/summary')).limited, limited + 2);
 
   await agent.ok.post(`/ops/limits/${hit.id}/lift`);
   await acceptAndCancel(1, asDriver);
@@ -99,8 +100,7 @@ test('asking whether a phone or ID is taken shares the limit of driver look-ups'
     const field = index % 2 ? 'phone' : 'nationalId';
     return tryAs({ [field]: known.user[field] });
   });
-  // Setting up the profile took the first of the 40.
-  assert.equal(tally(replies).too_many_lookups, 11);
+  assert.equal(tally(replies).too_many_lookups, 10);
   await assertRefused(asker.get('/drivers/lookup?phone=3105550101'), 429, 'too_many_lookups');
   assert.equal((await tryAs({ fullName: 'Otro Nombre' })).status, 200);
 });

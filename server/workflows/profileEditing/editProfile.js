@@ -37,7 +37,8 @@ export function saveProfile(context, userId, { saveId, seen, ...mine }, countLoo
     if (!isSame(profile, mine)) parseInput(profileSchema(context), profile);
 
     const changes = differences(caller, profile);
-    if (changes.phone || changes.nationalId) await countLookup?.();
+    if (changes.phone || changes.nationalId)
+      await countLookup?.(caller.fullName ? undefined : 'setup');
     await requireOwnMedia(tx, userId, [changes.licencePhotoId]);
     return reviseUser(tx, caller, changes);
   }

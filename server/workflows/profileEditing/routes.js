@@ -10,7 +10,7 @@ export async function profileEditingRoutes(app, { context }) {
     '/me',
     { schema: { summary: 'Save the profile', body: profileSchema(context), reply: User } },
     async ({ user, body }, reply) =>
-      presentUser(await saveProfile(context, user.id, body, () => reply.countLookup()), user),
+      presentUser(await saveProfile(context, user.id, body, reply.countLookup.bind(reply)), user),
   );
 
   app.post(
