@@ -29,16 +29,29 @@ import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
 import { texts } from './texts';
 
-// `count` names a figure of /ops/summary.
+// `counts` name figures of /ops/summary.
 const SECTIONS = [
-  { name: 'offers', icon: Package },
-  { name: 'review', icon: ClipboardCheck, count: 'waiting' },
-  { name: 'trips', icon: Truck, count: 'silent' },
-  { name: 'inbox', icon: Inbox, count: 'unanswered' },
+  { name: 'offers', icon: Package, counts: ['needingTimes'] },
+  { name: 'review', icon: ClipboardCheck, counts: ['waiting'] },
+  { name: 'trips', icon: Truck, counts: ['unsettled', 'silent'] },
+  { name: 'inbox', icon: Inbox, counts: ['unanswered'] },
   { name: 'people', icon: Users },
   { name: 'benefits', icon: BadgePercent },
   { name: 'diagnostics', icon: Bug },
 ];
+
+function Count({ figures, summary }) {
+  const t = useTexts(texts);
+  if (figures.length === 0) return null;
+  const said = figures
+    .map((figure) => t(`counts.${figure}`, { count: summary[figure] }))
+    .join(', ');
+  return (
+    <span className="count" role="img" aria-label={said} title={said}>
+      {figures.reduce((sum, figure) => sum + summary[figure], 0)}
+    </span>
+  );
+}
 
 function Sidebar() {
   const t = useTexts(texts);
@@ -49,7 +62,7 @@ function Sidebar() {
     <aside className="sidebar">
       <Brand />
       <nav aria-label={t('menu')}>
-        {SECTIONS.map(({ name, icon: Icon, count }) => (
+        {SECTIONS.map(({ name, icon: Icon, counts = [] }) => (
           <Link
             key={name}
             href={`/${name}`}
@@ -57,15 +70,7 @@ function Sidebar() {
           >
             <Icon size={20} />
             {t(`sections.${name}`)}
-            {summary?.[count] > 0 && (
-              <span
-                className="count"
-                role="img"
-                aria-label={t(`counts.${count}`, { count: summary[count] })}
-              >
-                {summary[count]}
-              </span>
-            )}
+            <Count figures={counts.filter((figure) => summary?.[figure] > 0)} summary={summary} />
           </Link>
         ))}
       </nav>

@@ -11,6 +11,8 @@ export const texts = {
   },
   counts: {
     waiting: { en: '%{count} waiting', es: '%{count} en espera' },
+    needingTimes: { en: '%{count} without times', es: '%{count} sin horario' },
+    unsettled: { en: '%{count} to settle', es: '%{count} por resolver' },
     silent: { en: '%{count} silent', es: '%{count} sin reportar' },
     unanswered: { en: '%{count} unanswered', es: '%{count} sin responder' },
   },

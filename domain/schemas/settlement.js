@@ -1,6 +1,7 @@
 // What an agent decides of a service.
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { CLOCK_SLACK_MS } from '../time/trueTime.js';
 import { OUTCOMES } from '../vocabulary.js';
 import { choice, id, note, optional, photoId, record, version } from './fields.js';
 import { regionTime } from './offer.js';
@@ -9,12 +10,10 @@ import { regionTime } from './offer.js';
 const decision = { id, note, version: version.optional() };
 
 /** For an offer that opens again. */
-export function newTimesSchema({ region }) {
-  const time = regionTime(region);
-  return record({ pickupFrom: time, pickupTo: time, deliveryBy: time });
+function newTimes({ region }) {
+  const time = regionTime(region).optional();
+  return { pickupFrom: time, pickupTo: time, deliveryBy: time };
 }
-
-const newTimes = (context) => newTimesSchema(context).partial().shape;
 
 export const opsCancelSchema = (context) =>
   record({ ...decision, reopen: z.boolean('choice_required'), ...newTimes(context) });
@@ -33,3 +32,25 @@ export const deliverSchema = ({ region }) =>
     occurredAt: regionTime(region),
     mediaIds: optional(z.array(photoId, 'value_invalid').max(LIMITS.photosPerTrip, 'photo_limit')),
   });
+
+export const OFFER_FATES = ['reopen', 'withdraw'];
+
+/** The console's question of what becomes of an offer. Times count only if it reopens. */
+export const offerFateForm = (context) =>
+  z.preprocess(
+    ({ note, fate, ...times }) => ({ note, fate, ...(fate === 'reopen' && times) }),
+    record({ note, fate: choice(OFFER_FATES), ...newTimes(context) }),
+  );
+
+/** The console's form refuses a time that the server would store as doubtful. */
+export const deliveryForm = ({ region, now, lastStepAt }) =>
+  deliverSchema({ region })
+    .pick({ note: true, mediaIds: true })
+    .extend({
+      occurredAt: regionTime(region)
+        .refine((time) => Date.parse(time) <= now() + CLOCK_SLACK_MS, 'time_in_future')
+        .refine(
+          (time) => Date.parse(time) >= Date.parse(lastStepAt) - CLOCK_SLACK_MS,
+          'delivery_before_step',
+        ),
+    });

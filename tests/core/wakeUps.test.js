@@ -127,6 +127,13 @@ test('a refusal during a wake-up takes the place of the warning, and ends the wa
   assert.equal(trip.wakeUps.isRequested, false);
 });
 
+test('a wake-up that meets a cancellation says so, and does not pass for a delivery', async (t) => {
+  const trip = await deliverAndPocket(t);
+  await make.cancelAsAgent(trip);
+  await trip.wake();
+  assert.equal(trip.tray.get('unsent-proof').title, 'Your service was cancelled');
+});
+
 test('a step that waits for a retake ends the wake-ups, and leaves the warning', async (t) => {
   const trip = await deliverAndPocket(t);
   trip.phone.hardware.keptFiles.clear();

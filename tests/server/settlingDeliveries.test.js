@@ -155,3 +155,21 @@ test('a photo keeps its source, and one from the gallery has no place', async ()
   const forged = await make.photoInput(driver, 'loading', { source: 'operations' });
   await assertInvalid(driver.post(`/services/${service.id}/photos`, forged), 'source');
 });
+
+test('a recorded delivery gives the owner the positions up to it, and operations the later ones', async () => {
+  const { owner, driver } = await make.ownerAndDriver();
+  const service = await make.service(driver, 'in_transit');
+  const path = `/services/${service.id}/pings`;
+  const countFor = async (client) => (await client.ok.get(path)).items.length;
+  async function pingLater() {
+    server.clock.advance(6 * 60_000);
+    const pings = [{ id: randomUUID(), lat: 4.6, lng: -74.1, recordedAt: make.timeIn() }];
+    assert.deepEqual((await driver.ok.post(path, { pings })).rejected, []);
+  }
+  await make.cancelAsAgent(service);
+  await pingLater();
+  assert.equal(await countFor(owner), 0);
+  await make.deliverAsAgent(service);
+  await pingLater();
+  assert.deepEqual([await countFor(owner), await countFor(agent)], [1, 2]);
+});

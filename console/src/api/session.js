@@ -5,6 +5,7 @@ import { request } from './request';
 import { texts } from './texts';
 
 const STORAGE_KEY = 'console.session';
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 // Each tab keeps its own drafts, so each has to hear of a sign-out.
 const signOuts = new BroadcastChannel('console.signOut');
@@ -74,6 +75,12 @@ function openSession({ agent, refreshToken, accessToken }) {
 
   const session = {
     agent,
+    upload(id, jpeg) {
+      const data = new FormData();
+      data.append('id', id);
+      data.append('file', jpeg, 'photo.jpg');
+      return call({ method: 'POST', url: '/media', data, timeout: UPLOAD_TIMEOUT_MS });
+    },
     renewToken: () => (token = refresh()),
     get: (url, options) => call({ url, ...options }),
     send: (method, url, data, options) => call({ method, url, data, ...options }),

@@ -70,6 +70,10 @@ export const tracking = {
       title: 'Your proof has not been sent yet',
       body: 'Open the app when you have signal to send it. It is saved, and the phone will also try by itself, but that can take hours.',
     },
+    cancelledProof: {
+      title: 'Your service was cancelled',
+      body: 'Your steps and photos arrived, and operations sees them.',
+    },
     refusedProof: {
       title: 'Something you saved was not accepted',
       body: 'Open your service to see why.',
@@ -150,6 +154,10 @@ export const tracking = {
     unsentProof: {
       title: 'Tus comprobantes aún no se han enviado',
       body: 'Abre la app cuando tengas señal para enviarlos. Están guardados y el teléfono también lo intentará solo, pero puede tardar horas.',
+    },
+    cancelledProof: {
+      title: 'Tu servicio fue cancelado',
+      body: 'Tus pasos y fotos llegaron, y operaciones los ve.',
     },
     refusedProof: {
       title: 'Algo que guardaste no fue aceptado',

@@ -6,6 +6,7 @@ const toMs = (column) => `round(date_part('epoch', ${column}) * 1000)`;
 const READ_TRIPS = `
   select t.id, t.driver_id as "driverId", t.owner_id as "ownerId", t.status, t.turns,
     t.tracking_version as "trackingVersion", t.cancelled_by as "cancelledBy",
+    t.delivered_by as "deliveredBy",
     ${toMs('t.accepted_at')} as "acceptedAt", ${toMs('t.ended_at')} as "endedAt",
     ${toMs('t.status_changed_at')} as "statusChangedAt",
     case when t.ended_at is not null then (select ${toMs('e.occurred_at')} from trip_events e

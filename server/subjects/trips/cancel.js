@@ -25,6 +25,8 @@ function cancel(context, user, serviceId, { asAgent, ...request }) {
       cancelledBy,
       cancelReason: request.reason,
       cancelNote: request.note,
+      // A batch of pings that is being stored now was judged without it.
+      trackingVersion: trip.trackingVersion + 1,
     });
     await releaseOffer(held, request);
     const others = [trip.driverId, trip.ownerId].filter((userId) => userId !== user.id);

@@ -8,8 +8,6 @@ import { useTexts } from '../../hooks/useTexts';
 import { texts } from './texts';
 import { toJpeg } from './toJpeg';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 /**
  * One thread's unsent reply. It stays until the server has it, and trying again sends the same
  * id, so a reply whose answer was lost does not reach the driver twice.
@@ -40,12 +38,7 @@ export function useReply({ threadId, serviceId, onSent }) {
   });
 
   const sending = useAction(async () => {
-    if (photo) {
-      const form = new FormData();
-      form.append('id', photo.id);
-      form.append('file', photo.jpeg, 'photo.jpg');
-      await session.send('POST', '/media', form, { timeout: UPLOAD_TIMEOUT_MS });
-    }
+    if (photo) await session.upload(photo.id, photo.jpeg);
     await session.send('POST', `/ops/threads/${threadId}/messages`, {
       id: reply.id,
       text: reply.text.trim() || undefined,

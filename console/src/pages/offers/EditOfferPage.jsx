@@ -82,7 +82,17 @@ function OfferEditor({ offer, reload }) {
       }
     >
       {offer.isExpired && <Notice tone="warning">{t('expired')}</Notice>}
-      {!offer.isEditable && <Notice tone="neutral">{t('locked')}</Notice>}
+      {offer.unsettledServiceId && (
+        <Notice
+          tone="warning"
+          action={<Link href={`/trips/${offer.unsettledServiceId}`}>{t('settle')}</Link>}
+        >
+          {t('unsettled')}
+        </Notice>
+      )}
+      {!offer.isEditable && !offer.unsettledServiceId && (
+        <Notice tone="neutral">{t('locked')}</Notice>
+      )}
       {offer.isEditable && offer.serviceId && (
         <Notice tone="warning">
           {t('taken')} <Link href={back.href}>{t('openService')}</Link>

@@ -1,5 +1,6 @@
 import { OFFER_STATUSES } from '@freight/domain/vocabulary';
 import { Package, Plus } from 'lucide-react';
+import useSWR from 'swr';
 import { Link } from 'wouter';
 import { useHistoryState } from 'wouter/use-browser-location';
 import { StatusChip } from '../../components/Chip';
@@ -55,6 +56,9 @@ const columnsFor = (t, format) => [
       <div className="row">
         <StatusChip status={offer.isExpired ? 'expired' : offer.status} />
         {offer.serviceId && <Link href={`/trips/${offer.serviceId}`}>{t('service')}</Link>}
+        {offer.unsettledServiceId && (
+          <Link href={`/trips/${offer.unsettledServiceId}`}>{t('settle')}</Link>
+        )}
       </div>
     ),
   },
@@ -65,6 +69,7 @@ export function OffersPage() {
   const { format } = useConsole();
   const [filters, setFilter] = useUrlFilters({ status: 'open', search: '' });
   const list = usePagedList('/ops/offers', filters);
+  const count = useSWR('/ops/summary').data?.needingTimes;
   const done = useHistoryState()?.done;
 
   return (
@@ -78,10 +83,18 @@ export function OffersPage() {
       }
     >
       {done && <Notice tone="success">{done}</Notice>}
+      {count > 0 && filters.status !== 'needs_times' && (
+        <Notice
+          tone="warning"
+          action={<Link href="/offers?status=needs_times">{t('showThem')}</Link>}
+        >
+          {t('needingTimes', { count })}
+        </Notice>
+      )}
       <div className="toolbar">
         <Tabs
           label={t('status')}
-          options={[...OFFER_STATUSES, 'expired']}
+          options={[...OFFER_STATUSES, 'expired', 'needs_times']}
           nameOf={(status) => t(`tabs.${status}`)}
           value={filters.status}
           onChange={(status) => setFilter('status', status)}

@@ -25,13 +25,31 @@ export const texts = {
     taken: { en: 'Taken', es: 'Tomadas' },
     withdrawn: { en: 'Withdrawn', es: 'Retiradas' },
     expired: { en: 'Expired', es: 'Vencidas' },
+    needs_times: { en: 'Need times', es: 'Sin horario' },
   },
   none: {
     open: { en: 'No open offers', es: 'No hay ofertas abiertas' },
     taken: { en: 'No taken offers', es: 'No hay ofertas tomadas' },
     withdrawn: { en: 'No withdrawn offers', es: 'No hay ofertas retiradas' },
     expired: { en: 'No expired offers', es: 'No hay ofertas vencidas' },
+    needs_times: { en: 'No offer needs new times', es: 'Ninguna oferta necesita otros horarios' },
   },
+  needingTimes: {
+    one: {
+      en: 'A service was cancelled after its pickup window. Give its offer new times, or withdraw it.',
+      es: 'Un servicio se canceló después del horario de cargue. Fija otros horarios para su oferta o retírala.',
+    },
+    other: {
+      en: '%{count} services were cancelled after their pickup windows. Give their offers new times, or withdraw them.',
+      es: '%{count} servicios se cancelaron después del horario de cargue. Fija otros horarios para sus ofertas o retíralas.',
+    },
+  },
+  showThem: { en: 'Show', es: 'Ver' },
+  unsettled: {
+    en: 'A service of this offer is waiting for an agent’s decision.',
+    es: 'Un servicio de esta oferta espera la decisión de un agente.',
+  },
+  settle: { en: 'Settle', es: 'Resolver' },
   publish: { en: 'Publish', es: 'Publicar' },
   published: { en: 'Published: %{route}.', es: 'Publicada: %{route}.' },
   save: { en: 'Save changes', es: 'Guardar cambios' },

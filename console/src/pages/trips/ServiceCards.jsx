@@ -1,3 +1,4 @@
+import { wasTakenElsewhere } from '@freight/domain/tripFlow';
 import { Link } from 'wouter';
 import { Chip } from '../../components/Chip';
 import { Card, Facts, PhoneLink } from '../../components/Page';
@@ -70,6 +71,10 @@ export function Terms({ service: { offer, vehicle, trailer } }) {
 export function Photos({ service: { photos, status, endedAt } }) {
   const t = useTexts(texts);
   const { format } = useConsole();
+  function timeOf(photo) {
+    const time = format.dateTime(photo.at);
+    return wasTakenElsewhere(photo) ? t('photos.added', { time }) : t('photos.taken', { time });
+  }
   const cameLate = (photo) => status === 'cancelled' && photo.receivedAt > endedAt;
   return (
     <Card title={t('photos.title')}>
@@ -83,11 +88,16 @@ export function Photos({ service: { photos, status, endedAt } }) {
           >
             <strong>{format.label('photoKind', photo.kind)}</strong>
             <div className="muted">
-              {t('photos.taken', { time: format.dateTime(photo.at) })}
+              {timeOf(photo)}
               {photo.isDoubtful && ` · ${t('timeline.doubtful')}`}
             </div>
             {photo.lat !== null && photo.lng !== null && (
               <div className="muted">{placeInWords(photo, format)}</div>
+            )}
+            {photo.source && (
+              <Chip tone={photo.source === 'gallery' ? 'warning' : 'neutral'}>
+                {format.label('photoSource', photo.source)}
+              </Chip>
             )}
             {cameLate(photo) && <Chip tone="warning">{t('photos.late')}</Chip>}
           </Photo>

@@ -1,50 +1,37 @@
-import { isActive } from '@freight/domain/tripFlow';
 import { useState } from 'react';
 import useSWR from 'swr';
-import { Link } from 'wouter';
-import { Button } from '../../components/Button';
-import { StatusChip } from '../../components/Chip';
 import { Loadable } from '../../components/Loadable';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { useTexts } from '../../hooks/useTexts';
+import { Actions, DIALOGS, Pending } from '../decisions/Decisions';
 import { routeOf } from '../offers/routeOf';
-import { CancelDialog } from './CancelDialog';
 import { People, Photos, Terms } from './ServiceCards';
+import { Standing } from './Standing';
 import { texts } from './texts';
 import { Timeline } from './Timeline';
 import { Track } from './Track';
 
-function Trip({ service, row, reload }) {
+function Trip({ reload, ...shown }) {
   const t = useTexts(texts);
-  const [isCancelling, setCancelling] = useState(false);
-  const actions = isActive(service.status) && (
-    <>
-      <Link href={`/offers/${service.offerId}`} className="button">
-        {t('changeTerms')}
-      </Link>
-      <Button kind="danger" onClick={() => setCancelling(true)}>
-        {t('cancel.action')}
-      </Button>
-    </>
-  );
-
-  function showCancelled() {
-    setCancelling(false);
-    reload();
-  }
+  const { service, row } = shown;
+  const [deciding, setDeciding] = useState(null);
+  const Decision = DIALOGS[deciding];
 
   return (
     <Page
       title={`${row.plate} · ${routeOf(service.offer)}`}
-      badge={<StatusChip status={service.status} />}
+      badge={<Standing row={row} />}
       back={{ href: '/trips', label: t('title') }}
-      actions={actions}
+      actions={<Actions {...shown} onDecide={setDeciding} />}
     >
+      <Pending {...shown} onDecide={setDeciding} />
       {row.hasMockedPositions && <Notice tone="error">{t('mockedHelp')}</Notice>}
-      {row.hasLateProof && <Notice tone="warning">{t('lateProofHelp')}</Notice>}
+      {row.hasLateProof && !row.unsettledSince && (
+        <Notice tone="warning">{t('lateProofHelp')}</Notice>
+      )}
       <div className="columns">
         <div className="stack">
           <Track service={service} row={row} />
@@ -56,27 +43,28 @@ function Trip({ service, row, reload }) {
           <Terms service={service} />
         </div>
       </div>
-      {isCancelling && (
-        <CancelDialog
-          service={service}
-          onCancelled={showCancelled}
-          onClose={() => setCancelling(false)}
-        />
-      )}
+      {Decision && <Decision {...shown} reload={reload} onClose={() => setDeciding(null)} />}
     </Page>
   );
 }
 
+async function fetchTrip(session, id) {
+  const urls = [`/services/${id}`, `/ops/services/${id}`];
+  const [service, row] = await Promise.all(urls.map((url) => session.get(url)));
+  const isCancelled = service.status === 'cancelled';
+  return {
+    service,
+    row,
+    offer: isCancelled ? await session.get(`/ops/offers/${service.offerId}`) : null,
+  };
+}
+
 export function TripPage({ id }) {
   const { session } = useConsole();
-  const query = useSWR(
-    `/ops/services/${id}`,
-    (url) => Promise.all([session.get(`/services/${id}`), session.get(url)]),
-    POLLED,
-  );
+  const query = useSWR(`/ops/services/${id}`, () => fetchTrip(session, id), POLLED);
   return (
     <Loadable query={query}>
-      {([service, row]) => <Trip service={service} row={row} reload={() => query.mutate()} />}
+      {(shown) => <Trip {...shown} reload={() => query.mutate()} />}
     </Loadable>
   );
 }

@@ -1,7 +1,8 @@
 import { isActive } from '@freight/domain/tripFlow';
 import { Truck } from 'lucide-react';
+import useSWR from 'swr';
 import { Link } from 'wouter';
-import { Chip, StatusChip } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { Empty } from '../../components/Empty';
 import { SearchBox, Tabs } from '../../components/Filters';
 import { Page } from '../../components/Page';
@@ -14,10 +15,11 @@ import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { routeOf } from '../offers/routeOf';
 import { PositionAge } from './PositionAge';
+import { Standing } from './Standing';
 import { texts } from './texts';
 import { TruckMap } from './TruckMap';
 
-const SECTIONS = ['active', 'flagged', 'history'];
+const SECTIONS = ['active', 'unsettled', 'flagged', 'history'];
 
 const columnsFor = (t, format) => [
   {
@@ -42,7 +44,7 @@ const columnsFor = (t, format) => [
       </TwoLines>
     ),
   },
-  { title: t('status'), cell: (row) => <StatusChip status={row.status} /> },
+  { title: t('status'), cell: (row) => <Standing row={row} /> },
   {
     title: t('tracking'),
     cell: (row) => (
@@ -59,8 +61,14 @@ export function TripsPage() {
   const t = useTexts(texts);
   const { format } = useConsole();
   const [filters, setFilter] = useUrlFilters({ section: 'active', search: '' });
+  const toSettle = useSWR('/ops/summary').data?.unsettled;
+  const countOf = (section) => (section === 'unsettled' && toSettle > 0 ? ` (${toSettle})` : '');
   const isLive = filters.section === 'active';
-  const list = usePagedList('/ops/services', filters, isLive ? POLLED : {});
+  const list = usePagedList(
+    '/ops/services',
+    filters,
+    ['active', 'unsettled'].includes(filters.section) ? POLLED : {},
+  );
 
   return (
     <Page title={t('title')}>
@@ -68,7 +76,7 @@ export function TripsPage() {
         <Tabs
           label={t('section')}
           options={SECTIONS}
-          nameOf={(section) => t(`tabs.${section}`)}
+          nameOf={(section) => t(`tabs.${section}`) + countOf(section)}
           value={filters.section}
           onChange={(section) => setFilter('section', section)}
         />

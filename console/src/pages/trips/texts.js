@@ -3,6 +3,7 @@ export const texts = {
   section: { en: 'Section', es: 'Sección' },
   tabs: {
     active: { en: 'Active', es: 'Activos' },
+    unsettled: { en: 'To settle', es: 'Por resolver' },
     flagged: { en: 'Flagged', es: 'Con alertas' },
     history: { en: 'History', es: 'Historial' },
   },
@@ -25,6 +26,10 @@ export const texts = {
     active: {
       en: 'A service appears here when a driver accepts an offer.',
       es: 'Un servicio aparece aquí cuando un conductor acepta una oferta.',
+    },
+    unsettled: {
+      en: 'A service is listed here when loading is reported after its cancellation, or a change misses its delivery.',
+      es: 'Un servicio aparece aquí si se reporta el cargue tras cancelarlo, o si un cambio llega después de la entrega.',
     },
     flagged: {
       en: 'Mocked positions, and proof that came after a cancellation, are listed here.',
@@ -56,36 +61,15 @@ export const texts = {
     },
     outOfDate: { en: 'The map is not up to date.', es: 'El mapa no está al día.' },
   },
-  changeTerms: { en: 'Change terms', es: 'Cambiar condiciones' },
-  cancel: {
-    action: { en: 'Cancel service', es: 'Cancelar servicio' },
-    question: { en: 'Cancel the service of %{plate}?', es: '¿Cancelar el servicio de %{plate}?' },
-    warning: {
-      en: 'This cannot be undone. A driver without signal may be further along than you see, so call first.',
-      es: 'Esto no se puede deshacer. Un conductor sin señal puede ir más adelante de lo que ves, así que llámalo primero.',
-    },
-    lastHeard: {
-      en: 'Their phone was last heard from: %{time}.',
-      es: 'Último contacto con su teléfono: %{time}.',
-    },
-    reason: { en: 'Reason', es: 'Motivo' },
-    reasonHint: {
-      en: 'The driver and the owner read this.',
-      es: 'Lo leerán el conductor y el propietario.',
-    },
-    outcome: { en: 'What happens to the offer', es: 'Qué pasa con la oferta' },
-    outcomes: {
-      reopen: { en: 'Reopen it for other drivers', es: 'Reabrirla para otros conductores' },
-      withdraw: { en: 'Withdraw it', es: 'Retirarla' },
-    },
-  },
+  byOperations: { en: 'Recorded by operations', es: 'Registrado por operaciones' },
+  changeUnseen: { en: 'Change unseen', es: 'Cambio sin ver' },
   mockedHelp: {
     en: 'Mocked positions: the phone marked some as made by an app, not by its GPS.',
     es: 'Posiciones simuladas: el teléfono marcó algunas como generadas por una app y no por su GPS.',
   },
   lateProofHelp: {
-    en: 'Proof after cancellation: photos or positions arrived after this service was cancelled. The driver may have gone on without signal.',
-    es: 'Pruebas tras la cancelación: llegaron fotos o posiciones después de cancelar este servicio. Puede que el conductor haya seguido sin señal.',
+    en: 'Proof after cancellation: steps, photos or positions arrived after this service was cancelled. The driver may have gone on without signal.',
+    es: 'Pruebas tras la cancelación: llegaron pasos, fotos o posiciones después de cancelar este servicio. Puede que el conductor haya seguido sin señal.',
   },
   people: {
     title: { en: 'People', es: 'Personas' },
@@ -97,13 +81,19 @@ export const texts = {
   photos: {
     title: { en: 'Photos', es: 'Fotos' },
     none: { en: 'No photos have arrived.', es: 'No han llegado fotos.' },
+    added: { en: 'Added: %{time}', es: 'Agregada: %{time}' },
     taken: { en: 'Taken: %{time}', es: 'Tomada: %{time}' },
     late: { en: 'After cancellation', es: 'Tras la cancelación' },
   },
   timeline: {
     title: { en: 'Timeline', es: 'Línea de tiempo' },
-    changes: { en: 'Changed terms', es: 'Cambios de condiciones' },
+    unacknowledged: { en: 'Not acknowledged by the driver', es: 'Sin confirmar por el conductor' },
+    acknowledged: {
+      en: 'Acknowledged by the driver: %{time}',
+      es: 'Confirmado por el conductor: %{time}',
+    },
     shown: { en: 'The phone’s clock said: %{time}', es: 'El reloj del teléfono decía: %{time}' },
+    late: { en: 'Came after the cancellation', es: 'Llegó tras la cancelación' },
     doubtful: { en: 'Doubtful time', es: 'Hora dudosa' },
     received: { en: 'Received: %{time}', es: 'Recibido: %{time}' },
   },

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { t } from '../../../content/index.js';
 import { waitAtMost } from '../../kernel/timing.js';
 import { isOfTrip } from '../trips/entryTypes.js';
+import { selectCancelledMeanwhile } from '../trips/selectors.js';
 import { isSimulated, selectTrackedTrip } from './selectors.js';
 import { accessRead } from './slice.js';
 
@@ -43,7 +44,9 @@ export function followTrips(session, logbook) {
   function settleWarning() {
     hasWarned = false;
     const wasRefused = outbox.entries().some(isOfTrip);
-    if (wasRefused && !device.appState.isActive()) warn('refusedProof');
+    const wasCancelled = selectCancelledMeanwhile(store.getState()).length > 0;
+    const trouble = (wasRefused && 'refusedProof') || (wasCancelled && 'cancelledProof');
+    if (trouble && !device.appState.isActive()) warn(trouble);
     else needs.notifier.dismiss(UNSENT_PROOF);
   }
 
