@@ -38,6 +38,8 @@ export const trips = pgTable(
     cancelReason: text(),
     cancelNote: text(),
     cancelledBy: text(),
+    // The sign-in that cancelled, since the driver's other phone may not know.
+    cancelledFrom: uuid(),
     deliveredBy: text(),
     // Since when an agent has had to decide: on work after a cancellation, or terms after a delivery.
     unsettledSince: instant(),

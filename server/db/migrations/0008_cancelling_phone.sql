@@ -1,0 +1,1 @@
+ALTER TABLE "trips" ADD COLUMN "cancelled_from" uuid;
