@@ -40,6 +40,7 @@ async function startTracking(name) {
 async function drive(fixes) {
   for (const fix of fixes) {
     clock = fix.time;
+    await server.setClock(clock);
     await sense(fix);
   }
 }
@@ -48,6 +49,7 @@ afterEach(async () => {
   await core.stop();
   link.stop();
   core = clock = null;
+  await server.setClock(Date.now());
   resetHardware();
   await AsyncStorage.clear();
 });

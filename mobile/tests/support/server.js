@@ -5,12 +5,16 @@ import { UNOPTIMISED_WASM } from '../../../scripts/lib/nodeOptions';
 import { createClient, signIn } from '../../../tests/support/client';
 import { fixturesFor } from '../../../tests/support/fixtures';
 
-/** One real server for the tests of a file: `{url, make, signIn(name), setSwitches(switches)}`. */
+/** One real server for the tests of a file: `{url, make, signIn, setSwitches, setClock}`. */
 export function serverForThisFile() {
   let child;
   const server = {
     signIn: (name) => signIn(server.url, `test:${name}`),
     setSwitches: (switches) => createClient(server.url).ok.post('/stand-in/switches', switches),
+    setClock(time) {
+      child.send(time);
+      return once(child, 'message');
+    },
   };
 
   beforeAll(async () => {

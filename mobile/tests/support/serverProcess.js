@@ -3,4 +3,8 @@ import { startServer } from '../../../tests/support/server.js';
 
 const server = await startServer();
 process.on('disconnect', () => server.stop().then(() => process.exit(0)));
+process.on('message', (time) => {
+  server.clock.set(time);
+  process.send(time);
+});
 process.send(server.url);

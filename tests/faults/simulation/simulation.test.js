@@ -5,9 +5,9 @@ import { seedsFrom, simulate } from './simulate.js';
 
 const hasViolations = ({ violations }) => violations.length > 0;
 
-test('nothing is lost, doubled, stuck or leaked in a quick set of seeds', async () => {
-  // Seeds 2 and 5 restart the server.
-  const results = await simulate(seedsFrom(1, 5));
+test('nothing is lost, doubled, stuck, leaked or untrue in a quick set of seeds', async () => {
+  // Seeds 10 and 12 restart the server.
+  const results = await simulate(seedsFrom(8, 5));
   assert.deepEqual(results.filter(hasViolations), []);
   for (const kind of ['delivered', 'cancelled', 'photos', 'pings', 'messages']) {
     assert.ok(
@@ -21,6 +21,8 @@ test('nothing is lost, doubled, stuck or leaked in a quick set of seeds', async 
 for (const [mutant, finding] of [
   ['no-deduplication', /^doubled: message/],
   ['show-before-save', /^lost: /],
+  ['trust-the-clock', /^untrue: /],
+  ['every-phone-tracks', /^wrong phone: /],
 ]) {
   test(`the simulation catches ${mutant}`, runsOnce, async () => {
     const isCaught = ({ violations }) => violations.some((violation) => finding.test(violation));
