@@ -4,6 +4,7 @@ export const DEFAULT_REGION = {
   currency: 'COP',
   trailerPlatePattern: '^[RS]\\d{5}$',
   supportPhone: null,
+  defaultTerms: { paymentDays: null, freeWaitingHours: null, waitingRatePerHour: null },
 };
 
 const clocks = new Map();

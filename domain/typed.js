@@ -49,7 +49,7 @@ export function readNationalId(value) {
 const NUMBER = /^(\d+|[1-9]\d{0,2}(?:[.,' ]\d{3})+)(?:([.,])(\d{1,2}))?$/;
 
 /** `1.234,5` or `1,234.5` as the decimal string `1234.50`. `unit` matches what may stand around it. */
-function readDecimal(value, unit) {
+export function readDecimal(value, unit) {
   // A JSON number has no thousands separator, so 10.125 must not be read as 10125.
   if (typeof value === 'number' && /\.\d{3}/.test(String(value))) return null;
   const match = NUMBER.exec(readSymbols(value).replace(unit, '').trim());
@@ -71,11 +71,6 @@ export function readKilometres(value) {
   if (typeof value === 'number') return value;
   const decimal = readDecimal(value, /kms?\.?$/i);
   return decimal === null ? null : Number(decimal);
-}
-
-/** Money as a decimal string. Another currency's code is not dropped, so it is an error. */
-export function readAmount(value, region) {
-  return readDecimal(value, new RegExp(`\\$|${region.currency}|pesos|m/cte\\.?`, 'gi'));
 }
 
 /** Degrees have no thousands, so a comma is a decimal mark. */

@@ -1,3 +1,4 @@
+import { Offer } from './offers.js';
 import { flag, integer, listOf, oneOf, shape, text } from './shapes.js';
 
 export const Health = shape({
@@ -11,6 +12,7 @@ export const Config = shape({
   currency: text,
   trailerPlatePattern: text,
   supportPhone: text.nullable(),
+  defaultTerms: Offer.pick({ paymentDays: true, freeWaitingHours: true, waitingRatePerHour: true }),
   testSignIn: flag,
   googleClientId: text.nullable(),
   minAppVersion: text.nullable(),

@@ -1,7 +1,7 @@
 import { rowsSeenWith } from '../terms/access.js';
 import { decimal, flag, instant, integer, number, oneOf, shape, text } from './shapes.js';
 
-const TYPES = { text, integer, number, decimal, instant, flag };
+const TYPES = { text, integer, number, decimal, instant, flag, serial: integer };
 
 /** An offer's terms as fields. Those that `least` does not give, and `most` does, may be absent. */
 export function termFields(least, most = least, table) {

@@ -1,7 +1,6 @@
-import { TERMS } from '../terms/table.js';
+import { AMOUNTS, TERMS } from '../terms/table.js';
 
 const TYPED_TERMS = Object.keys(TERMS).filter((name) => !TERMS[name].isDerived);
-const AMOUNTS = TYPED_TERMS.filter((name) => TERMS[name].type === 'decimal');
 
 /** The terms of the origin, and those of the destination. */
 export const PLACES = ['origin', 'dest'].map((end) =>
@@ -12,6 +11,8 @@ export const PLACES = ['origin', 'dest'].map((end) =>
 export const OFFER_MERGING = {
   together: [
     ...PLACES.map((place) => [...place, 'distanceKm']),
+    [...PLACES[0], 'pickupSite'],
+    [...PLACES[1], 'deliverySite'],
     ...AMOUNTS.map((amount) => [amount, 'currency']),
   ],
   premises: ['serviceId'],

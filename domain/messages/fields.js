@@ -83,6 +83,26 @@ export const fieldMessages = {
     en: 'Enter an amount above zero, of 12 digits at most, such as 2,500,000',
     es: 'Escribe un valor mayor que cero, de máximo 12 dígitos, como 2.500.000',
   },
+  amount_or_zero_invalid: {
+    en: 'Enter an amount of 12 digits at most, such as 60,000',
+    es: 'Escribe un valor de máximo 12 dígitos, como 60.000',
+  },
+  amount_other_currency: {
+    en: 'This amount names another currency than the offer’s',
+    es: 'Este valor está en una moneda distinta a la de la oferta',
+  },
+  advance_over_pay: {
+    en: 'The advance cannot be more than the pay',
+    es: 'El anticipo no puede ser mayor que el pago',
+  },
+  days_invalid: {
+    en: 'Enter whole business days, from 0 to 365',
+    es: 'Escribe días hábiles completos, de 0 a 365',
+  },
+  hours_invalid: {
+    en: 'Enter hours from 0 to 240, such as 4 or 1.5',
+    es: 'Escribe las horas, de 0 a 240, como 4 o 1,5',
+  },
   currency_invalid: {
     en: 'Use a three-letter code, such as COP',
     es: 'Usa un código de tres letras, como COP',

@@ -17,6 +17,14 @@ export const roadMessages = {
     en: 'Enter both the latitude and the longitude, or neither',
     es: 'Escribe la latitud y la longitud, o ninguna de las dos',
   },
+  site_far: {
+    en: 'This point is %{km} km from %{town}. Check it',
+    es: 'Este punto queda a %{km} km de %{town}. Revísalo',
+  },
+  site_too_far: {
+    en: 'This point is %{km} km from %{town}, so the driver is not sent to it. Check its order and its signs',
+    es: 'Este punto queda a %{km} km de %{town}, así que no se usará para guiar al conductor. Revisa el orden y los signos',
+  },
   no_road: { en: 'No road reaches %{town}', es: 'No hay carretera hasta %{town}' },
   distance_no_road: {
     en: 'No road joins these two places. Check the towns, or enter the distance',

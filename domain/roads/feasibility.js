@@ -10,8 +10,8 @@ const UNDER_STRAIGHT = { share: 0.9, km: 15 };
 const FASTEST_SHARE = { listed: 0.6, estimated: 0.45, no_road: 0.4 };
 const LOADING_MINUTES = 60;
 const USUAL_SHARE_OF_ROAD = { least: 2 / 3, most: 1.5 };
-const BREAK = { afterMinutes: 240, minutes: 30 };
-const SLEEP = { afterMinutes: 600, minutes: 480 };
+export const BREAK = { afterMinutes: 240, minutes: 30 };
+export const SLEEP = { afterMinutes: 600, minutes: 480 };
 
 /** How long a drive takes one driver, with a break every four hours and a sleep every ten. */
 export function withRests(drivingMinutes) {

@@ -1,6 +1,8 @@
 import { identityOf, locate, townOf } from '../atlas/places.js';
 import { townsNamed } from '../atlas/search.js';
 import { destinationOf, originOf } from '../distance.js';
+import { siteDoubts } from '../stops.js';
+import { lapsedBy } from '../terms/lapsing.js';
 import { doubts, drivingMinutesFor, impossibilities } from './feasibility.js';
 import { roadBetween } from './road.js';
 import { toTenths } from './unmapped.js';
@@ -87,6 +89,7 @@ export function editTerms(before, edits) {
   const kept = ends.map((end) => asTerms(end, keptOf(before, edits, end)));
   const { terms, problems } = withPlaces(Object.assign({}, before, ...kept, edits), ends);
   if (problems) return { problems };
+  Object.assign(terms, lapsedBy(edits, before, terms));
 
   const hasChanged = (name) => terms[name] !== before[name];
   if (hasChanged('distanceKm')) return withDistance(terms);
@@ -100,7 +103,7 @@ export function editTerms(before, edits) {
 export const distanceByRoad = (terms) =>
   (terms.isDistanceApproximate && roadOf(terms).distanceKm) || terms.distanceKm;
 
-export const warningsOf = (terms) => doubts(terms, roadOf(terms));
+export const warningsOf = (terms) => ({ ...doubts(terms, roadOf(terms)), ...siteDoubts(terms) });
 
 /** `{drivingMinutes, line}` of an offer, stretched to an entered distance. Null without a road. */
 export function roadOfOffer(terms) {

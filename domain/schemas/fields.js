@@ -4,7 +4,6 @@ import { LIMITS } from '../limits.js';
 import { regionDate } from '../region.js';
 import {
   isStorableText,
-  readAmount,
   readDate,
   readDegrees,
   readKilometres,
@@ -51,6 +50,11 @@ export const line = text(readLine, LIMITS.lineCharacters, 'line_too_long');
 
 export const note = text(readNote, LIMITS.noteCharacters, 'note_too_long');
 
+export const reference = z.preprocess(
+  (value) => (Number.isSafeInteger(value) ? String(value) : value),
+  line,
+);
+
 export const choice = (values) => z.enum(values, says('choice_invalid', 'choice_required'));
 
 // Lower case, as the database gives ids back, so that they compare as text.
@@ -79,13 +83,6 @@ export const kilometres = typed(readKilometres, 'distance_invalid').refine(
   (distance) => distance >= 0.1 && distance <= 20_000,
   'distance_invalid',
 );
-
-/** Money above zero, as a decimal string. */
-export const amount = (region) =>
-  typed((value) => readAmount(value, region), 'amount_invalid').refine(
-    (decimal) => Number(decimal) > 0 && Number(decimal) < 1e12,
-    'amount_invalid',
-  );
 
 const degrees = (most, message) =>
   typed(readDegrees, message).refine((angle) => Math.abs(angle) <= most, message);

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
-import { TERMS } from '../terms/table.js';
+import { AMOUNTS, TERMS } from '../terms/table.js';
 import { readDate, readSymbols } from '../typed.js';
 import { BODY_TYPES, OFFER_SORTS, SORTS_BY_POSITION } from '../vocabulary.js';
 import * as fields from './fields.js';
@@ -23,6 +23,7 @@ import {
   typed,
   version,
 } from './fields.js';
+import * as pay from './pay.js';
 import { phoneNumber } from './phone.js';
 
 const WALL_TIME = /^(.+?)(?:T|,? )([01]?\d|2[0-3]):([0-5]\d)(?::00)?$/;
@@ -41,7 +42,7 @@ export function readRegionTime(value, region) {
 export const regionTime = (region) =>
   typed((value) => readRegionTime(value, region), 'time_invalid');
 
-const BUILDERS = { ...fields, phoneNumber, regionTime };
+const BUILDERS = { ...fields, ...pay, phoneNumber, regionTime };
 
 const eachTerm = (table, toField) =>
   Object.fromEntries(
@@ -56,8 +57,17 @@ const isLeftEmpty = (value, { parts }) =>
 
 const mayBeLeftOut = ({ isOptional, isFilledIn }) => isOptional || isFilledIn;
 
+const wholePoint = [
+  ['lat', 'lng'],
+  ['lng', 'lat'],
+].map(([part, other]) =>
+  across([part, other], (site) => site[part] !== null || site[other] === null, 'point_incomplete'),
+);
+
 function sentTerm(term, region) {
-  const field = term.parts ? record(termFields(region, term.parts)) : term.schema(BUILDERS, region);
+  const field = term.parts
+    ? record(termFields(region, term.parts)).check(...wholePoint)
+    : term.schema(BUILDERS, region);
   if (!mayBeLeftOut(term)) return field;
   return z.preprocess((value) => (isLeftEmpty(value, term) ? null : value), field.nullable());
 }
@@ -66,15 +76,30 @@ function sentTerm(term, region) {
 export const termFields = (region, table = TERMS) =>
   eachTerm(table, (term) => {
     const field = sentTerm(term, region);
+    if (term.defaultIn && term.type === 'decimal') return field.optional();
     if (term.defaultIn) return field.default(term.defaultIn(region));
     return mayBeLeftOut(term) ? field.default(null) : field;
   });
+
+// An amount's default waits until the currency has been read.
+const withDefaultAmounts = (region) =>
+  z.overwrite((offer) => {
+    const leftOut = AMOUNTS.filter((name) => offer[name] === undefined);
+    const defaultOf = (name) => [name, TERMS[name].defaultIn?.(region, offer.currency)];
+    return { ...offer, ...Object.fromEntries(leftOut.map(defaultOf)) };
+  });
+
+const isAdvanceWithinPay = (offer) =>
+  !(parseFloat(offer.advanceAmount) > parseFloat(offer.payAmount));
 
 const notBeforePickup = (field, message) =>
   across([field, 'pickupFrom'], (offer) => offer[field] >= offer.pickupFrom, message);
 
 export function offerSchema({ region }) {
   return record({ id: id.optional(), ...termFields(region) }).check(
+    ...pay.inCurrency(AMOUNTS),
+    withDefaultAmounts(region),
+    across(['advanceAmount', 'payAmount'], isAdvanceWithinPay, 'advance_over_pay'),
     notBeforePickup('pickupTo', 'pickup_ends_before_start'),
     notBeforePickup('deliveryBy', 'delivery_before_pickup'),
   );
@@ -92,6 +117,10 @@ export function offerPatchSchema({ region }) {
     seen,
   }).partial();
 }
+
+/** Reads the amounts of an edit, once the currency of its offer is known. */
+export const editedAmountsSchema = ({ currency }) =>
+  z.looseObject({}).check(...pay.inCurrency(AMOUNTS, currency));
 
 const needsPosition = (field) =>
   across(

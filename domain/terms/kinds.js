@@ -1,5 +1,6 @@
 // What terms of one kind share:
-//   type    how the value is stored and sent: text, integer, number, decimal, instant, flag or object
+//   type    how the value is stored and sent: text, integer, number, decimal, instant, flag, object,
+//           or serial, which the database counts
 //   schema  how typed input is read. It is handed the builders, so the table loads without zod
 //   show    the value in words, given a `createFormat` and the offer that holds it
 //   unit    what a form puts after the label, given the offer
@@ -11,6 +12,9 @@ import { groupPhone } from '../text/digits.js';
 export const LINE = { type: 'text', schema: (fields) => fields.line, show: (text) => text };
 
 export const NOTE = { ...LINE, schema: (fields) => fields.note, input: 'note' };
+
+/** A code, which a program or a spreadsheet may give as a number. */
+export const REFERENCE = { ...LINE, schema: (fields) => fields.reference };
 
 export const PHONE = {
   type: 'text',
@@ -30,9 +34,23 @@ export const oneOf = (choices, labels) => ({
 
 export const AMOUNT = {
   type: 'decimal',
-  schema: (fields, region) => fields.amount(region),
+  schema: (fields) => fields.amount,
   show: (amount, format, { currency }) => format.money(amount, currency),
   unit: ({ currency }) => currency,
+};
+
+export const AMOUNT_OR_ZERO = { ...AMOUNT, schema: (fields) => fields.amountOrZero };
+
+export const BUSINESS_DAYS = {
+  type: 'integer',
+  schema: (fields) => fields.days,
+  show: (days, format) => format.paymentDays(days),
+};
+
+export const HOURS = {
+  type: 'number',
+  schema: (fields) => fields.hours,
+  show: (hours, format) => `${format.number(hours, 2)} h`,
 };
 
 export const CURRENCY = {

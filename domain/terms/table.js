@@ -1,5 +1,7 @@
 import { BODY_TYPES, SHIPPER_TYPES } from '../vocabulary.js';
 import * as kinds from './kinds.js';
+import { PAY_TERMS } from './pay.js';
+import { siteTerm } from './sites.js';
 
 const PICKUP_MOVED = {
   en: 'The pickup point moved on the map',
@@ -10,28 +12,31 @@ const DELIVERY_MOVED = {
   es: 'El punto de entrega cambió en el mapa',
 };
 
+export const TERM_GROUPS = [
+  ...['route', 'times', 'cargo', 'pay', 'payment', 'shipper'],
+  ...['pickupSite', 'deliverySite', 'references'],
+];
+
 /**
  * An offer's terms, in the order in which a driver cares about them. Columns, schemas, replies,
  * forms, details and lists of changes all come from here. A row is a kind, and:
- *   group       its card in the console's form: route, times, cargo, pay or shipper
+ *   group       its card in the console's form, one of `TERM_GROUPS`
  *   seenWith    what a user needs to get it: the `offer`, its `service`, or an `activeService`
  *   label       its name beside a value; `formLabel` too, if an empty box needs a fuller one
- *   isOptional  it may be null; `defaultIn(region)` is what it takes when it is left out
+ *   isOptional  it may be null; `defaultIn(region, currency)` is what it takes when left out
  *   isFilledIn  it may be left out, and is then worked out; one that `isDerived` is never typed
  *   shownWith   the term that stands for it in a detail, where it has no row of its own
  *   changeNote  said in place of its two values, unless the term that it is shown with changed too
  *   parts       the rows of an `object`, which have its `group` and `seenWith` unless they say
  */
 export const TERMS = {
-  payAmount: { ...kinds.AMOUNT, group: 'pay', seenWith: 'offer', label: { en: 'Pay', es: 'Pago' } },
-  currency: {
-    ...kinds.CURRENCY,
-    group: 'pay',
+  number: {
+    type: 'serial',
     seenWith: 'offer',
-    label: { en: 'Currency', es: 'Moneda' },
-    shownWith: 'payAmount',
-    defaultIn: (region) => region.currency,
+    label: { en: 'Load number', es: 'Número de carga' },
+    isDerived: true,
   },
+  ...PAY_TERMS,
   originCity: {
     ...kinds.LINE,
     group: 'route',
@@ -109,6 +114,8 @@ export const TERMS = {
     isDerived: true,
     shownWith: 'distanceKm',
   },
+  pickupSite: siteTerm('pickupSite', { en: 'Pickup', es: 'cargue' }, PICKUP_MOVED),
+  deliverySite: siteTerm('deliverySite', { en: 'Delivery', es: 'entrega' }, DELIVERY_MOVED),
   pickupFrom: {
     ...kinds.TIME,
     group: 'times',
@@ -146,6 +153,13 @@ export const TERMS = {
     seenWith: 'offer',
     label: { en: 'Body type', es: 'Carrocería' },
   },
+  requiredTrailerType: {
+    ...kinds.LINE,
+    group: 'cargo',
+    seenWith: 'offer',
+    label: { en: 'Trailer type', es: 'Tipo de remolque' },
+    isOptional: true,
+  },
   cargoDescription: {
     ...kinds.NOTE,
     group: 'cargo',
@@ -172,4 +186,20 @@ export const TERMS = {
     seenWith: 'activeService',
     label: { en: 'Shipper phone', es: 'Teléfono del remitente' },
   },
+  customerReference: {
+    ...kinds.REFERENCE,
+    group: 'references',
+    seenWith: 'service',
+    label: { en: 'Customer reference', es: 'Referencia del cliente' },
+    isOptional: true,
+  },
+  manifestNumber: {
+    ...kinds.REFERENCE,
+    group: 'references',
+    seenWith: 'service',
+    label: { en: 'Manifest number', es: 'Número de manifiesto' },
+    isOptional: true,
+  },
 };
+
+export const AMOUNTS = Object.keys(TERMS).filter((name) => TERMS[name].type === 'decimal');

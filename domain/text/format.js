@@ -2,6 +2,7 @@ import { TERMS } from '../terms/table.js';
 import { groupNationalId, groupPhone } from './digits.js';
 import { LABELS } from './labels.js';
 import { numberFormats } from './numbers.js';
+import { texts } from './texts.js';
 import { timeFormats } from './times.js';
 import { translator } from './translate.js';
 
@@ -16,6 +17,7 @@ const WHEREABOUTS = {
  */
 export function createFormat({ language, region, now }) {
   const times = timeFormats({ language, region, now });
+  const t = translator(texts, language);
   return {
     language,
     ...numberFormats({ language, region }),
@@ -28,6 +30,9 @@ export function createFormat({ language, region, now }) {
     /** "12 km from Ibagué", for the atlas's `whereabouts`. */
     whereabouts: ({ town, km }) =>
       translator(WHEREABOUTS, language)(km > 1 ? 'from' : 'in', { town, km }),
+    paymentDays: (count) => t(count === 0 ? 'onDelivery' : 'afterDelivery', { count }),
+    /** "Load 10234". Null for a copy of an offer that a phone stored before it had a number. */
+    load: ({ number }) => (number ? t('load', { number }) : null),
     /** A value from a newer server than these words is shown as it came. */
     label: (group, value) => LABELS[group][value]?.[language] ?? value,
     term: (name) => TERMS[name].label[language],

@@ -1,5 +1,7 @@
 import path from 'node:path';
 import { DEFAULT_REGION } from '@freight/domain/region';
+import { days, hours } from '@freight/domain/schemas/pay';
+import { readAmount } from '@freight/domain/typedMoney';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { StartError } from './errors.js';
@@ -8,6 +10,7 @@ export const TEST_AGENT_EMAIL = 'agent@test.invalid';
 
 // Like the sample people's numbers, it is in a range that no Colombian network has.
 const DEMO_SUPPORT_PHONE = '+573995550100';
+export const DEMO_TERMS = { paymentDays: 5, freeWaitingHours: 4, waitingRatePerHour: '60000' };
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const DEFAULT_FOLDERS = { demo: 'data/demo', production: 'data/production' };
 const TEST_COMMANDS = ['demo', 'stand-in'];
@@ -30,6 +33,8 @@ const listOf = (item) =>
     .transform((text) => text.split(/[\s,;]+/).filter(Boolean))
     .pipe(z.array(item))
     .default([]);
+const term = (field, error) =>
+  z.string().refine(succeeds(field.parse), error).pipe(field).optional();
 const address = (protocol, error) => z.url({ protocol, error }).optional();
 
 const environment = z.object({
@@ -84,6 +89,9 @@ const environment = z.object({
     .regex(/^\d+(\.\d+){0,2}$/, 'must be a version, such as 1.4.0')
     .optional(),
   APP_UPDATE_URL: address(/^https?$/, 'must be an http or https address'),
+  PAYMENT_DAYS: term(days, 'must be whole business days, from 0 to 365'),
+  FREE_WAITING_HOURS: term(hours, 'must be hours, from 0 to 240'),
+  WAITING_RATE_PER_HOUR: z.string().optional(),
   SUPPORT_PHONE: z.string().optional(),
   SUPPORT_EMAIL: z.email('must be an email address').optional(),
 });
@@ -105,6 +113,17 @@ function readSupportPhone({ SUPPORT_PHONE, REGION_COUNTRY }) {
   const phone = parsePhoneNumberFromString(SUPPORT_PHONE, REGION_COUNTRY);
   if (!phone?.isPossible()) throw new StartError('SUPPORT_PHONE must be a phone number');
   return phone.number;
+}
+
+function readDefaultTerms(env, unset) {
+  const { WAITING_RATE_PER_HOUR: typedRate, REGION_CURRENCY: currency } = env;
+  const rate = typedRate && readAmount(typedRate, { currency });
+  if (rate === null) throw new StartError(`WAITING_RATE_PER_HOUR must be an amount in ${currency}`);
+  return {
+    paymentDays: env.PAYMENT_DAYS ?? unset.paymentDays,
+    freeWaitingHours: env.FREE_WAITING_HOURS ?? unset.freeWaitingHours,
+    waitingRatePerHour: rate ?? unset.waitingRatePerHour,
+  };
 }
 
 /** The settings of a command. Only the command can turn the test features on. */
@@ -155,6 +174,7 @@ export function readSettings(command, variables) {
       currency: env.REGION_CURRENCY,
       trailerPlatePattern: env.TRAILER_PLATE_PATTERN,
       supportPhone: readSupportPhone(env) ?? (isDemo ? DEMO_SUPPORT_PHONE : null),
+      defaultTerms: readDefaultTerms(env, isDemo ? DEMO_TERMS : DEFAULT_REGION.defaultTerms),
     },
   };
 }

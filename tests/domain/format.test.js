@@ -5,7 +5,8 @@ import { readPhone } from '@freight/domain/phone';
 import { DEFAULT_REGION as region } from '@freight/domain/region';
 import { createFormat } from '@freight/domain/text/format';
 import { LANGUAGES } from '@freight/domain/text/translate';
-import { readAmount, readNationalId, readWholeNumber } from '@freight/domain/typed';
+import { readNationalId, readWholeNumber } from '@freight/domain/typed';
+import { readAmount } from '@freight/domain/typedMoney';
 import fc from 'fast-check';
 
 const [english, spanish] = LANGUAGES.map((language) => createFormat({ language, region }));

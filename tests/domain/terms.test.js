@@ -9,7 +9,7 @@ import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { describeChange, describeDifferences, describeTerms } from '@freight/domain/terms/describe';
 import { fieldsOf, TERM_FIELDS } from '@freight/domain/terms/fields';
 import { AMOUNT, LINE, PHONE } from '@freight/domain/terms/kinds';
-import { TERMS } from '@freight/domain/terms/table';
+import { TERM_GROUPS, TERMS } from '@freight/domain/terms/table';
 import { createFormat } from '@freight/domain/text/format';
 import { LANGUAGES } from '@freight/domain/text/translate';
 
@@ -20,7 +20,7 @@ test('every term says who sees it and where, under names that no other has', () 
   const owners = new Map();
   for (const { name, seenWith, group, label, formLabel = label } of TERM_FIELDS) {
     assert.ok(['offer', 'service', 'activeService', 'agent'].includes(seenWith), name);
-    assert.ok(['route', 'times', 'cargo', 'pay', 'shipper'].includes(group), name);
+    assert.ok(TERM_GROUPS.includes(group), name);
     for (const text of LANGUAGES.flatMap((language) => [label[language], formLabel[language]])) {
       assert.equal(owners.get(foldText(text)) ?? name, name);
       owners.set(foldText(text), name);

@@ -6,9 +6,10 @@ import { DEFAULT_REGION } from '@freight/domain/region';
 import { note } from '@freight/domain/schemas/fields';
 import { readRegionTime } from '@freight/domain/schemas/offer';
 import * as typed from '@freight/domain/typed';
+import { readAmount } from '@freight/domain/typedMoney';
 import fc from 'fast-check';
 
-const READERS = { ...typed, readPhone, readRegionTime };
+const READERS = { ...typed, readAmount, readPhone, readRegionTime };
 const read = (name, value) => READERS[name](value, DEFAULT_REGION);
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 11, numRuns: 300 });
 

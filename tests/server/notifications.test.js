@@ -128,7 +128,7 @@ test('a notification or an offer that commits late is not skipped', needsPostgre
 });
 
 async function copyOfOffer(tx, id) {
-  const [{ insertedIn, payPerKm, ...row }] = await tx
+  const [{ insertedIn, number, payPerKm, ...row }] = await tx
     .select()
     .from(offers)
     .where(eq(offers.id, id));

@@ -20,7 +20,7 @@ test('there are 60 valid offers, and the sample driver can take the first', asyn
   const offers = await allOffers();
   assert.equal(offers.length, 60);
   for (const { id } of offers) {
-    const terms = termsOf(await loadOffer(server.context.db, id));
+    const { number, ...terms } = termsOf(await loadOffer(server.context.db, id));
     const typed = offerSchema(server.context).parse({ ...terms, distanceKm: null });
     assert.deepEqual(completeTerms(typed), { terms });
     assert.deepEqual(warningsOf(terms), {});

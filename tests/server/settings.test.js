@@ -56,5 +56,27 @@ test('settings are read as people type them', () => {
 test('the demo listens on loopback, in Colombia, unless told otherwise', () => {
   const { host, region } = readSettings('demo', {});
   assert.equal(host, '127.0.0.1');
-  assert.deepEqual(region, { ...DEFAULT_REGION, supportPhone: '+573995550100' });
+  assert.deepEqual(region, {
+    ...DEFAULT_REGION,
+    supportPhone: '+573995550100',
+    defaultTerms: { paymentDays: 5, freeWaitingHours: 4, waitingRatePerHour: '60000' },
+  });
+});
+
+test('production promises only the terms that its operator set', () => {
+  const termsWith = (typed) =>
+    readSettings('serve', { ...PRODUCTION, ...typed }).region.defaultTerms;
+  assert.deepEqual(Object.values(termsWith({})), [null, null, null]);
+  assert.deepEqual(
+    termsWith({
+      PAYMENT_DAYS: '0',
+      FREE_WAITING_HOURS: '1,5 h',
+      WAITING_RATE_PER_HOUR: '$ 60.000',
+    }),
+    { paymentDays: 0, freeWaitingHours: 1.5, waitingRatePerHour: '60000' },
+  );
+  const wrong = { PAYMENT_DAYS: '2.5', FREE_WAITING_HOURS: '-1', WAITING_RATE_PER_HOUR: '15 USD' };
+  for (const [name, value] of Object.entries(wrong)) {
+    assert.throws(() => termsWith({ [name]: value }), { message: new RegExp(`^${name} must.*$`) });
+  }
 });

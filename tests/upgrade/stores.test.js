@@ -58,6 +58,20 @@ test('the server still has every record that the release stored', async () => {
   }
 });
 
+test('stored offers and services get a number, and no term that nobody agreed to', async () => {
+  const numbers = new Map();
+  for (const id of Object.values(RELEASED.services)) {
+    const { offer } = await agent.ok.get(`/services/${id}`);
+    for (const copy of [offer, await agent.ok.get(`/offers/${offer.id}`)]) {
+      const { number, advanceAmount, paymentDays, freeWaitingHours, waitingRatePerHour } = copy;
+      assert.equal(number, offer.number);
+      assert.equal(advanceAmount ?? paymentDays ?? freeWaitingHours ?? waitingRatePerHour, null);
+    }
+    numbers.set(offer.id, offer.number);
+  }
+  assert.equal(new Set(numbers.values()).size, numbers.size);
+});
+
 test('stored offers have the road in place of a straight line, and are found by their towns', async () => {
   const { straightLine, roadDistance, withdrawn, longNames, namesakesWithoutDepartment } =
     RELEASED.offers;

@@ -130,6 +130,24 @@ legend {
   min-height: 36px;
 }
 
+.fold {
+  border-top: 1px solid var(--card-border);
+  summary {
+    margin-bottom: -12px;
+    padding: 12px 0;
+    font-weight: 500;
+    cursor: pointer;
+    overflow-wrap: anywhere;
+  }
+  summary span {
+    display: block;
+    font-weight: 400;
+  }
+  &[open] summary {
+    margin-bottom: 0;
+  }
+}
+
 .suggestions {
   position: absolute;
   z-index: 2;

@@ -62,6 +62,13 @@ export const offers = {
     pickupNearby: 'Pickup nearby',
     loaded: '%{distance} loaded',
     driving: '%{time} of driving, plus rest',
+    waiting: {
+      both: 'Waiting: %{free} free at each stop, then %{rate} an hour',
+      free: 'Waiting: %{free} free at each stop',
+      rate: 'Waiting: %{rate} an hour',
+    },
+    otherTrailer: 'This load asks for “%{wanted}”, and trailer %{plate} is “%{type}”.',
+    acceptAnyway: 'Accept anyway',
     emptyLabel: 'Empty to pickup',
     emptyNote: 'By road from where you are',
 
@@ -172,6 +179,13 @@ export const offers = {
     pickupNearby: 'Cargue cerca',
     loaded: '%{distance} con carga',
     driving: '%{time} de conducción, más descansos',
+    waiting: {
+      both: 'Espera: %{free} sin cobro en cada parada, luego %{rate} la hora',
+      free: 'Espera: %{free} sin cobro en cada parada',
+      rate: 'Espera: %{rate} la hora',
+    },
+    otherTrailer: 'Esta carga pide “%{wanted}” y el remolque %{plate} es “%{type}”.',
+    acceptAnyway: 'Aceptar de todos modos',
     emptyLabel: 'En vacío hasta el cargue',
     emptyNote: 'Por carretera desde donde estás',
 

@@ -1,3 +1,4 @@
+import { isOtherTrailerType } from '@freight/domain/trailerTypes';
 import { formatDateTime, formatWindow } from './format.js';
 import { t } from './index.js';
 
@@ -12,6 +13,14 @@ export const deliveryLine = (offer) =>
 
 export const platesOf = ({ vehicle, trailer }) =>
   [vehicle.plate, trailer?.plate].filter(Boolean).join(' + ');
+
+export const trailerWarning = (offer, trailer) =>
+  isOtherTrailerType(offer, trailer) &&
+  t('offers.otherTrailer', {
+    wanted: offer.requiredTrailerType,
+    plate: trailer.plate,
+    type: trailer.trailerType,
+  });
 
 /** One end of a search. */
 export const filterName = (town) =>

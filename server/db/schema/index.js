@@ -3,6 +3,7 @@ export * from './chat.js';
 export * from './diagnostics.js';
 export * from './fleet.js';
 export * from './limits.js';
+export * from './manifests.js';
 export * from './media.js';
 export * from './meta.js';
 export * from './notifications.js';

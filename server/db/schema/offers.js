@@ -9,6 +9,7 @@ import {
   numeric,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { insertedIn, instant, version } from './columns.js';
@@ -22,6 +23,8 @@ const COLUMN_TYPES = {
   instant,
   flag: boolean,
   object: jsonb,
+  // Five digits, so that a load's number is never taken for a year or a time of day.
+  serial: () => integer().generatedByDefaultAsIdentity({ startWith: 10_001 }),
 };
 
 function columnOf({ type, isOptional }) {
@@ -64,6 +67,8 @@ export const offers = pgTable(
     pickupTown: integer().notNull().default(0),
     pickupLegKm: doublePrecision().notNull().default(0),
     deliveryTown: integer().notNull().default(0),
+    // The shipper's name as it is compared, where the offer has a site that they may use again.
+    siteShipperKey: text(),
   },
   (table) => {
     // An offer that nobody took stays `open`. With `pickupTo` in each index, a search steps over
@@ -100,6 +105,10 @@ export const offers = pgTable(
         .on(table.id)
         .where(sql`${table.isDistanceApproximate} is null`),
       index('offers_needing_times').on(table.createdAt, table.id).where(needsNewTimes(table)),
+      uniqueIndex('offers_by_number').on(table.number),
+      index('sites_by_shipper')
+        .on(table.siteShipperKey, table.createdAt)
+        .where(sql`${table.siteShipperKey} is not null`),
       index('offers_by_age').on(table.createdAt, table.id),
       index('closed_offers_by_age')
         .on(table.status, table.createdAt, table.id)

@@ -49,6 +49,8 @@ export const trips = pgTable(
     turns: jsonb().notNull().default([]),
     // Raised by whatever can change the verdict on pings that are already stored.
     trackingVersion: version(),
+    // The arrival at the delivery as it was estimated when the loaded truck left.
+    departureEstimate: jsonb(),
 
     // Copies, since the offer can reopen with other terms and the owner can edit the truck.
     terms: jsonb().notNull(),

@@ -1,3 +1,4 @@
+import { isSame } from '@freight/domain/edits/merge';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../errors.js';
 
@@ -27,9 +28,11 @@ export async function transact({ db }, work, conflicts = {}) {
 export const lockRows = (tx, table, condition) =>
   tx.select().from(table).where(condition).orderBy(table.id).for('no key update');
 
-/** The entries of `values` that differ from `row`. */
+const asJson = (value) => (value instanceof Date ? value.toJSON() : value);
+
+/** The entries of `values` that differ from `row`, in which `jsonb` has reordered any keys. */
 export function differences(row, values) {
-  const differs = ([name, value]) => JSON.stringify(value) !== JSON.stringify(row[name]);
+  const differs = ([name, value]) => !isSame(asJson(value), asJson(row[name]));
   return Object.fromEntries(Object.entries(values).filter(differs));
 }
 

@@ -2,6 +2,7 @@ import { destinationOf, kmBetween, originOf } from '@freight/domain/distance';
 import { distanceByRoad } from '@freight/domain/roads/offerRoute';
 import { isNull, sql } from 'drizzle-orm';
 import { offers } from '../../db/schema/offers.js';
+import { presentOffer } from './present.js';
 import { placeColumns } from './records.js';
 
 const BATCH = 1000;
@@ -20,7 +21,7 @@ function placed(offer) {
 
 async function placeBatch(tx) {
   const rows = await tx
-    .select()
+    .select(presentOffer(offers))
     .from(offers)
     .where(isNull(offers.isDistanceApproximate))
     .orderBy(offers.id)

@@ -1,4 +1,5 @@
 import { identityOf } from '@freight/domain/atlas/places';
+import { foldText } from '@freight/domain/foldText';
 import { gatewaysOf } from '@freight/domain/roads/gateways';
 import { placeAt } from '@freight/domain/roads/offerRoute';
 import { eq } from 'drizzle-orm';
@@ -32,6 +33,9 @@ export function placeColumns(terms) {
   };
 }
 
+/** What "Aceros S.A.S." and "aceros sas" share. */
+export const shipperKey = (name) => foldText(name).replaceAll(' ', '');
+
 /** Complete terms as columns of `offers`. */
 export function termColumns(terms) {
   return {
@@ -40,5 +44,6 @@ export function termColumns(terms) {
     pickupTo: new Date(terms.pickupTo),
     deliveryBy: new Date(terms.deliveryBy),
     ...placeColumns(terms),
+    siteShipperKey: terms.pickupSite || terms.deliverySite ? shipperKey(terms.shipperName) : null,
   };
 }

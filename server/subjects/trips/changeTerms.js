@@ -30,7 +30,7 @@ export async function setTerms(held, terms, cause) {
     version: held.trip.version,
     occurredAt: new Date(held.context.now()),
     fields: Object.fromEntries(
-      names.map((name) => [name, { from: before[name], to: terms[name] }]),
+      names.map((name) => [name, { from: before[name] ?? null, to: terms[name] }]),
     ),
     cause,
     authorId: cause === 'delivery' ? null : held.user.id,

@@ -1,6 +1,6 @@
 import { editableInOffer, OFFER_MERGING } from '@freight/domain/edits/offer';
 import { editTerms } from '@freight/domain/roads/offerRoute';
-import { offerSchema } from '@freight/domain/schemas/offer';
+import { editedAmountsSchema, offerSchema } from '@freight/domain/schemas/offer';
 import { offers } from '../../db/schema/offers.js';
 import { differences, isEmpty, revise, transact } from '../../platform/database/transact.js';
 import { mergeOrRefuse } from '../../platform/edits.js';
@@ -21,10 +21,11 @@ async function mergeInto(tx, offer, { seen, mine }) {
 const oldestEditable = (offer) => (offer.status === 'taken' ? offer.version : offer.termsVersion);
 
 /** Changes an offer's terms, or withdraws it. On a taken offer, the new terms reach its trip. */
-export function editOffer(context, agent, id, { status, version, seen, ...mine }) {
+export function editOffer(context, agent, id, { status, version, seen, ...typed }) {
   return transact(context, async (tx, afterCommit) => {
     const offer = await lockOffer(tx, id);
     const before = termsOf(offer);
+    const mine = parseInput(editedAmountsSchema(offer), typed);
     const edits = seen ? await mergeInto(tx, offer, { seen, mine }) : mine;
     const { terms, problems } = editTerms(before, edits);
     if (problems) throw refusalOf(problems);

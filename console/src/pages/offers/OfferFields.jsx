@@ -1,8 +1,10 @@
+import { needsTrailer } from '@freight/domain/eligibility';
 import { TERM_FIELDS } from '@freight/domain/terms/fields';
-import { set } from 'react-hook-form';
+import { set, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
+import { Fold } from './folds/Fold';
 import { RoadFinding } from './RoadFinding';
 import { ROUTE_TERMS, RouteFields } from './RouteFields';
 import { TermField } from './TermField';
@@ -22,17 +24,32 @@ export function formValuesOf(offer, region) {
   return offer?.isDistanceApproximate ? { ...values, distanceKm: '' } : values;
 }
 
+function GroupFields({ group }) {
+  const [bodyType, trailerType] = useWatch({ name: ['requiredBodyType', 'requiredTrailerType'] });
+  const hidden =
+    needsTrailer(bodyType) || trailerType ? PLACED : [...PLACED, 'requiredTrailerType'];
+  const terms = TERM_FIELDS.filter((term) => term.group === group && !hidden.includes(term.name));
+  return (
+    <div className={`fields ${group}`}>
+      {terms.map((term) => (
+        <TermField key={term.name} term={term} />
+      ))}
+    </div>
+  );
+}
+
+const FoldedGroup = ({ group }) => (
+  <Fold group={group}>
+    <GroupFields group={group} />
+  </Fold>
+);
+
 function TermGroup({ group, children, after }) {
   const t = useTexts(texts);
-  const terms = TERM_FIELDS.filter((term) => term.group === group && !PLACED.includes(term.name));
   return (
     <Card title={t(`groups.${group}`)}>
       {children}
-      <div className={`fields ${group}`}>
-        {terms.map((term) => (
-          <TermField key={term.name} term={term} />
-        ))}
-      </div>
+      <GroupFields group={group} />
       {after}
     </Card>
   );
@@ -53,8 +70,13 @@ export function OfferFields() {
       </div>
       <div className="stack">
         <TermGroup group="cargo" />
-        <TermGroup group="pay" />
-        <TermGroup group="shipper" />
+        <TermGroup group="pay" after={<FoldedGroup group="payment" />} />
+        <TermGroup
+          group="shipper"
+          after={['references', 'pickupSite', 'deliverySite'].map((group) => (
+            <FoldedGroup key={group} group={group} />
+          ))}
+        />
       </div>
     </div>
   );

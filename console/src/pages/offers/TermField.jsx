@@ -1,4 +1,4 @@
-import { readAmount } from '@freight/domain/typed';
+import { readAmount } from '@freight/domain/typedMoney';
 import { useWatch } from 'react-hook-form';
 import { SelectField, TextField } from '../../components/Form';
 import { useConsole } from '../../hooks/useConsole';
@@ -26,9 +26,9 @@ export function useTermLabel({ label, formLabel = label, unit }) {
 
 // The amount is read back in groups, where a zero too many or too few is easy to see.
 function AmountField({ hint, ...props }) {
-  const { region, format } = useConsole();
+  const { format } = useConsole();
   const [typed, currency] = useWatch({ name: [props.name, 'currency'] });
-  const amount = readAmount(typed, region);
+  const amount = readAmount(typed, { currency });
   return <TextField {...props} hint={amount ? format.money(amount, currency) : hint} />;
 }
 

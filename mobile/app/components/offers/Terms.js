@@ -12,18 +12,19 @@ import { currentFormat, formatMoney } from '../../content/format';
 import { deliveryLine, pickupLine } from '../../content/terms';
 import { Text } from '../../design-system';
 import { DetailRow, RowsCard } from '../base';
+import { PAYMENT_TERMS, PaymentTerms } from './PaymentTerms';
 import { formatPayPerKm } from './RouteAndPay';
 import { Stops } from './Stops';
 
 // The terms that a detail screen gives a place of their own. Any other gets a row in `CargoCard`.
 const PLACED = [
-  ...['payAmount', 'distanceKm'],
+  ...['payAmount', 'distanceKm', ...PAYMENT_TERMS],
   ...['originCity', 'destCity', 'pickupFrom', 'pickupTo', 'deliveryBy'],
   ...['cargoType', 'weightKg', 'cargoDescription'],
   ...['shipperName', 'shipperType', 'shipperPhone'],
 ];
 
-const GROUP_ICONS = { route: MapPin, times: Clock, cargo: Truck, pay: Banknote, shipper: Building };
+const GROUP_ICONS = { route: MapPin, times: Clock, cargo: Truck, pay: Banknote };
 
 export function Pay({ offer }) {
   return (
@@ -40,6 +41,7 @@ export function Pay({ offer }) {
           {t('offers.driving', { time: currentFormat().drivingTime(offer.road.drivingMinutes) })}
         </Text>
       )}
+      <PaymentTerms offer={offer} />
     </View>
   );
 }
@@ -61,7 +63,7 @@ export function CargoCard({ offer, children }) {
         note={offer.cargoDescription}
       />
       {describeTerms(offer, format, { except: PLACED }).map(({ name, group, label, text }) => (
-        <DetailRow key={name} icon={GROUP_ICONS[group]} label={label} value={text} />
+        <DetailRow key={name} icon={GROUP_ICONS[group] ?? Building} label={label} value={text} />
       ))}
       <DetailRow
         icon={offer.shipperType === 'company' ? Building : UserRound}

@@ -5,8 +5,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatWeight } from '../../content/format';
+import { trailerWarning } from '../../content/terms';
 import { colors, Icon, radius, space, Text, tones } from '../../design-system';
 import { Button, Fact, OptionList, Section } from '../base';
+import { Notice } from '../feedback';
 
 const SHOWN_AT_FIRST = 5;
 
@@ -79,10 +81,11 @@ function Choice({ title, options, ...list }) {
 }
 
 /** The vehicles and trailers to choose from, then the others, each with its reason. */
-export function VehicleChoice({ choice, userId }) {
+export function VehicleChoice({ offer, choice, userId }) {
   const vehicles = choice.choices.map((each) => vehicleOption(each, userId));
   const trailers = choice.trailerChoices.map(trailerOption);
   const unusable = [...vehicles, ...trailers].filter((option) => option.refusal);
+  const warning = trailerWarning(offer, choice.trailer);
   return (
     <>
       <Choice
@@ -97,6 +100,7 @@ export function VehicleChoice({ choice, userId }) {
         value={choice.trailer?.id}
         onChange={choice.chooseTrailer}
       />
+      {warning && <Notice tone="warning" icon={Container} title={warning} />}
       <Group title={t('offers.unusable')} options={unusable}>
         {(shown) => (
           <View style={styles.list}>

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { currentFormat, formatMoney } from '../../content/format';
-import { pickupLine, platesOf, routeName } from '../../content/terms';
+import { pickupLine, platesOf, routeName, trailerWarning } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { messageFor, useAction } from '../useAction';
 import { useCommands } from '../useCore';
@@ -18,15 +18,18 @@ import { useUpdate } from '../useUpdate';
 const TOLD_ELSEWHERE = ['no_answer', 'session_closed'];
 
 function askToAccept(offer, choice) {
+  const warning = trailerWarning(offer, choice.trailer);
   return confirm({
     icon: Handshake,
+    ...(warning && { icon: CircleAlert, tone: 'warning' }),
     title: t('offers.acceptQuestion'),
     message: [
       `${routeName(offer)} · ${formatMoney(offer.payAmount, offer.currency)}`,
       pickupLine(offer),
       t('offers.withVehicle', { plates: platesOf(choice) }),
+      ...(warning ? ['', warning] : []),
     ].join('\n'),
-    confirmLabel: t('offers.acceptConfirm'),
+    confirmLabel: t(warning ? 'offers.acceptAnyway' : 'offers.acceptConfirm'),
     cancelLabel: t('offers.notNow'),
   });
 }

@@ -28,10 +28,10 @@ import { selectEmptyKm } from '../../services/features/offers/slice';
 import { selectLoad } from '../../services/kernel/sync/slice';
 import { selectActiveTrips } from '../../services/features/trips/selectors';
 
-function Vehicles({ choice }) {
+function Vehicles({ offer, choice }) {
   const userId = useUserId();
   const { isKnown, load } = choice;
-  if (isKnown) return <VehicleChoice choice={choice} userId={userId} />;
+  if (isKnown) return <VehicleChoice offer={offer} choice={choice} userId={userId} />;
   return load.error ? <ErrorState onRetry={load.refresh} /> : <SkeletonCards count={1} />;
 }
 
@@ -115,7 +115,7 @@ function OfferDetail({ offer, navigation }) {
 
   return (
     <Screen
-      title={t('offers.title')}
+      title={currentFormat().load(offer) ?? t('offers.title')}
       subtitle={routeName(offer)}
       offlineText={t('offers.acceptOffline')}
       footer={footer()}
@@ -148,7 +148,7 @@ function OfferDetail({ offer, navigation }) {
           style={styles.vehicles}
           onLayout={({ nativeEvent }) => (vehiclesTop.current = nativeEvent.layout.y)}
         >
-          <Vehicles choice={choice} />
+          <Vehicles offer={offer} choice={choice} />
         </View>
       )}
     </Screen>

@@ -1,0 +1,68 @@
+// A service's two stops, `pickup` and `delivery`.
+import { kmBetween } from './distance.js';
+
+/** The terms of each stop. Those of its town begin with `end`. */
+export const STOPS = {
+  pickup: { end: 'origin', site: 'pickupSite', dueBy: 'pickupTo' },
+  delivery: { end: 'dest', site: 'deliverySite', dueBy: 'deliveryBy' },
+};
+
+// The oil fields of Puerto Gaitán are nearly this far from their town.
+const FURTHEST_SITE_KM = 150;
+const USUAL_SITE_KM = 40;
+
+export const townPointOf = (offer, kind) => ({
+  lat: offer[`${STOPS[kind].end}Lat`],
+  lng: offer[`${STOPS[kind].end}Lng`],
+});
+
+function kmFromTown(offer, kind) {
+  const site = offer[STOPS[kind].site];
+  return site?.lat == null || site.lng == null ? NaN : kmBetween(site, townPointOf(offer, kind));
+}
+
+/**
+ * `{kind, town, department, site, point, isExact, dueBy}`. The point is the site's, unless it has
+ * none or one that cannot be in its town, as when a minus sign was dropped.
+ */
+export function stopFor(offer, kind) {
+  const { end, dueBy } = STOPS[kind];
+  const site = offer[STOPS[kind].site] ?? null;
+  const isExact = kmFromTown(offer, kind) <= FURTHEST_SITE_KM;
+  return {
+    kind,
+    town: offer[`${end}City`],
+    department: offer[`${end}Department`],
+    site,
+    point: isExact ? { lat: site.lat, lng: site.lng } : townPointOf(offer, kind),
+    isExact,
+    dueBy: offer[dueBy],
+  };
+}
+
+/** Warnings, by field, of sites whose points are far from their towns. */
+export function siteDoubts(offer) {
+  const found = {};
+  for (const [kind, { site }] of Object.entries(STOPS)) {
+    const km = Math.round(kmFromTown(offer, kind));
+    const { town, isExact } = stopFor(offer, kind);
+    const code = isExact ? 'site_far' : 'site_too_far';
+    if (km > USUAL_SITE_KM) found[`${site}.lat`] = { code, km, town };
+  }
+  return found;
+}
+
+/** Whether a site can still be right after its stop's town has changed, as from Bogotá to Funza. */
+export const isSameArea = (before, after, kind) =>
+  kmBetween(townPointOf(before, kind), townPointOf(after, kind)) <= USUAL_SITE_KM;
+
+const NEXT_STOP = {
+  assigned: 'pickup',
+  en_route_pickup: 'pickup',
+  loading: 'delivery',
+  in_transit: 'delivery',
+};
+
+/** The stop that a service has yet to reach, or null once it has ended. */
+export const nextStop = ({ status, offer }) =>
+  NEXT_STOP[status] ? stopFor(offer, NEXT_STOP[status]) : null;
