@@ -114,7 +114,7 @@ test('after the owner cancels, only work that shows loading holds the offer, eac
   assert.equal(await offerStatus(service), 'withdrawn');
 });
 
-test('a driver who cancelled cannot keep the load off the board', async () => {
+test('after a driver’s own cancellation, only their other phone can report loading', async () => {
   const driver = await make.driverWithTruck();
   const service = await make.service(driver, 'en_route_pickup');
   await driver.ok.post(`/services/${service.id}/cancel`, make.cancelInput());
@@ -122,4 +122,8 @@ test('a driver who cancelled cannot keep the load off the board', async () => {
   await assertRefused(step, 409, 'service_cancelled');
   await make.addPhoto(driver, service, 'loading');
   assert.equal(await offerStatus(service), 'open');
+
+  await driver.signInAgain();
+  await tapOffline(driver, service, ['loading']).send();
+  assert.equal(await offerStatus(service), 'taken');
 });

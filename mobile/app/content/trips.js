@@ -69,7 +69,7 @@ export const trips = {
       ask: 'Ask support',
     },
     keptAnyway:
-      'Your steps and photos came after that. They are kept with their times, and operations sees them.',
+      'Your steps and photos reached us after that. They are kept with their times, and operations sees them.',
     unsettled: {
       chip: 'Being settled',
       ask: 'Ask what to do with the load',

@@ -23,6 +23,7 @@ function cancel(context, user, serviceId, { asAgent, ...request }) {
 
     await enterStatus(held, await recordEvent(held, service, tap), {
       cancelledBy,
+      cancelledFrom: user.sessionId,
       cancelReason: request.reason,
       cancelNote: request.note,
       // A batch of pings that is being stored now was judged without it.

@@ -46,10 +46,14 @@ export async function releaseOffer(held, { reopen, ...request }) {
   return held.reviseOffer(claims > 0 ? {} : reopening, terms);
 }
 
+/** Whether the trip was ended by someone else, or cancelled on another of the driver's phones. */
+export const wasEndedElsewhere = ({ trip, user }) =>
+  wasEndedByOthers(trip) || ![null, user.sessionId].includes(trip.cancelledFrom);
+
 /** If a step or photo that came after a cancellation shows loading, the load waits for an agent. */
 export async function holdIfLoaded(held, work) {
   const { trip, offer, context } = held;
-  if (trip.status !== 'cancelled' || !wasEndedByOthers(trip) || !showsLoading(work)) return;
+  if (trip.status !== 'cancelled' || !wasEndedElsewhere(held) || !showsLoading(work)) return;
   if (offer.status === 'open') await held.reviseOffer({ status: 'taken' });
   if (trip.unsettledSince) return;
   await held.reviseTrip({ unsettledSince: new Date(context.now()) });

@@ -1,15 +1,9 @@
-import {
-  isActive,
-  isStepTaken,
-  lateStepRefusal,
-  stepRefusal,
-  wasEndedByOthers,
-} from '@freight/domain/tripFlow';
+import { isActive, isStepTaken, lateStepRefusal, stepRefusal } from '@freight/domain/tripFlow';
 import { tripEvents } from '../../db/schema/trips.js';
 import { Refusal } from '../../platform/errors.js';
 import { refuseIf, requireDriver } from './access.js';
 import { restoreTermsAt } from './changeTerms.js';
-import { holdIfLoaded } from './offerOfTrip.js';
+import { holdIfLoaded, wasEndedElsewhere } from './offerOfTrip.js';
 import { onTrip } from './onTrip.js';
 import { arrivingTap, timeEvent } from './times.js';
 import { turnOfStep } from './tracker.js';
@@ -43,15 +37,15 @@ export const enterStatus = ({ user, trip, reviseTrip }, { status, at, receivedAt
   });
 
 /**
- * A step that comes after others ended the trip is kept, and changes no state. Refusing it would
- * have the phone set aside the steps behind it, and hide where the load is.
+ * A step that comes after the trip was ended elsewhere is kept, and changes no state. Refusing it
+ * would have the phone set aside the steps behind it, and hide where the load is.
  */
 export function advanceTrip(context, user, serviceId, step) {
   async function advance(held, service) {
     const { status, lastChangeId } = step;
     const trip = requireDriver(user, held.trip);
     if (hasEvent(service, step) || isStepTaken(service, status)) return;
-    const isLate = wasEndedByOthers(trip);
+    const isLate = wasEndedElsewhere(held);
     refuseIf(isLate ? lateStepRefusal(service, status) : stepRefusal(service, status));
 
     const event = await recordEvent(held, service, step);

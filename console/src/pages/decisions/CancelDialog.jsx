@@ -9,7 +9,7 @@ import { useDecision } from './useDecision';
 export function CancelDialog(props) {
   const t = useTexts(texts);
   const { region } = useConsole();
-  const { service, onClose } = props;
+  const { service, row, onClose } = props;
   const serverForm = useDecision(props, { action: 'cancel', ...askingOfferFate(region) });
   return (
     <DecisionDialog
@@ -19,7 +19,7 @@ export function CancelDialog(props) {
       submitKind="danger"
     >
       <p>{t('cancel.warning')}</p>
-      <OfferFate offer={service.offer} isLoaded={showsLoading(service)} />
+      <OfferFate offer={service.offer} rival={row.rival} isLoaded={showsLoading(service)} />
     </DecisionDialog>
   );
 }

@@ -18,7 +18,7 @@ export const askingOfferFate = (region, more) => ({
   toBody: ({ fate, ...values }) => ({ ...values, ...more, reopen: fate === 'reopen' }),
 });
 
-export function OfferFate({ offer, isLoaded }) {
+export function OfferFate({ offer, rival, isLoaded }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const hasPassed = Date.parse(offer.pickupTo) < useNow();
@@ -33,6 +33,9 @@ export function OfferFate({ offer, isLoaded }) {
           hasPassed && fate === 'reopen' ? t('fate.withNewTimes') : t(`fate.${fate}`)
         }
       />
+      {reopens && rival && (
+        <Notice tone="warning">{t('fate.claimed', { plate: rival.plate })}</Notice>
+      )}
       {reopens && isLoaded && <Notice tone="warning">{t('fate.loaded')}</Notice>}
       {reopens && hasPassed && (
         <>

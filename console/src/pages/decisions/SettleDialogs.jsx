@@ -20,7 +20,7 @@ const ASKING_ONLY_WHY = {
 export function KeepCancelledDialog(props) {
   const t = useTexts(texts);
   const { region } = useConsole();
-  const { service, offer, onClose } = props;
+  const { service, row, offer, onClose } = props;
   const isOfferWaiting = offer?.status === 'taken' && !offer.serviceId;
   const question = isOfferWaiting ? askingOfferFate(region, STAYS) : ASKING_ONLY_WHY;
   const serverForm = useDecision(props, { action: 'settle', ...question });
@@ -30,7 +30,7 @@ export function KeepCancelledDialog(props) {
       title={t('keep.question', { plate: service.vehicle.plate })}
       submitLabel={t('keep.action')}
     >
-      {isOfferWaiting && <OfferFate offer={offer} isLoaded />}
+      {isOfferWaiting && <OfferFate offer={offer} rival={row.rival} isLoaded />}
     </DecisionDialog>
   );
 }

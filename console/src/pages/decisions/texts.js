@@ -21,6 +21,10 @@ export const texts = {
     reopen: { en: 'Reopen it for other drivers', es: 'Reabrirla para otros conductores' },
     withNewTimes: { en: 'Reopen it with new times', es: 'Reabrirla con otros horarios' },
     withdraw: { en: 'Withdraw it', es: 'Retirarla' },
+    claimed: {
+      en: 'It stays off the board until the service of %{plate} is settled.',
+      es: 'Seguirá sin publicarse hasta que se resuelva el servicio de %{plate}.',
+    },
     loaded: {
       en: 'This truck had begun loading. Reopen the offer only if the load is back with the shipper.',
       es: 'Este camión ya había empezado a cargar. Reabre la oferta solo si la carga volvió al remitente.',

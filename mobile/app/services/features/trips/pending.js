@@ -1,7 +1,7 @@
 // What each queued entry will do to its trip, by the server's own rules.
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { changesMissedBy, termsBefore } from '@freight/domain/terms/changes';
-import { cancelRefusal, isStepTaken, nextStatus, wasEndedByOthers } from '@freight/domain/tripFlow';
+import { cancelRefusal, isStepTaken, nextStatus } from '@freight/domain/tripFlow';
 
 import { likeliestAt } from '../../kernel/clock/selectors.js';
 
@@ -26,7 +26,7 @@ function onTermsAtTap(trip, { lastChangeId }) {
 const EFFECTS = {
   [ENTRIES.step](trip, entry) {
     const { status } = entry.payload;
-    if (wasEndedByOthers(trip) && !isStepTaken(trip, status)) return withEvent(trip, entry, status);
+    if (trip.endedAt && !isStepTaken(trip, status)) return withEvent(trip, entry, status);
     if (nextStatus(trip.status) !== status) return trip;
     const next = moved(trip, entry, status);
     return status === 'delivered' ? onTermsAtTap(next, entry.payload) : next;

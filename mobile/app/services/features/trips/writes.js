@@ -1,11 +1,5 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
-import {
-  isActive,
-  isRequiredKind,
-  isRunning,
-  missingPhotoKinds,
-  wasEndedByOthers,
-} from '@freight/domain/tripFlow';
+import { isActive, isRequiredKind, isRunning, missingPhotoKinds } from '@freight/domain/tripFlow';
 
 import { likeliestAt } from '../../kernel/clock/selectors.js';
 import { LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
@@ -36,7 +30,8 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
   async function confirmStep(tx, trip, entry) {
     await keepTrackingAfterRepeat(tx, trip, entry);
     await saveTrip(tx, trip);
-    const isLate = trip.status === 'cancelled' && wasEndedByOthers(trip);
+    const stored = trip.events.find(({ id }) => id === entry.id);
+    const isLate = trip.status === 'cancelled' && stored?.receivedAt >= trip.endedAt;
     if (!isLate || records.get(LATE_STEPS, trip.id)) return;
     await records.put(tx, LATE_STEPS, { id: trip.id, isTold: false });
   }
