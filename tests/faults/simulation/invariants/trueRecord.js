@@ -2,6 +2,8 @@ import { metresBetween } from '@freight/domain/distance';
 
 const MINUTE = 60_000;
 const TOLERANCE_MS = 2 * MINUTE;
+// Of two taps this close on different phones, either may count as the later.
+const TIE_MS = 10_000;
 
 const isCalledOff = (trip) => trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
 const minutes = (ms) => `${Math.round(ms / MINUTE)} min`;
@@ -47,7 +49,11 @@ function* checkTracker(turns, pings) {
   for (const { counts, isDoubtful, deed } of pings) {
     if (isDoubtful || turns.some(({ from }) => Math.abs(from - deed.time) <= TOLERANCE_MS))
       continue;
-    const isTrackers = turns.findLast(({ from }) => from <= deed.time).signIn === deed.signIn;
+    const turn = turns.findLast(({ from }) => from <= deed.time);
+    const isTied = ({ signIn, from }) =>
+      signIn !== turn.signIn && Math.abs(from - turn.from) < TIE_MS;
+    if (turns.some(isTied)) continue;
+    const isTrackers = turn.signIn === deed.signIn;
     if (counts && !isTrackers) yield "wrong phone: another phone's ping moved the truck";
     if (!counts && isTrackers) yield "wrong phone: the tracking phone's ping was left out";
   }
