@@ -12,6 +12,7 @@ export const LIMITS = {
   pageRows: 200,
   socketsPerAccount: 30,
   lanes: 5,
+  proofKeptDays: 30,
   silentMinutes: 15,
   minCapacityKg: 500,
   maxCapacityKg: 60000,

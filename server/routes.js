@@ -12,8 +12,8 @@ import { offerRoutes } from './subjects/offers/routes.js';
 import { trackingRoutes } from './subjects/tracking/routes.js';
 import { tripRoutes } from './subjects/trips/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
-import { accountDeletionRoutes } from './workflows/accountDeletion/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
+import { personalDataRoutes } from './workflows/personalData/routes.js';
 import { profileEditingRoutes } from './workflows/profileEditing/routes.js';
 import { wayBackRoutes } from './workflows/wayBack/routes.js';
 
@@ -36,5 +36,5 @@ export const ROUTES = [
   offerEditingRoutes,
   profileEditingRoutes,
   wayBackRoutes,
-  accountDeletionRoutes,
+  personalDataRoutes,
 ];

@@ -34,5 +34,7 @@ export const entries = {
     trailer: form({ plate: text, trailerType: text, capacityKg: integer, registrationPhotoId: id }),
   }),
   [ENTRIES.delete]: shape({ kind: oneOf(['vehicle', 'trailer']) }),
+  [ENTRIES.consent]: shape({ policyVersion: text.optional() }),
+  [ENTRIES.join]: shape({ kind: oneOf(['vehicle']) }),
   [ENTRIES.leave]: shape({ kind: oneOf(['vehicle']) }),
 };

@@ -37,9 +37,14 @@ const busy = flag.describe('It is on an active service');
 export const Vehicle = RegisteredVehicle.extend({
   busy,
   needsTrailer: flag,
+  ownerName: text.nullable(),
   driverName: text.nullable(),
-  driverPhone: text.nullable().describe('Of a hired driver, for the owner and agents'),
+  invitedName: text
+    .nullable()
+    .describe('Of a driver who has yet to agree. `driverId` is then null'),
+  driverPhone: text.nullable().describe('Of a hired or invited driver, for the owner and agents'),
   driverLicenceExpiry: date.nullable(),
+  driverLicenceCategory: text.nullable(),
 });
 
 export const Trailer = RegisteredTrailer.extend({ busy });
@@ -49,7 +54,9 @@ export const DriverName = shape({ name: text });
 const forReview = {
   owner: Person,
   driver: Person.nullable(),
-  plateHolder: text.nullable().describe('Whose approved record has this plate'),
+  isDriverInvited: flag.describe('`driver` has yet to agree'),
+  plateHolder: text.nullable().describe('Whose other record holds this plate'),
+  plateHolderId: id.nullable(),
 };
 
 export const Submission = variants('kind', {
@@ -57,7 +64,13 @@ export const Submission = variants('kind', {
   trailer: RegisteredTrailer.extend(forReview),
 });
 
+const Plated = Verdict.pick({ id: true, plate: true });
+
 export const news = {
+  [NEWS.driverChanged]: Plated.extend({
+    change: oneOf(['invited', 'uninvited', 'removed', 'agreed', 'declined', 'left']),
+  }),
+  [NEWS.vehicleInReview]: Plated,
   [NEWS.vehicleReviewed]: Verdict,
   [NEWS.trailerReviewed]: Verdict,
 };

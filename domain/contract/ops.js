@@ -27,13 +27,19 @@ export const ServiceRow = shape({
     deliveryBy: true,
   }),
   plate: text,
-  driver: Contact,
+  driver: Contact.describe('With the name that they had at the accept'),
   owner: Contact,
   positionAgeSeconds: integer.nullable(),
   isSilent: flag,
   hasMockedPositions: flag,
   hasLateProof: flag.describe('Steps, photos or pings came after it was cancelled'),
-  ...Service.pick({ deliveredBy: true, unsettledSince: true }).shape,
+  ...Service.pick({
+    cancelledBy: true,
+    cancelReason: true,
+    cancelNote: true,
+    deliveredBy: true,
+    unsettledSince: true,
+  }).shape,
   unacknowledgedSince: instant
     .nullable()
     .describe('The oldest change that awaits the driver of an active service'),

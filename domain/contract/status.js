@@ -15,6 +15,7 @@ export const Config = shape({
   defaultTerms: Offer.pick({ paymentDays: true, freeWaitingHours: true, waitingRatePerHour: true }),
   testSignIn: flag,
   googleClientId: text.nullable(),
+  policyVersion: text.describe('Of the privacy policy, which is at `/privacy`'),
   minAppVersion: text.nullable(),
   appUpdateUrl: text.nullable(),
 });

@@ -1,4 +1,5 @@
 import { ROLES } from '../vocabulary.js';
+import { NEWS } from './names/news.js';
 import { date, flag, id, instant, integer, listOf, oneOf, shape, text } from './shapes.js';
 
 /** Name and phone are null before the profile is saved, and once the account is deleted. */
@@ -14,6 +15,11 @@ export const Person = Claims.extend({
   licenceCategory: text.nullable(),
   licenceExpiry: date.nullable(),
   licencePhotoId: id.nullable(),
+  consents: listOf(shape({ policyVersion: text, givenAt: instant })).describe(
+    'Their authorisations of the use of their data, oldest first',
+  ),
+  suspendedAt: instant.nullable(),
+  suspensionNote: text.nullable(),
   createdAt: instant,
 });
 
@@ -24,4 +30,21 @@ export const User = Person.extend({
   version: integer,
   isNew: flag.describe('True until the profile is saved'),
   isAgent: flag,
+  suspended: flag,
 });
+
+export const PersonRecord = Person.extend({
+  deletedAt: instant.nullable(),
+  services: shape({
+    active: integer,
+    delivered: integer,
+    cancelled: integer,
+    cancelledByThem: integer,
+  }),
+});
+
+export const Download = shape({ url: text.describe('A path on this server'), expiresAt: instant });
+
+export const news = {
+  [NEWS.suspensionChanged]: shape({ suspended: flag, note: text.nullable() }),
+};

@@ -6,6 +6,7 @@ import {
   choice,
   expiryDate,
   line,
+  note,
   optional,
   photoId,
   record,
@@ -55,3 +56,11 @@ export function releaseSchema({ region }) {
     across(['phone', 'nationalId'], (claim) => claim.phone ?? claim.nationalId, 'required'),
   );
 }
+
+/** Without a version, it is for the policy as it stands. */
+export const consentSchema = record({ policyVersion: optional(line) });
+
+export const suspensionSchema = record({
+  suspended: z.boolean('choice_required'),
+  note: optional(note),
+}).check(across(['note', 'suspended'], (input) => !input.suspended || input.note, 'required'));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answer, launchApp, openTab, see, tap, type, untilGone } from './support/app';
 import { hardware } from './support/hardware';
 import { serverForThisFile } from './support/server';
@@ -46,7 +46,15 @@ test('a profile edited offline shows at once, and a refusal keeps the input to c
   await tap('Edit profile');
   await see(/Another account has this phone number/);
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Beatriz Luna');
-  await type('Phone', '300 555 0101');
+  for (const [text, caret] of [
+    ['300 55 0101', 4],
+    ['300 555 0101', 5],
+  ]) {
+    const selection = { start: caret, end: caret };
+    fireEvent(screen.getByLabelText('Phone'), 'change', { nativeEvent: { text, selection } });
+    await type('Phone', text);
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue(text);
+  }
   await tap('Save');
   await waitFor(async () =>
     expect(await bea.ok.get('/me')).toMatchObject({

@@ -26,6 +26,7 @@ test('a new user fills in a profile and a vehicle, through a restart, with the p
   await type('National ID number', '52123456');
   await type('Phone', '3105550000');
   await tap('Owner', 'radio');
+  await tap(/^I authorise/, 'checkbox');
   expect(screen.getByLabelText('National ID number')).toHaveDisplayValue('52.123.456');
   await tap('Save');
   await see('No vehicles yet');
@@ -95,16 +96,19 @@ test('a vehicle cannot be deleted on an active service, and can after it', async
   await waitFor(() =>
     expect(app.core.store.getState().records.vehicle[bea.vehicle.id].busy).toBe(false),
   );
+  await app.setOffline(true);
   await tap('Delete vehicle');
   await answer(`Delete ${bea.vehicle.plate}?`, 'Delete vehicle');
   await see('No vehicles yet');
+  await see(`${bea.vehicle.plate} will be deleted as soon as this is sent`);
+  await app.setOffline(false);
   await waitFor(async () => expect(await vehiclesOf(bea)).toEqual([]));
 });
 
 test('an assigned driver cannot edit the vehicle, and can leave it', async () => {
   const owner = await server.make.person();
   const luis = await server.make.person('luis', { roles: ['driver'] });
-  const { plate } = await server.make.approvedVehicle(owner, { driverPhone: luis.user.phone });
+  const { plate } = await server.make.hiredVehicle(owner, luis);
   await openVehicles('luis');
   await see(plate);
   expect(screen.queryByRole('button', { name: new RegExp(plate) })).toBeNull();

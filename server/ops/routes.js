@@ -3,9 +3,10 @@ import { Submission } from '@freight/domain/contract/fleet';
 import { OfferRow } from '@freight/domain/contract/offers';
 import { ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
 import { pageOf } from '@freight/domain/contract/shapes';
-import { Person } from '@freight/domain/contract/users';
+import { Person, PersonRecord } from '@freight/domain/contract/users';
 import {
   choice,
+  id,
   idParams,
   latitude,
   line,
@@ -17,7 +18,7 @@ import {
 import { OFFER_STATUSES } from '@freight/domain/vocabulary';
 import { listAllBenefits } from './benefits.js';
 import { listOffers, readOffer } from './offers.js';
-import { findPeople } from './people.js';
+import { findPeople, readPerson } from './people.js';
 import { listReviews } from './reviews.js';
 import { SERVICE_SECTIONS, listServiceRows, readServiceRow } from './services.js';
 import { summarise } from './summary.js';
@@ -67,11 +68,12 @@ export async function opsRoutes(app, { context }) {
     findPeople,
     pageOf(Person),
   );
+  one('/ops/users/:id', 'One person, with a count of their services', readPerson, PersonRecord);
 
   list(
     '/ops/services',
     'Services in brief, silent trucks first; `search` is a plate or a driver',
-    { ...searchable, section: choice(SERVICE_SECTIONS).default('active') },
+    { ...searchable, section: choice(SERVICE_SECTIONS).default('active'), userId: optional(id) },
     listServiceRows,
     pageOf(ServiceRow),
   );

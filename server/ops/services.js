@@ -6,7 +6,7 @@ import { positions } from '../db/schema/pings.js';
 import { tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
-import { isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
+import { involves, isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
 import { mentions } from './mentions.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 
@@ -42,6 +42,10 @@ const SECTIONS = {
   unsettled: () => ({ where: isUnsettledTrip, key: trips.unsettledSince }),
   flagged: () => ({ where: or(positions.anyMocked, hasLateProof), key: trips.acceptedAt }),
   history: () => ({ where: isNotNull(trips.endedAt), key: trips.endedAt }),
+  cancelled: () => ({
+    where: and(isNotNull(trips.endedAt), eq(trips.status, 'cancelled')),
+    key: trips.endedAt,
+  }),
 };
 
 export const SERVICE_SECTIONS = Object.keys(SECTIONS);
@@ -58,11 +62,15 @@ function selectRows(db, now) {
       terms: trips.terms,
       plate,
       driver: person(drivers),
+      driverName: trips.driverName,
       owner: person(owners),
       seenAt: positions.seenAt,
       isSilent: isSilentAt(now),
       hasMockedPositions: sql`${positions.anyMocked} is true`,
       hasLateProof,
+      cancelledBy: trips.cancelledBy,
+      cancelReason: trips.cancelReason,
+      cancelNote: trips.cancelNote,
       deliveredBy: trips.deliveredBy,
       unsettledSince: trips.unsettledSince,
       unacknowledgedSince,
@@ -74,10 +82,11 @@ function selectRows(db, now) {
     .innerJoin(owners, eq(owners.id, trips.ownerId));
 }
 
-function present({ terms, seenAt, ...row }, now) {
+function present({ terms, seenAt, driverName, ...row }, now) {
   const { originCity, originDepartment, destCity, destDepartment, deliveryBy } = terms;
   return {
     ...row,
+    driver: { ...row.driver, fullName: driverName },
     offer: { originCity, originDepartment, destCity, destDepartment, deliveryBy },
     // By the server's clock, since the agent's may be off.
     positionAgeSeconds: seenAt && Math.max(0, Math.round((now - seenAt) / 1000)),
@@ -86,10 +95,14 @@ function present({ terms, seenAt, ...row }, now) {
 
 function matches(db, search) {
   const named = db.select({ id: users.id }).from(users).where(mentions(search, users.fullName));
-  return or(mentions(search, plate), inArray(trips.driverId, named));
+  return or(
+    mentions(search, plate),
+    mentions(search, trips.driverName),
+    inArray(trips.driverId, named),
+  );
 }
 
-export async function listServiceRows({ db, now }, { section, search, limit, cursor }) {
+export async function listServiceRows({ db, now }, { section, search, userId, limit, cursor }) {
   const at = now();
   const { where: inSection, key, cursorValue } = SECTIONS[section](at);
   const { where, orderBy } = keyset(key, trips.id, readCursor(cursor, cursorValue), {
@@ -100,7 +113,14 @@ export async function listServiceRows({ db, now }, { section, search, limit, cur
     .select({ id: trips.id, key })
     .from(trips)
     .leftJoin(positions, eq(positions.serviceId, trips.id))
-    .where(and(inSection, search ? matches(db, search) : undefined, where))
+    .where(
+      and(
+        inSection,
+        userId ? involves(userId) : undefined,
+        search ? matches(db, search) : undefined,
+        where,
+      ),
+    )
     .orderBy(...orderBy)
     .limit(limit + 1);
   const rows = await selectRows(db, at).where(

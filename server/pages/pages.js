@@ -6,6 +6,7 @@ import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import { deleteAccountPage } from './deleteAccountPage.js';
 import { openApiPage } from './openApi.js';
+import { privacyPage } from './privacyPage.js';
 
 const BUILT_PAGES = {
   '/app': fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
@@ -70,6 +71,7 @@ export async function pages(app, { context, routeTable }) {
   const hasApp = built.includes('/app');
   app.register(openApiPage, { routeTable });
   app.register(deleteAccountPage, { context, hasApp });
+  app.register(privacyPage, { context });
   const home = hasApp ? '/app/' : '/docs';
   app.get('/', (request, reply) => reply.redirect(home));
 }

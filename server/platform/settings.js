@@ -2,6 +2,7 @@ import path from 'node:path';
 import { DEFAULT_REGION } from '@freight/domain/region';
 import { days, hours } from '@freight/domain/schemas/pay';
 import { readAmount } from '@freight/domain/typedMoney';
+import { readLine } from '@freight/domain/typed';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { StartError } from './errors.js';
@@ -30,7 +31,11 @@ const whole = (min, max) => {
 const listOf = (item) =>
   z
     .string()
-    .transform((text) => text.split(/[\s,;]+/).filter(Boolean))
+    .transform((text) =>
+      readLine(text)
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
     .pipe(z.array(item))
     .default([]);
 const term = (field, error) =>
@@ -92,6 +97,12 @@ const environment = z.object({
   PAYMENT_DAYS: term(days, 'must be whole business days, from 0 to 365'),
   FREE_WAITING_HOURS: term(hours, 'must be hours, from 0 to 240'),
   WAITING_RATE_PER_HOUR: z.string().optional(),
+  PRIVACY_POLICY_URL: address(/^https?$/, 'must be an http or https address'),
+  PRIVACY_POLICY_VERSION: z
+    .string()
+    .overwrite(readLine)
+    .max(40, 'must be at most 40 characters long')
+    .optional(),
   SUPPORT_PHONE: z.string().optional(),
   SUPPORT_EMAIL: z.email('must be an email address').optional(),
 });
@@ -161,6 +172,8 @@ export function readSettings(command, variables) {
     positionRetentionDays: env.POSITION_RETENTION_DAYS,
     minAppVersion: env.MIN_APP_VERSION ?? null,
     appUpdateUrl: env.APP_UPDATE_URL ?? null,
+    policyUrl: env.PRIVACY_POLICY_URL,
+    policyVersion: env.PRIVACY_POLICY_VERSION ?? (env.PRIVACY_POLICY_URL ? '1' : 'built-in'),
     supportEmail: env.SUPPORT_EMAIL,
     s3: env.S3_BUCKET_URL && {
       bucketUrl: env.S3_BUCKET_URL,

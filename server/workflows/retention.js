@@ -7,6 +7,7 @@ import { forgetTracks } from '../subjects/tracking/keptTrack.js';
 import { deleteInBatches } from '../platform/database/deleteInBatches.js';
 import { repeat } from '../platform/repeat.js';
 import { pruneBookkeeping } from './bookkeeping.js';
+import { lapseProof } from './personalData/deleteAccount.js';
 
 const DAY_MS = 24 * 3_600_000;
 const UNATTACHED_UPLOAD_DAYS = 90;
@@ -27,6 +28,7 @@ export async function applyRetention(context, signal) {
   // A trip's latest position is a copy of one of its pings.
   await db.delete(positions).where(lt(positions.heardAt, cutoff));
   await eraseOldLogLines(context);
+  await lapseProof(context, { signal });
   await pruneBookkeeping(context, signal);
   return {
     positions: await deletePingsBefore(db, cutoff, signal),

@@ -58,7 +58,7 @@ test('the owner sees how old the position is, and sees it move', async ({ page, 
   const make = fixturesFor(server);
   const owner = await make.person('marta', { roles: ['owner'] });
   const driver = await make.person('luis', { roles: ['driver'] });
-  driver.vehicle = await make.approvedVehicle(owner, { driverPhone: driver.user.phone });
+  driver.vehicle = await make.hiredVehicle(owner, driver);
   const service = await make.service(driver, 'in_transit');
   const send = (fixes) =>
     driver.ok.post(`/services/${service.id}/pings`, { pings: fixes.map(pingOf) });

@@ -75,6 +75,42 @@ for (const kind of ['vehicle', 'trailer']) {
       assert.equal((await falseClaim.review(approval)).status, 200);
     });
 
+    test('holds its plate while it is back in review, until it is rejected', async () => {
+      const { owner, path, input, review, record } = await register();
+      await make.approve(record);
+      await owner.ok.put(path, { ...input, capacityKg: 9000 });
+      const { version } = await owner.ok.put(path, { ...input, capacityKg: 9500 });
+      const rival = await register({ plate: input.plate });
+      const approval = { status: 'approved', version: 1 };
+      await assertRefused(rival.review(approval), 409, 'plate_taken');
+      const queue = await allPages(agent, '/ops/reviews?limit=200');
+      assert.deepEqual(
+        queue.filter(({ plate }) => plate === input.plate).map((item) => item.plateHolderId),
+        [null, owner.id],
+      );
+      await review({ status: 'rejected', rejectReason: 'Sold', version });
+      await owner.ok.put(path, input);
+      assert.equal((await rival.review(approval)).status, 200);
+    });
+
+    test('gets no hold on a plate by changing to it', async () => {
+      const { owner, path, input, record } = await register();
+      await make.approve(record);
+      const real = await register();
+      await owner.ok.put(path, { ...input, plate: real.input.plate });
+      assert.equal((await make.approve(real.record)).status, 'approved');
+    });
+
+    test('cannot repeat a plate that its owner has', async () => {
+      const { owner, path, input } = await register();
+      const retyped = { ...input, plate: input.plate.toLowerCase() };
+      const paths = [randomUUID(), (await make[kind](owner)).id].map((id) => `/${kind}s/${id}`);
+      for (const other of paths)
+        await assertRefused(owner.put(other, retyped), 409, 'plate_repeated');
+      await owner.ok.delete(path);
+      await owner.ok.put(paths[0], retyped);
+    });
+
     test('stays deleted, however often it is deleted or saved', async () => {
       const { owner, path, input, review } = await register();
       await owner.ok.delete(path);

@@ -104,6 +104,31 @@ test('trips stored under wrong clocks get their true times', needsEmbedded, asyn
   }
 });
 
+// All are in review but 4. Vehicle 2 was last rejected, 3 has lost its plate to 4, and 5 changed its own.
+const RENEWED_VEHICLES = `
+  insert into vehicles (id, owner_id, plate, status, capacity_kg, body_type, brand, model_year,
+    insurance_expiry, created_at, updated_at)
+  select lpad(n::text, 32, '0')::uuid, id, ('{A,B,C,C,D}'::text[])[n],
+    case when n = 4 then 'approved' else 'pending_review' end, n, 'box', '', 2020, now(), now(), now()
+  from users, generate_series(1, 5) n;
+  insert into notifications (user_id, kind, data, created_at)
+  select id, 'vehicle_reviewed', jsonb_build_object('id', lpad(n::text, 32, '0')::uuid,
+    'plate', plate, 'status', status), now() - days * interval '1 day'
+  from users, (values (1, 'A', 'approved', 2), (2, 'B', 'approved', 2), (2, 'B', 'rejected', 1),
+    (3, 'C', 'approved', 2), (4, 'C', 'approved', 1), (5, 'E', 'approved', 2)) told (n, plate, status, days)`;
+
+test(
+  'a vehicle that the first release left in review holds its plate',
+  needsEmbedded,
+  async (t) => {
+    const db = await databaseOf(t, firstMigrationOnly());
+    await db.$client.exec(RENEWED_VEHICLES);
+    await migrate(db, { migrationsFolder: MIGRATIONS });
+    const { rows } = await db.execute(sql`select plate from vehicles where keeps_plate`);
+    assert.deepEqual(rows, [{ plate: 'A' }]);
+  },
+);
+
 test('a database that lacks pg_trgm still migrates and searches', needsEmbedded, async (t) => {
   const db = await databaseOf(t, MIGRATIONS);
   assert.equal(await db.$count(users, mentions('munoz', users.fullName)), 1);

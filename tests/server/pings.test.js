@@ -179,7 +179,7 @@ test("pings recorded after someone else's cancellation are for operations only",
 
 test("a batch tells the owner when the driver's phone was last heard from", async () => {
   const { id, owner, driver, send } = await startTrip();
-  driver.vehicle = await make.approvedVehicle(owner, { driverPhone: driver.user.phone });
+  driver.vehicle = await make.hiredVehicle(owner, driver);
   const next = await make.service(driver);
   server.clock.advance(HOUR);
   const sentAfter = now();

@@ -90,7 +90,7 @@ test('a clock set 5 h back just before Delivered leaves History in order', async
   const { phone, driver, owner } = trip;
   clock.advance(8 * HOUR);
   await phone.drive(road(3));
-  driver.vehicle = await make.approvedVehicle(owner, { driverPhone: driver.user.phone });
+  driver.vehicle = await make.hiredVehicle(owner, driver);
   const other = await make.service(driver);
   await driver.ok.post(`/services/${other.id}/cancel`, make.cancelInput());
   clock.advance(MINUTE);

@@ -49,6 +49,7 @@ export function fixturesFor({ url, context }) {
   /** A user with a profile, signed in as `test:<name>`. */
   async function person(name = randomUUID(), overrides = {}) {
     const client = await signIn(url, `test:${name}`);
+    await client.ok.post('/me/consent', {});
     client.user = await client.ok.put('/me', await profileInput(client, overrides));
     return client;
   }
@@ -88,6 +89,12 @@ export function fixturesFor({ url, context }) {
   const approvedVehicle = async (owner, overrides) => approve(await vehicle(owner, overrides));
   const approvedTrailer = async (owner, overrides) => approve(await trailer(owner, overrides));
 
+  /** The owner's approved vehicle, which the driver has agreed to drive. */
+  async function hiredVehicle(owner, driver, overrides) {
+    const { id } = await vehicle(owner, { driverPhone: driver.user.phone, ...overrides });
+    return approve(await driver.ok.post(`/vehicles/${id}/join`));
+  }
+
   /** A person whose `vehicle` is an approved flatbed of 10,000 kg. */
   async function driverWithTruck(name, vehicleOverrides) {
     const driver = await person(name);
@@ -99,8 +106,7 @@ export function fixturesFor({ url, context }) {
   async function ownerAndDriver(vehicleOverrides) {
     const owner = await person(undefined, { fullName: 'Marta Gil', roles: ['owner'] });
     const driver = await person(undefined, { fullName: 'Luis Pardo Mora', roles: ['driver'] });
-    const driverPhone = driver.user.phone;
-    owner.vehicle = await approvedVehicle(owner, { driverPhone, ...vehicleOverrides });
+    owner.vehicle = await hiredVehicle(owner, driver, vehicleOverrides);
     driver.vehicle = owner.vehicle;
     return { owner, driver };
   }
@@ -241,6 +247,7 @@ export function fixturesFor({ url, context }) {
     approve,
     approvedVehicle,
     approvedTrailer,
+    hiredVehicle,
     driverWithTruck,
     ownerAndDriver,
     offerInput,

@@ -15,6 +15,32 @@ export const notifications = {
       rejected: 'Trailer %{plate} rejected',
     },
     readyForOffers: 'It can now be used to take offers.',
+    inReview: {
+      title: '%{plate} is back in review',
+      body: 'It cannot take new offers until it is approved.',
+    },
+    driver: {
+      invited: {
+        title: 'You are invited to drive %{plate}',
+        body: 'Agree or decline in Vehicles.',
+      },
+      uninvited: {
+        title: 'The invitation to drive %{plate} was withdrawn',
+        body: 'You need do nothing.',
+      },
+      removed: { title: 'You no longer drive %{plate}', body: 'Its owner made this change.' },
+      agreed: {
+        title: 'Your driver agreed to drive %{plate}',
+        body: 'It is now among their vehicles.',
+      },
+      declined: {
+        title: 'The invitation to drive %{plate} was declined',
+        body: 'It needs a driver to accept offers.',
+      },
+      left: { title: 'The driver of %{plate} left', body: 'It needs a driver to accept offers.' },
+    },
+    suspensionLifted: 'Your account is no longer suspended',
+    mayAcceptAgain: 'You can accept loads again.',
     service_assigned: 'You have a new service',
     service_changed: 'Your service has changed',
     service_cancelled: 'Your service was cancelled',
@@ -40,6 +66,35 @@ export const notifications = {
       rejected: 'Remolque %{plate} rechazado',
     },
     readyForOffers: 'Ya se puede usar para tomar ofertas.',
+    inReview: {
+      title: '%{plate} volvió a revisión',
+      body: 'No puede tomar ofertas nuevas hasta que se apruebe.',
+    },
+    driver: {
+      invited: {
+        title: 'Te invitaron a conducir %{plate}',
+        body: 'Acepta o rechaza en Vehículos.',
+      },
+      uninvited: {
+        title: 'Retiraron la invitación a conducir %{plate}',
+        body: 'No tienes que hacer nada.',
+      },
+      removed: { title: 'Ya no conduces %{plate}', body: 'Su propietario hizo el cambio.' },
+      agreed: {
+        title: 'Tu conductor aceptó conducir %{plate}',
+        body: 'Ya aparece entre sus vehículos.',
+      },
+      declined: {
+        title: 'Rechazaron la invitación a conducir %{plate}',
+        body: 'Necesita un conductor para aceptar ofertas.',
+      },
+      left: {
+        title: 'El conductor de %{plate} se retiró',
+        body: 'Necesita un conductor para aceptar ofertas.',
+      },
+    },
+    suspensionLifted: 'Tu cuenta ya no está suspendida',
+    mayAcceptAgain: 'Ya puedes aceptar cargas de nuevo.',
     service_assigned: 'Tienes un servicio nuevo',
     service_changed: 'Tu servicio cambió',
     service_cancelled: 'Tu servicio fue cancelado',

@@ -21,10 +21,13 @@ export const links = {
     (() => opened(Linking.sendIntent('android.settings.DATE_SETTINGS'))),
   call: (phone) => opened(Linking.openURL(dialLink(phone))),
   navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
+  openPage: (url) => opened(Linking.openURL(url)),
+  /** The browser can take a large file in the background, and puts it where the user looks for it. */
+  download: (url) => links.openPage(url),
   openSettings: () => opened(Linking.openSettings()),
   /** Android's list of exempt apps. Where a maker has removed it, the app's own page has the choice. */
   openBatterySettings: () =>
     opened(Linking.sendIntent(BATTERY_SETTINGS).catch(() => Linking.openSettings())),
   /** The way to a newer app, or null if the operator has named no place to get it. */
-  updaterFor: (url) => (url ? () => opened(Linking.openURL(url)) : null),
+  updaterFor: (url) => (url ? () => links.openPage(url) : null),
 };

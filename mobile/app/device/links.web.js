@@ -12,6 +12,11 @@ export const links = {
   call: (phone) => open(dialLink(phone), '_self'),
   navigateTo: ({ lat, lng }) =>
     open(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`, '_blank'),
+  openPage: (url) => open(url, '_blank'),
+  async download(url) {
+    Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+    return true;
+  },
   openSettings: async () => false,
   openBatterySettings: async () => false,
   updaterFor: () => () => window.location.reload(),

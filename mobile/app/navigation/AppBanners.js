@@ -4,13 +4,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { BannersContext } from '../components/feedback/Banner';
 import { t } from '../content';
+import { useConsentBanner } from '../hooks/accounts/usePrivacy';
 import { useClockWarning } from '../hooks/useClockWarning';
 import { useUpdate } from '../hooks/useUpdate';
 import { selectStuck } from '../services/features/diagnostics/selectors';
 import { selectChangedTrips } from '../services/features/trips/selectors';
 import { navigationRef } from './navigationRef';
 
-/** Has every screen tell of stuck work, changed terms, a needed update, or a wrong clock. */
+/** Has every screen tell of what needs the user, such as stuck work or changed terms. */
 export function AppBanners({ children }) {
   const count = useSelector((state) => selectStuck(state).length);
   const serviceId = useSelector((state) => selectChangedTrips(state)[0]?.id);
@@ -36,6 +37,7 @@ export function AppBanners({ children }) {
       onPress: askToUpdate,
     },
     useClockWarning(),
+    useConsentBanner(),
   ];
   return <BannersContext value={banners.filter(Boolean)}>{children}</BannersContext>;
 }

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, version } from './columns.js';
 import { media } from './media.js';
 import { userReference } from './users.js';
@@ -13,17 +22,20 @@ const reviewedColumns = () => ({
   registrationPhotoId: uuid().references(() => media.id),
   status: text().notNull(),
   rejectReason: text(),
+  // It is back in review with the plate that was approved.
+  keepsPlate: boolean().notNull().default(false),
   version: version(),
   createdAt: instant().notNull(),
   updatedAt: instant().notNull(),
   deletedAt: instant(),
 });
 
+/** A claim that was never approved holds nothing, so a false one cannot block the real owner. */
+export const holdsPlate = (table) =>
+  sql`(${table.status} = 'approved' or ${table.keepsPlate}) and ${table.deletedAt} is null`;
+
 const reviewedIndexes = (name, table) => [
-  // Only among approved records, so that a false pending claim cannot block the real owner.
-  uniqueIndex(`${name}_approved_plate`)
-    .on(table.plate)
-    .where(sql`${table.status} = 'approved' and ${table.deletedAt} is null`),
+  uniqueIndex(`${name}_approved_plate`).on(table.plate).where(holdsPlate(table)),
   index(`${name}_awaiting_review`)
     .on(table.updatedAt, table.id)
     .where(sql`${table.status} = 'pending_review' and ${table.deletedAt} is null`),
@@ -36,6 +48,9 @@ export const vehicles = pgTable(
   {
     ...reviewedColumns(),
     driverId: userReference(),
+    // The phone is as the owner gave it, so that an invitation never reveals a later one.
+    invitedId: userReference(),
+    invitedPhone: text(),
     bodyType: text().notNull(),
     brand: text().notNull(),
     modelYear: integer().notNull(),
@@ -45,6 +60,7 @@ export const vehicles = pgTable(
   (table) => [
     ...reviewedIndexes('vehicles', table),
     index('vehicles_by_driver').on(table.driverId),
+    index('vehicles_by_invited').on(table.invitedId),
     index('vehicles_by_insurance_photo').on(table.insurancePhotoId),
   ],
 );

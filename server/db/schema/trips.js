@@ -56,6 +56,8 @@ export const trips = pgTable(
     terms: jsonb().notNull(),
     vehicle: jsonb().notNull(),
     trailer: jsonb(),
+    // As at the accept. Null once a deleted driver's name and track have been taken off the trip.
+    driverName: text(),
   },
   (table) => [
     uniqueIndex('one_live_trip_per_offer')

@@ -1,4 +1,4 @@
-import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, version } from './columns.js';
 import { media } from './media.js';
 
@@ -19,6 +19,10 @@ export const users = pgTable(
     licenceCategory: text(),
     licenceExpiry: date(),
     licencePhotoId: uuid().references(() => media.id),
+    // Each authorisation of the use of their data, as `{policyVersion, givenAt}`.
+    consents: jsonb().notNull().default([]),
+    suspendedAt: instant(),
+    suspensionNote: text(),
     version: version(),
     createdAt: instant().notNull(),
     deletedAt: instant(),

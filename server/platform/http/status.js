@@ -30,6 +30,7 @@ export async function statusRoutes(app, { context }) {
       ...region,
       testSignIn: settings.isDemo,
       googleClientId: settings.googleClientIds[0] ?? null,
+      policyVersion: settings.policyVersion,
       minAppVersion: settings.minAppVersion,
       appUpdateUrl: settings.appUpdateUrl,
     }),

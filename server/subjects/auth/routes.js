@@ -1,5 +1,6 @@
 import { Refreshed, SignedIn, SignedOut } from '@freight/domain/contract/auth';
 import { deviceSchema as device } from '@freight/domain/schemas/diagnostics';
+import { id, idParams } from '@freight/domain/schemas/fields';
 import { z } from 'zod';
 import { Refusal } from '../../platform/errors.js';
 import { createCounter } from '../../platform/http/protection.js';
@@ -70,6 +71,22 @@ export async function authRoutes(app, { context }) {
     },
     async ({ body, ip }, reply) => {
       if (!(await sessions.close(body))) await countFailure(ip, reply);
+      return { signedOut: true };
+    },
+  );
+
+  app.post(
+    '/ops/users/:id/devices/:deviceId/sign-out',
+    {
+      schema: {
+        summary: 'Sign out a lost phone, which then erases all that it holds, sent or not',
+        params: idParams.extend({ deviceId: id }),
+        reply: SignedOut,
+      },
+    },
+    async ({ params }) => {
+      if (!(await sessions.revokeOne(params.id, params.deviceId)))
+        throw new Refusal(404, 'not_found');
       return { signedOut: true };
     },
   );

@@ -106,6 +106,13 @@ export function createSessions({ db, now, accessTokens, seals }) {
       return rows.length > 0;
     },
 
+    /** Ends one of a user's sessions. Tells whether they have, or had, such a session. */
+    async revokeOne(userId, sessionId) {
+      const isIt = and(eq(sessions.id, sessionId), eq(sessions.userId, userId));
+      noteRevoked(await revoke(db, isIt));
+      return (await db.$count(sessions, isIt)) > 0;
+    },
+
     /** Revokes within a transaction. Call what it returns after the commit. */
     async revokeAllOf(tx, userId) {
       const rows = await revoke(tx, eq(sessions.userId, userId));

@@ -1,18 +1,19 @@
-import { DriverName } from '@freight/domain/contract/fleet';
+import { DriverName, Vehicle } from '@freight/domain/contract/fleet';
 import { pageOf, Reference } from '@freight/domain/contract/shapes';
-import { idParams, wholeListSchema } from '@freight/domain/schemas/fields';
+import { idParams, says, wholeListSchema } from '@freight/domain/schemas/fields';
 import { driverLookupSchema } from '@freight/domain/schemas/profile';
 import { reviewSchema } from '@freight/domain/schemas/review';
 import { trailerSchema } from '@freight/domain/schemas/trailer';
 import { vehicleSchema } from '@freight/domain/schemas/vehicle';
-import { lookUpDriver } from './drivers.js';
-import { TRAILERS, VEHICLES } from './kinds.js';
+import { z } from 'zod';
+import { joinVehicle, leaveVehicle, lookUpDriver } from './drivers.js';
+import { concernsUser, TRAILERS, VEHICLES } from './kinds.js';
 import { listRecords } from './read.js';
 import { reviewRecord } from './review.js';
-import { deleteRecord, leaveVehicle, saveRecord } from './save.js';
+import { deleteRecord, saveRecord } from './save.js';
 
 export async function fleetRoutes(app, { context }) {
-  function addRoutes(kind, body) {
+  function addRoutes(kind, body, filters = {}) {
     const { name } = kind;
     const params = idParams;
 
@@ -21,11 +22,30 @@ export async function fleetRoutes(app, { context }) {
       {
         schema: {
           summary: `The ${name}s that the user owns or may drive`,
+          querystring: wholeListSchema.extend(filters),
+          reply: pageOf(kind.shape),
+        },
+      },
+      ({ user, query }) => {
+        const listed = query.withInvitations ? concernsUser(user.id) : kind.usableBy(user.id);
+        return listRecords(context.db, kind, listed, user, query);
+      },
+    );
+
+    app.get(
+      `/ops/users/:id/${name}s`,
+      {
+        schema: {
+          summary: `A person’s ${name}s`,
+          params,
           querystring: wholeListSchema,
           reply: pageOf(kind.shape),
         },
       },
-      ({ user, query }) => listRecords(context.db, kind, user, query),
+      ({ params: { id }, user, query }) => {
+        const listed = kind === VEHICLES ? concernsUser(id) : kind.usableBy(id);
+        return listRecords(context.db, kind, listed, user, query);
+      },
     );
 
     app.put(
@@ -62,7 +82,7 @@ export async function fleetRoutes(app, { context }) {
       `/ops/${name}s/:id/review`,
       {
         schema: {
-          summary: `Approve or reject a ${name}`,
+          summary: `Approve or reject a ${name}, or withdraw its approval`,
           params,
           body: reviewSchema,
           reply: kind.shape,
@@ -72,14 +92,28 @@ export async function fleetRoutes(app, { context }) {
     );
   }
 
-  addRoutes(VEHICLES, vehicleSchema(context));
+  addRoutes(VEHICLES, vehicleSchema(context), {
+    withInvitations: z.stringbool(says('choice_invalid')).default(false),
+  });
   addRoutes(TRAILERS, trailerSchema(context));
+
+  app.post(
+    '/vehicles/:id/join',
+    {
+      schema: {
+        summary: 'Agree to drive a vehicle, as its invited driver',
+        params: idParams,
+        reply: Vehicle,
+      },
+    },
+    ({ params, user }) => joinVehicle(context, params.id, user),
+  );
 
   app.post(
     '/vehicles/:id/leave',
     {
       schema: {
-        summary: 'Stop being the driver of an idle vehicle',
+        summary: 'Stop being the driver of an idle vehicle, or decline an invitation',
         params: idParams,
         reply: Reference,
       },

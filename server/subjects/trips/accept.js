@@ -1,8 +1,9 @@
 import { NEWS } from '@freight/domain/contract/names/news';
 import { needsTrailer, offerRefusal, vehicleRefusal } from '@freight/domain/eligibility';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { offers } from '../../db/schema/offers.js';
 import { tripEvents, trips } from '../../db/schema/trips.js';
+import { users } from '../../db/schema/users.js';
 import { lockRows, revise, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
 import { TRAILERS, VEHICLES } from '../fleet/kinds.js';
@@ -10,6 +11,7 @@ import { loadRecord } from '../fleet/read.js';
 import { termsOf } from '../offers/present.js';
 import { announceOffer } from '../offers/hints.js';
 import { lockOffer } from '../offers/records.js';
+import { requireNobodySuspended } from '../users/suspension.js';
 import { refuseIf } from './access.js';
 import { requireFewCancellations } from './cancellationLimit.js';
 import { notifyAboutTrip } from './notify.js';
@@ -40,6 +42,7 @@ async function insertTrip(tx, { id, offer, vehicle, trailer, user, at }) {
       id,
       offerId: offer.id,
       driverId: vehicle.driverId,
+      driverName: sql`(select ${users.fullName} from ${users} where ${eq(users.id, vehicle.driverId)})`,
       ownerId: vehicle.ownerId,
       vehicleId: vehicle.id,
       trailerId: trailer?.id,
@@ -77,6 +80,7 @@ export function acceptOffer(context, user, offerId, request) {
       throw new Refusal(409, 'offer_changed');
     }
     const vehicle = await lockUsable(tx, VEHICLES, vehicleId, user);
+    await requireNobodySuspended(tx, user.id, vehicle);
     const tows = needsTrailer(vehicle.bodyType) && trailerId;
     const trailer = tows ? await lockUsable(tx, TRAILERS, trailerId, user) : null;
     refuseIf(vehicleRefusal({ offer, vehicle, trailer, now, region: context.region }));

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, or } from 'drizzle-orm';
-import { involves } from '../../db/conditions.js';
+import { involves, wasCancelledBy } from '../../db/conditions.js';
 import { trips } from '../../db/schema/trips.js';
 import { countedSince } from '../limits/hits.js';
 import { refuseIf } from './access.js';
@@ -17,8 +17,7 @@ export async function requireFewCancellations(tx, { now, settings }, userId, veh
       involves(userId),
       gt(trips.statusChangedAt, countedSince(userId, 'cancellations', now() - DAY_MS)),
       or(
-        and(eq(trips.cancelledBy, 'driver'), eq(trips.driverId, userId)),
-        and(eq(trips.cancelledBy, 'owner'), eq(trips.ownerId, userId)),
+        wasCancelledBy(userId),
         and(inArray(trips.cancelledBy, ['driver', 'owner']), eq(trips.vehicleId, vehicleId)),
       ),
     ),

@@ -10,7 +10,7 @@ import { roadOfOffer } from '@freight/domain/roads/offerRoute';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../../platform/database/json.js';
 import {
   tripChanges,
@@ -19,7 +19,7 @@ import {
   trips,
   tripSettlements,
 } from '../../db/schema/trips.js';
-import { sessions, users } from '../../db/schema/users.js';
+import { sessions } from '../../db/schema/users.js';
 import { driverLastHeardAt } from './lastHeard.js';
 
 /** A trip's rows in another table, as a JSON array. */
@@ -40,7 +40,6 @@ const tracker = sql`(
 
 const SERVICE_COLUMNS = {
   ...getTableColumns(trips),
-  driverName: users.fullName,
   driverLastHeardAt,
   tracker,
   photos: childRows(tripPhotos, ServicePhoto, sql`${tripPhotos.at}, ${tripPhotos.id}`),
@@ -60,7 +59,11 @@ const SERVICE_COLUMNS = {
  * a trip's version always matches its photos and events.
  */
 export const selectServices = (db) =>
-  db.select(SERVICE_COLUMNS).from(trips).innerJoin(users, eq(users.id, trips.driverId));
+  // Without a join, Drizzle would drop the tables' names from the columns of the subqueries.
+  db
+    .select(SERVICE_COLUMNS)
+    .from(trips)
+    .crossJoin(sql`(select) nothing`);
 
 /** A Service. Once it has ended, only agents still get the shipper's phone. */
 export function presentService(trip, { isAgent = false } = {}) {

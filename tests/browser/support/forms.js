@@ -32,3 +32,11 @@ export async function fillVehicle(page, insuranceExpiry, changes) {
   await addPhotoTo(page, 'Registration card photo');
   await addPhotoTo(page, 'Insurance photo');
 }
+
+/** Gives Profile setup its role, licence category and photo. */
+export async function chooseInProfile(page) {
+  await page.getByRole('radio', { name: 'Both' }).click();
+  await page.getByRole('button', { name: /^Licence category/ }).click();
+  await page.getByRole('radio', { name: /^C2/ }).click();
+  await addPhotoTo(page, 'Licence photo');
+}

@@ -27,7 +27,7 @@ async function makePeople(url, make) {
   [ana.vehicle, bruno.vehicle, luis.vehicle, marta.vehicle, luis.trailer] = await Promise.all([
     make.approvedVehicle(ana),
     make.approvedVehicle(bruno),
-    make.approvedVehicle(marta, { ...tractor, driverPhone: luis.user.phone }),
+    make.hiredVehicle(marta, luis, tractor),
     make.approvedVehicle(marta, tractor),
     make.approvedTrailer(marta),
     make.approvedTrailer(marta),

@@ -27,6 +27,14 @@ export function ProfileSummary({ profile, today, onEdit }) {
         </View>
       </View>
       {profile.pending && <WaitingChip />}
+      {profile.suspended && (
+        <Notice
+          tone="warning"
+          icon={CircleAlert}
+          title={t('account.suspended')}
+          message={`${profile.suspensionNote}\n\n${t('account.suspendedHelp')}`}
+        />
+      )}
       {profile.refusal && (
         <Notice
           tone="error"

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   BarText,
   colors,
@@ -61,7 +61,16 @@ export function Badge({ count, style }) {
   );
 }
 
-export function MenuRow({ icon, title, subtitle, badge, trailing, color = 'text', ...props }) {
+export function MenuRow({
+  icon,
+  title,
+  subtitle,
+  badge,
+  busy,
+  trailing,
+  color = 'text',
+  ...props
+}) {
   return (
     <Touchable style={[styles.row, styles.menuRow]} {...props}>
       <Icon icon={icon} color={color} />
@@ -76,7 +85,8 @@ export function MenuRow({ icon, title, subtitle, badge, trailing, color = 'text'
         )}
       </View>
       <Badge count={badge} />
-      {trailing ?? <Icon icon={ChevronRight} color="inputBorder" />}
+      {busy && <ActivityIndicator aria-hidden color={colors.link} />}
+      {!busy && (trailing ?? <Icon icon={ChevronRight} color="inputBorder" />)}
     </Touchable>
   );
 }

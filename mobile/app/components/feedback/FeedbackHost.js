@@ -12,7 +12,7 @@ let lastId = 0;
 /**
  * Asks `{title, message?, icon?, tone?, confirmLabel, cancelLabel?, destructive?}` and resolves
  * with the answer once the dialog has left the screen. When `destructive`, declining is the main
- * button. `cancelLabel: null` leaves one button.
+ * button. `cancelLabel: null` leaves one button. `Extra` is a component that goes above them.
  */
 export function confirm(question) {
   return new Promise((resolve) => {
@@ -50,6 +50,7 @@ function Question({ question }) {
       onClose={give(false)}
       onHidden={() => settle(question, answer)}
     >
+      {question.Extra && <question.Extra />}
       {destructive ? (
         <>
           <Button title={cancelLabel} onPress={give(false)} />

@@ -1,23 +1,38 @@
+import { missingCategory } from '@freight/domain/licence';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Container from 'lucide-react-native/icons/container';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Route from 'lucide-react-native/icons/route';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Weight from 'lucide-react-native/icons/weight';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { formatPhone, formatWeight } from '../../content/format';
-import { space } from '../../design-system';
+import { space, tones } from '../../design-system';
 import { ExpiryLine } from '../account/ExpiryLine';
 import { Card, CardHeading, Chip, Divider, Fact, Facts, StatusChip, WaitingChip } from '../base';
 import { Notice } from '../feedback';
 
 export const FLEET_ICONS = { vehicle: Truck, trailer: Container };
 
-function driverOf({ driverId, driverName, driverPhone }, userId) {
+function driverOf({ driverId, driverName, invitedName, driverPhone }, userId) {
   if (driverId === userId) return t('fleet.youDrive');
-  return driverName ?? (driverPhone ? formatPhone(driverPhone) : t('fleet.noDriver'));
+  if (driverId || !driverPhone) return driverName ?? t('fleet.noDriver');
+  return t('fleet.invited', { name: invitedName ?? formatPhone(driverPhone) });
+}
+
+/** Says that the `held` licence category is too low for the vehicle. */
+export function CategoryLine({ held, vehicle, region }) {
+  const needed = missingCategory(held, vehicle, region);
+  return (
+    needed && (
+      <Fact icon={TriangleAlert} color={tones.warning.text}>
+        {t('fleet.categoryTooLow', { needed, held })}
+      </Fact>
+    )
+  );
 }
 
 export const RejectReason = ({ record }) =>
@@ -31,7 +46,7 @@ export const RejectReason = ({ record }) =>
   );
 
 /** A vehicle or a trailer. Children go at its foot. */
-export function FleetCard({ kind, record, userId, today, onPress, children }) {
+export function FleetCard({ kind, record, userId, today, region, onPress, children }) {
   const isVehicle = kind === 'vehicle';
   const subtitle = isVehicle
     ? `${t(`labels.bodyType.${record.bodyType}`)} · ${record.brand} ${record.modelYear}`
@@ -60,6 +75,7 @@ export function FleetCard({ kind, record, userId, today, onPress, children }) {
       </Facts>
       <ExpiryLine document="insurance" expiry={record.insuranceExpiry} today={today} />
       <ExpiryLine document="licence" expiry={record.driverLicenceExpiry} today={today} />
+      <CategoryLine held={record.driverLicenceCategory} vehicle={record} region={region} />
       <RejectReason record={record} />
       {record.refusal?.values && (
         <Notice tone="error" icon={CircleAlert} message={reasonOf(record.refusal)} />

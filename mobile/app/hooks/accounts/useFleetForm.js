@@ -6,17 +6,17 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { confirm, toast } from '../../components/feedback';
 import { t } from '../../content';
-import { selectEditable } from '../../services/features/accounts/selectors';
+import { selectEditable, selectOwnsPlate } from '../../services/features/accounts/selectors';
 import { useDraftForm } from '../forms/useDraftForm';
 import { useCommands } from '../useCore';
 import { useDeleteFromFleet } from './useFleetRemoval';
 
-const agreesToReview = ({ plate }) =>
+export const agreesToReview = (title, plates) =>
   confirm({
     icon: Hourglass,
     tone: 'warning',
-    title: t('fleet.reviewAgainTitle'),
-    message: t('fleet.reviewAgainHelp', { plate }),
+    title,
+    message: t('fleet.reviewAgainHelp', { count: plates.length, plates: plates.join(', ') }),
     confirmLabel: t('fleet.reviewAgain'),
     cancelLabel: t('fleet.keepEditing'),
   });
@@ -47,9 +47,16 @@ export function useFleetForm({ kind, openedId, check, changesMore, ...rules }) {
     const isStanding = ['approved', 'pending_review'].includes(record?.status);
     const isUnchanged = changedNames(record ?? {}, values).length === 0;
     if (isStanding && isUnchanged && !changesMore?.(values, record)) return closeUnchanged();
+    if (values.plate !== record?.plate && selectOwnsPlate(store.getState(), kind, values.plate)) {
+      return { fields: { plate: t('messages.plate_repeated') } };
+    }
     const checked = (await check?.(values, record)) ?? true;
     if (checked !== true) return checked;
-    if (record?.status === 'approved' && !(await agreesToReview(record))) return null;
+    if (
+      record?.status === 'approved' &&
+      !(await agreesToReview(t('fleet.reviewAgainTitle'), [record.plate]))
+    )
+      return null;
 
     const saved = await accounts.save({ kind, id, values, seen, draftKey });
     if (saved.refusal) {

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -17,6 +18,12 @@ async function mayRemove(kind, record, question) {
   return false;
 }
 
+// It is called done only once the server says so. A refusal shows in the list.
+function tellOutcome({ isWaiting, refusal }, { waiting, done }) {
+  if (isWaiting) toast(waiting, { icon: Clock });
+  else if (!refusal) toast(done);
+}
+
 export function useDeleteFromFleet({ kind, record, draftKey, onDeleted }) {
   const { accounts } = useCommands();
   const [remove] = useAction(async () => {
@@ -28,9 +35,12 @@ export function useDeleteFromFleet({ kind, record, draftKey, onDeleted }) {
       confirmLabel: t(`fleet.${kind}.delete`),
     };
     if (!(await mayRemove(kind, record, question))) return;
-    await accounts.remove({ kind, id, draftKey });
-    toast(t('fleet.deleted', { plate }));
+    const entryId = await accounts.remove({ kind, id, draftKey });
     onDeleted();
+    tellOutcome(await accounts.outcomeOf(entryId), {
+      waiting: t('fleet.deletionWaits', { plate }),
+      done: t('fleet.deleted', { plate }),
+    });
   });
   return remove;
 }
@@ -38,13 +48,18 @@ export function useDeleteFromFleet({ kind, record, draftKey, onDeleted }) {
 export function useLeaveVehicle() {
   const { accounts } = useCommands();
   const [leave] = useAction(async (vehicle) => {
+    const { id, plate } = vehicle;
     const question = {
       icon: LogOut,
-      title: t('fleet.leaveTitle', { plate: vehicle.plate }),
+      title: t('fleet.leaveTitle', { plate }),
       message: t('fleet.leaveHelp'),
       confirmLabel: t('fleet.leave'),
     };
-    if (await mayRemove('vehicle', vehicle, question)) await accounts.leaveVehicle(vehicle.id);
+    if (!(await mayRemove('vehicle', vehicle, question))) return;
+    tellOutcome(await accounts.outcomeOf(await accounts.leaveVehicle(id)), {
+      waiting: t('fleet.leavingWaits', { plate }),
+      done: t('fleet.left', { plate }),
+    });
   });
   return leave;
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@freight/domain/limits';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { confirm, inform } from '../../components/feedback';
@@ -47,7 +48,7 @@ export function useDeleteAccount() {
     const agreed = await confirm({
       icon: Trash,
       title: t('account.deleteTitle'),
-      message: t('account.deleteHelp'),
+      message: t('account.deleteHelp', { days: LIMITS.proofKeptDays }),
       confirmLabel: t('account.deleteAccount'),
       cancelLabel: t('account.keepAccount'),
       destructive: true,

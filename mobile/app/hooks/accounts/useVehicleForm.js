@@ -38,9 +38,9 @@ async function confirmDriver(accounts, phone) {
   }
   return confirm({
     icon: UserRound,
-    title: t('fleet.assignTitle', { name }),
-    message: t('fleet.assignHelp', { phone: formatPhone(phone) }),
-    confirmLabel: t('fleet.assign'),
+    title: t('fleet.inviteTitle', { name }),
+    message: t('fleet.inviteHelp', { phone: formatPhone(phone) }),
+    confirmLabel: t('fleet.invite'),
     cancelLabel: t('fleet.keepEditing'),
   });
 }
@@ -59,10 +59,13 @@ export function useVehicleForm(openedId) {
     schema,
     valuesOf,
     together: [['driver', 'driverPhone']],
-    check: ({ driverPhone }, vehicle) =>
-      !driverPhone || driverPhone === vehicle?.driverPhone || confirmDriver(accounts, driverPhone),
+    check({ driverPhone }, vehicle) {
+      if (driverPhone === vehicle?.driverPhone) return true;
+      if (vehicle?.busy) return { fields: { driver: t('messages.driver_on_service') } };
+      return !driverPhone || confirmDriver(accounts, driverPhone);
+    },
     // After its driver has left, saving "Me" gives the vehicle a driver again.
-    changesMore: (_values, vehicle) => ownerDrives && !vehicle.driverId,
+    changesMore: (_values, vehicle) => ownerDrives && !vehicle.driverId && !vehicle.driverPhone,
   });
   return { ...fleetForm, ownerDrives };
 }

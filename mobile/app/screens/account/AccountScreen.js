@@ -1,22 +1,19 @@
 import Headset from 'lucide-react-native/icons/headset';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ProfileDetails, ProfileSummary } from '../../components/account/Profile';
 import { MenuRow, RowsCard, Screen, Section } from '../../components/base';
 import { config } from '../../config';
 import { t } from '../../content';
-import { colors, Text } from '../../design-system';
+import { Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/features/accounts/selectors';
 import { selectUnreadCount } from '../../services/features/chat/selectors';
 import { LocationSharingRow } from '../tracking/LocationSharingRow';
-
-const spinnerWhile = (busy) =>
-  busy ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined;
+import { PrivacyRows } from './PrivacyRows';
 
 export function AccountScreen({ navigation }) {
   const profile = useSelector(selectProfile);
@@ -44,19 +41,17 @@ export function AccountScreen({ navigation }) {
       <Section title={t('account.details')}>
         <ProfileDetails profile={profile} />
       </Section>
+      <Section title={t('account.privacy')}>
+        <PrivacyRows consents={profile.consents} />
+      </Section>
       <Section title={t('account.session')}>
         <RowsCard>
-          <MenuRow
-            icon={LogOut}
-            title={t('account.signOut')}
-            trailing={spinnerWhile(signingOut)}
-            onPress={signOut}
-          />
+          <MenuRow icon={LogOut} title={t('account.signOut')} busy={signingOut} onPress={signOut} />
           <MenuRow
             icon={Trash}
             color="destructive"
             title={t('account.deleteAccount')}
-            trailing={spinnerWhile(deleting)}
+            busy={deleting}
             onPress={deleteAccount}
           />
         </RowsCard>

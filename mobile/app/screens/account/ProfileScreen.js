@@ -1,24 +1,21 @@
-import { profileSchema } from '@freight/domain/schemas/profile';
-import { useMemo } from 'react';
+import { licenceCategoriesIn } from '@freight/domain/licence';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { PolicyLink } from '../../components/account/PolicyLink';
 import { Button, Section } from '../../components/base';
 import { toast } from '../../components/feedback';
-import { FormDate, FormPills, FormText } from '../../components/forms/FormFields';
+import { FormCheckbox } from '../../components/forms/FormCheckbox';
+import { FormDate, FormPicker, FormPills, FormText } from '../../components/forms/FormFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { nationalIdMask, phoneMask } from '../../components/forms/masks';
 import { t } from '../../content';
-import { trueNow } from '../../content/format';
 import { space, Text } from '../../design-system';
 import { useDeleteAccount, useSignOut } from '../../hooks/accounts/useLeaving';
-import { useDraftForm } from '../../hooks/forms/useDraftForm';
-import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
+import { PROFILE_DRAFT, useProfileForm } from '../../hooks/accounts/useProfileForm';
+import { useRegion } from '../../hooks/useCore';
 import { useToday } from '../../hooks/useToday';
-import { selectProfile } from '../../services/features/accounts/selectors';
 import { ChatButton } from '../chat/ChatButton';
 import { FormPhoto } from '../photos/FormPhoto';
 
-const DRAFT = 'profile';
 const ROLE_CHOICES = { driver: ['driver'], owner: ['owner'], both: ['driver', 'owner'] };
 
 // Setup has no Account tab, and someone who chose the wrong Google account needs a way out.
@@ -38,30 +35,37 @@ function WaysOut() {
   );
 }
 
+/** `saved` stays a choice if the list lacks it, since another category is a new licence. */
+function LicenceCategory({ saved, isOptional }) {
+  const categories = licenceCategoriesIn(useRegion());
+  const field = {
+    name: 'licenceCategory',
+    label: t('account.licenceCategory'),
+    hint: t('account.licenceCategoryHint'),
+  };
+  if (!categories) return <FormText {...field} upperCase />;
+  const options = [
+    ...categories.map((value) => ({
+      value,
+      label: `${value} · ${t(`account.licenceCovers.${value[1]}`)}, ${t(`account.licenceUse.${value[0]}`)}`,
+    })),
+    saved && !categories.includes(saved) && { value: saved, label: saved },
+    isOptional && { value: '', label: t('account.noLicence') },
+  ];
+  return <FormPicker {...field} options={options.filter(Boolean)} />;
+}
+
 export function ProfileScreen({ navigation, route }) {
   const isSetup = route.name === 'ProfileSetup';
-  const { accounts } = useCommands();
-  const userId = useUserId();
-  const profile = useSelector(selectProfile);
-  const region = useRegion();
   const today = useToday();
-  const schema = useMemo(() => profileSchema({ region, now: trueNow }), [region]);
 
-  async function onSave(values, seen) {
-    const { refusal } = await accounts.save({
-      kind: 'profile',
-      id: userId,
-      values,
-      seen,
-      draftKey: DRAFT,
-    });
-    if (refusal || isSetup) return refusal;
+  function onSaved() {
+    if (isSetup) return;
     toast(t('account.profileSaved'));
     if (navigation.isFocused()) navigation.goBack();
-    return null;
   }
 
-  const form = useDraftForm({ kind: 'profile', draftKey: DRAFT, schema, record: profile, onSave });
+  const form = useProfileForm({ isSetup, onSaved });
   const onlyOwns = String(form.watch('roles')) === 'owner';
   const roles = Object.entries(ROLE_CHOICES).map(([name, value]) => ({
     value,
@@ -98,20 +102,25 @@ export function ProfileScreen({ navigation, route }) {
           </Text>
         )}
         <FormText name="licenceNumber" label={t('account.licenceNumber')} upperCase />
-        <FormText
-          name="licenceCategory"
-          label={t('account.licenceCategory')}
-          hint={t('account.licenceCategoryHint')}
-          upperCase
-        />
+        <LicenceCategory saved={form.theirs.licenceCategory} isOptional={onlyOwns} />
         <FormDate
           name="licenceExpiry"
           label={t('account.licenceExpiry')}
           min={today}
           clearable={onlyOwns}
         />
-        <FormPhoto name="licencePhotoId" label={t('account.licencePhoto')} formKey={DRAFT} />
+        <FormPhoto
+          name="licencePhotoId"
+          label={t('account.licencePhoto')}
+          formKey={PROFILE_DRAFT}
+        />
       </Section>
+      {isSetup && (
+        <Section title={t('account.privacy')}>
+          <FormCheckbox name="consented" label={t('account.consent')} />
+          <PolicyLink style={styles.policy} />
+        </Section>
+      )}
       {isSetup && <WaysOut />}
     </FormScreen>
   );
@@ -119,6 +128,7 @@ export function ProfileScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   section: { gap: space.md },
+  policy: { alignSelf: 'flex-start', marginLeft: space.lg + space.xxs, marginTop: -space.xs },
   waysOut: {
     flexDirection: 'row',
     flexWrap: 'wrap',

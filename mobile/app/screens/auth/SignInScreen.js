@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { PolicyLink } from '../../components/account/PolicyLink';
 import { BarePage } from '../../components/auth/BarePage';
 import { DemoAccounts } from '../../components/auth/DemoAccounts';
 import { Welcome } from '../../components/auth/Welcome';
@@ -21,6 +22,7 @@ export function SignInScreen() {
       {problem && <Notice tone="error" icon={CircleAlert} message={problem} />}
       {!reached && !problem && <Notice icon={CloudOff} message={t('auth.unreachable')} />}
       <Button title={t('auth.google')} busy={busy} onPress={withGoogle} />
+      <PolicyLink />
       {config.testSignIn && <DemoAccounts disabled={busy} onChoose={withTestToken} />}
     </BarePage>
   );

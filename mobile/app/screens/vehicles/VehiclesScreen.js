@@ -10,45 +10,55 @@ import { t } from '../../content';
 import { space, Text } from '../../design-system';
 import { useLeaveVehicle } from '../../hooks/accounts/useFleetRemoval';
 import { useAction } from '../../hooks/useAction';
-import { useCommands, useUserId } from '../../hooks/useCore';
+import { useCommands, useRegion, useUserId } from '../../hooks/useCore';
 import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
-import { selectTrailers, selectVehicles } from '../../services/features/accounts/selectors';
+import {
+  selectInvitations,
+  selectTrailers,
+  selectVehicles,
+} from '../../services/features/accounts/selectors';
+import { InvitationAnswer } from './InvitationAnswer';
 
 const FORMS = { vehicle: 'VehicleForm', trailer: 'TrailerForm' };
 
-function RefusedRemoval({ record: { plate, refusal } }) {
+function Refused({ title, refusal }) {
   const { outbox } = useCommands();
   const [dismiss] = useAction(() => outbox.dismiss(refusal.entryId));
   return (
-    <Notice
-      tone="error"
-      icon={CircleAlert}
-      title={t('fleet.removalRefused', { plate })}
-      message={refusal.message}
-    >
+    <Notice tone="error" icon={CircleAlert} title={title} message={refusal.message}>
       <Button compact variant="secondary" title={t('common.ok')} onPress={dismiss} />
     </Notice>
   );
 }
 
-function FleetRow({ kind, record, heading, onEdit }) {
+function FleetRow({ kind, record, heading, isInvitation, onEdit }) {
   const userId = useUserId();
   const today = useToday();
+  const region = useRegion();
   const leave = useLeaveVehicle();
   const isOwn = record.ownerId === userId;
   return (
     <View style={styles.row}>
       {heading && <Section title={heading} />}
-      {record.refusal && !record.refusal.values && <RefusedRemoval record={record} />}
+      {record.refusal && !record.refusal.values && (
+        <Refused
+          title={t(isInvitation ? 'fleet.answerRefused' : 'fleet.removalRefused', {
+            plate: record.plate,
+          })}
+          refusal={record.refusal}
+        />
+      )}
       <FleetCard
         kind={kind}
         record={record}
         userId={userId}
         today={today}
+        region={region}
         onPress={isOwn ? () => onEdit(kind, record.id) : undefined}
       >
-        {!isOwn && kind === 'vehicle' && (
+        {isInvitation && <InvitationAnswer vehicle={record} />}
+        {!isOwn && !isInvitation && kind === 'vehicle' && (
           <Button
             compact
             variant="secondary"
@@ -100,10 +110,19 @@ function AddSheet({ visible, onClose, onChoose }) {
 
 export function VehiclesScreen({ navigation }) {
   const vehicles = useSelector(selectVehicles);
+  const invitations = useSelector(selectInvitations);
   const trailers = useSelector(selectTrailers);
   const load = useRefresher('fleet');
   const [adding, setAdding] = useState(false);
   const openForm = (kind, id) => navigation.navigate(FORMS[kind], { id });
+  const rows = [
+    ...rowsOf('vehicle', invitations, t('fleet.invitations')).map((row) => ({
+      ...row,
+      isInvitation: true,
+    })),
+    ...rowsOf('vehicle', vehicles, invitations.length > 0 && t('fleet.vehicles')),
+    ...rowsOf('trailer', trailers, t('fleet.trailers')),
+  ];
   const top = (
     <View style={styles.top}>
       <Text variant="title" style={styles.title}>
@@ -127,7 +146,7 @@ export function VehiclesScreen({ navigation }) {
           title: t('fleet.empty'),
           message: t('fleet.emptyHelp'),
         }}
-        data={[...rowsOf('vehicle', vehicles), ...rowsOf('trailer', trailers, t('fleet.trailers'))]}
+        data={rows}
         renderItem={({ item }) => <FleetRow {...item} onEdit={openForm} />}
         ListHeaderComponent={top}
       />

@@ -1,5 +1,6 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { NEWS } from '@freight/domain/contract/names/news';
 import { editableIn } from '@freight/domain/edits/editable';
 import { seenBeneath } from '@freight/domain/edits/merge';
 import { isActive } from '@freight/domain/tripFlow';
@@ -9,12 +10,15 @@ import { removeDraft } from '../../kernel/storage/drafts.js';
 import { selectOnline } from '../../kernel/sync/slice.js';
 import { waitAtMost } from '../../kernel/timing.js';
 import { tripsFeature } from '../trips/feature.js';
+import { startConsent } from './consent.js';
 import { selectEditable } from './selectors.js';
 import { accountsSlice, saveAwaited } from './slice.js';
 import { defineAccountWrites } from './writes.js';
 
 // Long enough for a good connection to put a refusal beside its field, too short to feel stuck.
 const VERDICT_WAIT_MS = 3000;
+
+const LIST_FILTERS = { vehicle: { withInvitations: true } };
 
 const hasFailed = (entry) => entry.refusal || entry.stuck;
 
@@ -28,7 +32,9 @@ function startFetching({ socket, records, refreshers }, refetch) {
   refreshers.define('fleet', () => Promise.all([refetch('vehicle'), refetch('trailer')]));
   refreshers.define('benefits', () => refetch('benefit'));
 
-  socket.on(EVENTS.notificationNew, () => refreshers.request('fleet'));
+  socket.on(EVENTS.notificationNew, ({ kind }) =>
+    refreshers.request(kind === NEWS.suspensionChanged ? 'profile' : 'fleet'),
+  );
   socket.on(EVENTS.serviceChanged, ({ vehicleId, status }) => {
     if (records.get('vehicle', vehicleId)?.busy !== isActive(status)) refreshers.request('fleet');
   });
@@ -40,7 +46,9 @@ function start(session) {
   const refetch = (kind) =>
     kind === 'profile'
       ? records.refetch(kind, async () => [await api.get('/me')])
-      : records.refetch(kind, () => api.getAll(`/${kind}s`), { isWholeList: true });
+      : records.refetch(kind, () => api.getAll(`/${kind}s`, LIST_FILTERS[kind]), {
+          isWholeList: true,
+        });
   defineAccountWrites(session, { refetch, onVerdict: (id) => awaitingVerdict.get(id)?.() });
   startFetching(session, refetch);
 
@@ -50,6 +58,20 @@ function start(session) {
       .filter((other) => other.subject === entry.subject && isReplaced(other));
     await outbox.add(tx, entry);
     for (const earlier of replaced) await outbox.remove(tx, earlier);
+  }
+
+  /** Gives the server a moment to answer an entry. Resolves to `{isWaiting, refusal}`. */
+  async function outcomeOf(entryId) {
+    const isWaiting = () => Boolean(outbox.find(entryId)) && !outbox.find(entryId).refusal;
+    if (isWaiting() && selectOnline(store.getState())) {
+      await waitAtMost(
+        VERDICT_WAIT_MS,
+        new Promise((resolve) => awaitingVerdict.set(entryId, resolve)),
+      );
+      awaitingVerdict.delete(entryId);
+    }
+    session.scope.assertOpen();
+    return { isWaiting: isWaiting(), refusal: outbox.find(entryId)?.refusal ?? null };
   }
 
   // A stuck save shows as if it were on its way, and the one that replaces it must carry its changes.
@@ -67,7 +89,6 @@ function start(session) {
    */
   async function save({ kind, id = device.uuid(), values, seen, draftKey }) {
     const entryId = device.uuid();
-    const verdict = new Promise((resolve) => awaitingVerdict.set(entryId, resolve));
     store.dispatch(saveAwaited(entryId));
     try {
       await db.transaction(async (tx) => {
@@ -81,32 +102,41 @@ function start(session) {
         });
         if (draftKey) await removeDraft(tx, draftKey);
       });
-      if (selectOnline(store.getState())) await waitAtMost(VERDICT_WAIT_MS, verdict);
+      return { id, refusal: (await outcomeOf(entryId)).refusal };
     } finally {
-      awaitingVerdict.delete(entryId);
       store.dispatch(saveAwaited(null));
     }
-    session.scope.assertOpen();
-    return { id, refusal: outbox.find(entryId)?.refusal ?? null };
   }
 
+  /** Resolves to its entry's id, for `outcomeOf`. */
   async function drop(type, { kind, id, draftKey }) {
     const record = selectEditable(store.getState(), kind, id);
     refuseWith(record?.busy && `${kind}_busy`);
     // The saves of a record that the server has never confirmed need not be sent just to be undone.
     const isReplaced = (earlier) => hasFailed(earlier) || !records.get(kind, id);
+    const entryId = device.uuid();
     await db.transaction(async (tx) => {
-      await queue(tx, { type, subject: id, payload: { kind } }, isReplaced);
+      await queue(tx, { id: entryId, type, subject: id, payload: { kind } }, isReplaced);
       if (draftKey) await removeDraft(tx, draftKey);
     });
+    return entryId;
   }
 
   return {
+    ...startConsent(session),
     save,
+    outcomeOf,
     remove: (target) => drop(ENTRIES.delete, target),
+    joinVehicle: (id) =>
+      db.transaction((tx) =>
+        queue(tx, { type: ENTRIES.join, subject: id, payload: { kind: 'vehicle' } }),
+      ),
+    /** Also declines an invitation. */
     leaveVehicle: (id) => drop(ENTRIES.leave, { kind: 'vehicle', id }),
     /** The shortened name of the driver who has that phone. Needs a connection. */
     lookUpDriver: async (phone) => (await api.get('/drivers/lookup', { phone })).name,
+    /** Where a browser can download the user's data, for a few minutes. Needs a connection. */
+    ownDataUrl: async () => session.config.apiUrl + (await api.post('/me/data')).url,
     async deleteAccount() {
       await api.delete('/me');
       await session.wipe();

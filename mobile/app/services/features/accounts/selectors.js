@@ -11,6 +11,13 @@ import { isProfileSave } from './entryTypes.js';
 
 const compare = (a, b) => (a > b) - (a < b);
 
+const UNKNOWN_DRIVER = {
+  driverName: null,
+  invitedName: null,
+  driverLicenceExpiry: null,
+  driverLicenceCategory: null,
+};
+
 function asQueued(record, { kind, values, seen }, userId) {
   const changes = record && seen ? changesFrom(seen, values) : values;
   if (kind === 'profile') return { ...record, ...changes };
@@ -22,9 +29,10 @@ function asQueued(record, { kind, values, seen }, userId) {
     rejectReason: null,
   };
   if (kind === 'trailer') return queued;
-  const driverChanged = !record?.driverId || record.driverPhone !== queued.driverPhone;
-  const driver = { driverId: queued.driverPhone ? null : userId, driverName: null };
-  return { ...queued, ...(driverChanged && driver), needsTrailer: needsTrailer(queued.bodyType) };
+  const keepsDriver =
+    (record?.driverId || record?.driverPhone) && record.driverPhone === queued.driverPhone;
+  const driver = { ...UNKNOWN_DRIVER, driverId: queued.driverPhone ? null : userId };
+  return { ...queued, ...(!keepsDriver && driver), needsTrailer: needsTrailer(queued.bodyType) };
 }
 
 function withEntry(record, { id: entryId, type, subject: id, payload, refusal }, userId) {
@@ -34,6 +42,7 @@ function withEntry(record, { id: entryId, type, subject: id, payload, refusal },
     const shown = record ?? (values && { id, ownerId: userId, ...values, status: null });
     return shown && { ...shown, refusal: { ...refusal, entryId, values, seen } };
   }
+  if (type === ENTRIES.join) return record && { ...record, pending: true };
   return type === ENTRIES.save ? { ...asQueued(record, payload, userId), id, pending: true } : null;
 }
 
@@ -65,7 +74,16 @@ function fleetSelectorOf(kind) {
   );
 }
 
-export const selectVehicles = fleetSelectorOf('vehicle');
+const selectOfferedVehicles = fleetSelectorOf('vehicle');
+
+const vehiclesWhere = (areTheirs) =>
+  createSelector([selectOfferedVehicles, selectUserId], (vehicles, userId) =>
+    vehicles.filter(({ ownerId, driverId }) => [ownerId, driverId].includes(userId) === areTheirs),
+  );
+
+export const selectVehicles = vehiclesWhere(true);
+/** The vehicles that the user is invited to drive. One is `pending` once they have agreed. */
+export const selectInvitations = vehiclesWhere(false);
 export const selectTrailers = fleetSelectorOf('trailer');
 
 const selectProfiles = selectorOf('profile');
@@ -76,6 +94,11 @@ const EDITABLE = { profile: selectProfiles, vehicle: selectVehicles, trailer: se
 
 export const selectEditable = (state, kind, id) =>
   EDITABLE[kind](state).find((record) => record.id === id);
+
+export const selectOwnsPlate = (state, kind, plate) =>
+  EDITABLE[kind](state).some(
+    (record) => record.plate === plate && record.ownerId === selectUserId(state),
+  );
 
 /** A queued profile lets the user in, once its form has stopped waiting for the server's word. */
 export function selectNeedsProfile(state) {

@@ -3,7 +3,7 @@ import { seenBeneath } from '@freight/domain/edits/merge';
 
 import { isProfileSave } from './entryTypes.js';
 
-const LANE = 'accounts';
+export const LANE = 'accounts';
 
 const urlOf = ({ subject, payload: { kind } }) =>
   kind === 'profile' ? '/me' : `/${kind}s/${subject}`;
@@ -17,7 +17,7 @@ function goneAlready(error) {
 const followsAnother = (entry, { earlier }) =>
   earlier.some((other) => other.subject === entry.subject && !other.refusal);
 
-/** How queued saves and removals reach the server. `onVerdict(entryId)` hears how a save ended. */
+/** How queued saves and removals reach the server. `onVerdict(entryId)` hears how one ended. */
 export function defineAccountWrites(session, { refetch, onVerdict }) {
   const { userId, api, outbox, records, refreshers } = session;
   const refreshFleet = (tx) => tx.afterCommit(() => refreshers.request('fleet'));
@@ -57,15 +57,30 @@ export function defineAccountWrites(session, { refetch, onVerdict }) {
     },
   });
 
+  function settle(tx, entry) {
+    refreshFleet(tx);
+    tx.afterCommit(() => onVerdict(entry.id));
+  }
+
   const removal = {
     lane: LANE,
     mustWait: followsAnother,
-    async confirm(tx, _reply, { subject, payload }) {
-      await records.remove(tx, payload.kind, subject);
-      refreshFleet(tx);
+    async confirm(tx, _reply, entry) {
+      await records.remove(tx, entry.payload.kind, entry.subject);
+      settle(tx, entry);
     },
-    onRefused: refreshFleet,
+    onRefused: settle,
   };
+  outbox.define(ENTRIES.join, {
+    ...removal,
+    send: (entry) => api.post(`${urlOf(entry)}/join`).catch(goneAlready),
+    // A notification tells of an invitation that was withdrawn meanwhile.
+    async confirm(tx, vehicle, entry) {
+      if (!vehicle) return removal.confirm(tx, vehicle, entry);
+      await records.put(tx, 'vehicle', vehicle);
+      settle(tx, entry);
+    },
+  });
   outbox.define(ENTRIES.delete, {
     ...removal,
     send: (entry) => api.delete(urlOf(entry)).catch(goneAlready),

@@ -12,6 +12,13 @@ const review = ({ id, plate, status, rejectReason }, kind) => ({
   target: { screen: 'Vehicles' },
 });
 
+const fleetNews = ({ id, plate }, topic, key) => ({
+  key: `${key}:${id}`,
+  title: t(`notifications.${topic}.title`, { plate }),
+  body: t(`notifications.${topic}.body`),
+  target: { screen: 'Vehicles' },
+});
+
 const tripNews = (data, kind) => ({
   key: `service:${data.serviceId}`,
   title: t(`notifications.${kind}`),
@@ -22,6 +29,14 @@ const tripNews = (data, kind) => ({
 const DESCRIBERS = {
   [NEWS.vehicleReviewed]: review,
   [NEWS.trailerReviewed]: review,
+  [NEWS.vehicleInReview]: (data) => fleetNews(data, 'inReview', 'review'),
+  [NEWS.driverChanged]: (data) => fleetNews(data, `driver.${data.change}`, 'driver'),
+  [NEWS.suspensionChanged]: ({ suspended, note }) => ({
+    key: 'suspension',
+    title: t(suspended ? 'account.suspended' : 'notifications.suspensionLifted'),
+    body: note ?? t('notifications.mayAcceptAgain'),
+    target: { screen: 'Account' },
+  }),
   [NEWS.serviceAssigned]: tripNews,
   [NEWS.serviceChanged]: tripNews,
   [NEWS.serviceCancelled]: tripNews,
