@@ -48,6 +48,7 @@ export const fleet = {
     invitedBy:
       '%{name} invites you to drive this vehicle. If you agree, they can accept loads for you and follow those trips.',
     agree: 'Agree to drive',
+    agreementWaits: 'You agreed. You can use this vehicle as soon as that is sent.',
     decline: 'Decline',
     declineTitle: 'Decline to drive %{plate}?',
     answerRefused: 'Your answer about %{plate} was not accepted',
@@ -131,6 +132,7 @@ export const fleet = {
     invitedBy:
       '%{name} te invita a conducir este vehículo. Si aceptas, podrá tomar cargas para ti y seguir esos viajes.',
     agree: 'Aceptar invitación',
+    agreementWaits: 'Aceptaste. Podrás usar este vehículo en cuanto se envíe tu respuesta.',
     decline: 'Rechazar',
     declineTitle: '¿Rechazar la invitación a conducir %{plate}?',
     answerRefused: 'No se aceptó tu respuesta sobre %{plate}',

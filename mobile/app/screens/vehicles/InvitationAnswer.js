@@ -29,7 +29,9 @@ export function InvitationAnswer({ vehicle }) {
     <>
       <CategoryLine held={held} vehicle={vehicle} region={region} />
       <Text variant="caption">
-        {t('fleet.invitedBy', { name: ownerName ?? t('labels.role.owner') })}
+        {pending
+          ? t('fleet.agreementWaits')
+          : t('fleet.invitedBy', { name: ownerName ?? t('labels.role.owner') })}
       </Text>
       {!pending && (
         <View style={styles.answers}>
