@@ -16,7 +16,13 @@ const WEIGHTS = { freshBySendersClock: 3, joins: 2, likeOtherRuns: 1.5, recent: 
 function describeRun(fixes, spell, offsets) {
   const [first, last] = [fixes[0], fixes.at(-1)];
   return {
-    ...{ fixes, first, last, spell, offsets, offset: spell.offset, isDoubtful: false },
+    fixes,
+    first,
+    last,
+    spell,
+    offsets,
+    offset: spell.offset,
+    isDoubtful: false,
     // With a larger offset, one of the fixes would have arrived before it was made.
     largestOffset: fixes.reduce((ms, fix) => Math.min(ms, fix.receivedAt - fix.shown), Infinity),
     isDriven: fixes.length >= DRIVEN.fixes && metresBetween(first, last) >= DRIVEN.metres,

@@ -13,13 +13,14 @@ const STEP_ACCURACIES = 3;
 
 const slowDriveMs = (metres) => Math.round((metres / SLOW_DRIVE_MPS) * 1000);
 const spotOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
-const stayAt = ({ lat, lng, accuracyM, from, to, fixes }) => ({
+const stayAt = ({ lat, lng, accuracyM, from, to, fixes }, wokeAt = null) => ({
   lat,
   lng,
   accuracyM,
   from,
   to,
   fixes,
+  wokeAt,
 });
 
 const radiusM = (spot, place) => Math.max(STOP_RADIUS_M, 1.5 * driftM(spot, place));
@@ -34,7 +35,7 @@ export function stopOf(stay) {
 
 /** The stay with this place in it, or null if the truck has left. */
 function lingering({ stay, place: last }, place) {
-  if (isWithin(stay, place)) return { ...stay, ...stayAt(joined(stay, place)) };
+  if (isWithin(stay, place)) return stayAt(joined(stay, place), stay.wokeAt);
   if (stay.wokeAt && isWithin(stay.wokeAt, place)) return { ...stay, to: place.to };
 
   const silentMs = place.from - last.to;

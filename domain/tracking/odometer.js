@@ -1,5 +1,5 @@
 // Where the truck is, how far it has gone and whether it stands, from points in order of time. The
-// phone and the server both follow this. An odometer is small, and is stored as JSON.
+// phone and the server both follow this. An odometer is small, and holds only numbers.
 import { metresOf, stopOf } from './mileage.js';
 import { isPoor, isSameSpot, PAUSE_MS, placeOf } from './places.js';
 import { conclude, NEW_SIEVE, sift } from './sieve.js';

@@ -23,13 +23,15 @@ export const placeOf = (point) => ({
   last: point,
 });
 
+const towards = (from, to, share) => from + (to - from) * share;
+
 export function joined(earlier, later) {
   const fixes = earlier.fixes + later.fixes;
-  const mean = (name) => earlier[name] + ((later[name] - earlier[name]) * later.fixes) / fixes;
+  const share = later.fixes / fixes;
   return {
-    lat: mean('lat'),
-    lng: mean('lng'),
-    accuracyM: mean('accuracyM'),
+    lat: towards(earlier.lat, later.lat, share),
+    lng: towards(earlier.lng, later.lng, share),
+    accuracyM: towards(earlier.accuracyM, later.accuracyM, share),
     from: earlier.from,
     to: later.to,
     fixes,

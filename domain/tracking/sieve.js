@@ -18,11 +18,16 @@ function isGhost({ held, ghosts }, place) {
   return !isDrivenTo && place.from - last.to < PAUSE_MS;
 }
 
+/** Whether the truck drove through the last place but one, and the one before it. */
 function isPlainDriving(held) {
   if (held.length < 4) return false;
   const [first, second, third, fourth] = held.slice(-4);
-  const leg = legBetween(second, third);
-  return isOnTheWay(legBetween(first, second), leg) && isOnTheWay(leg, legBetween(third, fourth));
+  return goesOn(legBetween(first, second), second, third, fourth);
+}
+
+function goesOn(arrival, start, middle, end) {
+  const leg = legBetween(start, middle);
+  return isOnTheWay(arrival, leg) && isOnTheWay(leg, legBetween(middle, end));
 }
 
 function settle({ mileage, held, ghosts }, keep, log) {
@@ -59,5 +64,12 @@ export function sift(sieve, point, log) {
 }
 
 /** The mileage if no more points were to come, or null if none has. */
-export const conclude = (sieve, log) =>
-  (sieve.held.length > 0 ? settle(sieve, 0, log) : sieve).mileage;
+export function conclude(sieve, log) {
+  const { mileage, held } = sieve;
+  if (held.length === 0) return mileage;
+  const isPlain =
+    held.length === KEPT_WHEN_PLAIN &&
+    mileage?.leg &&
+    goesOn(mileage.leg, mileage.place, held[0], held[1]);
+  return isPlain ? pass(pass(mileage, held[0], log), held[1], log) : settle(sieve, 0, log).mileage;
+}

@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { timeFixes } from '@freight/domain/time/fixes';
 import { buildTrack, extendTrack, NEW_TRACK } from '@freight/domain/tracking/track';
+import { packOdometer, unpackOdometer } from '../../server/subjects/tracking/packing.js';
 import { FAULTS } from '../support/knownTrips/faults.js';
 import { errorsOf, knownTrip } from '../support/knownTrips/index.js';
 
 const tripsWith = (fault, seeds) =>
   seeds.map((seed) => knownTrip({ seed, fault, phone: 'The app, 10 m' }));
-const stored = (value) => JSON.parse(JSON.stringify(value));
+const stored = (track) =>
+  JSON.parse(JSON.stringify({ ...track, odometer: unpackOdometer(packOdometer(track.odometer)) }));
 
 for (const fault of Object.keys(FAULTS)) {
   const trips = tripsWith(fault, [1, 2, 3, 4]);
@@ -21,12 +23,12 @@ for (const fault of Object.keys(FAULTS)) {
   });
 
   test(`${fault}: a track that is stored after every point ends the same`, () => {
-    const points = trips[0].points.slice(0, 400);
+    const points = trips[0].points.map((point) => ({ ...point, leadMs: 0 }));
     const bitByBit = points.reduce(
       (track, point) => stored(extendTrack(track, [point], 30)),
       NEW_TRACK,
     );
-    assert.deepEqual(bitByBit, stored(extendTrack(NEW_TRACK, points, 30)));
+    assert.deepEqual(bitByBit, JSON.parse(JSON.stringify(extendTrack(NEW_TRACK, points, 30))));
   });
 
   test(`${fault}: nothing is taken for a change of clock`, () => {

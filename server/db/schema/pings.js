@@ -58,7 +58,7 @@ export const positions = pgTable('positions', {
   recordedAt: instant(),
   at: instant(),
   seenAt: instant(),
-  // The JSON of `domain/tracking/odometer.js`. The next three are its reading, for lists of trips.
+  // Packed, for the next batch to go on from. The next three are its reading, for lists of trips.
   odometer: text(),
   distanceKm: doublePrecision().notNull().default(0),
   // Null unless the truck was at a stop at `lastFixAt`, the time of its last fix of any quality.

@@ -37,7 +37,9 @@ function forwardInBatches(realtime) {
   let timer;
   function flush() {
     clearTimeout(timer);
-    if (waiting.length > 0) realtime.io.serverSideEmit('hints', JSON.stringify(waiting));
+    // As bytes, which the adapter copies. Text it would encode a character at a time.
+    if (waiting.length > 0)
+      realtime.io.serverSideEmit('hints', Buffer.from(JSON.stringify(waiting)));
     waiting = [];
   }
   realtime.forwardWith((hint) => {

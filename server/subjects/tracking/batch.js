@@ -22,6 +22,10 @@ function readPing(sent, { isTimed }, { sessionId, receivedAt, clockOffset }) {
     receivedAt,
     counts: false,
     afterCancellation: false,
+    // For STORE_PINGS.
+    age: receivedAt - shown,
+    batch: 0,
+    correction: 0,
   };
 }
 

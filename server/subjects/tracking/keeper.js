@@ -61,10 +61,10 @@ export function startKeeper(context, announce) {
 
   return {
     /** Hears of each marker that a batch has stored. */
-    note(trip, { odometer, openedAt, changedFrom, judgedVersion }) {
+    note(trip, { openedAt, closedAt, changedFrom, judgedVersion }) {
       const hourOf = (time) => Math.floor((time - trip.acceptedAt) / KEEP_EVERY_MS);
       const isNews = changedFrom !== null || judgedVersion === 0 || pinged.get(trip.id)?.isNews;
-      if (!isNews && hourOf(openedAt ?? odometer.time) === hourOf(odometer.time)) return;
+      if (!isNews && hourOf(openedAt ?? closedAt) === hourOf(closedAt)) return;
       pinged.delete(trip.id);
       pinged.set(trip.id, { trip, isNews, quietAt: performance.now() + QUIET_MS });
     },

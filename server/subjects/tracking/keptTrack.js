@@ -1,5 +1,5 @@
 // A track goes on from the last kept one that still holds, so a long trip costs what a short one does.
-import { inOrder, readOdometer } from '@freight/domain/tracking/odometer';
+import { inOrder } from '@freight/domain/tracking/odometer';
 import { extendTrack, NEW_TRACK } from '@freight/domain/tracking/track';
 import { and, desc, eq, gt, gte, inArray, lt, not, sql } from 'drizzle-orm';
 import { pings, positions, tracks } from '../../db/schema/pings.js';
@@ -23,7 +23,7 @@ async function loadKept(db, { serviceId, changedFrom }, isWhole) {
 // As one JSON value, since thousands of rows are slow to pass through the driver.
 async function loadPoints(db, serviceId, isWhole, after) {
   const row = sql`array[${pings.lat}, ${pings.lng}, ${pings.accuracyM}::text::float8,
-    ${milliseconds(pings.at)}, ${milliseconds(pings.recordedAt)}, ${milliseconds(pings.receivedAt)}]`;
+    ${milliseconds(pings.at)}, ${milliseconds(pings.recordedAt)}]`;
   const isShown = isWhole ? undefined : not(pings.afterCancellation);
   const [{ rows }] = await db
     .select({ rows: sql`coalesce(json_agg(${row}), '[]')` })
@@ -32,14 +32,14 @@ async function loadPoints(db, serviceId, isWhole, after) {
       and(eq(pings.serviceId, serviceId), pings.counts, isShown, after && gt(pings.at, after)),
     );
   return rows
-    .map(([lat, lng, accuracyM, at, shown, receivedAt]) =>
-      pointOf({ lat, lng, accuracyM, at, shown, receivedAt }),
-    )
+    .map(([lat, lng, accuracyM, at, shown]) => pointOf({ lat, lng, accuracyM, at, shown }))
     .sort(inOrder);
 }
 
-function caughtUp({ odometer }, { heardAt, lastFixAt }) {
-  const columns = columnsOf(odometer, readOdometer(odometer), Math.max(heardAt, lastFixAt));
+export const lastHeardAt = ({ heardAt, lastFixAt }) => Math.max(heardAt, lastFixAt);
+
+function caughtUp({ odometer }, position) {
+  const columns = columnsOf(odometer, lastHeardAt(position));
   for (const name of INSTANTS) columns[name] = columns[name] ? new Date(columns[name]) : null;
   return { ...columns, changedFrom: null };
 }

@@ -15,17 +15,11 @@ export function startLivePositions({ realtime, now }) {
   let timer = null;
 
   function flush() {
-    for (const [serviceId, { trip, position }] of gathered) {
-      const userIds =
-        trip.status === 'cancelled' || position.anyAfterCancellation
-          ? []
-          : [trip.driverId, trip.ownerId];
-      const rooms = [...userIds.map(userRoom), EVERY_POSITION, roomOf(serviceId)];
-      const event = {
+    for (const [serviceId, move] of gathered) {
+      const rooms = [...move.userIds.map(userRoom), EVERY_POSITION, roomOf(serviceId)];
+      const event = Object.assign(presentPosition(move, now()), presentProgress(move), {
         serviceId,
-        ...presentPosition(position, now()),
-        ...presentProgress(position),
-      };
+      });
       realtime.toRooms(rooms, EVENTS.servicePosition, event);
     }
     gathered.clear();
@@ -43,11 +37,24 @@ export function startLivePositions({ realtime, now }) {
   });
 
   return {
-    /** `position` has the columns of `positions`. */
-    announce(trip, position) {
-      if (!position.seenAt || gathered.get(trip.id)?.position.lastFixAt > position.lastFixAt)
-        return;
-      gathered.set(trip.id, { trip, position });
+    /** Takes the columns of `positions`, and holds on to no more of them than it needs. */
+    announce(
+      trip,
+      { lat, lng, recordedAt, seenAt, distanceKm, stoppedSince, lastFixAt, anyAfterCancellation },
+    ) {
+      if (!seenAt || gathered.get(trip.id)?.lastFixAt > lastFixAt) return;
+      const isPrivate = trip.status === 'cancelled' || anyAfterCancellation;
+      const userIds = isPrivate ? [] : [trip.driverId, trip.ownerId];
+      gathered.set(trip.id, {
+        userIds,
+        lat,
+        lng,
+        recordedAt,
+        seenAt,
+        distanceKm,
+        stoppedSince,
+        lastFixAt,
+      });
       timer ??= setTimeout(flush, GATHER_MS);
     },
     stop: () => clearTimeout(timer),

@@ -1,12 +1,17 @@
 import { follow, inOrder, NEW_ODOMETER, readOdometer } from '@freight/domain/tracking/odometer';
+import { packOdometer, unpackOdometer } from './packing.js';
 
 /** A trip's row in `positions`, to be moved by its pings. */
 export function openMarker(trip) {
-  const odometer = trip.odometer ? JSON.parse(trip.odometer) : { ...NEW_ODOMETER, time: trip.time };
+  const odometer = trip.odometer
+    ? unpackOdometer(trip.odometer)
+    : { ...NEW_ODOMETER, time: trip.time };
   return {
     serviceId: trip.id,
     odometer,
     openedAt: odometer.time,
+    closedAt: null,
+    columns: {},
     changedFrom: trip.changedFrom,
     revision: (trip.revision ?? 0) + 1,
     judgedVersion: trip.trackingVersion,
@@ -19,13 +24,22 @@ export function openMarker(trip) {
   };
 }
 
-export const pointOf = ({ lat, lng, accuracyM, at, shown, receivedAt }) => ({
+export const pointOf = ({ lat, lng, accuracyM, at, shown }) => ({
   lat,
   lng,
   accuracyM,
   time: at,
-  recordedAt: shown,
-  seenAt: Math.min(at, receivedAt),
+  leadMs: shown - at,
+});
+
+/** A point as a position. One that was dated ahead was seen no later than `heardAt`. */
+export const positionOf = ({ lat, lng, accuracyM, time, leadMs }, heardAt) => ({
+  lat,
+  lng,
+  accuracyM,
+  at: time,
+  recordedAt: time + leadMs,
+  seenAt: Math.min(time, heardAt),
 });
 
 /** Moves the marker along judged pings. Those behind it, as a backlog is, are left to the keeper. */
@@ -47,24 +61,21 @@ export function moveMarker(marker, pings) {
 }
 
 /** What `positions` holds of an odometer and its reading. Times are milliseconds. */
-export const columnsOf = (odometer, { latest, distanceKm, stop }, receivedAt) => ({
-  odometer: JSON.stringify(odometer),
-  lat: latest?.lat ?? null,
-  lng: latest?.lng ?? null,
-  accuracyM: latest?.accuracyM ?? null,
-  distanceKm,
-  at: latest?.time,
-  recordedAt: latest?.recordedAt,
-  seenAt: latest?.seenAt,
-  stoppedSince: stop?.from,
-  lastFixAt: odometer.time && Math.min(odometer.time, receivedAt),
-});
+export function columnsOf(odometer, heardAt) {
+  const { latest, distanceKm, stop } = readOdometer(odometer);
+  const columns = latest ? positionOf(latest, heardAt) : { lat: null, lng: null, accuracyM: null };
+  columns.odometer = packOdometer(odometer);
+  columns.distanceKm = distanceKm;
+  columns.stoppedSince = stop?.from;
+  columns.lastFixAt = odometer.time && Math.min(odometer.time, heardAt);
+  return columns;
+}
 
-/** Gives a marker that has moved its `columns`. */
+/** Puts the `columns` of a marker that has moved in its odometer's place, to spare the collector. */
 export function closeMarker(marker) {
-  const hasMoved = marker.odometer.time !== marker.openedAt;
-  marker.columns = hasMoved
-    ? columnsOf(marker.odometer, readOdometer(marker.odometer), marker.receivedAt)
-    : {};
+  marker.closedAt = marker.odometer.time;
+  if (marker.closedAt !== marker.openedAt)
+    marker.columns = columnsOf(marker.odometer, marker.receivedAt);
+  marker.odometer = null;
   return marker;
 }

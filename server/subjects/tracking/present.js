@@ -1,3 +1,5 @@
+import { positionOf } from './marker.js';
+
 const instantOf = (time) => (time ? new Date(time).toISOString() : null);
 
 /** `seenAt` is the fix's true time. The age spares the viewer trusting their own. */
@@ -16,10 +18,14 @@ export const presentProgress = ({ distanceKm = 0, stoppedSince }) => ({
 
 const presentSpan = (span) => ({ ...span, from: instantOf(span.from), to: instantOf(span.to) });
 
-export const presentTrack = ({ latest, distanceKm, stop, lastFixAt, path, stops, gaps }, now) => ({
-  latest: latest && presentPosition(latest, now),
+export const presentTrack = (
+  { latest, distanceKm, stop, lastFixAt, path, stops, gaps },
+  heardAt,
+  now,
+) => ({
+  latest: latest && presentPosition(positionOf(latest, heardAt), now),
   ...presentProgress({ distanceKm, stoppedSince: stop?.from }),
-  lastFixAt: instantOf(lastFixAt && Math.min(lastFixAt, now)),
+  lastFixAt: instantOf(lastFixAt && Math.min(lastFixAt, heardAt)),
   path,
   stops: stops.map(presentSpan),
   gaps: gaps.map(presentSpan),

@@ -4,7 +4,7 @@ import { describeTrack, NEW_TRACK } from '@freight/domain/tracking/track';
 import { and, eq, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { pings } from '../../db/schema/pings.js';
-import { keepTrack } from './keptTrack.js';
+import { keepTrack, lastHeardAt } from './keptTrack.js';
 import { presentPosition, presentProgress, presentTrack } from './present.js';
 import { loadReviewedPosition } from './review.js';
 
@@ -34,7 +34,11 @@ const seesAll = (viewer, position) => viewer.isAgent || !position?.anyAfterCance
 
 async function trackFor({ db, now }, viewer, position) {
   const kept = position && (await keepTrack(db, position, seesAll(viewer, position)));
-  return presentTrack(describeTrack(kept?.track ?? NEW_TRACK), now());
+  return presentTrack(
+    describeTrack(kept?.track ?? NEW_TRACK),
+    position && lastHeardAt(position),
+    now(),
+  );
 }
 
 export async function readTrack(context, viewer, trip) {

@@ -34,7 +34,7 @@ export const STORED_FIELDS = {
   batch: { serviceId: 'uuid', sessionId: 'uuid', receivedAt: 'float8' },
   ping: {
     ...{ batch: 'int', id: 'uuid', lat: 'float8', lng: 'float8', speedKmh: 'real' },
-    ...{ accuracyM: 'real', shown: 'int8', correction: 'int8', clockOffset: 'int8' },
+    ...{ accuracyM: 'real', age: 'int8', correction: 'int8', clockOffset: 'int8' },
     ...{ mocked: 'bool', isDoubtful: 'bool', counts: 'bool', afterCancellation: 'bool' },
   },
   marker: {
@@ -66,13 +66,16 @@ function rowsOf(...kinds) {
 
 const ofBatch = (name) => `${arrayOf('batch', name)}[batch]`;
 
+// Small whole numbers are the quickest to write out.
+const SHOWN = `(${ofBatch('receivedAt')} - age)`;
+
 /** Stores pings and their trips' positions, which are locked first and in order against deadlock. */
 export const STORE_PINGS = `
   with stored as (
     insert into pings (service_id, session_id, received_at, id, lat, lng, speed_kmh, accuracy_m,
       recorded_at, at, clock_offset, mocked, is_doubtful, counts, after_cancellation)
     select ${ofBatch('serviceId')}, ${ofBatch('sessionId')}, ${fromMs(ofBatch('receivedAt'))},
-      id, lat, lng, speedKmh, accuracyM, ${fromMs('shown')}, ${fromMs('(shown + correction)')},
+      id, lat, lng, speedKmh, accuracyM, ${fromMs(SHOWN)}, ${fromMs(`(${SHOWN} + correction)`)},
       clockOffset, mocked, isDoubtful, counts, afterCancellation
     from ${rowsOf('ping')}
     on conflict do nothing
@@ -97,13 +100,17 @@ export const STORE_PINGS = `
     any_doubtful = old.any_doubtful or excluded.any_doubtful,
     any_after_cancellation = old.any_after_cancellation or excluded.any_after_cancellation`;
 
-// Only checked ids, numbers, booleans and our own JSON come here, so nothing else needs quoting.
-function element(value, type) {
-  if (value == null) return 'null';
-  return type === 'text' ? JSON.stringify(value) : value;
+// Only checked ids, numbers, booleans and base64 come here, so nothing needs quoting. Most columns
+// hold one value over and over, which is written once.
+function column(rows, { name }) {
+  let text = '';
+  for (let first = 0, next = 1; first < rows.length; first = next++) {
+    const value = rows[first][name];
+    while (next < rows.length && rows[next][name] === value) next += 1;
+    text += `,${value ?? null}`.repeat(next - first);
+  }
+  return `{${text.slice(1)}}`;
 }
-
-const column = (rows, { name, type }) => `{${rows.map((row) => element(row[name], type)).join()}}`;
 
 function storeParameters(batches, markers) {
   const rows = {
