@@ -52,9 +52,8 @@ export function siteDoubts(offer) {
   return found;
 }
 
-/** Whether a site can still be right after its stop's town has changed, as from Bogotá to Funza. */
-export const isSameArea = (before, after, kind) =>
-  kmBetween(townPointOf(before, kind), townPointOf(after, kind)) <= USUAL_SITE_KM;
+/** Whether a site of the town at one point can be one of the other's, as with Bogotá and Funza. */
+export const isSameArea = (one, other) => kmBetween(one, other) <= USUAL_SITE_KM;
 
 const NEXT_STOP = {
   assigned: 'pickup',
@@ -66,3 +65,12 @@ const NEXT_STOP = {
 /** The stop that a service has yet to reach, or null once it has ended. */
 export const nextStop = ({ status, offer }) =>
   NEXT_STOP[status] ? stopFor(offer, NEXT_STOP[status]) : null;
+
+/**
+ * What a maps app is given: `{lat, lng}`, and an `address` to look for where the point is only the
+ * town's. A place with no department is in no list, so someone entered its point.
+ */
+export function directionsTo({ point, isExact, site, town, department }) {
+  const isSought = site?.address && department && !isExact;
+  return { ...point, address: isSought ? `${site.address}, ${town}, ${department}` : null };
+}

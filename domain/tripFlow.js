@@ -24,6 +24,10 @@ export const isStepTaken = (trip, status) =>
 export const wasEndedByOthers = ({ status, cancelledBy, deliveredBy }) =>
   ['owner', 'operations'].includes(status === 'cancelled' ? cancelledBy : deliveredBy);
 
+/** Whether the truck has the load or is to get it, which a cancellation that came late may not change. */
+export const mayHaveLoad = ({ status, unsettledSince }) =>
+  isActive(status) || (status === 'cancelled' && Boolean(unsettledSince));
+
 /** Whether a step or a kind of photo shows that the truck has begun to take the load. */
 export const showsLoading = ({ status, kind }) =>
   isRequiredKind(kind) || TRIP_ORDER.indexOf(status) >= TRIP_ORDER.indexOf('loading');

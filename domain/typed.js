@@ -80,6 +80,14 @@ export function readDegrees(value) {
   return /^[+-]?\d+(\.\d+)?(e-\d+)?$/.test(text) ? Number(text) : null;
 }
 
+/** `{lat, lng}` from a pair as a map copies it, `4.6697, -74.1441`, or a shared location's link. */
+export function readPoint(value) {
+  const pair =
+    /(?:^\(?|[?&](?:q|ll|query)=)(-?\d+[.,]\d+)(?:[,;] ?| |%2C)(-?\d+[.,]\d+)(?:\)?$|&)/i;
+  const [, lat, lng] = pair.exec(readSymbols(value)) ?? [];
+  return lat ? { lat: readDegrees(lat), lng: readDegrees(lng) } : null;
+}
+
 /** `2027-03-15`, or day first as in `15/3/2027`, as `YYYY-MM-DD`. */
 export function readDate(value) {
   const parts = readSymbols(value).split(/ ?[-/.] ?| /);

@@ -2,6 +2,7 @@
 import { roadOfOffer } from '../roads/offerRoute.js';
 import { roadBetween } from '../roads/road.js';
 import { nextStop, stopFor } from '../stops.js';
+import { isRunning } from '../tripFlow.js';
 import { estimateArrival } from './estimate.js';
 
 /** A service's `road`: its offer's, from gate to gate where the sites have points. */
@@ -16,6 +17,7 @@ export function roadOfService(offer) {
  * position, where that had to be found. The service may lack its `road`.
  */
 export function estimateOnRoads({ road, ...trip }, { position, now }) {
+  if (!isRunning(trip.status)) return { estimate: null, line: null };
   const service = { ...trip, road: road ?? roadOfService(trip.offer) };
   const estimate = estimateArrival(service, { position, now });
   if (!estimate?.isGuessed || estimate.basis !== 'position') return { estimate, line: null };

@@ -60,6 +60,13 @@ export const Route = shape({
   message: text.optional().describe('Names the place that has no road'),
 });
 
+/** A site, with the town that it was used in. */
+export const UsedSite = Point.extend({
+  city: text,
+  department: text.nullable(),
+  site: AgentOffer.shape.pickupSite.unwrap(),
+});
+
 const Lane = shape({
   id,
   origin: text.nullable(),
@@ -80,7 +87,10 @@ export const OfferRow = AgentOffer.extend({
   isEditable: flag,
 });
 
-export const Towns = Offer.pick({ originCity: true, destCity: true });
+/** How a notification or a message names a load. */
+export const Towns = Offer.pick({ originCity: true, destCity: true }).extend({
+  number: integer.nullish(),
+});
 
 /** How many new offers suit the user's vehicles, and the latest of them. */
 export const NewOffers = Offer.pick({

@@ -1,4 +1,4 @@
-import { isSameArea, STOPS } from '../stops.js';
+import { isSameArea, STOPS, townPointOf } from '../stops.js';
 import { AMOUNTS, TERMS } from './table.js';
 
 /**
@@ -6,7 +6,9 @@ import { AMOUNTS, TERMS } from './table.js';
  * its stop to a distant town, nor a figure into another currency.
  */
 export function lapsedBy(edits, before, after) {
-  const moved = Object.keys(STOPS).filter((kind) => !isSameArea(before, after, kind));
+  const moved = Object.keys(STOPS).filter(
+    (kind) => !isSameArea(townPointOf(before, kind), townPointOf(after, kind)),
+  );
   const names = [
     ...moved.map((kind) => STOPS[kind].site),
     ...(before.currency === after.currency ? [] : AMOUNTS),

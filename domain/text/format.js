@@ -31,7 +31,7 @@ export function createFormat({ language, region, now }) {
     whereabouts: ({ town, km }) =>
       translator(WHEREABOUTS, language)(km > 1 ? 'from' : 'in', { town, km }),
     paymentDays: (count) => t(count === 0 ? 'onDelivery' : 'afterDelivery', { count }),
-    /** "Load 10234". Null for a copy of an offer that a phone stored before it had a number. */
+    /** "Load #10234". Null for a copy of an offer that a phone stored before it had a number. */
     load: ({ number }) => (number ? t('load', { number }) : null),
     /** A value from a newer server than these words is shown as it came. */
     label: (group, value) => LABELS[group][value]?.[language] ?? value,

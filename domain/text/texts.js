@@ -12,7 +12,7 @@ export const texts = {
       es: '%{count} días hábiles después de la entrega',
     },
   },
-  load: { en: 'Load %{number}', es: 'Carga %{number}' },
+  load: { en: 'Load #%{number}', es: 'Carga #%{number}' },
   days: {
     one: { en: '1 day', es: '1 día' },
     other: { en: '%{count} days', es: '%{count} días' },

@@ -2,6 +2,7 @@ import { townsNamed } from '@freight/domain/atlas/search';
 import { offerRefusal } from '@freight/domain/eligibility';
 import { foldText } from '@freight/domain/foldText';
 import { isActive } from '@freight/domain/tripFlow';
+import { readWholeNumber } from '@freight/domain/typed';
 import { and, eq, gte, lt, or, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
 import { isLiveTrip } from '../db/conditions.js';
@@ -43,10 +44,16 @@ function hasStatus(status, now) {
   return and(eq(offers.status, 'open'), compare(offers.pickupTo, new Date(now)));
 }
 
+/** A condition on `offers`, if the search is a load's number: `10234`, `#10.234` or `carga 10234`. */
+export function hasNumber(search) {
+  const number = readWholeNumber(foldText(search).replace(/^(load|carga)? ?#?/, ''));
+  return number && number < 2 ** 31 ? eq(offers.number, number) : undefined;
+}
+
 // A town is stored under one of its names.
 function matches(search) {
   const texts = new Set([search, ...townsNamed(search).map((town) => town.name)].map(foldText));
-  return or(...[...texts].map((text) => mentions(text, searchedText)));
+  return or(hasNumber(search), ...[...texts].map((text) => mentions(text, searchedText)));
 }
 
 /** Newest first. */

@@ -164,3 +164,15 @@ test('text can be stored unless it has a NUL or half of a surrogate pair', () =>
     assert.equal(typed.isStorableText(text), text.isWellFormed() && !text.includes('\0'));
   });
 });
+
+test('a point is read as a map or a messenger gives it', () => {
+  const copies = [
+    '4.6697, -74.1441',
+    '(4,6697; −74,1441)',
+    '4.6697 -74.1441',
+    'https://maps.example/?q=4.6697%2C-74.1441&z=17',
+  ];
+  for (const copy of copies)
+    assert.deepEqual(typed.readPoint(copy), { lat: 4.6697, lng: -74.1441 });
+  for (const half of ['4,6697', '-74.1441', '']) assert.equal(typed.readPoint(half), null);
+});

@@ -60,7 +60,8 @@ test('new offers are counted for the user’s approved body types, while they ar
   await agent.ok.patch(`/ops/offers/${(await make.offer()).id}`, { status: 'withdrawn' });
 
   assert.deepEqual((await news()).newOffers, {
-    ...{ count: 2, offerId: latest.id, originCity: 'Bogotá', destCity: 'Cali' },
+    ...{ count: 2, offerId: latest.id, number: latest.number },
+    ...{ originCity: 'Bogotá', destCity: 'Cali' },
     ...{ payAmount: '2500000', currency: 'COP', requiredBodyType: 'flatbed' },
   });
   assert.equal((await news()).newOffers, null);

@@ -129,3 +129,30 @@ test('a site’s point far from its town is a warning', async () => {
   const { warnings } = await make.offer({ pickupSite: { lat: 4.67, lng: 74.14 } });
   assert.match(warnings['pickupSite.lat'], /km from Bogotá, so the driver is not sent to it/);
 });
+
+test('a shipper’s earlier sites come once each, as last written, however the name is typed', async () => {
+  const { pickupSite, deliverySite } = SITES;
+  const corrected = { ...pickupSite, address: 'calle 17 #96 - 45', notes: 'Portería 3' };
+  await make.offer({ shipperName: 'Café Andino S.A.S.', pickupSite, deliverySite });
+  await make.offer({ shipperName: 'CAFE ANDINO SAS', pickupSite: corrected });
+  await make.offer({ shipperName: 'Café del Sur', pickupSite: { name: 'Trilladora' } });
+  const { items } = await agent.ok.get('/ops/sites?shipper=cafe andino s.a.s');
+  assert.deepEqual(
+    items.map(({ city, site }) => [city, site]),
+    [
+      ['Bogotá', corrected],
+      ['Medellín', deliverySite],
+    ],
+  );
+});
+
+test('an offer is found by its number', async () => {
+  const { id, number } = await make.offer();
+  for (const typed of [number, `#${number}`, `Carga ${number.toLocaleString('es-CO')}`]) {
+    const { items } = await agent.ok.get(`/ops/offers?search=${encodeURIComponent(typed)}`);
+    assert.deepEqual(
+      items.map((offer) => offer.id),
+      [id],
+    );
+  }
+});

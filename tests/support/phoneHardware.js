@@ -103,6 +103,7 @@ export function createDevice(hardware, run) {
         if (keptFiles.has(id)) cachedFiles.set(id, keptFiles.get(id));
         keptFiles.delete(id);
       }),
+      keepDownload: writing('file', (id, bytes) => keptFiles.set(id, Buffer.from(bytes))),
       cacheDownload: writing('file', (id, bytes) => cachedFiles.set(id, Buffer.from(bytes))),
       remove: erasing('file', (id) =>
         [keptFiles, cachedFiles].forEach((files) => files.delete(id)),

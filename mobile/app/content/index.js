@@ -15,6 +15,7 @@ import { offers } from './offers.js';
 import { phones } from './phones.js';
 import { photos } from './photos.js';
 import { problems } from './problems.js';
+import { stops } from './stops.js';
 import { tracking } from './tracking.js';
 import { trips } from './trips.js';
 
@@ -33,6 +34,7 @@ export const AREAS = {
   phones,
   photos,
   problems,
+  stops,
   tracking,
   trips,
 };

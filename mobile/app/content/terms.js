@@ -1,9 +1,15 @@
 import { isOtherTrailerType } from '@freight/domain/trailerTypes';
-import { formatDateTime, formatWindow } from './format.js';
+import { currentFormat, formatDateTime, formatWindow } from './format.js';
 import { t } from './index.js';
 
 export const routeName = (offer) =>
   t('offers.route', { origin: offer.originCity, destination: offer.destCity });
+
+export const loadName = (offer) =>
+  [routeName(offer), currentFormat().load(offer)].filter(Boolean).join(' · ');
+
+/** A screen's title with its load's number: "Service 10234". */
+export const numbered = (title, { number }) => (number ? `${title} ${number}` : title);
 
 export const pickupLine = (offer) =>
   t('offers.pickupAt', { window: formatWindow(offer.pickupFrom, offer.pickupTo) });

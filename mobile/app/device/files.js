@@ -30,6 +30,7 @@ async function place(folder, id, fill) {
 }
 
 const moveFrom = (source) => (target) => source.move(target, { overwrite: true });
+const writeOf = (arrayBuffer) => (target) => target.write(new Uint8Array(arrayBuffer));
 
 export const files = {
   async keep(id, uri) {
@@ -57,8 +58,9 @@ export const files = {
     if (kept.exists) await place(cacheFolder(), id, moveFrom(kept));
   },
 
-  cacheDownload: (id, arrayBuffer) =>
-    place(cacheFolder(), id, (target) => target.write(new Uint8Array(arrayBuffer))),
+  cacheDownload: (id, arrayBuffer) => place(cacheFolder(), id, writeOf(arrayBuffer)),
+
+  keepDownload: (id, arrayBuffer) => place(keptFolder(), id, writeOf(arrayBuffer)),
 
   remove: async (id) => copiesOf(id).forEach(discard),
 

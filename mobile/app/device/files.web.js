@@ -65,6 +65,8 @@ export const files = {
 
   cacheDownload: (id, arrayBuffer) => set(CACHED + id, arrayBuffer, store),
 
+  keepDownload: (id, arrayBuffer) => set(KEPT + id, arrayBuffer, store),
+
   async remove(id) {
     await delMany([KEPT + id, CACHED + id], store);
     forgetUrl(id);

@@ -1,6 +1,8 @@
 import { and, eq, or, sql } from 'drizzle-orm';
+import { involves, isActiveTrip, isUnsettledTrip } from '../../db/conditions.js';
 import { chatMessages } from '../../db/schema/chat.js';
 import { trailers, vehicles } from '../../db/schema/fleet.js';
+import { manifestPages } from '../../db/schema/manifests.js';
 import { media } from '../../db/schema/media.js';
 import { tripPhotos, trips } from '../../db/schema/trips.js';
 import { unplacedPhotos } from '../../db/schema/unplaced.js';
@@ -16,9 +18,12 @@ export const REFERENCES = [
   users.licencePhotoId,
   ...DOCUMENTS,
   tripPhotos.mediaId,
+  manifestPages.mediaId,
   chatMessages.mediaId,
   unplacedPhotos.mediaId,
 ];
+
+const mayHaveLoad = or(isActiveTrip, and(eq(trips.status, 'cancelled'), isUnsettledTrip));
 
 const isNamedBy = (column, condition) =>
   sql`exists (select from ${column.table} where ${and(eq(column, media.id), condition)})`;
@@ -43,6 +48,10 @@ export const isVisibleTo = (user) =>
     sql`exists (
       select from ${tripPhotos} join ${trips} on ${trips.id} = ${tripPhotos.serviceId}
       where ${tripPhotos.mediaId} = ${media.id} and ${user.id} in (${trips.driverId}, ${trips.ownerId})
+    )`,
+    sql`exists (
+      select from ${manifestPages} join ${trips} on ${trips.id} = ${manifestPages.serviceId}
+      where ${manifestPages.mediaId} = ${media.id} and ${involves(user.id)} and ${mayHaveLoad}
     )`,
     sql`exists (
       select from ${chatMessages}

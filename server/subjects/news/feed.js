@@ -44,6 +44,7 @@ async function summariseNewOffers({ db, now }, { bodyTypes, since, until }, isOn
     .select({
       count: sql`(count(*) over ())::int`,
       offerId,
+      number: offers.number,
       originCity,
       destCity,
       payAmount,

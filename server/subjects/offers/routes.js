@@ -4,9 +4,10 @@ import {
   OfferWithRoad,
   Route,
   SavedOffer,
+  UsedSite,
 } from '@freight/domain/contract/offers';
 import { pageOf } from '@freight/domain/contract/shapes';
-import { idParams } from '@freight/domain/schemas/fields';
+import { idParams, line, record } from '@freight/domain/schemas/fields';
 import {
   laneSchema,
   laneSettingsSchema,
@@ -21,6 +22,7 @@ import { presentOfferWithRoad, presentSavedOffer } from './present.js';
 import { publishOffer } from './publish.js';
 import { loadOffer } from './records.js';
 import { createOfferSearch } from './search.js';
+import { listSites } from './sites.js';
 
 export async function offerRoutes(app, { context }) {
   const search = createOfferSearch(context);
@@ -69,6 +71,18 @@ export async function offerRoutes(app, { context }) {
       },
     },
     async ({ query, headers }) => lookUpRoute(query, headers),
+  );
+
+  app.get(
+    '/ops/sites',
+    {
+      schema: {
+        summary: 'The sites of a shipper’s earlier offers, newest first',
+        querystring: record({ shipper: line }),
+        reply: pageOf(UsedSite),
+      },
+    },
+    ({ query }) => listSites(context.db, query),
   );
 
   app.get('/lanes', { schema: { summary: 'The user’s saved lanes', reply: Lanes } }, ({ user }) =>

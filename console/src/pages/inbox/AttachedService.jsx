@@ -6,7 +6,7 @@ import { Loadable } from '../../components/Loadable';
 import { Facts, PhoneLink } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
 import { termFacts } from '../offers/termFacts';
 import { texts } from './texts';
 
@@ -24,7 +24,7 @@ export function AttachedService({ id }) {
             <div>
               <StatusChip status={status} />
             </div>
-            <h2>{routeOf(offer)}</h2>
+            <h2>{loadName(offer, format)}</h2>
             <Facts
               facts={{
                 [t('truck')]: vehicle.plate,

@@ -5,6 +5,7 @@ import { Card } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
 import { Fold } from './folds/Fold';
+import { SiteFields } from './folds/SiteFields';
 import { RoadFinding } from './RoadFinding';
 import { ROUTE_TERMS, RouteFields } from './RouteFields';
 import { TermField } from './TermField';
@@ -59,25 +60,23 @@ export function OfferFields() {
   const t = useTexts(texts);
   const { region } = useConsole();
   return (
-    <div className="columns">
-      <div className="stack">
-        <TermGroup group="route">
-          <RouteFields />
-        </TermGroup>
-        <TermGroup group="times" after={<RoadFinding name="deliveryBy" />}>
-          <p className="muted small">{t('timeZone', { zone: region.timeZone })}</p>
-        </TermGroup>
+    <>
+      <div className="columns">
+        <div className="stack">
+          <TermGroup group="route">
+            <RouteFields />
+          </TermGroup>
+          <TermGroup group="times" after={<RoadFinding name="deliveryBy" />}>
+            <p className="muted small">{t('timeZone', { zone: region.timeZone })}</p>
+          </TermGroup>
+          <TermGroup group="shipper" after={<FoldedGroup group="references" />} />
+        </div>
+        <div className="stack">
+          <TermGroup group="cargo" />
+          <TermGroup group="pay" after={<FoldedGroup group="payment" />} />
+        </div>
       </div>
-      <div className="stack">
-        <TermGroup group="cargo" />
-        <TermGroup group="pay" after={<FoldedGroup group="payment" />} />
-        <TermGroup
-          group="shipper"
-          after={['references', 'pickupSite', 'deliverySite'].map((group) => (
-            <FoldedGroup key={group} group={group} />
-          ))}
-        />
-      </div>
-    </div>
+      <SiteFields />
+    </>
   );
 }

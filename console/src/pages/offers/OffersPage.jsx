@@ -21,7 +21,7 @@ const columnsFor = (t, format) => [
   {
     title: t('groups.route'),
     cell: (offer) => (
-      <TwoLines detail={format.loadedDistance(offer)}>
+      <TwoLines detail={`${format.load(offer)} · ${format.loadedDistance(offer)}`}>
         <Link href={`/offers/${offer.id}`}>{routeOf(offer)}</Link>
       </TwoLines>
     ),

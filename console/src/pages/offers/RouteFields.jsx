@@ -11,14 +11,16 @@ import { TownField } from './TownField';
 import { useRoad } from './useRoad';
 
 const ENDS = ['origin', 'dest'];
+const SITES = ['pickupSite', 'deliverySite'];
 
 /** The terms that `RouteFields` fills. */
 export const ROUTE_TERMS = [...PLACES.flat(), 'distanceKm'];
 
-/** An edit's changes, with the whole of each place that they touch. */
+/** An edit's changes, with the whole of each place that they touch, its site included. */
 export function withWholePlaces(changed, terms) {
   const touched = PLACES.filter((names) => names.some((name) => name in changed));
-  return { ...changed, ...Object.fromEntries(touched.flat().map((name) => [name, terms[name]])) };
+  const names = touched.flatMap((place) => [...place, SITES[PLACES.indexOf(place)]]);
+  return { ...changed, ...Object.fromEntries(names.map((name) => [name, terms[name]])) };
 }
 
 function useDistanceHint() {

@@ -11,7 +11,7 @@ export const texts = {
   pickup: { en: 'Pickup', es: 'Cargue' },
   status: { en: 'Status', es: 'Estado' },
   service: { en: 'Service', es: 'Servicio' },
-  search: { en: 'Town or shipper', es: 'Municipio o remitente' },
+  search: { en: 'Number, town or shipper', es: 'Número, municipio o remitente' },
   noMatchHelp: {
     en: 'Try another name, or empty the search box.',
     es: 'Prueba con otro nombre o borra la búsqueda.',

@@ -1,5 +1,5 @@
 import { mapColours } from '@freight/domain/atlas/mapColours';
-import { destinationOf, originOf } from '@freight/domain/distance';
+import { stopFor } from '@freight/domain/stops';
 import { pathOf } from '@freight/domain/roads/line';
 import { splitPath } from '@freight/domain/tracking/path';
 import L from 'leaflet';
@@ -15,7 +15,8 @@ export function TrackMap({ offer, road, track }) {
   const { format } = useConsole();
   const [container, map] = useAtlasMap();
   const planned = useMemo(
-    () => (road ? pathOf(road.line) : [originOf(offer), destinationOf(offer)]),
+    () =>
+      road ? pathOf(road.line) : [stopFor(offer, 'pickup').point, stopFor(offer, 'delivery').point],
     [offer, road],
   );
 
@@ -23,11 +24,14 @@ export function TrackMap({ offer, road, track }) {
   const showAll = useEffectEvent(() =>
     map?.fitBounds([...planned, ...track.path], { padding: [48, 48], maxZoom: 11, animate: false }),
   );
-  const route = JSON.stringify([originOf(offer), destinationOf(offer)]);
+  const route = JSON.stringify([stopFor(offer, 'pickup').point, stopFor(offer, 'delivery').point]);
   useEffect(() => void showAll(), [map, route]);
 
   const draw = useCallback(() => {
-    const [origin, destination] = [originOf(offer), destinationOf(offer)];
+    const [origin, destination] = [
+      stopFor(offer, 'pickup').point,
+      stopFor(offer, 'delivery').point,
+    ];
     const { path, stops, latest } = track;
     const { roads, gaps } = splitPath(path);
     const line = (points, style) => L.polyline(points, { interactive: false, ...style });

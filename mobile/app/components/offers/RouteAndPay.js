@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../content';
-import { formatMoney } from '../../content/format';
+import { currentFormat, formatMoney } from '../../content/format';
 import { space, Text, textScale } from '../../design-system';
 import { payPerKm } from '../../services/features/offers/figures';
 import { Stops } from './Stops';
@@ -30,6 +30,9 @@ export function RouteAndPay({ offer, showsNet }) {
         <Text variant="label" color="link">
           {showsNet && offer.emptyKm != null ? formatNetPerKm(offer) : formatPayPerKm(offer)}
         </Text>
+        <Text variant="caption" color="secondaryText">
+          {currentFormat().load(offer)}
+        </Text>
       </View>
     </View>
   );
@@ -38,5 +41,5 @@ export function RouteAndPay({ offer, showsNet }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stops: { flexGrow: 1, flexShrink: 1 },
-  pay: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  pay: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import { describeTerms } from '@freight/domain/terms/describe';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building-2';
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
@@ -12,19 +13,26 @@ import { currentFormat, formatMoney } from '../../content/format';
 import { deliveryLine, pickupLine } from '../../content/terms';
 import { Text } from '../../design-system';
 import { DetailRow, RowsCard } from '../base';
-import { PAYMENT_TERMS, PaymentTerms } from './PaymentTerms';
+import { PaymentTerms } from './PaymentTerms';
 import { formatPayPerKm } from './RouteAndPay';
 import { Stops } from './Stops';
 
 // The terms that a detail screen gives a place of their own. Any other gets a row in `CargoCard`.
 const PLACED = [
-  ...['payAmount', 'distanceKm', ...PAYMENT_TERMS],
-  ...['originCity', 'destCity', 'pickupFrom', 'pickupTo', 'deliveryBy'],
+  ...['payAmount', 'distanceKm'],
+  ...['originCity', 'destCity', 'pickupSite', 'deliverySite'],
+  ...['pickupFrom', 'pickupTo', 'deliveryBy'],
   ...['cargoType', 'weightKg', 'cargoDescription'],
   ...['shipperName', 'shipperType', 'shipperPhone'],
 ];
 
-const GROUP_ICONS = { route: MapPin, times: Clock, cargo: Truck, pay: Banknote };
+const GROUP_ICONS = {
+  route: MapPin,
+  times: Clock,
+  cargo: Truck,
+  pay: Banknote,
+  references: FileText,
+};
 
 export function Pay({ offer }) {
   return (
@@ -51,7 +59,7 @@ export const Schedule = ({ offer }) => (
 );
 
 /** The shipper is named only once the offer has become a service. Children are further rows. */
-export function CargoCard({ offer, children }) {
+export function CargoCard({ offer, except = [], children }) {
   const format = currentFormat();
   const shipperType = format.label('shipperType', offer.shipperType);
   return (
@@ -62,9 +70,11 @@ export function CargoCard({ offer, children }) {
         value={`${offer.cargoType} · ${format.weight(offer.weightKg)}`}
         note={offer.cargoDescription}
       />
-      {describeTerms(offer, format, { except: PLACED }).map(({ name, group, label, text }) => (
-        <DetailRow key={name} icon={GROUP_ICONS[group] ?? Building} label={label} value={text} />
-      ))}
+      {describeTerms(offer, format, { except: [...PLACED, ...except] }).map(
+        ({ name, group, label, text }) => (
+          <DetailRow key={name} icon={GROUP_ICONS[group] ?? Building} label={label} value={text} />
+        ),
+      )}
       <DetailRow
         icon={offer.shipperType === 'company' ? Building : UserRound}
         label={format.term('shipperName')}

@@ -23,7 +23,7 @@ function Progress({ status }) {
   );
 }
 
-/** Where the trip stands and where it goes. Children are its buttons. */
+/** Where the trip stands. Children, its next stop, take the place of its two ends. */
 export function TripSummary({ trip: { status, offer }, children }) {
   return (
     <Card testID="service-summary">
@@ -32,8 +32,7 @@ export function TripSummary({ trip: { status, offer }, children }) {
         <Text variant="heading">{formatMoney(offer.payAmount, offer.currency)}</Text>
       </View>
       {isActive(status) ? <Progress status={status} /> : <Divider />}
-      <Schedule offer={offer} />
-      {Boolean(children) && <View style={styles.buttons}>{children}</View>}
+      {children || <Schedule offer={offer} />}
     </Card>
   );
 }
@@ -49,5 +48,4 @@ const styles = StyleSheet.create({
   progress: { flexDirection: 'row', gap: space.xxs, marginBottom: space.xxs },
   segment: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.cardBorder },
   reached: { backgroundColor: colors.decoration[0] },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xxs },
 });

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { currentFormat, formatMoney } from '../../content/format';
-import { pickupLine, platesOf, routeName, trailerWarning } from '../../content/terms';
+import { loadName, pickupLine, platesOf, routeName, trailerWarning } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { messageFor, useAction } from '../useAction';
 import { useCommands } from '../useCore';
@@ -83,7 +83,7 @@ export function useAccept(offer, choice) {
       const trip = await commands.offers.accept(seen, ids);
       // On a slow link the user may have moved on, and is not pulled away.
       if (navigation.isFocused()) navigation.replace('TripDetail', { serviceId: trip.id });
-      else toast(routeName(seen), { title: t('offers.accepted') });
+      else toast(loadName(seen), { title: t('offers.accepted') });
       setSending(false);
     } catch (error) {
       if (TOLD_ELSEWHERE.includes(error.code)) return setSending(false);

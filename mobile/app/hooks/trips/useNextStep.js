@@ -5,7 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useSelector } from 'react-redux';
 import { confirm } from '../../components/feedback';
 import { t } from '../../content';
-import { routeName } from '../../content/terms';
+import { loadName } from '../../content/terms';
 import { STATUS_ICONS } from '../../design-system';
 import { selectDrivenTrip } from '../../services/features/trips/selectors';
 import { useAction } from '../useAction';
@@ -37,7 +37,7 @@ export function useNextStep(trip, addPhoto) {
     const question = {
       icon: Route,
       title: t('messages.driver_busy'),
-      message: routeName(running.offer),
+      message: loadName(running.offer),
       confirmLabel: t('trips.openRunning'),
     };
     if (await confirm({ ...question, cancelLabel })) {

@@ -9,7 +9,7 @@ import { EmptyState, toast } from '../../components/feedback';
 import { BannersContext } from '../../components/feedback/Banner';
 import { t } from '../../content';
 import { formatDateTime } from '../../content/format';
-import { routeName } from '../../content/terms';
+import { loadName } from '../../content/terms';
 import { Text } from '../../design-system';
 import { useAction } from '../../hooks/useAction';
 import { useCommands } from '../../hooks/useCore';
@@ -27,7 +27,7 @@ const NAMES = {
 
 function StuckCard({ type, subject, payload, createdAt }) {
   const trip = useSelector((state) => selectRecords(state, 'trip')[subject]);
-  const facts = [trip && routeName(trip.offer), createdAt && formatDateTime(createdAt)];
+  const facts = [trip && loadName(trip.offer), createdAt && formatDateTime(createdAt)];
   return (
     <Card>
       <CardHeading

@@ -13,11 +13,12 @@ import { Button, Card, DetailRow, Divider, Fact, Screen } from '../../components
 import { EmptyState, ErrorState, Notice, SkeletonCards } from '../../components/feedback';
 import { RouteMap } from '../../components/maps/RouteMap';
 import { OfferSkeleton } from '../../components/offers/OfferSkeleton';
+import { PAYMENT_TERMS } from '../../components/offers/PaymentTerms';
 import { CargoCard, Pay, Schedule } from '../../components/offers/Terms';
 import { VehicleChoice } from '../../components/offers/VehicleChoice';
 import { t } from '../../content';
 import { currentFormat } from '../../content/format';
-import { platesOf, routeName } from '../../content/terms';
+import { numbered, platesOf, routeName } from '../../content/terms';
 import { BarText, space, tones } from '../../design-system';
 import { useAccept } from '../../hooks/offers/useAccept';
 import { useOffer } from '../../hooks/offers/useOffer';
@@ -115,7 +116,7 @@ function OfferDetail({ offer, navigation }) {
 
   return (
     <Screen
-      title={currentFormat().load(offer) ?? t('offers.title')}
+      title={numbered(t('offers.title'), offer)}
       subtitle={routeName(offer)}
       offlineText={t('offers.acceptOffline')}
       footer={footer()}
@@ -133,7 +134,7 @@ function OfferDetail({ offer, navigation }) {
         <Divider />
         <Schedule offer={offer} />
       </Card>
-      <CargoCard offer={offer}>
+      <CargoCard offer={offer} except={PAYMENT_TERMS}>
         {emptyKm != null && (
           <DetailRow
             icon={LocateFixed}

@@ -1,4 +1,4 @@
-import { destinationOf, originOf } from '@freight/domain/distance';
+import { stopFor } from '@freight/domain/stops';
 import { SILENT_AFTER_MS } from '@freight/domain/tracking/sampling';
 import { isRunning } from '@freight/domain/tripFlow';
 import { useFocusEffect } from '@react-navigation/native';
@@ -107,8 +107,8 @@ export function TripTracking({ trip: { id, status, offer, road } }) {
   return (
     <>
       <RouteMap
-        origin={{ ...originOf(offer), name: origin }}
-        destination={{ ...destinationOf(offer), name: destination }}
+        origin={{ ...stopFor(offer, 'pickup').point, name: origin }}
+        destination={{ ...stopFor(offer, 'delivery').point, name: destination }}
         line={road?.line}
         path={track?.path}
         position={position}

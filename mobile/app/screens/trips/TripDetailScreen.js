@@ -13,7 +13,7 @@ import { Timeline } from '../../components/trips/Timeline';
 import { ProofNotice, TripNotices } from '../../components/trips/TripNotices';
 import { TripSummary } from '../../components/trips/TripSummary';
 import { t } from '../../content';
-import { platesOf, routeName } from '../../content/terms';
+import { numbered, platesOf, routeName } from '../../content/terms';
 import { STATUS_ICONS } from '../../design-system';
 import { useAttention } from '../../hooks/trips/useAttention';
 import { useNextStep } from '../../hooks/trips/useNextStep';
@@ -25,11 +25,12 @@ import { useNow } from '../../hooks/useNow';
 import { NO_FILTERS } from '../../services/features/offers/search';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
+import { NextStop, OtherStops } from '../stops/Stops';
 import { OtherPhoneNotice } from '../tracking/OtherPhoneNotice';
 import { TripTracking } from '../tracking/TripTracking';
 import { TroubleNotice } from '../tracking/TroubleNotice';
 import { CancelTrip } from './CancelTrip';
-import { RoadButtons, SupportContacts } from './contacts';
+import { SupportContacts } from './contacts';
 import { StuckPhotos } from './StuckPhotos';
 import { NeededPhotos, OtherPhotos } from './TripPhotos';
 import { UnseenChanges } from './UnseenChanges';
@@ -102,7 +103,7 @@ function TripDetail({ trip, reload, navigation }) {
 
   return (
     <Screen
-      title={t('trips.title')}
+      title={numbered(t('trips.title'), trip.offer)}
       subtitle={routeName(trip.offer)}
       offlineText={active && isDriver ? t('trips.offline') : undefined}
       action={<ChatButton serviceId={trip.id} />}
@@ -119,12 +120,13 @@ function TripDetail({ trip, reload, navigation }) {
       <OtherPhoneNotice serviceId={trip.id} />
       <TroubleNotice serviceId={trip.id} />
       <TripSummary trip={trip}>
-        {active && <RoadButtons trip={trip} isDriver={isDriver} />}
+        {active && <NextStop trip={trip} isDriver={isDriver} />}
       </TripSummary>
       {mapLeads && <TripTracking trip={trip} />}
       <NeededPhotos {...photos} />
       {!proofLeads && proof}
       {!mapLeads && <TripTracking trip={trip} />}
+      <OtherStops trip={trip} />
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>

@@ -9,7 +9,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/base';
 import { Dialog } from '../../components/feedback';
 import { t } from '../../content';
-import { routeName } from '../../content/terms';
+import { loadName } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { useCommands } from '../../hooks/useCore';
 import { movesTrip } from '../../services/features/trips/entryTypes';
@@ -35,7 +35,7 @@ function refusalTitle(entry) {
 function refusalNews(entry, trip, commands) {
   const steps = entry.setAside.map(stepName).join(', ');
   const lines = [
-    trip && t('chat.about', { route: routeName(trip.offer) }),
+    trip && t('chat.about', { route: loadName(trip.offer) }),
     entry.refusal.message,
     steps && t('trips.refused.setAside', { steps }),
   ];
@@ -54,7 +54,7 @@ const cancellationNews = (trip, commands) => ({
   key: `${trip.id} cancelled`,
   look: { icon: Ban, tone: 'warning' },
   title: t('messages.service_cancelled'),
-  message: `${t('chat.about', { route: routeName(trip.offer) })}\n\n${t('trips.keptAnyway')}`,
+  message: `${t('chat.about', { route: loadName(trip.offer) })}\n\n${t('trips.keptAnyway')}`,
   link: tripLink(trip.id),
   dismiss: () => commands.dismissCancellation(trip.id),
 });

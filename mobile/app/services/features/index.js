@@ -3,6 +3,7 @@ import { chatFeature } from './chat/feature.js';
 import { diagnosticsFeature } from './diagnostics/feature.js';
 import { notifierFeature } from './notifier/feature.js';
 import { offersFeature } from './offers/feature.js';
+import { roadsideFeature } from './roadside/feature.js';
 import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
 import { wakingFeature } from './waking/feature.js';
@@ -19,6 +20,7 @@ export const FEATURES = [
   notifierFeature,
   tripsFeature,
   trackingFeature,
+  roadsideFeature,
   offersFeature,
   accountsFeature,
   chatFeature,

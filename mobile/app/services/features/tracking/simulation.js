@@ -1,4 +1,5 @@
-import { destinationOf, metresBetween, originOf } from '@freight/domain/distance';
+import { metresBetween } from '@freight/domain/distance';
+import { stopFor } from '@freight/domain/stops';
 
 import { selectRegion } from '../../kernel/session/slice.js';
 import { isSimulated, selectTrackedTrip } from './selectors.js';
@@ -35,12 +36,12 @@ function nextBend(road, at) {
 
 // Its clock runs ahead of the real one, since the server believes no truck above 200 km/h.
 function nextFix({ status, offer, road }, last, now) {
-  const origin = originOf(offer);
+  const origin = stopFor(offer, 'pickup').point;
   const yard = { lat: origin.lat - APPROACH_DEGREES, lng: origin.lng };
   const bends = road?.line?.map(([lat, lng]) => ({ lat, lng })) ?? [];
   const [way, ticks] =
     status === 'in_transit'
-      ? [[origin, ...bends, destinationOf(offer)], ROUTE_TICKS]
+      ? [[origin, ...bends, stopFor(offer, 'delivery').point], ROUTE_TICKS]
       : [[yard, origin], APPROACH_TICKS];
   if (!last) return { ...way[0], time: now };
 

@@ -1,0 +1,12 @@
+import { notifierFeature } from '../notifier/feature.js';
+import { tripsFeature } from '../trips/feature.js';
+import { keepWays } from './ways.js';
+
+/** Fetches, while there is signal, what a driver will need where there is none. */
+export const roadsideFeature = {
+  name: 'roadside',
+  needs: [notifierFeature, tripsFeature],
+  start(session) {
+    return keepWays(session);
+  },
+};
