@@ -14,6 +14,7 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = ['demo', 'pages', 'ops', 'workflows', 'subjects', 'platform', 'db'];
 const SUBJECTS = [
+  'unplaced',
   'benefits',
   'diagnostics',
   'news',

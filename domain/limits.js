@@ -11,6 +11,8 @@ export const LIMITS = {
   lineCharacters: 120,
   pageRows: 200,
   socketsPerAccount: 30,
+  acknowledgedDays: 7,
+  acknowledgedBytes: 60 * 1000 * 1000,
   lanes: 5,
   proofKeptDays: 30,
   silentMinutes: 15,

@@ -11,6 +11,7 @@ import { newsRoutes } from './subjects/news/routes.js';
 import { offerRoutes } from './subjects/offers/routes.js';
 import { trackingRoutes } from './subjects/tracking/routes.js';
 import { tripRoutes } from './subjects/trips/routes.js';
+import { unplacedRoutes } from './subjects/unplaced/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
 import { personalDataRoutes } from './workflows/personalData/routes.js';
@@ -32,6 +33,7 @@ export const ROUTES = [
   newsRoutes,
   diagnosticsRoutes,
   limitRoutes,
+  unplacedRoutes,
   opsRoutes,
   offerEditingRoutes,
   profileEditingRoutes,

@@ -4,6 +4,7 @@ import { createAccessTokens } from './subjects/auth/accessTokens.js';
 import { createSessions } from './subjects/auth/sessions.js';
 import { checkFolderMark, keepOnce, markFolder } from './platform/database/marks.js';
 import { openDatabase } from './platform/database/open.js';
+import { startRun } from './platform/database/runs.js';
 import { StartError } from './platform/errors.js';
 import { createLog } from './platform/log.js';
 import { openWatchedStore } from './subjects/media/watchedStore.js';
@@ -17,7 +18,7 @@ import { createSwitches } from './platform/switches.js';
 const STOP_GRACE_MS = 8000;
 const UNUSABLE_FOLDER_CODES = ['EACCES', 'EPERM', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC'];
 
-async function createContext({ settings, database, now, log, onBreach }) {
+async function createContext({ settings, database, now, log, onBreach }, teardown) {
   const { db, pool, prepareStatement } = database;
   // Always partly the database's own, so that a token is worth nothing against another database,
   // a demo's included, even under the same SIGNING_KEY.
@@ -28,9 +29,12 @@ async function createContext({ settings, database, now, log, onBreach }) {
   const sessions = createSessions({ db, now, accessTokens, seals });
   await sessions.loadRevocations();
 
+  const runs = await startRun({ db, now, log });
+  teardown.push(runs.stop);
   const switches = settings.isDemo ? createSwitches() : undefined;
-  const realtime = createRealtime({ sessions, switches, now, log, onBreach });
+  const realtime = createRealtime({ sessions, runs, switches, now, log, onBreach });
   const photoStore = await openWatchedStore({ db, settings, log });
+  teardown.push(photoStore.stop);
   return {
     db,
     pool,
@@ -42,6 +46,7 @@ async function createContext({ settings, database, now, log, onBreach }) {
     onBreach,
     photoStore,
     realtime,
+    runs,
     seals,
     sessions,
     switches,
@@ -94,8 +99,7 @@ export async function start(settings, { now = Date.now, prepare, onBreach } = {}
     if (settings.dataDir) await markFolder(settings);
     await placeStoredOffers(database.db);
 
-    const context = await createContext({ settings, database, now, log, onBreach });
-    teardown.push(context.photoStore.stop);
+    const context = await createContext({ settings, database, now, log, onBreach }, teardown);
     const app = await buildApp(context);
     teardown.push(() => closeApp(app, context.realtime));
 

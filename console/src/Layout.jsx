@@ -5,6 +5,7 @@ import {
   Inbox,
   Package,
   SearchX,
+  TriangleAlert,
   Truck,
   Users,
 } from 'lucide-react';
@@ -14,9 +15,11 @@ import { Brand } from './components/Brand';
 import { Button } from './components/Button';
 import { Empty } from './components/Empty';
 import { LanguageSwitch } from './components/LanguageSwitch';
+import { Notice } from './components/Notice';
 import { useConsole } from './hooks/useConsole';
 import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
 import { useTexts } from './hooks/useTexts';
+import { AlertsPage } from './pages/alerts/AlertsPage';
 import { BenefitsPage } from './pages/benefits/BenefitsPage';
 import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
 import { InboxPage } from './pages/inbox/InboxPage';
@@ -37,6 +40,7 @@ const SECTIONS = [
   { name: 'inbox', icon: Inbox, counts: ['unanswered'] },
   { name: 'people', icon: Users },
   { name: 'benefits', icon: BadgePercent },
+  { name: 'alerts', icon: TriangleAlert, counts: ['unplaced', 'limited'] },
   { name: 'diagnostics', icon: Bug },
 ];
 
@@ -75,6 +79,7 @@ function Sidebar() {
         ))}
       </nav>
       <footer>
+        {summary?.arePhotosFailing && <Notice tone="error">{t('photosFailing')}</Notice>}
         <LanguageSwitch />
         <span className="muted small">{session.agent.email}</span>
         <Button onClick={session.signOut}>{t('signOut')}</Button>
@@ -103,6 +108,7 @@ export function Layout() {
           <Route path="/trips/:id">{({ id }) => <TripPage key={id} id={id} />}</Route>
           <Route path="/inbox/:id?">{({ id }) => <InboxPage threadId={id} />}</Route>
           <Route path="/people" component={PeoplePage} />
+          <Route path="/alerts" component={AlertsPage} />
           <Route path="/benefits" component={BenefitsPage} />
           <Route path="/diagnostics/:id?">{({ id }) => <DiagnosticsPage userId={id} />}</Route>
           <Route>

@@ -1,12 +1,17 @@
 import { EVENTS } from './names/events.js';
-import { flag, Nothing, shape, text } from './shapes.js';
+import { flag, Nothing, number, shape, text } from './shapes.js';
 import { User } from './users.js';
 
-export const Refreshed = shape({
+const Tokens = shape({
   accessToken: text,
   signOutToken: text.describe('Ends this session at `/auth/sign-out`, and can do nothing else'),
 });
-export const SignedIn = Refreshed.extend({ refreshToken: text, isNew: flag, user: User });
+export const Refreshed = Tokens.extend({
+  forgotten: shape({ from: number, to: number })
+    .optional()
+    .describe('The server may have lost what it acknowledged in this time, which holds `heardAt`'),
+});
+export const SignedIn = Tokens.extend({ refreshToken: text, isNew: flag, user: User });
 export const SignedOut = shape({ signedOut: flag });
 
 export const events = {

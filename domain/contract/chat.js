@@ -19,6 +19,7 @@ export const ChatMessage = shape({
   sentAt: instant.describe('When the server stored it'),
   writtenAt: instant.nullable(),
   state: oneOf(['sent']),
+  seal: text.optional().describe('On an agent’s. With it, a phone can give the reply back'),
 });
 
 export const ThreadMarks = shape({
@@ -58,4 +59,5 @@ export const news = {
 
 export const entries = {
   [ENTRIES.message]: Written,
+  [ENTRIES.reply]: shape({ senderId: id, text: text.nullable(), writtenAt: instant, seal: text }),
 };

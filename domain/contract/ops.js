@@ -11,6 +11,7 @@ export const Summary = shape({
   unsettled: integer,
   needingTimes: integer,
   limited: integer,
+  unplaced: integer,
   arePhotosFailing: flag,
 });
 

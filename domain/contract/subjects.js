@@ -11,6 +11,7 @@ import * as ops from './ops.js';
 import * as status from './status.js';
 import * as tracking from './tracking.js';
 import * as trips from './trips.js';
+import * as unplaced from './unplaced.js';
 import * as users from './users.js';
 
 const SUBJECTS = [
@@ -27,6 +28,7 @@ const SUBJECTS = [
   status,
   tracking,
   trips,
+  unplaced,
   users,
 ];
 

@@ -124,12 +124,14 @@ export const news = {
 };
 
 const clockState = { era: number, setBack: number, skipped: number };
+const contact = shape({ ...clockState, offset: number });
 
 /** What the phone knew of its clock at a tap. It stays on the phone: see domain/time/phoneClock.js. */
 export const stamp = shape({
   ...clockState,
   likeliest: number,
-  contact: shape({ ...clockState, offset: number }).nullable(),
+  contact: contact.nullable(),
+  after: contact.nullish(),
 }).optional();
 
 // An entry's subject is the service's id.

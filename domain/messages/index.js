@@ -6,6 +6,7 @@ import { requestMessages } from './requests.js';
 import { roadMessages } from './roads.js';
 import { trackingMessages } from './tracking.js';
 import { tripMessages } from './trips.js';
+import { unplacedMessages } from './unplaced.js';
 
 /** Refusals and field errors by code, as `{en, es}`. The server and the app say the same words. */
 export const MESSAGES = {
@@ -16,6 +17,7 @@ export const MESSAGES = {
   ...roadMessages,
   ...trackingMessages,
   ...chatMessages,
+  ...unplacedMessages,
 };
 
 export const messageFor = (code, language, values) => translator(MESSAGES, language)(code, values);

@@ -25,6 +25,14 @@ export const userMessageSchema = record({
   writtenAt: optional(instant).catch(null),
 }).superRefine(isSendable);
 
+export const returnedReplySchema = record({
+  id: messageFields.id,
+  senderId: id,
+  text: z.string(says('text_expected')).nullable(),
+  writtenAt: instant,
+  seal: z.string(says('text_expected')),
+});
+
 export const messagePageSchema = record({
   after: optional(seq),
   before: optional(seq),

@@ -6,6 +6,7 @@ import { needsNewTimes, offers } from '../db/schema/offers.js';
 import { positions } from '../db/schema/pings.js';
 import { trips } from '../db/schema/trips.js';
 import { isOpenHit } from '../subjects/limits/hits.js';
+import { countCases } from '../subjects/unplaced/cases.js';
 import { REVIEWED_KINDS, isWaiting } from './reviews.js';
 import { isSilentAt } from './silence.js';
 
@@ -29,6 +30,7 @@ export async function summarise({ db, now, photoStore }) {
     unsettled: db.$count(trips, isUnsettledTrip),
     needingTimes: db.$count(offers, needsNewTimes(offers)),
     limited: db.$count(limitHits, isOpenHit),
+    unplaced: countCases(db),
   };
   const figures = Object.entries(counts).map(async ([name, counting]) => [name, await counting]);
   return {

@@ -102,6 +102,30 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'GET /chat/messages': [200, () => get(`/chat/messages?threadId=${driver.id}`)],
     'POST /chat/messages': [409, () => post('/chat/messages', { ...message, id: randomUUID() })],
     'POST /chat/read': [200, () => post('/chat/read', { seq: 1, threadId: driver.id })],
+    'POST /chat/replies': [
+      404,
+      () =>
+        post('/chat/replies', {
+          ...message,
+          senderId: owner.id,
+          writtenAt: make.timeIn(),
+          seal: 'x',
+        }),
+    ],
+    'POST /services/:id/copy': [404, () => post(`${trip}/copy`, service)],
+    'POST /unplaced': [
+      409,
+      () =>
+        post('/unplaced', {
+          id: photo.id,
+          type: 'trip.addPhoto',
+          payload: {},
+          mediaIds: [photo.mediaId],
+          createdAt: make.timeIn(),
+          reason: 'not_found',
+        }),
+    ],
+    'DELETE /unplaced/:id': [200, () => stranger.delete(`/unplaced/${photo.id}`)],
     'POST /diagnostics': [200, () => post('/diagnostics', { lines: [make.logLine()] })],
     'GET /notifications': [200, () => get('/notifications')],
     'socket message:send': [404, () => emit('message:send', intrusion)],

@@ -13,8 +13,11 @@ import { PRODUCTION_ENV, startGoogle } from '../support/google.js';
 const UNASKED = 'for the server alone';
 
 // Every table gets a column, as from a later migration, before the server's queries are built.
-// `meta` is spared, since it is written before a test can alter it.
-const tables = Object.values(schema).filter((table) => is(table, PgTable) && table !== schema.meta);
+// Two are spared, since they are written before a test can alter them.
+const SPARED = [schema.meta, schema.serverRuns];
+const tables = Object.values(schema).filter(
+  (table) => is(table, PgTable) && !SPARED.includes(table),
+);
 for (const table of tables) {
   const { unasked } = pgTable(getTableName(table), { unasked: text('unasked').default(UNASKED) });
   table.unasked = getTableColumns(table).unasked = unasked;

@@ -2,6 +2,7 @@ import { Problem } from '../language';
 import { clearDrafts } from './drafts';
 import { takeGoogleAnswer } from './googleSignIn';
 import { request } from './request';
+import { revoke, sendSignOuts } from './signOuts';
 import { texts } from './texts';
 
 const STORAGE_KEY = 'console.session';
@@ -26,11 +27,8 @@ export function subscribeToSession(listener) {
 
 const post = (url, data) => request({ method: 'POST', url, data });
 
-// If the server cannot be told, nobody holds the token any more and it expires unused.
-const revoke = (refreshToken) => post('/auth/sign-out', { refreshToken }).catch(() => {});
-
 /** One agent's access to the API. Calls that outlive it cannot affect the next session. */
-function openSession({ agent, refreshToken, accessToken }) {
+function openSession({ agent, refreshToken, accessToken, signOutToken }) {
   let token = accessToken && Promise.resolve(accessToken);
 
   function end(reason) {
@@ -41,7 +39,9 @@ function openSession({ agent, refreshToken, accessToken }) {
 
   async function refresh() {
     try {
-      return (await post('/auth/refresh', { refreshToken })).accessToken;
+      const renewed = await post('/auth/refresh', { refreshToken });
+      signOutToken = renewed.signOutToken;
+      return renewed.accessToken;
     } catch (error) {
       token = null;
       if (error.status === 401) end(texts.sessionEnded);
@@ -88,7 +88,7 @@ function openSession({ agent, refreshToken, accessToken }) {
       end();
       clearDrafts();
       signOuts.postMessage(null);
-      revoke(refreshToken);
+      revoke({ refreshToken, signOutToken });
     },
   };
   publish({ status: 'signedIn', session });
@@ -97,14 +97,16 @@ function openSession({ agent, refreshToken, accessToken }) {
 export async function signIn(idToken) {
   publish({ status: 'starting' });
   try {
-    const { user, accessToken, refreshToken } = await post('/auth/google', { idToken });
+    const { user, accessToken, refreshToken, signOutToken } = await post('/auth/google', {
+      idToken,
+    });
     if (!user.isAgent) {
-      revoke(refreshToken);
+      revoke({ refreshToken, signOutToken });
       throw new Problem(texts.notAnAgent);
     }
     const agent = { id: user.id, email: user.email };
-    localStorage.setItem(STORAGE_KEY, JSON.stringify({ agent, refreshToken }));
-    openSession({ agent, refreshToken, accessToken });
+    localStorage.setItem(STORAGE_KEY, JSON.stringify({ agent, refreshToken, signOutToken }));
+    openSession({ agent, refreshToken, accessToken, signOutToken });
   } catch (error) {
     publish({ status: 'signedOut', problem: error });
   }
@@ -120,6 +122,8 @@ function adoptStoredSession(problem) {
 export function resumeSession() {
   addEventListener('storage', ({ key }) => key === STORAGE_KEY && adoptStoredSession());
   signOuts.addEventListener('message', clearDrafts);
+  addEventListener('online', sendSignOuts);
+  sendSignOuts();
   const answer = takeGoogleAnswer();
   if (answer?.idToken) signIn(answer.idToken);
   else adoptStoredSession(answer?.problem);

@@ -19,3 +19,12 @@
   overflow-wrap: anywhere;
   user-select: all;
 }
+
+.reports {
+  display: grid;
+  gap: 4px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  overflow-wrap: anywhere;
+}

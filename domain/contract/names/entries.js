@@ -11,6 +11,7 @@ export const ENTRIES = {
   message: 'chat.message',
   removeLane: 'lanes.remove',
   removePhoto: 'trip.removePhoto',
+  reply: 'chat.reply',
   save: 'account.save',
   saveLane: 'lanes.save',
   step: 'trip.step',

@@ -13,6 +13,7 @@ import {
 } from './kernel/session/account.js';
 import { openSession } from './kernel/session/openSession.js';
 import { createScope } from './kernel/session/scope.js';
+import { startSignOuts } from './kernel/session/signOuts.js';
 import {
   configLoaded,
   sessionOpening,
@@ -36,6 +37,8 @@ export function createCore({ device, config: given }) {
   const storage = { database, device, features, log };
   const sendSignedOut = createHttp({ config, language: device.language });
   const identify = () => ({ appVersion: config.version, ...device.identify() });
+  const lifetime = createScope();
+  const signOuts = startSignOuts({ ...storage, config, scope: lifetime, send: sendSignedOut });
   // Starting, signing in and signing out never overlap.
   const transitions = new Mutex();
   let scope = null;
@@ -104,7 +107,7 @@ export function createCore({ device, config: given }) {
 
   async function signIn(idToken) {
     if (scope) return;
-    const { user, accessToken, refreshToken } = await sendSignedOut({
+    const { user, accessToken, refreshToken, signOutToken } = await sendSignedOut({
       method: 'post',
       url: '/auth/google',
       data: { idToken, device: identify() },
@@ -116,7 +119,7 @@ export function createCore({ device, config: given }) {
         if (account) await log.forget();
         await wipeAccount(storage);
       }
-      await device.secrets.write({ accessToken, refreshToken });
+      await device.secrets.write({ accessToken, refreshToken, signOutToken });
       await saveAccount(database, user);
     } catch (cause) {
       throw new NotSaved(cause);
@@ -127,14 +130,11 @@ export function createCore({ device, config: given }) {
   async function signOut() {
     const tokens = await device.secrets.read().catch(log.noting('tokens/read'));
     // Before Sign-in shows: whoever closes the app at that sight must not find the account again.
-    await disownAccount(database).catch(log.noting('session/end'));
-    await end(null);
-    if (!tokens) return;
-    // Offline, the token stays valid on the server until it expires, but nobody holds it.
-    const data = { refreshToken: tokens.refreshToken };
-    sendSignedOut({ method: 'post', url: '/auth/sign-out', data }).catch(
-      log.noting('session/revoke'),
+    await disownAccount(database, (tx) => tokens && signOuts.keep(tx, tokens)).catch(
+      log.noting('session/end'),
     );
+    await end(null);
+    if (tokens) signOuts.send(tokens);
   }
 
   return {
@@ -150,6 +150,9 @@ export function createCore({ device, config: given }) {
     /** Tries the storage again after it failed to open. */
     restart: () => transitions.runExclusive(() => !scope && start()),
     /** Stops all work and keeps what is stored, for a program that ends. */
-    stop: () => close(),
+    stop() {
+      lifetime.close();
+      return close();
+    },
   };
 }

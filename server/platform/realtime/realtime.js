@@ -13,7 +13,7 @@ const sessionRoom = (id) => `session:${id}`;
  * The signed-in socket. Its events are hints: whatever they say can also be fetched.
  * `switches` is the stand-in's, and absent in production.
  */
-export function createRealtime({ sessions, switches, now, log, onBreach }) {
+export function createRealtime({ sessions, runs, switches, now, log, onBreach }) {
   const wire = createWire(onBreach);
   const handlers = new Map();
   const io = new Server({
@@ -39,9 +39,11 @@ export function createRealtime({ sessions, switches, now, log, onBreach }) {
     socket.data.language = languageOf(asked);
     try {
       Object.assign(socket.data, sessions.authenticate(auth.token));
+      if (runs.forgottenAround(Number(auth.heardAt))) throw new Refusal(401, 'sign_in_required');
       requireRoomFor(socket.data.user);
       next();
-    } catch (refusal) {
+    } catch (error) {
+      const refusal = toRefusal(error);
       const data = errorBody(refusal, socket.data.language);
       next(Object.assign(new Error(refusal.code), { data }));
     }
@@ -87,6 +89,7 @@ export function createRealtime({ sessions, switches, now, log, onBreach }) {
     for (const connection of Object.values(io.engine.clients)) connection.close(true);
   }
   switches?.onOffline(dropConnections);
+  runs.onLoss(dropConnections);
 
   /** Emits to this server's own sockets. */
   function deliver({ rooms, event, payload }) {

@@ -35,6 +35,19 @@ function recordAuthor(route, { db, now }) {
   route.onError = [route.onError ?? [], withdraw].flat();
 }
 
+// A phone says when it last heard from us. If the database has forgotten that time, the phone gets
+// no further until it has refreshed its token, which tells it what to give back.
+function stopWhoeverWasForgotten(app, { runs, now }) {
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    const isForgotten = runs.forgottenAround(Number(headers['heard-at']));
+    done(isForgotten ? new Refusal(401, 'sign_in_required') : undefined);
+  });
+  app.addHook('onSend', ({ headers }, reply, payload, done) => {
+    if (headers['heard-at'] && reply.statusCode < 300) reply.header('heard-at', now());
+    done(null, payload);
+  });
+}
+
 /** Every route needs a signed-in user unless it is `public`, and all of /ops needs an agent. */
 export function guardRoutes(app, context) {
   app.decorateRequest('user', null);
@@ -48,6 +61,8 @@ export function guardRoutes(app, context) {
     request.user = context.sessions.authenticate(token).user;
     done(forAgents && !request.user.isAgent ? new Refusal(403, 'agents_only') : undefined);
   });
+
+  stopWhoeverWasForgotten(app, context);
 
   app.addHook('onRoute', (route) => {
     if (isOpsRoute(route.url) && isWrite(route.method)) recordAuthor(route, context);

@@ -53,13 +53,14 @@ export async function authRoutes(app, { context }) {
       config,
       schema: {
         summary: 'Get a new access token',
-        body: z.object({ refreshToken: token, device }),
+        body: z.object({ refreshToken: token, device, heardAt: z.number().optional() }),
         reply: Refreshed,
       },
     },
     countingFailures(async (body, reply) => {
       await countUse(hashOf(body.refreshToken), reply);
-      return sessions.refresh(body.refreshToken, body.device);
+      const tokens = await sessions.refresh(body.refreshToken, body.device);
+      return { ...tokens, forgotten: context.runs.forgottenAround(body.heardAt) ?? undefined };
     }),
   );
 

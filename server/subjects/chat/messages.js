@@ -9,7 +9,13 @@ import { loadMarks } from './marks.js';
 /** Agents sign with a first name only. */
 const signatureOf = ({ givenName, fullName }) => givenName ?? fullName?.split(' ')[0] ?? null;
 
-function presentMessage({ message, sender, originCity, destCity }) {
+/** What a reply's seal vouches for. */
+export const sealedParts = ({ id, threadId, senderId, text, writtenAt, sentAt }) => [
+  ...['reply', id, threadId, senderId, text],
+  new Date(writtenAt ?? sentAt),
+];
+
+function presentMessage(seals, { message, sender, originCity, destCity }) {
   const fromAgent = message.senderId !== message.threadId;
   return {
     ...declaredIn(ChatMessage, message),
@@ -17,10 +23,11 @@ function presentMessage({ message, sender, originCity, destCity }) {
     senderName: fromAgent ? signatureOf(sender) : sender.fullName,
     service: message.serviceId ? { originCity, destCity } : null,
     state: 'sent',
+    ...(fromAgent && { seal: seals.of(sealedParts(message)) }),
   };
 }
 
-async function findMessages(db, threadId, { where, orderBy = chatMessages.seq, limit }) {
+async function findMessages({ db, seals }, threadId, { where, orderBy = chatMessages.seq, limit }) {
   const rows = await db
     .select({
       message: chatMessages,
@@ -34,11 +41,14 @@ async function findMessages(db, threadId, { where, orderBy = chatMessages.seq, l
     .where(and(eq(chatMessages.threadId, threadId), where))
     .orderBy(orderBy)
     .limit(limit);
-  return rows.map(presentMessage);
+  return rows.map((row) => presentMessage(seals, row));
 }
 
-export async function findMessage(db, threadId, id) {
-  const [message] = await findMessages(db, threadId, { where: eq(chatMessages.id, id), limit: 1 });
+export async function findMessage(context, threadId, id) {
+  const [message] = await findMessages(context, threadId, {
+    where: eq(chatMessages.id, id),
+    limit: 1,
+  });
   return message;
 }
 
@@ -46,10 +56,10 @@ export async function findMessage(db, threadId, id) {
  * A page of messages, oldest first, with the thread's marks. Pages run forwards from `after`, or
  * backwards from `before` or the `newest`.
  */
-export async function pageOfMessages({ db }, threadId, { after, before, newest, limit, cursor }) {
+export async function pageOfMessages(context, threadId, { after, before, newest, limit, cursor }) {
   const isBackwards = newest || before !== null;
   const [above, below] = isBackwards ? [after, cursor ?? before] : [cursor ?? after, null];
-  const found = await findMessages(db, threadId, {
+  const found = await findMessages(context, threadId, {
     where: and(
       above === null ? undefined : gt(chatMessages.seq, above),
       below === null ? undefined : lt(chatMessages.seq, below),
@@ -60,6 +70,6 @@ export async function pageOfMessages({ db }, threadId, { after, before, newest, 
   const items = found.slice(0, limit);
   const nextCursor = found.length > limit ? String(items.at(-1).seq) : null;
   // Read second, so that `lastSeq` is never behind the page.
-  const thread = await loadMarks(db, threadId);
+  const thread = await loadMarks(context.db, threadId);
   return { items: isBackwards ? items.reverse() : items, nextCursor, thread };
 }

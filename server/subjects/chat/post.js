@@ -11,7 +11,7 @@ import { requireOwnMedia } from '../media/store.js';
 import { recordNotification, withdrawNotifications } from '../notifications/record.js';
 import { involves } from '../../db/conditions.js';
 import { announceMarks, presentMarks } from './marks.js';
-import { findMessage } from './messages.js';
+import { findMessage, sealedParts } from './messages.js';
 
 const PREVIEW_CHARACTERS = 200;
 
@@ -48,8 +48,9 @@ async function notifyOfReply(tx, context, { threadId, seq, senderName, text }) {
 export function postMessage(context, { threadId, senderId }, input) {
   const { id, text, mediaId, serviceId, writtenAt } = input;
   return transact(context, async (tx, afterCommit) => {
+    const findStored = () => findMessage({ ...context, db: tx }, threadId, id);
     const thread = await lockThread(tx, threadId, new Date(context.now()));
-    const repeated = await findMessage(tx, threadId, id);
+    const repeated = await findStored();
     if (repeated?.senderId === senderId) return repeated;
     if (repeated) throw new Refusal(409, 'message_id_taken');
     await requireOwnMedia(tx, senderId, [mediaId]);
@@ -63,7 +64,7 @@ export function postMessage(context, { threadId, senderId }, input) {
       ...{ id, threadId, seq, senderId, text, mediaId, serviceId, sentAt },
       writtenAt: writtenAt ? new Date(Math.min(Date.parse(writtenAt), sentAt)) : null,
     });
-    const message = await findMessage(tx, threadId, id);
+    const message = await findStored();
     const changes = {
       lastSeq: seq,
       lastMessageAt: sentAt,
@@ -83,4 +84,17 @@ export function postMessage(context, { threadId, senderId }, input) {
     }
     return message;
   });
+}
+
+/** Takes back an agent's reply that a restore lost, from the phone that it went to. */
+export async function returnReply(context, threadId, { seal, senderId, ...reply }) {
+  const stored = await findMessage(context, threadId, reply.id);
+  if (stored) return stored;
+  if (!context.seals.fits(seal, sealedParts({ ...reply, threadId, senderId }))) {
+    throw new Refusal(404, 'not_found');
+  }
+  if (!(await context.db.$count(users, eq(users.id, senderId))))
+    throw new Refusal(404, 'not_found');
+  if (!reply.text) throw new Refusal(409, 'media_missing');
+  return postMessage(context, { threadId, senderId }, reply);
 }

@@ -5,6 +5,7 @@ import {
   agentMessageSchema,
   markSchema,
   messagePageSchema,
+  returnedReplySchema,
   userMessageSchema,
 } from '@freight/domain/schemas/chat';
 import { id, pageFields, record } from '@freight/domain/schemas/fields';
@@ -12,7 +13,7 @@ import { Refusal } from '../../platform/errors.js';
 import { listThreads, loadThread } from './inbox.js';
 import { markReadByAgent, markReadByUser, resolveThread } from './marks.js';
 import { pageOfMessages } from './messages.js';
-import { postMessage } from './post.js';
+import { postMessage, returnReply } from './post.js';
 
 function addUserRoutes(app, context) {
   async function postAsUser(input, user) {
@@ -34,6 +35,18 @@ function addUserRoutes(app, context) {
       },
     },
     ({ body, user }) => postAsUser(body, user),
+  );
+
+  app.post(
+    '/chat/replies',
+    {
+      schema: {
+        summary: 'Give back a reply of support’s that a restore lost',
+        body: returnedReplySchema,
+        reply: ChatMessage,
+      },
+    },
+    ({ body, user }) => returnReply(context, user.id, body),
   );
 
   app.get(

@@ -65,38 +65,44 @@ async function insertTrip(tx, { id, offer, vehicle, trailer, user, at }) {
   return trip;
 }
 
-/** Gives the offer to the first eligible vehicle that asks. Every rule is checked under the locks. */
-export function acceptOffer(context, user, offerId, request) {
+/** Makes a trip of a locked offer. Every rule is checked under the locks. */
+export async function takeOffer(tx, afterCommit, context, user, offer, request) {
   const { serviceId, vehicleId, trailerId, offerVersion } = request;
+  const now = context.now();
+  refuseIf(offerRefusal(offer, now));
+  if (offerVersion < offer.termsVersion || offerVersion > offer.version) {
+    throw new Refusal(409, 'offer_changed');
+  }
+  const vehicle = await lockUsable(tx, VEHICLES, vehicleId, user);
+  await requireNobodySuspended(tx, user.id, vehicle);
+  const tows = needsTrailer(vehicle.bodyType) && trailerId;
+  const trailer = tows ? await lockUsable(tx, TRAILERS, trailerId, user) : null;
+  refuseIf(vehicleRefusal({ offer, vehicle, trailer, now, region: context.region }));
+  await requireFewCancellations(tx, context, user.id, vehicleId);
+
+  // Read again: the truck's last trip may have ended while this waited for its locks.
+  const at = new Date(context.now());
+  const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, at });
+  const taken = await revise(tx, offers, offer, { status: 'taken' });
+  afterCommit(() => announceOffer(context, offer, taken));
+  const service = await announceService(tx, context, afterCommit, serviceId);
+  if (trip.driverId !== user.id) {
+    const notice = { userIds: [trip.driverId], kind: NEWS.serviceAssigned };
+    afterCommit(await notifyAboutTrip(tx, context, trip, notice));
+  }
+  return service;
+}
+
+/** Gives the offer to the first eligible vehicle that asks. */
+export function acceptOffer(context, user, offerId, request) {
+  const { serviceId } = request;
 
   async function accept(tx, afterCommit) {
     const offer = await lockOffer(tx, offerId);
     // After the lock, so that a retry that overlaps the original finds its own trip.
     if (await isRepeat(tx, user, offerId, serviceId)) return loadService(tx, user, serviceId);
 
-    const now = context.now();
-    refuseIf(offerRefusal(offer, now));
-    if (offerVersion < offer.termsVersion || offerVersion > offer.version) {
-      throw new Refusal(409, 'offer_changed');
-    }
-    const vehicle = await lockUsable(tx, VEHICLES, vehicleId, user);
-    await requireNobodySuspended(tx, user.id, vehicle);
-    const tows = needsTrailer(vehicle.bodyType) && trailerId;
-    const trailer = tows ? await lockUsable(tx, TRAILERS, trailerId, user) : null;
-    refuseIf(vehicleRefusal({ offer, vehicle, trailer, now, region: context.region }));
-    await requireFewCancellations(tx, context, user.id, vehicleId);
-
-    // Read again: the truck's last trip may have ended while this waited for its locks.
-    const at = new Date(context.now());
-    const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, at });
-    const taken = await revise(tx, offers, offer, { status: 'taken' });
-    afterCommit(() => announceOffer(context, offer, taken));
-    const service = await announceService(tx, context, afterCommit, serviceId);
-    if (trip.driverId !== user.id) {
-      const notice = { userIds: [trip.driverId], kind: NEWS.serviceAssigned };
-      afterCommit(await notifyAboutTrip(tx, context, trip, notice));
-    }
-    return service;
+    return takeOffer(tx, afterCommit, context, user, offer, request);
   }
 
   return transact(context, accept, CONFLICTS);

@@ -6,7 +6,7 @@ import { historyCut, messagesSaved, PAGE_SIZE } from './slice.js';
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
 /** The phone's copy of the numbered messages, and of the thread's marks. */
-export async function openHistory({ db, store, records, outbox }) {
+export async function openHistory({ db, store, records, outbox, memory }) {
   const thread = () => selectThread(store.getState());
 
   async function pageBefore(seq) {
@@ -46,6 +46,20 @@ export async function openHistory({ db, store, records, outbox }) {
     return seq + later.filter((row, index) => row.seq === seq + index + 1).length;
   }
 
+  // A message whose acknowledgement was lost is confirmed by coming back. Support's replies are kept
+  // in the same way as the user's own, so that after a restore the whole conversation goes back.
+  async function acknowledge(tx, messages) {
+    for (const { id, senderId, text, writtenAt, sentAt, seal } of messages) {
+      const at = Date.parse(sentAt);
+      if (at > memory.heardAt()) memory.hear(at);
+      if (outbox.find(id)) await outbox.acknowledge(tx, outbox.find(id));
+      else if (seal) {
+        const payload = { senderId, text, writtenAt: writtenAt ?? sentAt, seal };
+        await outbox.keepAsSent(tx, { id, type: ENTRIES.reply, subject: 'chat', payload }, at);
+      }
+    }
+  }
+
   /**
    * Saves messages from an acknowledgement, an event or a page, in any order and any number of
    * times. `marks` only rise. `isNewestPage` starts the history at these messages; `isStale` first
@@ -77,13 +91,7 @@ export async function openHistory({ db, store, records, outbox }) {
     const unreadCount = await countUnread(tx, next.userReadSeq);
     tx.afterCommit(() => store.dispatch(messagesSaved({ messages, unreadCount })));
     await records.put(tx, THREAD_KIND, next);
-
-    // A message whose acknowledgement was lost is confirmed by coming back.
-    const ids = new Set(messages.map((message) => message.id));
-    const arrived = outbox
-      .entries()
-      .filter(({ id, type }) => type === ENTRIES.message && ids.has(id));
-    for (const entry of arrived) await outbox.remove(tx, entry, { keepCopy: true });
+    await acknowledge(tx, messages);
   }
 
   const [messages, unreadCount] = await Promise.all([

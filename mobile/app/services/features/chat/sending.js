@@ -6,25 +6,48 @@ import { EVENTS } from '@freight/domain/contract/names/events';
 import { refuseWith } from '../../kernel/errors.js';
 import { selectUpload } from '../../kernel/media/slice.js';
 import { selectRecords } from '../../kernel/records/slice.js';
+import { selectLost } from '../../kernel/restore/lost.js';
 import { removeDraft } from '../../kernel/storage/drafts.js';
 
 export const CHAT_DRAFT = 'chat';
 
 /** Messages leave through a lane of their own, one at a time, so they arrive in the order written. */
 export function startSending(session, receive) {
-  const { userId, device, db, store, api, socket, media, outbox } = session;
+  const { userId, device, db, store, api, socket, media, outbox, memory } = session;
 
-  async function send({ id, payload: { text, mediaId, serviceId }, createdAt: writtenAt }) {
+  async function post({ id, payload: { text, mediaId }, createdAt: writtenAt }, serviceId) {
+    const assertNoLoss = memory.watch();
     const message = { id, threadId: userId, text, mediaId, serviceId, writtenAt };
     const isInFront = device.appState.isActive();
     if (isInFront && !socket.isConnected()) await socket.open();
+    assertNoLoss();
     // A background task has seconds, and its socket may be dead without knowing. And some networks
     // let no WebSocket through.
     if (!isInFront || !socket.isConnected()) return api.post('/chat/messages', message);
     return (await socket.ask(EVENTS.messageSend, message)).message;
   }
 
-  outbox.define(ENTRIES.message, { lane: 'chat', send, confirm: receive, keepsCopy: true });
+  // The words matter more than their link to a service that a restore has lost.
+  const send = (entry) =>
+    post(entry, entry.payload.serviceId).catch((error) => {
+      const isLinkLost =
+        error.code === 'message_service_unknown' && (entry.isReturned || lostOf(entry));
+      if (!isLinkLost) throw error;
+      return post(entry, null);
+    });
+
+  const lostOf = ({ payload }) => selectLost(store.getState(), payload.serviceId);
+  const inTurn = {
+    lane: 'chat',
+    mustWait: (entry, { earlier }) =>
+      [...earlier, entry].some((one) => lostOf(one)?.isWithAgent === false),
+    confirm: receive,
+  };
+  outbox.define(ENTRIES.message, { ...inTurn, send, keepsCopy: true });
+  outbox.define(ENTRIES.reply, {
+    ...inTurn,
+    send: ({ id, payload }) => api.post('/chat/replies', { id, ...payload }),
+  });
 
   function routeOf(serviceId) {
     const offer = selectRecords(store.getState(), 'trip')[serviceId]?.offer;

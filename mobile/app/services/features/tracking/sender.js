@@ -2,6 +2,8 @@ import { LIMITS } from '@freight/domain/limits';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { isBug, Refusal } from '../../kernel/errors.js';
+import { selectIsLost } from '../../kernel/restore/lost.js';
+import { keepAcknowledgedPings } from './keptPings.js';
 import { timedPings } from './pingTimes.js';
 import { selectTrackedTrip } from './selectors.js';
 
@@ -13,7 +15,7 @@ const NEWEST = 'SELECT seq, body FROM pings WHERE serviceId = ? ORDER BY seq DES
 
 /** Sends saved pings, always the newest first, so that a backlog never delays the live position. */
 export function startSending(session, logbook, deliveries) {
-  const { device, clock, scope, db, store, api, lanes, refreshers } = session;
+  const { device, clock, scope, db, store, api, lanes, refreshers, memory } = session;
   const flushing = new Set();
   const restingSince = new Map(logbook.list().map((log) => [log.serviceId, log.stuckAt]));
   let timer = null;
@@ -33,9 +35,11 @@ export function startSending(session, logbook, deliveries) {
   }
 
   const isResting = (log) => Math.abs(device.now() - restingSince.get(log.serviceId)) < REST_MS;
-  const readyLogs = () => withPings().filter((log) => !isResting(log));
+  const isLost = (log) => selectIsLost(store.getState(), log.serviceId);
+  const readyLogs = () => withPings().filter((log) => !isResting(log) && !isLost(log));
 
   async function sendBatch({ serviceId, lastPing, endTappedAt }) {
+    const assertNoLoss = memory.watch();
     const rows = await db.all(NEWEST, [serviceId, LIMITS.pingsPerBatch]);
     const saved = rows.map((row) => JSON.parse(row.body));
     const batch = await timedPings(clock, saved);
@@ -51,6 +55,8 @@ export function startSending(session, logbook, deliveries) {
 
     // Every ping now has its verdict, and a rejected one would only be rejected again.
     await db.transaction(async (tx) => {
+      assertNoLoss();
+      if (rows.length > 0) await keepBatch(tx, serviceId, batch);
       const sent = rows.map((row) => row.seq);
       await tx.run(`DELETE FROM pings WHERE seq IN (${sent.map(() => '?')})`, sent);
       const log = logbook.get(serviceId);
@@ -98,5 +104,6 @@ export function startSending(session, logbook, deliveries) {
     countUnsent,
     hasWork: () => readyLogs().length > 0,
   });
+  const keepBatch = keepAcknowledgedPings(session, logbook, lane);
   scope.onClose(() => clearTimeout(timer));
 }

@@ -4,6 +4,7 @@ import { takePhotoRefusal } from '@freight/domain/tripFlow';
 import { startAccepting } from './accepting.js';
 import { createTripActions } from './actions.js';
 import { startFetchingTrips } from './fetching.js';
+import { startReturningTrips } from './lostTrips.js';
 import { selectTrip } from './selectors.js';
 import { tripsSlice } from './slice.js';
 import { defineTripWrites } from './writes.js';
@@ -24,9 +25,10 @@ export const tripsFeature = {
   reducer: tripsSlice.reducer,
   async start(session) {
     defineTripWrites(session);
-    const fetching = startFetchingTrips(session);
+    const { markLost, onGivenUp } = startReturningTrips(session);
+    const fetching = startFetchingTrips(session, markLost);
     const accepting = await startAccepting(session, fetching);
     await requeueRefusedPhotos(session).catch(session.log.noting('trips/requeue'));
-    return { ...fetching, ...accepting, ...createTripActions(session) };
+    return { onGivenUp, ...fetching, ...accepting, ...createTripActions(session) };
   },
 };

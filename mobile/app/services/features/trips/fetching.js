@@ -1,12 +1,14 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { isActive } from '@freight/domain/tripFlow';
 
+import { LOST } from '../../kernel/restore/lost.js';
 import { historyReached } from './slice.js';
 
 const HISTORY_PAGE = 30;
 
 /** Keeps the phone's copy of the user's trips in step with the server. */
-export function startFetchingTrips({ db, store, api, socket, records, outbox, refreshers }) {
+export function startFetchingTrips(session, markLost) {
+  const { db, store, api, socket, records, outbox, refreshers } = session;
   const cursor = () => store.getState().trips.historyCursor;
   const historyPage = (from) =>
     api.get('/services', { section: 'history', limit: HISTORY_PAGE, cursor: from });
@@ -14,7 +16,8 @@ export function startFetchingTrips({ db, store, api, socket, records, outbox, re
   // A trip stays while the outbox holds something of it, so that the user can still see that.
   async function forget(tx, trip) {
     if (outbox.entries().some((entry) => entry.subject === trip.id)) return;
-    await records.remove(tx, 'trip', trip.id);
+    const isUnchanged = records.get('trip', trip.id) === trip;
+    if (isUnchanged && !records.get(LOST, trip.id)) await records.remove(tx, 'trip', trip.id);
   }
 
   /** Returns whether the server has such a trip for this user. */
@@ -35,9 +38,9 @@ export function startFetchingTrips({ db, store, api, socket, records, outbox, re
     const listed = new Set(active.map((trip) => trip.id));
     const ended = records
       .list('trip')
-      .filter(({ id, status }) => isActive(status) && !listed.has(id));
+      .filter(({ id, status }) => isActive(status) && !listed.has(id) && !records.get(LOST, id));
     for (const trip of ended) {
-      if (!(await reloadTrip(trip.id))) await db.transaction((tx) => forget(tx, trip));
+      if (!(await reloadTrip(trip.id))) await db.transaction((tx) => markLost(tx, [trip]));
     }
   });
 

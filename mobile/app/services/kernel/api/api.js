@@ -4,19 +4,25 @@ import { claimsOf } from './claimsOf.js';
 const EXPIRY_MARGIN_MS = 60_000;
 
 /** The server's routes as the signed-in user: the bearer token, and one refresh on a 401. */
-export function createApi({ send, tokens, now }) {
+export function createApi({ send, tokens, memory, now }) {
   const sendWith = (token, request) =>
-    send({ ...request, headers: { Authorization: `Bearer ${token}` } });
+    send({
+      ...request,
+      headers: { Authorization: `Bearer ${token}`, 'Heard-At': memory.heardAt() },
+    });
 
   async function request(options) {
+    const assertNoLoss = memory.watch();
     const token = await tokens.accessToken();
     try {
       return await sendWith(token, options);
     } catch (error) {
       if (error.status !== 401) throw error;
     }
+    const renewed = await tokens.replace(token);
+    if (options.method) assertNoLoss();
     // A second 401 says nothing about the request itself, so it must not count as its refusal.
-    return sendWith(await tokens.replace(token), options).catch((error) => {
+    return sendWith(renewed, options).catch((error) => {
       throw error.status === 401 ? new NoAnswer({ cause: error }) : error;
     });
   }

@@ -15,9 +15,9 @@ function isOurAnswer({ status, headers, data, config }) {
 
 /**
  * Returns `send(request)`, which gives the body, or throws a Refusal or NoAnswer.
- * `onReach(bool)` hears whether each request reached our server, and `clock` the server's time.
+ * `onReach(bool)` hears whether each request reached our server, and `clock` and `memory` its time.
  */
-export function createHttp({ config, language, clock, onReach = () => {} }) {
+export function createHttp({ config, language, clock, memory, onReach = () => {} }) {
   const client = axios.create({
     baseURL: config.apiUrl,
     timeout: config.timing.request,
@@ -38,7 +38,10 @@ export function createHttp({ config, language, clock, onReach = () => {} }) {
     const isDownloadError = request.responseType === 'arraybuffer' && [401, 404].includes(status);
     onReach(isOurs || isDownloadError);
     // A download may come from a cache, with the date of its first fetch.
-    if (isOurs && request.responseType !== 'arraybuffer') hearTime?.(headers.date);
+    if (isOurs && request.responseType !== 'arraybuffer') {
+      hearTime?.(headers.date);
+      if (headers['heard-at']) memory.hear(Number(headers['heard-at']));
+    }
 
     if (isDownloadError) throw new Refusal({ code: 'not_found', status });
     if (!isOurs || status >= 500 || TRY_LATER.includes(status)) {

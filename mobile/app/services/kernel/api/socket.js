@@ -7,7 +7,7 @@ import { NoAnswer, Refusal } from '../errors.js';
  * The session's socket, kept connected from the first `open()` on. A lane does the reconnecting,
  * because the library gives up when the server refuses a token or closes the socket itself.
  */
-export function createSocket({ config, language, tokens, lanes, scope, log, onMissed }) {
+export function createSocket({ config, language, tokens, memory, lanes, scope, log, onMissed }) {
   // WebSocket only: long polling would need sticky sessions behind a load balancer.
   const socket = io(config.apiUrl, {
     transports: ['websocket'],
@@ -29,7 +29,7 @@ export function createSocket({ config, language, tokens, lanes, scope, log, onMi
       };
       const withdraw = scope.onClose(finish);
       for (const event of endings) socket.on(event, finish);
-      socket.auth = { token, language };
+      socket.auth = { token, language, heardAt: memory.heardAt() };
       socket.connect();
     });
 

@@ -6,7 +6,7 @@ const SESSION_ENDINGS = ['refresh_refused', 'refresh_unknown'];
  * The session's tokens. Only the server's word, or tokens that are really absent, call `onEnded`:
  * a locked keychain or a bad connection is a reason to try later.
  */
-export function createTokens({ secrets, send, log, identify, onEnded }) {
+export function createTokens({ secrets, send, log, identify, memory, onEnded }) {
   let tokens = null;
   let refreshing = null;
 
@@ -28,10 +28,11 @@ export function createTokens({ secrets, send, log, identify, onEnded }) {
 
   async function refresh() {
     const { refreshToken } = tokens;
-    const data = { refreshToken, device: identify() };
+    const data = { refreshToken, device: identify(), heardAt: memory.heardAt() };
     try {
       const reply = await send({ method: 'post', url: '/auth/refresh', data });
-      tokens = { refreshToken, accessToken: reply.accessToken };
+      if (reply.forgotten) await memory.squareWith(reply.forgotten);
+      tokens = { refreshToken, accessToken: reply.accessToken, signOutToken: reply.signOutToken };
     } catch (error) {
       if (SESSION_ENDINGS.includes(error.code)) throw end(error.code);
       throw error instanceof Refusal ? new NoAnswer({ cause: error }) : error;

@@ -63,9 +63,16 @@ export function openClock({ device, db, store, records, log, askServer }) {
       if (!isKnown() && !isDateWithheld) await askServer();
       if (!isKnown() && isDateWithheld) return {};
       if (!isKnown()) throw new NoAnswer();
-      const { at, isDoubtful } = timeStamped(Date.parse(shownAt), stamp, clock.contact);
+      const { at, isDoubtful } = timeStamped(
+        Date.parse(shownAt),
+        stamp,
+        stamp.after ?? clock.contact,
+      );
       return { at: new Date(at).toISOString(), isDoubtful: isDoubtful || undefined };
     },
+
+    /** A stamp that has been settled, made to give the same time however much later. */
+    pin: (stamp) => ({ after: clock.contact, ...stamp }),
 
     /** Call as a request leaves. What it returns takes the `Date` header of the answer. */
     awaitServerTime() {

@@ -1,3 +1,5 @@
+import { LIMITS } from '@freight/domain/limits';
+
 import { t } from '../../../content/index.js';
 import { NotSaved, Refusal } from '../errors.js';
 import { createSharedWork } from '../sync/sharedWork.js';
@@ -7,8 +9,8 @@ import { selectUpload, uploadChanged, uploadForgotten } from './slice.js';
 const IS_UNUSED = `NOT EXISTS (SELECT 1 FROM outbox WHERE instr(body, media.id))
   AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(value, media.id))`;
 
-/** Photos on the phone. One stays in durable storage while an outbox entry or a draft names it. */
-export async function openMedia({ device, config, db, store, api, files, log }) {
+/** Photos on the phone. One stays in durable storage while a draft or an entry, queued or kept, names it. */
+export async function openMedia({ device, config, db, store, api, files, acknowledged, log }) {
   const rows = await db.all('SELECT id, uploadState FROM media');
   for (const row of rows) store.dispatch(uploadChanged(row));
 
@@ -61,25 +63,36 @@ export async function openMedia({ device, config, db, store, api, files, log }) 
     await mark(id, 'done');
   }
 
-  /** Lets go of those photos that nothing names any more. `keepCopy` leaves one in the cache. */
-  async function collect(ids, { keepCopy = false } = {}) {
+  /** Lets go of those photos that nothing names any more. */
+  async function collect(ids) {
     for (const id of ids) {
       const isGone = await db.transaction(async (tx) => {
-        const unused = await tx.all(`SELECT id FROM media WHERE id = ? AND ${IS_UNUSED}`, [id]);
-        if (unused.length === 0) return false;
+        const [{ isUnused }] = await tx.all(
+          `SELECT ${IS_UNUSED} AS isUnused FROM (SELECT ? AS id) AS media`,
+          [id],
+        );
+        if (!isUnused) return false;
         await tx.run('DELETE FROM media WHERE id = ?', [id]);
         tx.afterCommit(() => store.dispatch(uploadForgotten(id)));
-        return true;
+        return !(await acknowledged.photoIds(tx)).includes(id);
       });
-      if (isGone) await (keepCopy ? files.release(id) : files.remove(id));
+      if (isGone) await files.remove(id);
+    }
+  }
+
+  /** Answers again for photos that were sent. They go once more only if the server asks. */
+  async function reclaim(tx, ids) {
+    for (const id of ids) {
+      await tx.run("INSERT OR IGNORE INTO media VALUES (?, ?, 'done')", [id, LIMITS.photoBytes]);
+      tx.afterCommit(() => store.dispatch(uploadChanged({ id, uploadState: 'done' })));
     }
   }
 
   /** Removes what an earlier run left behind: a retaken photo, or a file saved just before a crash. */
   async function sweep() {
-    const orphans = (await files.keptIds()).filter((id) => !stateOf(id) && !keptThisRun.has(id));
-    for (const id of orphans) await files.remove(id);
-    await collect(rows.map((row) => row.id));
+    const spared = new Set(await acknowledged.photoIds(db));
+    const isOrphan = (id) => !stateOf(id) && !keptThisRun.has(id) && !spared.has(id);
+    await collect([...(await files.keptIds()).filter(isOrphan), ...rows.map((row) => row.id)]);
   }
 
   async function download(id) {
@@ -97,5 +110,13 @@ export async function openMedia({ device, config, db, store, api, files, log }) 
 
   const uploadAgain = (ids) => Promise.all(ids.filter(stateOf).map((id) => mark(id, 'queued')));
 
-  return { keep, upload, uploadAgain, collect, sweep, uriOf };
+  return {
+    keep,
+    upload,
+    uploadAgain,
+    reclaim,
+    collect: (ids) => collect(ids.filter(stateOf)),
+    sweep,
+    uriOf,
+  };
 }

@@ -1,53 +1,96 @@
 import { isBug, Refusal } from '../errors.js';
+import { LOST } from '../restore/lost.js';
 
 /** Takes the outbox's entries to the server, and settles each by how that ended. */
-export function createDelivery({ config, db, media, log }, queue) {
-  const { handlers, entries, find, change, remove } = queue;
+export function createDelivery({ config, db, api, records, media, memory, log }, queue) {
+  const { handlers, entries, find, change, acknowledge } = queue;
   // Stuck entries that get one more try. They show as stuck until it has ended otherwise.
   const retried = new Set();
 
-  const mustWait = (entry, all) =>
-    handlers.get(entry.type).mustWait?.(entry, { earlier: all.slice(0, all.indexOf(entry)), all });
+  const lostOf = (entry) => records.get(LOST, entry.subject);
 
-  function nextIn(lane) {
-    return entries().find((entry, _index, all) => {
-      if (entry.lane !== lane || entry.refusal) return false;
-      if (entry.stuck && !retried.has(entry.id)) return false;
-      try {
-        return !mustWait(entry, all);
-      } catch {
-        // Its turn asks again, and so sets it aside as stuck.
-        return true;
-      }
-    });
+  function mustWait(entry) {
+    const all = entries().filter((other) => !lostOf(other));
+    return handlers
+      .get(entry.type)
+      .mustWait?.(entry, { earlier: all.slice(0, all.indexOf(entry)), all });
   }
 
-  async function send(entry, handler, isRepeat = false) {
+  function isDue(entry) {
+    if (entry.refusal || (entry.stuck && !retried.has(entry.id))) return false;
+    if (lostOf(entry)) return lostOf(entry).isWithAgent && !entry.isHandedOver;
+    try {
+      return !mustWait(entry);
+    } catch {
+      // Its turn asks again, and so sets it aside as stuck.
+      return true;
+    }
+  }
+
+  const nextIn = (lane) => entries().find((entry) => entry.lane === lane && isDue(entry));
+
+  async function afterPhotos(entry, request, isRepeat = false) {
     for (const mediaId of entry.mediaIds) await media.upload(mediaId);
     if (!find(entry.id)) return null;
     try {
-      return { reply: await handler.send(entry) };
+      return { reply: await request() };
     } catch (error) {
       // The server drops an upload that stays unused for months, and a restored one may lack it.
       if (error.code !== 'media_missing' || isRepeat) throw error;
       await media.uploadAgain(entry.mediaIds);
-      return send(entry, handler, true);
+      return afterPhotos(entry, request, true);
+    }
+  }
+
+  function handOver(entry, reason) {
+    const post = (mediaIds) => api.post('/unplaced', { ...entry, mediaIds, reason });
+    return afterPhotos(entry, () => post(entry.mediaIds)).catch((error) => {
+      if (error.code !== 'photo_lost') throw error;
+      return post([]);
+    });
+  }
+
+  /** Sends the entry, and gives what must then be saved. */
+  async function send(entry, handler, assertNoLoss) {
+    if (lostOf(entry)) {
+      await handOver(entry, 'service_lost');
+      return (tx) => find(entry.id) && change(tx, find(entry.id), { isHandedOver: true });
+    }
+    if (mustWait(entry)) return null;
+    try {
+      const sent = await afterPhotos(entry, () => {
+        assertNoLoss();
+        return handler.send(entry);
+      });
+      if (!sent) return null;
+      if (entry.isHandedOver) await api.delete(`/unplaced/${entry.id}`);
+      return async (tx) => {
+        await handler.confirm(tx, sent.reply, entry);
+        await acknowledge(tx, entry);
+      };
+    } catch (error) {
+      // The user was told long ago that this had arrived, and can do nothing about it now.
+      if (!(error instanceof Refusal && entry.isReturned)) throw error;
+      await handOver(entry, error.code);
+      return (tx) => acknowledge(tx, entry);
     }
   }
 
   async function deliver(entry) {
     const handler = handlers.get(entry.type);
+    const assertNoLoss = memory.watch();
     try {
-      const sent = !mustWait(entry, entries()) && (await send(entry, handler));
-      if (!sent) return;
-      await db.transaction(async (tx) => {
-        await handler.confirm(tx, sent.reply, entry);
-        await remove(tx, entry, { keepCopy: handler.keepsCopy });
+      const save = await send(entry, handler, assertNoLoss);
+      if (!save) return;
+      await db.transaction((tx) => {
+        assertNoLoss();
+        return save(tx);
       });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const { code, message, fields } = error;
       await db.transaction(async (tx) => {
+        assertNoLoss();
         if (!find(entry.id)) return;
         await queue.setRefusal(tx, entry, { code, message, fields });
         await handler.onRefused?.(tx, entry);
@@ -79,5 +122,5 @@ export function createDelivery({ config, db, media, log }, queue) {
     for (const { id, stuck } of entries()) if (stuck) retried.add(id);
   }
 
-  return { nextIn, sendNext, retryStuck };
+  return { isDue, nextIn, sendNext, retryStuck };
 }

@@ -1,5 +1,6 @@
 import { waitAtMost } from '../timing.js';
 import { createDelivery } from './delivery.js';
+import { keepAcknowledgedEntries } from './keptEntries.js';
 import { entriesAdded, entryChanged, entryRemoved, selectOutbox } from './slice.js';
 
 // What was stuck in another version of the app may well go in this one.
@@ -12,6 +13,7 @@ function readEntry({ body }, appVersion) {
  * Writes waiting for the server. Each lane sends its entries in order, an entry after its photos.
  * An entry leaves when the server confirms it, or when the user dismisses its refusal.
  * One that meets a bug stays, marked `stuck`, and later entries pass it.
+ * A confirmed entry of any type is kept for a week, and is sent again if a restore loses it.
  *
  * `define(type, handler)` teaches it a kind of write:
  * - `lane`: its name, or a function of the payload;
@@ -20,9 +22,10 @@ function readEntry({ body }, appVersion) {
  * - `mustWait(entry, {earlier, all})`, optional: whether it depends on an entry that is still there,
  *   perhaps stuck. Later entries pass it meanwhile;
  * - `onRefused(tx, entry)`, optional;
- * - `keepsCopy`, optional: its photos stay in the cache once sent.
+ * - `keepsCopy`, optional: its photos stay on the phone once sent.
  */
-export async function openOutbox({ device, clock, config, scope, db, store, media, lanes, log }) {
+export async function openOutbox(session) {
+  const { device, clock, config, scope, db, store, media, lanes, log } = session;
   const rows = await db.all('SELECT body FROM outbox ORDER BY seq');
   store.dispatch(entriesAdded(rows.map((row) => readEntry(row, config.version))));
 
@@ -30,10 +33,9 @@ export async function openOutbox({ device, clock, config, scope, db, store, medi
   const ownLanes = new Map();
   const entries = () => selectOutbox(store.getState());
   const find = (id) => entries().find((entry) => entry.id === id);
-  const { nextIn, sendNext, retryStuck } = createDelivery(
-    { config, db, media, log },
-    { handlers, entries, find, change, remove, setRefusal },
-  );
+  const queue = { handlers, entries, find, change, acknowledge, setRefusal, publish };
+  const { isDue, nextIn, sendNext, retryStuck } = createDelivery(session, queue);
+  const keep = keepAcknowledgedEntries(session, queue);
   let start;
   const started = new Promise((resolve) => (start = resolve));
 
@@ -53,30 +55,38 @@ export async function openOutbox({ device, clock, config, scope, db, store, medi
   for (const entry of entries()) laneNamed(entry.lane);
 
   // Any change can free an entry that waits in another lane.
-  const publish = (tx, action) =>
+  function publish(tx, action) {
     tx.afterCommit(() => {
       store.dispatch(action);
+      for (const entry of entries()) laneNamed(entry.lane);
       for (const lane of ownLanes.values()) lane.wake();
     });
+  }
 
-  async function add(tx, { id = device.uuid(), type, subject, payload, mediaIds = [] }) {
+  function newEntry({ id = device.uuid(), type, subject, payload, mediaIds = [] }) {
     const { lane: laneOf } = handlers.get(type);
     const lane = typeof laneOf === 'function' ? laneOf(payload) : laneOf;
     const createdAt = new Date(clock.now()).toISOString();
-    const entry = { id, lane, type, subject, payload, mediaIds, createdAt, refusal: null };
-    await tx.run('INSERT INTO outbox (id, body) VALUES (?, ?)', [id, JSON.stringify(entry)]);
-    laneNamed(lane);
+    return { id, lane, type, subject, payload, mediaIds, createdAt, refusal: null };
+  }
+
+  async function add(tx, fields) {
+    const entry = newEntry(fields);
+    await tx.run('INSERT INTO outbox (id, body) VALUES (?, ?)', [entry.id, JSON.stringify(entry)]);
     publish(tx, entriesAdded([entry]));
     return entry;
   }
 
-  async function remove(tx, entry, { keepCopy } = {}) {
+  async function remove(tx, entry) {
     await tx.run('DELETE FROM outbox WHERE id = ?', [entry.id]);
     publish(tx, entryRemoved(entry.id));
     // A photo that this fails to collect is swept at the next start.
-    tx.afterCommit(() =>
-      media.collect(entry.mediaIds, { keepCopy }).catch(log.noting('media/collect')),
-    );
+    tx.afterCommit(() => media.collect(entry.mediaIds).catch(log.noting('media/collect')));
+  }
+
+  async function acknowledge(tx, entry) {
+    await keep(tx, entry);
+    await remove(tx, entry);
   }
 
   async function change(tx, entry, changes) {
@@ -98,6 +108,10 @@ export async function openOutbox({ device, clock, config, scope, db, store, medi
     find,
     add,
     remove,
+    acknowledge,
+    /** Keeps what the server got from someone else, to be sent only if a restore loses it. */
+    keepAsSent: (tx, fields, at) => keep(tx, newEntry(fields), at),
+    isDue,
     setRefusal,
     /** Changes fields of the payload of an entry that has not been sent. */
     amend: (tx, entry, fields) => change(tx, entry, { payload: { ...entry.payload, ...fields } }),

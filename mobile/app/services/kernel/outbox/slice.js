@@ -5,13 +5,14 @@ export const outboxSlice = createSlice({
   initialState: [],
   reducers: {
     entriesAdded: (state, { payload: entries }) => [...state, ...entries],
+    entriesReturned: (state, { payload: entries }) => [...entries, ...state],
     entryChanged: (state, { payload: changed }) =>
       state.map((entry) => (entry.id === changed.id ? changed : entry)),
     entryRemoved: (state, { payload: id }) => state.filter((entry) => entry.id !== id),
   },
 });
 
-export const { entriesAdded, entryChanged, entryRemoved } = outboxSlice.actions;
+export const { entriesAdded, entriesReturned, entryChanged, entryRemoved } = outboxSlice.actions;
 
 /**
  * Oldest first: `{id, lane, type, subject, payload, mediaIds, createdAt, refusal}`. `refusal` is

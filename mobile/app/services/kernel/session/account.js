@@ -18,8 +18,11 @@ export function saveAccount(database, user) {
 }
 
 /** From here on, a start finds no account and wipes the rest. */
-export const disownAccount = (database) =>
-  database.transaction((tx) => tx.run('DELETE FROM account'));
+export const disownAccount = (database, alongside) =>
+  database.transaction(async (tx) => {
+    await tx.run('DELETE FROM account');
+    await alongside(tx);
+  });
 
 const releaseDevice = ({ device, features, log }) =>
   features.map(({ name, releaseDevice: release }) =>
@@ -34,7 +37,9 @@ export async function lockAccount({ database, device, features, log }) {
 
 function deleteAllRows(database) {
   return database.transaction(async (tx) => {
-    const tables = await tx.all("SELECT name FROM sqlite_master WHERE type = 'table'");
+    const tables = await tx.all(
+      "SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'signOuts'",
+    );
     for (const { name } of tables) await tx.run(`DELETE FROM ${name}`);
   });
 }

@@ -6,6 +6,8 @@ import { openClock } from '../clock/clock.js';
 import { openMedia } from '../media/media.js';
 import { openOutbox } from '../outbox/outbox.js';
 import { openRecords } from '../records/records.js';
+import { createAcknowledged, withRoom } from '../restore/acknowledged.js';
+import { openMemory } from '../restore/memory.js';
 import { createDrafts } from '../storage/drafts.js';
 import { createLanes } from '../sync/lanes.js';
 import { openPacing } from '../sync/pacing.js';
@@ -44,27 +46,34 @@ export async function openSession({ userId, scope, device, config, features, onE
   const { language } = device;
   const { log, identify } = shared;
   const store = scopedStore(shared.store, scope, log);
-  const db = scope.guard({ all: shared.database.all, transaction: shared.database.transaction });
-  const files = scope.guard(device.files);
+  const makeRoom = () => acknowledged.makeRoom();
+  const { all, transaction } = shared.database;
+  const db = scope.guard({ all, transaction: withRoom(transaction, makeRoom) });
+  const files = scope.guard({ ...device.files, keep: withRoom(device.files.keep, makeRoom) });
   const secrets = scope.guard(device.secrets);
   const cache = scope.guard(device.cache);
   const pacing = await openPacing({ device, cache, log });
   const lanes = createLanes({ scope, timing: config.timing, now: device.now, pacing, log });
 
   const records = await openRecords({ db, store });
+  const memory = openMemory({ db, records, log });
+  const acknowledged = createAcknowledged({ db, files, memory, log });
   const askServer = () => send({ url: '/config' });
   const clock = openClock({ device, db, store, records, log, askServer });
 
   const onReach = (online) => store.dispatch(reachChanged(online));
-  const send = scopedSend(createHttp({ config, language, clock, onReach }), scope);
-  const tokens = createTokens({ secrets, send, log, identify, onEnded });
-  const api = createApi({ send, tokens, now: clock.now });
+  const send = scopedSend(createHttp({ config, language, clock, memory, onReach }), scope);
+  const tokens = createTokens({ secrets, send, log, identify, memory, onEnded });
+  const api = createApi({ send, tokens, memory, now: clock.now });
   const refreshers = createRefreshers({ lanes, dispatch: store.dispatch });
   const onMissed = refreshers.requestAll;
-  const socket = createSocket({ config, language, tokens, lanes, scope, log, onMissed });
+  const socket = createSocket({ config, language, tokens, memory, lanes, scope, log, onMissed });
 
-  const media = await openMedia({ device, config, db, store, api, files, log });
-  const outbox = await openOutbox({ device, clock, config, scope, db, store, media, lanes, log });
+  const media = await openMedia({ device, config, db, store, api, files, acknowledged, log });
+  const outbox = await openOutbox({
+    ...{ device, clock, config, scope, db, store, api, records },
+    ...{ media, memory, acknowledged, lanes, log },
+  });
   refreshers.define('config', () => shared.loadConfig(send, cache));
 
   const commands = {
@@ -82,7 +91,7 @@ export async function openSession({ userId, scope, device, config, features, onE
 
   const session = {
     ...{ userId, device, config, scope, store, db, cache, api, socket, clock },
-    ...{ records, media, outbox, lanes, pacing, refreshers, log },
+    ...{ records, media, outbox, memory, acknowledged, lanes, pacing, refreshers, log },
     /** For when the server has already ended the session, as deleting the account does. */
     wipe: () => onEnded(null),
   };
@@ -91,6 +100,7 @@ export async function openSession({ userId, scope, device, config, features, onE
     commands[name] = await start({ ...session, needs: needed });
   }
 
+  memory.onLoss((tx) => tx.afterCommit(refreshers.requestAll));
   outbox.start();
   stayInStep({ ...session, send });
   media.sweep().catch(log.noting('media/sweep'));

@@ -37,4 +37,18 @@ export const MIGRATIONS = [
     )
   );
   `,
+  `
+  CREATE TABLE acknowledged (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    at INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    mediaIds TEXT,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX acknowledgedByTime ON acknowledged (at, bytes);
+  CREATE INDEX acknowledgedPhotos ON acknowledged (mediaIds) WHERE mediaIds IS NOT NULL;
+  CREATE TABLE signOuts (token TEXT PRIMARY KEY);
+  `,
 ];
