@@ -50,7 +50,8 @@ test('a trip run offline, through restarts, arrives in order with its tap times'
   assert.equal(stored.status, 'delivered');
   assert.deepEqual(kindsOf(stored), ['delivery', 'delivery_document', 'loading']);
   assert.equal(loadingMinutes(stored.events), 330);
-  await waitFor(() => phone.hardware.keptFiles.size === 0);
+  await phone.until(({ uploads }) => Object.keys(uploads).length === 0);
+  assert.equal(phone.hardware.keptFiles.size, stored.photos.length);
 });
 
 test('a failed upload shows as failed, is stored once, and Delivered follows it', async (t) => {

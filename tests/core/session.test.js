@@ -145,7 +145,7 @@ test('a reply in flight at sign-out, and an old screen’s command, land nowhere
   const oldCommands = phone.commands;
 
   await phone.core.signOut();
-  assert.deepEqual(everythingStored(phone), []);
+  await waitFor(() => everythingStored(phone).length === 0);
   await phone.signIn(randomUUID());
   release();
   await assert.rejects(oldCommands.drafts.write('note', service.id), { code: 'session_closed' });
@@ -156,11 +156,12 @@ test('a reply in flight at sign-out, and an old screen’s command, land nowhere
 test('a wipe cut short at any write finishes at the next start', async (t) => {
   const { phone, name, service } = await onTrip(t, 'loading');
   let wasCut = true;
-  // The first two writes forget the account; before them, the sign-out has not happened.
-  for (let cutAt = 3; wasCut; cutAt += 1) {
+  // The first three writes forget the account; before them, the sign-out has not happened.
+  for (let cutAt = 4; wasCut; cutAt += 1) {
     phone.setOffline(true);
     await phone.photograph(service, 'loading');
     await phone.commands.sendBeforeSignOut();
+    const token = phone.hardware.keychain.signOutToken;
     let writes = 0;
     const cut = new Promise((resolve) => {
       phone.hardware.beforeWrite = () => (writes += 1) === cutAt && resolve((phone.kill(), true));
@@ -170,8 +171,9 @@ test('a wipe cut short at any write finishes at the next start', async (t) => {
 
     await phone.restart();
     assert.equal(phone.state.session.status, 'signedOut');
-    assert.deepEqual(everythingStored(phone), []);
+    assert.deepEqual(everythingStored(phone), [{ token }]);
     phone.setOffline(false);
+    await waitFor(() => everythingStored(phone).length === 0);
     await phone.signIn(name);
     await phone.commands.refresh('trips');
   }

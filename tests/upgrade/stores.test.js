@@ -197,7 +197,8 @@ test('a phone that is updated with its queue full', async (t) => {
   await t.test('keeps the message that was being written, with its photo', async () => {
     const { text, mediaIds } = await phone.commands.drafts.read('chat');
     assert.equal(text, 'Ya voy para Sogam');
-    await waitFor(() => hardware.keptFiles.size <= 1);
-    assert.deepEqual([...hardware.keptFiles.keys()], mediaIds);
+    await waitFor(() => Object.keys(phone.state.uploads).length <= 1);
+    assert.deepEqual(Object.keys(phone.state.uploads), mediaIds);
+    assert.ok(hardware.keptFiles.has(mediaIds[0]));
   });
 });

@@ -16,6 +16,7 @@ import { texts } from './texts';
 import { useAlertList } from './useAlertList';
 
 const CASES_PER_PAGE = 10;
+const { entries: ENTRY_NAMES } = texts;
 
 function describeEntry({ type, facts: { status, kind, reason, text, note } }, t, format) {
   const name = type.replace('.', '_');
@@ -25,7 +26,7 @@ function describeEntry({ type, facts: { status, kind, reason, text, note } }, t,
     reason && format.label('cancelReason', reason),
     text ?? note,
   ];
-  return [texts.entries[name] ? t(`entries.${name}`) : type, ...details]
+  return [name in ENTRY_NAMES ? t(`entries.${name}`) : type, ...details]
     .filter(Boolean)
     .join(' · ');
 }

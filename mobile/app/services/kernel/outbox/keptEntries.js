@@ -10,7 +10,7 @@ const QUEUE_FIRST = `INSERT INTO outbox (seq, id, body)
  * Returns `keep(tx, entry, at?)` for one that the server has.
  */
 export function keepAcknowledgedEntries({ clock, media, acknowledged }, queue) {
-  const { handlers, entries, find, change, publish } = queue;
+  const { handlers, entries, find, change, laneNamed, publish } = queue;
 
   acknowledged.define(KIND, async (tx, lost) => {
     const returned = lost.filter(({ id }) => !find(id));
@@ -19,6 +19,7 @@ export function keepAcknowledgedEntries({ clock, media, acknowledged }, queue) {
       tx,
       returned.flatMap((entry) => entry.mediaIds),
     );
+    for (const { lane } of returned) laneNamed(lane);
     publish(tx, entriesReturned(returned));
     // What an agent was shown may be lost too.
     for (const entry of entries())

@@ -33,7 +33,7 @@ export async function openOutbox(session) {
   const ownLanes = new Map();
   const entries = () => selectOutbox(store.getState());
   const find = (id) => entries().find((entry) => entry.id === id);
-  const queue = { handlers, entries, find, change, acknowledge, setRefusal, publish };
+  const queue = { handlers, entries, find, change, acknowledge, setRefusal, laneNamed, publish };
   const { isDue, nextIn, sendNext, retryStuck } = createDelivery(session, queue);
   const keep = keepAcknowledgedEntries(session, queue);
   let start;
@@ -58,7 +58,6 @@ export async function openOutbox(session) {
   function publish(tx, action) {
     tx.afterCommit(() => {
       store.dispatch(action);
-      for (const entry of entries()) laneNamed(entry.lane);
       for (const lane of ownLanes.values()) lane.wake();
     });
   }
@@ -73,6 +72,7 @@ export async function openOutbox(session) {
   async function add(tx, fields) {
     const entry = newEntry(fields);
     await tx.run('INSERT INTO outbox (id, body) VALUES (?, ?)', [entry.id, JSON.stringify(entry)]);
+    laneNamed(entry.lane);
     publish(tx, entriesAdded([entry]));
     return entry;
   }
