@@ -120,8 +120,9 @@ describe('the stand-in', () => {
     const contentOf = (operation) => operation.responses['2XX'].content;
     for (const operation of Object.values(paths).flatMap(Object.values)) {
       const [{ schema: reply }] = Object.values(contentOf(operation));
+      const isDeclaredEmpty = JSON.stringify(reply.properties) === '{}';
       assert.ok(
-        reply.additionalProperties === false || reply.format === 'binary',
+        reply.required?.length > 0 || isDeclaredEmpty || reply.format === 'binary',
         operation.summary,
       );
     }
