@@ -10,10 +10,10 @@ const { trips } = tables;
 
 const by = (column) => (table, userId) => eq(table[column], userId);
 
-const ofDrivenTrips = (table, userId) =>
+const ofTripsBy = (role) => (table, userId) =>
   inArray(
     table.serviceId,
-    sql`(select ${trips.id} from ${trips} where ${trips.driverId} = ${userId})`,
+    sql`(select ${trips.id} from ${trips} where ${trips[role]} = ${userId})`,
   );
 
 const fleet = (kind, rows) => ({
@@ -78,13 +78,19 @@ export const HOLDINGS = {
     lapse: { serviceId: 'id', set: { driverName: null, turns: [] } },
   },
   tripEvents: OF_THE_LOAD,
+  tripMarks: OF_THE_LOAD,
   tripChanges: OF_THE_LOAD,
   tripSettlements: OF_THE_LOAD,
   manifestPages: OF_THE_LOAD,
   tripPhotos: { ...OF_THE_LOAD, lapse: { set: { lat: null, lng: null } } },
-  pings: { ...OF_THE_LOAD, download: { rows: ofDrivenTrips }, lapse: {} },
+  pings: { ...OF_THE_LOAD, download: { rows: ofTripsBy('driverId') }, lapse: {} },
   positions: { ...OF_THE_LOAD, download: 'It is worked out from the pings', lapse: {} },
   tracks: { ...OF_THE_LOAD, download: 'It is worked out from the pings', lapse: {} },
+  ledgerEntries: {
+    ...OF_THE_LOAD,
+    download: { rows: ofTripsBy('ownerId'), present: ({ authorId, ...entry }) => entry },
+  },
+  ledgers: { ...OF_THE_LOAD, download: { rows: by('ownerId') } },
 
   opsLog: { download: { rows: by('agentId') }, erase: 'It is the record of what agents did' },
   benefits: IMPERSONAL,
