@@ -37,6 +37,45 @@ export const ListedOffer = Offer.extend({
     .describe('By road from `lat` and `lng` to the pickup, approximately. Null without a road'),
 });
 
+const Circle = Point.extend({ radiusKm: number });
+
+const End = shape({
+  places: listOf(shape({ key: text.nullable(), departmentKey: text.nullable() })),
+  circle: Circle.optional(),
+});
+
+/** A search as domain/offerSearch takes it. */
+const Criteria = shape({
+  origin: End,
+  dest: End,
+  within: Circle,
+  bodyType: Offer.shape.requiredBodyType,
+  dayStart: instant,
+  dayEnd: instant,
+  heaviestKg: mapOf(integer).describe('By body type'),
+}).partial();
+
+export const OfferPage = pageOf(ListedOffer).extend({
+  criteria: Criteria.optional().describe('With `withCriteria`: what to compare hints with'),
+});
+
+/** Enough of an offer to tell which searches list it. */
+export const OfferHint = Offer.pick({
+  id: true,
+  requiredBodyType: true,
+  weightKg: true,
+  pickupFrom: true,
+  originLat: true,
+  originLng: true,
+}).extend({
+  originKey: text,
+  originDepartmentKey: text.nullable(),
+  destKey: text,
+  destDepartmentKey: text.nullable(),
+});
+
+export const ChangedOffer = Offer.extend(OfferHint.shape);
+
 export const Road = shape({
   drivingMinutes: integer.describe('A loaded truck’s, without rests'),
   line: listOf(listOf(number)).describe('`[lat, lng, km, minutes]` of each town on the way'),
@@ -92,15 +131,18 @@ export const Towns = Offer.pick({ originCity: true, destCity: true }).extend({
   number: integer.nullish(),
 });
 
-/** How many new offers suit the user's vehicles, and the latest of them. */
-export const NewOffers = Offer.pick({
-  payAmount: true,
-  currency: true,
-  requiredBodyType: true,
-}).extend({ ...Towns.shape, count: integer, offerId: id });
+/** The new offers for the user's body types, and the latest, of those that fit if any does. */
+export const NewOffers = OfferHint.omit({ id: true }).extend({
+  ...Offer.pick({ payAmount: true, currency: true }).shape,
+  ...Towns.shape,
+  offerId: id,
+  count: integer,
+  fitCount: integer.describe('How many of them the user’s vehicles can carry'),
+});
 
 export const events = {
-  [EVENTS.offerPublished]: Offer.pick({ id: true, requiredBodyType: true }),
+  [EVENTS.offerPublished]: OfferHint,
+  [EVENTS.offerChanged]: ChangedOffer,
   [EVENTS.offerClosed]: Reference,
 };
 

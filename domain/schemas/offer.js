@@ -156,6 +156,8 @@ export const routeQuerySchema = record({
   destLng: optional(longitude),
 });
 
+const isAskedFor = z.union([z.boolean(), z.stringbool()], 'choice_invalid').default(false);
+
 export const offerSearchSchema = record({
   ...pageFields,
   ...laneFields,
@@ -165,7 +167,8 @@ export const offerSearchSchema = record({
   lat: optional(latitude),
   lng: optional(longitude),
   withinKm: optional(kilometres),
-  fitsMyVehicles: z.union([z.boolean(), z.stringbool()], 'choice_invalid').default(false),
+  fitsMyVehicles: isAskedFor,
+  withCriteria: isAskedFor,
 }).check(needsPosition('lat'), needsPosition('lng'));
 
 export const offerHintsSchema = record({ enabled: z.boolean('choice_invalid') });

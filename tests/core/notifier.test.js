@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { replyTo } from '../support/chat.js';
+import { FROM_CALI } from '../support/loadBoard.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
@@ -113,6 +114,42 @@ test('nothing shows for the screen in view, unless the app is in the background'
   assert.deepEqual([...phone.hardware.tray.keys()], ['chat']);
   phone.setActive(true);
   await waitFor(() => phone.hardware.tray.size === 0);
+});
+
+test('Offers holds back a notice only when its search has room for the offers', async (t) => {
+  const phone = await phoneOf(t, await make.driverWithTruck(), { timing: { offerBurst: 600_000 } });
+  const { notifier, offers } = phone.commands;
+  async function noticesAfter(...published) {
+    for (const terms of published) await make.offer(terms);
+    await poll(phone);
+    return shownOn(phone).length;
+  }
+  notifier.setScreenInView({ screen: 'Offers' });
+  assert.equal(await noticesAfter({}, FROM_CALI), 0);
+
+  await offers.changeSearch({ origin: { name: 'Cali' } });
+  assert.equal(await noticesAfter(FROM_CALI), 0);
+  assert.equal(await noticesAfter({}, FROM_CALI), 1);
+  assert.equal(await noticesAfter({}), 2);
+  notifier.setScreenInView({ screen: 'Offers' });
+  await offers.changeSearch({ origin: { name: 'Bogotá' } });
+  assert.deepEqual([...phone.hardware.tray.keys()], ['offers']);
+  notifier.setScreenInView({ screen: 'Offers' });
+  await waitFor(() => phone.hardware.tray.size === 0);
+});
+
+test('a load that is too heavy is announced, but not as one for the user’s vehicle', async (t) => {
+  const phone = await phoneOf(t, await make.driverWithTruck(), { timing: { offerBurst: 600_000 } });
+  const heavy = { weightKg: 30_000, payAmount: '7000000' };
+  for (const burst of [[heavy], [heavy, heavy], [{}, heavy]]) {
+    for (const terms of burst) await make.offer(terms);
+    await poll(phone);
+  }
+  assert.deepEqual(shownOn(phone), [
+    'New offer, above your capacity | Bogotá → Medellín · 30,000 kg · $7,000,000',
+    '2 new offers, above your capacity | Bogotá → Medellín · 30,000 kg · $7,000,000, and more',
+    '2 new offers, 1 within your capacity | Bogotá → Medellín · $2,500,000, and more',
+  ]);
 });
 
 test('a background start has no socket, and polls at most once a minute', async (t) => {

@@ -118,3 +118,37 @@ test('offer hints stop for a trip, also after a reconnection, and the list catch
   await make.tryAccept(await make.driverWithTruck(), fresh);
   await waitFor(() => !listed().includes(fresh.id));
 });
+
+test('an edit reaches a loaded list without a request, and moves offers into and out of its search', async (t) => {
+  const { make, phone, signIn, offers, listed, holdNextReply } = await openLoadBoard(t);
+  const agent = await make.agent();
+  const edit = ({ id }, terms) => agent.ok.patch(`/ops/offers/${id}`, terms);
+  const pay = () => selectOfferList(phone.state).offers[0]?.payAmount;
+  const offer = await make.offer();
+  await signIn();
+  await offers().changeSearch({ origin: { name: 'Bogotá' }, fitsMyVehicles: true });
+
+  const asked = () => phone.link.requests.filter(({ path }) => path.startsWith('/offers')).length;
+  const askedBefore = asked();
+  const heavy = await make.offer({ weightKg: 30_000 });
+  await make.offer(FROM_CALI);
+  await edit(offer, { payAmount: '2100000' });
+  await waitFor(() => pay() === '2100000');
+  assert.deepEqual([selectHasNewOffers(phone.state), asked()], [false, askedBefore]);
+
+  const slow = holdNextReply(/^\/offers/);
+  const refreshing = phone.commands.refresh('offers');
+  await waitFor(() => slow.isWritten);
+  await edit(offer, { payAmount: '2200000' });
+  await waitFor(() => pay() === '2200000');
+  slow.release();
+  await refreshing;
+  assert.equal(pay(), '2200000');
+
+  await edit(offer, { weightKg: 12_000 });
+  await waitFor(() => listed().length === 0);
+  await edit(heavy, { weightKg: 9000 });
+  await phone.until(selectHasNewOffers);
+  await edit(heavy, { status: 'withdrawn' });
+  await phone.until((state) => !selectHasNewOffers(state));
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { placeKey } from '@freight/domain/typed';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../server/db/schema/notifications.js';
 import { offers } from '../../server/db/schema/offers.js';
@@ -63,6 +64,10 @@ test('new offers are counted for the user’s approved body types, while they ar
     ...{ count: 2, offerId: latest.id, number: latest.number },
     ...{ originCity: 'Bogotá', destCity: 'Cali' },
     ...{ payAmount: '2500000', currency: 'COP', requiredBodyType: 'flatbed' },
+    ...{ fitCount: 2, weightKg: 8000, pickupFrom: latest.pickupFrom },
+    ...{ originLat: latest.originLat, originLng: latest.originLng },
+    ...{ originKey: placeKey('Bogotá'), originDepartmentKey: placeKey(latest.originDepartment) },
+    ...{ destKey: placeKey('Cali'), destDepartmentKey: null },
   });
   assert.equal((await news()).newOffers, null);
 });

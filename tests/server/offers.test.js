@@ -64,11 +64,15 @@ test('an edit changes only what it names, once, and keeps the dates in order', a
   assert.equal((await patch({ destCity: 'Cali' })).body.destDepartment, 'Valle del Cauca');
 });
 
-test('phones hear of an offer that is published or withdrawn, and it leaves the list', async () => {
+test('phones hear of an offer that is published, changed or withdrawn, and it leaves the list', async () => {
   const { publish, assertFinds } = board();
   const socket = await driver.connect();
   const { id } = await publish();
-  assert.deepEqual(await socket.waitFor('offer:published'), { id, requiredBodyType: 'flatbed' });
+  const hint = await socket.waitFor('offer:published');
+  assert.deepEqual([hint.id, hint.requiredBodyType], [id, 'flatbed']);
+  await agent.ok.patch(`/ops/offers/${id}`, { payAmount: '2600000' });
+  const changed = await socket.waitFor('offer:changed');
+  assert.deepEqual([changed.payAmount, changed.shipperName], ['2600000', undefined]);
   const withdraw = () => agent.ok.patch(`/ops/offers/${id}`, { status: 'withdrawn' });
   assert.deepEqual(await withdraw(), await withdraw());
   assert.deepEqual(await socket.waitFor('offer:closed'), { id });

@@ -2,6 +2,7 @@ export const EVENTS = {
   messageNew: 'message:new',
   messageSend: 'message:send',
   notificationNew: 'notification:new',
+  offerChanged: 'offer:changed',
   offerClosed: 'offer:closed',
   offerHints: 'offers:hints',
   offerPublished: 'offer:published',

@@ -2,10 +2,14 @@ export const notifications = {
   en: {
     channel: 'Offers, services and support',
     newOffers: {
-      one: 'New offer for your vehicle',
-      other: '%{count} new offers for your vehicles',
+      allFit: { one: 'New offer for your vehicle', other: '%{count} new offers for your vehicles' },
+      someFit: '%{count} new offers, %{fitCount} within your capacity',
+      noneFits: {
+        one: 'New offer, above your capacity',
+        other: '%{count} new offers, above your capacity',
+      },
     },
-    latestOffer: { one: '%{route} · %{pay}', other: '%{route} · %{pay}, and more' },
+    latestOffer: { one: '%{offer}', other: '%{offer}, and more' },
     vehicle_reviewed: {
       approved: 'Vehicle %{plate} approved',
       rejected: 'Vehicle %{plate} rejected',
@@ -53,10 +57,17 @@ export const notifications = {
   es: {
     channel: 'Ofertas, servicios y soporte',
     newOffers: {
-      one: 'Nueva oferta para tu vehículo',
-      other: '%{count} ofertas nuevas para tus vehículos',
+      allFit: {
+        one: 'Nueva oferta para tu vehículo',
+        other: '%{count} ofertas nuevas para tus vehículos',
+      },
+      someFit: '%{count} ofertas nuevas, %{fitCount} dentro de tu capacidad',
+      noneFits: {
+        one: 'Nueva oferta que supera tu capacidad',
+        other: '%{count} ofertas nuevas que superan tu capacidad',
+      },
     },
-    latestOffer: { one: '%{route} · %{pay}', other: '%{route} · %{pay}, y más' },
+    latestOffer: { one: '%{offer}', other: '%{offer}, y más' },
     vehicle_reviewed: {
       approved: 'Vehículo %{plate} aprobado',
       rejected: 'Vehículo %{plate} rechazado',

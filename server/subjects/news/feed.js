@@ -1,3 +1,5 @@
+import { NewOffers } from '@freight/domain/contract/offers';
+import { declaredIn } from '@freight/domain/contract/trim';
 import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -37,19 +39,17 @@ function committedBetween({ insertedIn }, since, until) {
 }
 
 /** Counted for each reader, so that publishing an offer writes nothing for each user. */
-async function summariseNewOffers({ db, now }, { bodyTypes, since, until }, isOnLane) {
+async function summariseNewOffers({ db, now }, { heaviest, since, until }, isOnLane) {
+  const bodyTypes = Object.keys(heaviest);
   if (!since || bodyTypes.length === 0) return null;
-  const { id: offerId, originCity, destCity, payAmount, currency, requiredBodyType } = offers;
+  const heaviestKg = sql`${JSON.stringify(heaviest)}::text::jsonb ->> ${offers.requiredBodyType}`;
+  const fits = sql`${offers.weightKg} <= (${heaviestKg})::int`;
   const [latest = null] = await db
     .select({
+      ...declaredIn(NewOffers, offers),
+      offerId: offers.id,
       count: sql`(count(*) over ())::int`,
-      offerId,
-      number: offers.number,
-      originCity,
-      destCity,
-      payAmount,
-      currency,
-      requiredBodyType,
+      fitCount: sql`(count(*) filter (where ${fits}) over ())::int`,
     })
     .from(offers)
     .where(
@@ -61,7 +61,7 @@ async function summariseNewOffers({ db, now }, { bodyTypes, since, until }, isOn
         isOnLane,
       ),
     )
-    .orderBy(desc(offers.createdAt), offers.id)
+    .orderBy(desc(fits), desc(offers.createdAt), offers.id)
     .limit(1);
   return latest;
 }
@@ -97,11 +97,11 @@ export async function readFeed(context, userId, { since, limit, cursor, ...query
     .orderBy(...orderBy)
     .limit(limit + 1);
 
-  const bodyTypes = Object.keys(await heaviestLoads(db, userId));
+  const heaviest = await heaviestLoads(db, userId);
   return {
     ...toPage(rows, { limit, sortedBy: 'createdAt', present }),
-    newOffers: await newOffersFor(context, userId, { bodyTypes, since, until }),
-    bodyTypes,
+    newOffers: await newOffersFor(context, userId, { heaviest, since, until }),
+    bodyTypes: Object.keys(heaviest),
     checkpoint: until,
   };
 }

@@ -1,4 +1,7 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { ChangedOffer, OfferHint } from '@freight/domain/contract/offers';
+import { Reference } from '@freight/domain/contract/shapes';
+import { declaredIn } from '@freight/domain/contract/trim';
 import { offerRefusal } from '@freight/domain/eligibility';
 
 const MARKET = 'market';
@@ -13,11 +16,11 @@ export function startOfferHints({ realtime }) {
   });
 }
 
-/** Says that an offer joined or left the list. `before` is null for a new one. */
+/** Says that an offer joined the board, changed on it or left it. `before` is null for a new one. */
 export function announceOffer({ realtime, now }, before, after) {
   const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
-  if (isListed(before) === isListed(after)) return;
-  const { id, requiredBodyType } = after;
-  if (isListed(after)) realtime.toRooms([MARKET], EVENTS.offerPublished, { id, requiredBodyType });
-  else realtime.toRooms([MARKET], EVENTS.offerClosed, { id });
+  const announce = (event, shape) => realtime.toRooms([MARKET], event, declaredIn(shape, after));
+  if (isListed(before) && isListed(after)) announce(EVENTS.offerChanged, ChangedOffer);
+  else if (isListed(after)) announce(EVENTS.offerPublished, OfferHint);
+  else if (isListed(before)) announce(EVENTS.offerClosed, Reference);
 }

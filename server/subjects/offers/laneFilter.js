@@ -1,36 +1,21 @@
-import { departmentKey, identitiesNamed, locate } from '@freight/domain/atlas/places';
 import { and, or, sql } from 'drizzle-orm';
 import { offers } from '../../db/schema/offers.js';
-import { refusalOf } from '../../platform/errors.js';
 import { circleAround, startsWithin } from './nearby.js';
 
-function valuesOfEnd(end, { name, department }) {
-  if (!name) return department ? [[`${end}.department`, departmentKey(department)]] : [];
-  return identitiesNamed({ name, department }).flatMap((identity, place) => [
-    [`${end}.${place}`, identity.key],
-    ...(identity.departmentKey ? [[`${end}.${place}.department`, identity.departmentKey]] : []),
-  ]);
+function valuesOfPlace({ key, departmentKey }, index) {
+  if (key === null) return [['department', departmentKey]];
+  return [[index, key], ...(departmentKey ? [[`${index}.department`, departmentKey]] : [])];
 }
 
-function valuesOfCircle(place, radiusKm) {
-  if (!place.name || !radiusKm) return [];
-  const centre = locate(place);
-  if (centre.problem) throw refusalOf({ origin: centre.problem });
-  return Object.entries(circleAround(centre, radiusKm)).map(([part, value]) => [
-    `origin.${part}`,
-    value,
-  ]);
+function valuesOfEnd(end, { places = [], circle } = {}) {
+  const around = circle ? Object.entries(circleAround(circle, circle.radiusKm)) : [];
+  const values = [...places.flatMap(valuesOfPlace), ...around];
+  return values.map(([name, value]) => [`${end}.${name}`, value]);
 }
 
-/** The places of a search or a saved lane, as the named values that `isOnLane` compares with. */
-export function laneValues(lane) {
-  const origin = { name: lane.origin, department: lane.originDepartment };
-  return Object.fromEntries([
-    ...valuesOfEnd('origin', origin),
-    ...valuesOfCircle(origin, lane.originRadiusKm),
-    ...valuesOfEnd('dest', { name: lane.destination, department: lane.destDepartment }),
-  ]);
-}
+/** The two ends in some criteria, as the named values that `isOnLane` compares with. */
+export const laneValues = ({ origin, dest }) =>
+  Object.fromEntries([...valuesOfEnd('origin', origin), ...valuesOfEnd('dest', dest)]);
 
 function isAtEnd(end, values, sqlOf) {
   const [key, department] = [offers[`${end}Key`], offers[`${end}DepartmentKey`]];

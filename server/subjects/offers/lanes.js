@@ -4,6 +4,7 @@ import { savedLanes } from '../../db/schema/offers.js';
 import { differences, isEmpty, transact } from '../../platform/database/transact.js';
 import { Refusal } from '../../platform/errors.js';
 import { lockCaller, noteEarlyDeletion, wasDeletedEarly } from '../users/saves.js';
+import { laneCriteria } from './criteria.js';
 import { isOnLane, laneValues } from './laneFilter.js';
 
 const NONE = { items: [], limitsNotifications: false, version: 1 };
@@ -32,7 +33,7 @@ const change = (context, userId, changesTo) =>
 
 /** A lane is never edited. One that the user has, under any id, or has removed, is a repeat. */
 export function saveLane(context, userId, lane) {
-  const placesOf = (each) => JSON.stringify(laneValues(each));
+  const placesOf = (each) => JSON.stringify(laneCriteria(each));
   const places = placesOf(lane);
   return change(context, userId, async ({ items }, tx) => {
     const isSaved = items.some((saved) => saved.id === lane.id || placesOf(saved) === places);
@@ -54,5 +55,6 @@ export const setLaneSettings = (context, userId, settings) =>
 /** The condition on offers that a user has limited notifications to, if any. */
 export async function isOnNotifiedLane(db, userId) {
   const { items, limitsNotifications } = await readLanes(db, userId);
-  return limitsNotifications ? or(...items.map((lane) => isOnLane(laneValues(lane)))) : undefined;
+  const isOn = (lane) => isOnLane(laneValues(laneCriteria(lane)));
+  return limitsNotifications ? or(...items.map(isOn)) : undefined;
 }

@@ -1,6 +1,6 @@
 import {
   Lanes,
-  ListedOffer,
+  OfferPage,
   OfferWithRoad,
   Route,
   SavedOffer,
@@ -34,7 +34,7 @@ export async function offerRoutes(app, { context }) {
       schema: {
         summary: 'Search the open offers',
         querystring: offerSearchSchema,
-        reply: pageOf(ListedOffer),
+        reply: OfferPage,
       },
     },
     async ({ user, query }, reply) => {

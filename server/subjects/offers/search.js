@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { regionDate } from '@freight/domain/region';
 import { instant } from '@freight/domain/schemas/fields';
 import { SORTS_BY_POSITION } from '@freight/domain/vocabulary';
 import { and, sql } from 'drizzle-orm';
@@ -7,8 +5,8 @@ import { z } from 'zod';
 import { jsonObject } from '../../platform/database/json.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { offers } from '../../db/schema/offers.js';
+import { criteriaOf } from './criteria.js';
 import { emptyDrivesFrom } from './emptyDrives.js';
-import { heaviestLoads } from './fit.js';
 import { isOnLane, laneValues } from './laneFilter.js';
 import { ANYWHERE_KM, circleAround, isAmongNearest, isInCircle, kmToPickup } from './nearby.js';
 import { rankedByNetRate } from './netRate.js';
@@ -78,16 +76,9 @@ export function searchStatement(db, sort, values) {
   );
 }
 
-/** The bounds of `pickupFrom` for a pickup date. A window that has already opened counts as today's. */
-function pickupBounds(date, today, region) {
-  const [year, month, day] = date.split('-').map(Number);
-  const startOf = (dayOfMonth) =>
-    new Date(+new TZDate(year, month - 1, dayOfMonth, region.timeZone)).toISOString();
-  return { ...(date > today && { dayStart: startOf(day) }), dayEnd: startOf(day + 1) };
-}
-
 /** Returns `search(userId, query)`, which gives a page of open offers as JSON text. */
-export function createOfferSearch({ db, now, region }) {
+export function createOfferSearch(context) {
+  const { db, now } = context;
   // Building a statement costs more than running it, so each shape is built and prepared once.
   const statements = new Map();
 
@@ -113,22 +104,18 @@ export function createOfferSearch({ db, now, region }) {
     }
   }
 
-  async function findRows(userId, query, drives) {
-    const { sort, date, withinKm } = query;
+  async function findRows(query, criteria, drives) {
+    const { sort, withinKm } = query;
     const values = { now: new Date(now()).toISOString(), rows: query.limit + 1 };
     const after = readCursor(query.cursor, SORTS[sort].cursorValue);
     if (after) [values.afterValue, values.afterId] = after;
-    Object.assign(values, laneValues(query), drives && { withPickup: true });
-    if (query.bodyType) values.bodyType = query.bodyType;
-    if (date) {
-      const today = regionDate(now(), region);
-      if (date < today) return [];
-      Object.assign(values, pickupBounds(date, today, region));
+    Object.assign(values, laneValues(criteria), drives && { withPickup: true });
+    for (const name of ['bodyType', 'dayStart', 'dayEnd']) {
+      if (criteria[name]) values[name] = criteria[name];
     }
-    if (query.fitsMyVehicles) {
-      const heaviest = await heaviestLoads(db, userId);
-      values.bodyTypes = Object.keys(heaviest);
-      values.heaviestKg = Object.values(heaviest);
+    if (criteria.heaviestKg) {
+      values.bodyTypes = Object.keys(criteria.heaviestKg);
+      values.heaviestKg = Object.values(criteria.heaviestKg);
       if (values.bodyTypes.length === 0) return [];
     }
     if (goesOutwards(sort, values)) return runOutwards(query, values);
@@ -140,11 +127,13 @@ export function createOfferSearch({ db, now, region }) {
   return async (userId, query) => {
     const drives = query.lat !== null && query.lng !== null && emptyDrivesFrom(query);
     const withEmptyKm = (row) => `${row.json.slice(0, -1)},"emptyKm":${drives.kmTo(row)}}`;
-    const { items, nextCursor } = toPage(await findRows(userId, query, drives), {
+    const criteria = await criteriaOf(context, userId, query);
+    const { items, nextCursor } = toPage(await findRows(query, criteria, drives), {
       limit: query.limit,
       sortedBy: 'sortValue',
       present: drives ? withEmptyKm : (row) => row.json,
     });
-    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    const rest = JSON.stringify({ nextCursor, ...(query.withCriteria && { criteria }) });
+    return `{"items":[${items.join(',')}],${rest.slice(1)}`;
   };
 }

@@ -30,7 +30,7 @@ function toRows(messages, agentReadSeq, region) {
  * held back and stay unread, so that the list does not move.
  */
 export function useThread() {
-  const { chat } = useCommands();
+  const { chat, notifier } = useCommands();
   const region = useRegion();
   const messages = useSelector(selectMessages);
   const { syncedSeq, agentReadSeq } = useSelector(selectThread);
@@ -40,6 +40,7 @@ export function useThread() {
   const isReading = useIsFocused() && isInFront && !isAway;
 
   useEffect(() => chat.open(), [chat]);
+  useEffect(() => notifier.narrowView('chat', () => !isAway), [notifier, isAway]);
   useEffect(() => {
     // A mark that cannot be saved only leaves the badge up.
     if (isReading) chat.markRead().catch(noting('chat/markRead'));

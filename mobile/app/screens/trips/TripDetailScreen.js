@@ -22,7 +22,6 @@ import { useTripCapture } from '../../hooks/trips/useTripCapture';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
-import { NO_FILTERS } from '../../services/features/offers/search';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
 import { NextStop, OtherStops } from '../stops/Stops';
@@ -55,7 +54,8 @@ function NextLoadButton({ trip: { status, offer }, navigation }) {
   const town = status === 'delivered' && offer.destCity;
   function findLoad() {
     const origin = { name: town, department: offer.destDepartment ?? undefined };
-    if (town) changeSearch({ ...NO_FILTERS, origin });
+    // The filters that describe the truck still hold.
+    if (town) changeSearch({ origin, destination: null, date: null });
     navigation.popTo('Tabs', { screen: 'Offers' });
   }
   return (

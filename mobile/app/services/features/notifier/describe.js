@@ -1,6 +1,6 @@
 import { NEWS } from '@freight/domain/contract/names/news';
 
-import { formatMoney } from '../../../content/format.js';
+import { formatMoney, formatWeight } from '../../../content/format.js';
 import { t } from '../../../content/index.js';
 
 const routeOf = ({ originCity, destCity }) => `${originCity} → ${destCity}`;
@@ -25,6 +25,21 @@ const tripNews = (data, kind) => ({
   body: routeOf(data),
   target: { screen: 'TripDetail', params: { serviceId: data.serviceId } },
 });
+
+// Offers are announced by body type, so the words must not promise that they fit.
+function newOffers(data) {
+  const { count, fitCount, offerId } = data;
+  const fit = { 0: 'noneFits', [count]: 'allFit' }[fitCount] ?? 'someFit';
+  const weight = fitCount === 0 && formatWeight(data.weightKg);
+  const facts = [routeOf(data), weight, formatMoney(data.payAmount, data.currency)];
+  return {
+    key: 'offers',
+    title: t(`notifications.newOffers.${fit}`, { count, fitCount }),
+    body: t('notifications.latestOffer', { count, offer: facts.filter(Boolean).join(' · ') }),
+    target: count === 1 ? { screen: 'OfferDetail', params: { offerId } } : { screen: 'Offers' },
+    data,
+  };
+}
 
 const DESCRIBERS = {
   [NEWS.vehicleReviewed]: review,
@@ -51,16 +66,7 @@ const DESCRIBERS = {
     body: text ?? t('notifications.photo'),
     target: { screen: 'Chat' },
   }),
-  [NEWS.newOffers]: ({ count, offerId, payAmount, currency, ...places }) => ({
-    key: 'offers',
-    title: t('notifications.newOffers', { count }),
-    body: t('notifications.latestOffer', {
-      count,
-      route: routeOf(places),
-      pay: formatMoney(payAmount, currency),
-    }),
-    target: count === 1 ? { screen: 'OfferDetail', params: { offerId } } : { screen: 'Offers' },
-  }),
+  [NEWS.newOffers]: newOffers,
 };
 
 /**

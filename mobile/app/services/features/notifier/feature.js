@@ -10,19 +10,23 @@ function startNotifier(session) {
   const newsListeners = [];
   // News can arrive before the first screen is up. The latest of each key waits for a listener.
   const unheard = new Map();
+  const lastShown = new Map();
+  const views = new Map();
   let screenInView = {};
 
   const topicInView = () => (device.appState.isActive() ? topicOf(screenInView) : undefined);
 
-  function isInView({ key, target }) {
+  function isInView({ key, target = {}, data }) {
     const topic = topicInView();
-    return topic !== undefined && [key, topicOf(target)].includes(topic);
+    const isOnScreen = topic !== undefined && [key, topicOf(target)].includes(topic);
+    return isOnScreen && (views.get(topic)?.(data) ?? true);
   }
 
   /** Shows `{key, title, body, target: {screen, params?}}`, in place of any with the same key. */
   async function show(notification) {
     if (isInView(notification)) return;
     const { key, title, body, target } = notification;
+    lastShown.set(key, notification);
     const data = { userId, target };
     const isInTray = await tray
       .show({ key, title, body, data })
@@ -35,10 +39,14 @@ function startNotifier(session) {
 
   function dismiss(key) {
     unheard.delete(key);
+    lastShown.delete(key);
     return tray.dismiss(key).catch(log.noting('notifier/dismiss'));
   }
 
-  const clearTopicInView = () => topicInView() && dismiss(topicInView());
+  function clearTopicInView() {
+    const key = topicInView();
+    if (isInView(lastShown.get(key) ?? { key })) dismiss(key);
+  }
   scope.onClose(device.appState.subscribe(clearTopicInView));
 
   const { pollIfDue } = followFeed(session, async (items) => {
@@ -68,6 +76,16 @@ function startNotifier(session) {
     /** Hears the target of each tapped notification, unless it was meant for another account. */
     onTap: (listener) =>
       subscribeToTaps((data) => data?.userId === userId && listener(data.target)),
+
+    /**
+     * For a screen that shows only part of its topic: a notification is held back only when
+     * `shows(data)` is true. Returns a function that ends this.
+     */
+    narrowView(topic, shows) {
+      views.set(topic, shows);
+      clearTopicInView();
+      return () => void views.delete(topic);
+    },
 
     /** Takes `{screen, params?}`, as in a target. */
     setScreenInView(target) {

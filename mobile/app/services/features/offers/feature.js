@@ -7,45 +7,47 @@ import { keepOffersCached } from './cache.js';
 import { spareHintsOnTheRoad } from './hints.js';
 import { startListing } from './listing.js';
 import { startSavedLanes } from './savedLanes.js';
-import { offerActions, offersSlice } from './slice.js';
+import { offerActions, offersSlice, selectListCovers } from './slice.js';
 import { startWatching } from './watching.js';
 
 const CLOSING_REFUSALS = ['offer_taken', 'offer_withdrawn', 'offer_expired'];
 
 async function start(session) {
   const { store, api, socket, needs } = session;
-  const closedDuringFetches = new Set();
+  const heardDuringFetches = new Set();
 
-  // A slow answer may still list an offer that was taken while it travelled.
-  async function fetchOpenOffers(params, path = '/offers') {
-    const closed = new Set();
-    closedDuringFetches.add(closed);
+  // A slow answer may list an offer as it was before being taken or changed, so that is heard again.
+  async function loadOffers(params, onLoaded, path = '/offers') {
+    const heard = [];
+    heardDuringFetches.add(heard);
     try {
-      const { items, nextCursor } = await api.get(path, params);
-      return { offers: items.filter(({ id }) => !closed.has(id)), nextCursor };
+      const { items: offers, ...page } = await api.get(path, params);
+      const outcome = onLoaded({ offers, ...page });
+      for (const action of heard) store.dispatch(action);
+      return outcome;
     } finally {
-      closedDuringFetches.delete(closed);
+      heardDuringFetches.delete(heard);
     }
   }
 
   await keepOffersCached(session);
   const { reloadIfWatched, reloadOffer, watch } = startWatching(session);
 
-  function close(id) {
-    for (const closed of closedDuringFetches) closed.add(id);
-    store.dispatch(offerActions.offerClosed(id));
+  function hear(id, action) {
+    for (const heard of heardDuringFetches) heard.push(action);
+    store.dispatch(action);
     reloadIfWatched(id);
   }
+  const close = (id) => hear(id, offerActions.offerClosed(id));
 
   spareHintsOnTheRoad(session);
   socket.on(EVENTS.offerClosed, ({ id }) => close(id));
-  socket.on(EVENTS.offerPublished, (hint) => {
-    store.dispatch(offerActions.offerPublished(hint));
-    reloadIfWatched(hint.id);
-  });
+  socket.on(EVENTS.offerChanged, (offer) => hear(offer.id, offerActions.offerChanged(offer)));
+  socket.on(EVENTS.offerPublished, (hint) => hear(hint.id, offerActions.offerPublished(hint)));
+  needs.notifier.narrowView('offers', (data) => selectListCovers(store.getState(), data));
 
   return {
-    ...startListing(session, { fetchOpenOffers }),
+    ...startListing(session, { loadOffers }),
     ...startSavedLanes(session),
     reloadOffer,
     watch,
@@ -62,9 +64,10 @@ async function start(session) {
       }
     },
 
-    async loadWayBack(serviceId) {
-      const { offers } = await fetchOpenOffers({}, `/services/${serviceId}/way-back`);
-      store.dispatch(offerActions.wayBackLoaded({ serviceId, offers }));
+    loadWayBack(serviceId) {
+      const show = ({ offers }) =>
+        store.dispatch(offerActions.wayBackLoaded({ serviceId, offers }));
+      return loadOffers({}, show, `/services/${serviceId}/way-back`);
     },
   };
 }

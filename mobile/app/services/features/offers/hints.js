@@ -24,7 +24,9 @@ export function spareHintsOnTheRoad({ store, socket, refreshers, needs }) {
 
   // Without hints, this is how the Offers list learns that it has grown.
   needs.notifier.onNews(({ kind, data }) => {
-    if (kind === NEWS.newOffers && !isWanted()) store.dispatch(offerActions.offerPublished(data));
+    const isHinted = isWanted() && socket.isConnected();
+    if (kind !== NEWS.newOffers || isHinted) return;
+    store.dispatch(offerActions.offerPublished({ ...data, id: data.offerId }));
   });
 
   let wasWanted = true;

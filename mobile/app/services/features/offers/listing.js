@@ -15,7 +15,7 @@ const needsPosition = ({ sort }) => SORTS_BY_POSITION.includes(sort);
 const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) });
 
 /** The Offers list: its search, its refresh and its later pages. */
-export function startListing({ device, clock, store, refreshers }, { fetchOpenOffers }) {
+export function startListing({ device, clock, store, refreshers }, { loadOffers }) {
   const latestAsks = new Map();
   const sharePage = createSharedWork();
   let stopWaiting = () => {};
@@ -50,10 +50,12 @@ export function startListing({ device, clock, store, refreshers }, { fetchOpenOf
         changeSearch({ sort: DEFAULT_SEARCH.sort });
       return;
     }
-    const page = await fetchOpenOffers({ ...searchParams(search), ...measuredFrom, limit });
-    if (latestAsks.get(key) !== ask) return;
-    const fetchedAt = clock.now();
-    store.dispatch(offerActions.listLoaded({ key, search, ...page, measuredFrom, fetchedAt }));
+    const params = { ...searchParams(search), ...measuredFrom, limit, withCriteria: true };
+    await loadOffers(params, (page) => {
+      if (latestAsks.get(key) !== ask) return;
+      const fetchedAt = clock.now();
+      store.dispatch(offerActions.listLoaded({ key, search, ...page, measuredFrom, fetchedAt }));
+    });
   }
 
   // A new search does not queue behind a slow answer to the one before.
@@ -61,13 +63,14 @@ export function startListing({ device, clock, store, refreshers }, { fetchOpenOf
     Promise.race([loadList(), new Promise((resolve) => (stopWaiting = resolve))]),
   );
 
-  async function loadPage({ key, search, measuredFrom, nextCursor: cursor }) {
+  function loadPage({ key, search, measuredFrom, nextCursor: cursor }) {
     const params = { ...searchParams(search), ...measuredFrom, limit: PAGE, cursor };
-    const page = await fetchOpenOffers(params);
-    const shown = selectOfferList(store.getState());
-    // A refresh has meanwhile moved the end of the list, and the reader is still waiting there.
-    if (shown?.key === key && shown.nextCursor !== cursor) return loadMore();
-    store.dispatch(offerActions.pageLoaded({ key, cursor, ...page }));
+    return loadOffers(params, (page) => {
+      const shown = selectOfferList(store.getState());
+      // A refresh has meanwhile moved the end of the list, and the reader is still waiting there.
+      if (shown?.key === key && shown.nextCursor !== cursor) return loadMore();
+      store.dispatch(offerActions.pageLoaded({ key, cursor, ...page }));
+    });
   }
 
   async function loadMore() {
