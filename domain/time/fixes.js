@@ -65,7 +65,9 @@ function drivingSlots({ fixes }, slotMs) {
 // Stale and wild positions also make runs that overlap, but only one of those drives at a time.
 function driveAtOnce(run, other) {
   const slotMs = Math.max(LEAST_SLOT_MS, stepMsOf(run), stepMsOf(other));
-  const [slots, others] = [drivingSlots(run, slotMs), drivingSlots(other, slotMs)];
+  const slots = drivingSlots(run, slotMs);
+  if (slots.size === 0) return false;
+  const others = drivingSlots(other, slotMs);
   const isShared = (slot) => slots.has(slot) && others.has(slot);
   return [...slots].some((slot) => [slot, slot + 1, slot + 2].every(isShared));
 }

@@ -34,9 +34,10 @@ const COST = {
   jump: 5,
 };
 
-function supportOf({ place, isOnTheWay, isHalt, isEcho, isCopy, isSuspect }, isFirst, isNewest) {
+function supportOf(findings, isFirst, isNewest) {
+  const { place, isOnTheWay, isHalt, isEcho, isFamiliar, isCopy, isSuspect } = findings;
   const votes = Math.min(place.fixes, MOST_VOTES);
-  if (place.to - place.from >= LONG_STAY_MS && (isFirst || !isEcho)) {
+  if (place.to - place.from >= LONG_STAY_MS && (isFamiliar || !isEcho)) {
     return isFirst || isNewest ? SUPPORT.longStayAtAnEnd : SUPPORT.longStay;
   }
   // Live readings differ in their last digits, and a cached one does not.

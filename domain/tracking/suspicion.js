@@ -9,6 +9,7 @@ const PARKING_M = 100;
  * silence in which there could have been one.
  * - `comesBack`: its spot is leapt to again later.
  * - `isEcho`: its spot is leapt to more than once, and `isCopy` if with the very same digits.
+ * - `isFamiliar`: an echo of a spot where the truck began or was seen to arrive.
  * - `isSuspect`: an echo, or a stray between two visits to another spot. Either may be the true one.
  * - `leapM`: how far it is from such a recurring spot just before it.
  */
@@ -23,6 +24,8 @@ export function examine(places) {
   });
 
   let followsRecurring = false;
+  const drivenTo = places.filter((place, at) => at === 0 || !leaptTo.includes(place));
+
   let interruptedUntil = 0;
   return places.map((place, at) => {
     const twins = leaptTo.filter((other) => other !== place && isSameSpot(other, place));
@@ -39,6 +42,7 @@ export function examine(places) {
       isHalt: place.fixes > 1 && !leaptTo.includes(place),
       comesBack: backAt > at,
       isEcho,
+      isFamiliar: isEcho && drivenTo.some((other) => isSameSpot(other, place)),
       isCopy: twins.some(({ lat, lng }) => lat === place.lat && lng === place.lng),
       isSuspect: isEcho || isStray,
       leapM,

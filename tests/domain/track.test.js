@@ -106,6 +106,11 @@ test('a real errand and back counts, however short the call and however often it
   }
 });
 
+test('a long call one fix away counts, and so does the way back', () => {
+  const { distanceKm, stops, latest } = trackOf(parked(30), parked(12, 500), parked(30));
+  assert.deepEqual([distanceKm, stops.length, latest.lat], [1, 3, BOGOTA.lat]);
+});
+
 test('the truck can really drive to where the stale position was', () => {
   const haunted = times(61, (at) => (at % 4 === 3 ? 2000 : 0));
   const { distanceKm, stops } = trackOf(haunted, driving(3, 500, 500), parked(20, 2000));

@@ -1,4 +1,5 @@
 // A track goes on from the last kept one that still holds, so a long trip costs what a short one does.
+import { setImmediate } from 'node:timers/promises';
 import { inOrder } from '@freight/domain/tracking/odometer';
 import { extendTrack, NEW_TRACK } from '@freight/domain/tracking/track';
 import { and, desc, eq, gt, gte, inArray, lt, not, sql } from 'drizzle-orm';
@@ -7,6 +8,7 @@ import { columnsOf, pointOf } from './marker.js';
 import { milliseconds } from './review.js';
 
 const WORTH_KEEPING_POINTS = 200;
+const POINTS_A_TURN = 500;
 const INSTANTS = ['at', 'recordedAt', 'seenAt', 'stoppedSince', 'lastFixAt'];
 
 async function loadKept(db, { serviceId, changedFrom }, isWhole) {
@@ -36,6 +38,15 @@ async function loadPoints(db, serviceId, isWhole, after) {
     .sort(inOrder);
 }
 
+// Days of faulty pings take long enough to hold up other requests.
+async function extendInTurns(track, points) {
+  for (let first = 0; first < points.length; first += POINTS_A_TURN) {
+    if (first > 0) await setImmediate();
+    track = extendTrack(track, points.slice(first, first + POINTS_A_TURN));
+  }
+  return track;
+}
+
 export const lastHeardAt = ({ heardAt, lastFixAt }) => Math.max(heardAt, lastFixAt);
 
 function caughtUp({ odometer }, position) {
@@ -63,7 +74,7 @@ export async function keepTrack(db, position, isWhole = true) {
   const { serviceId, changedFrom } = position;
   const kept = await loadKept(db, position, isWhole);
   const points = await loadPoints(db, serviceId, isWhole, kept?.through);
-  const track = extendTrack(kept?.track ?? NEW_TRACK, points);
+  const track = await extendInTurns(kept?.track ?? NEW_TRACK, points);
   const changes = changedFrom && isWhole ? caughtUp(track, position) : null;
   const isWorthKeeping = points.length >= WORTH_KEEPING_POINTS;
   const ofTrip = eq(tracks.serviceId, serviceId);
