@@ -22,7 +22,7 @@ const SUPPORT = {
   agreement: 2,
   newest: 2.1,
   onTheWay: 3,
-  longStay: 4.5,
+  longStay: 4.8,
   longStayAtAnEnd: 6,
 };
 const COST = {
@@ -34,10 +34,12 @@ const COST = {
   jump: 5,
 };
 
+const isLongStay = ({ from, to }) => to - from >= LONG_STAY_MS;
+
 function supportOf(findings, isFirst, isNewest) {
   const { place, isOnTheWay, isHalt, isEcho, isFamiliar, isCopy, isSuspect } = findings;
   const votes = Math.min(place.fixes, MOST_VOTES);
-  if (place.to - place.from >= LONG_STAY_MS && (isFamiliar || !isEcho)) {
+  if (isLongStay(place) && (isFamiliar || !isEcho)) {
     return isFirst || isNewest ? SUPPORT.longStayAtAnEnd : SUPPORT.longStay;
   }
   // Live readings differ in their last digits, and a cached one does not.
@@ -53,7 +55,8 @@ function costOfDriving(way, leg, { place, at, isEcho, isSuspect, leapM }) {
   let cost = 0;
   if (isSudden(way.hasStood ? 0 : (way.leg ?? leg).speed, leg.speed)) cost += COST.suddenSpeed;
   if (place.fixes > 1 && isSudden(leg.speed, 0)) cost += COST.suddenSpeed;
-  if (way.end.comesBack) cost += isEcho ? COST.changingEchoes : COST.toStray;
+  if (way.end.comesBack && isEcho) cost += COST.changingEchoes;
+  else if (way.end.comesBack && !isLongStay(place)) cost += COST.toStray;
   // Given time, anywhere is within reach.
   if (at - way.end.at - 1 > MOST_SKIPPED) cost += COST.toStray;
   // Suspects that are nearer to each other than to what comes between them are a truck on its way.
