@@ -1,16 +1,19 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { signIn } from '../../support/client.js';
 import { createDatabase, POSTGRES_URL } from '../../support/database.js';
+import { AGENT_EMAIL, PRODUCTION_ENV, startGoogle } from '../../support/google.js';
 import { startServer } from '../../support/server.js';
 
 const NO_RATE_LIMIT = { RATE_LIMIT_PER_MINUTE: '1000000', CANCELLATIONS_PER_DAY: '1000' };
+const ENV = { ...NO_RATE_LIMIT, ...PRODUCTION_ENV };
 
 // A storage gives the options for a first start, and from a running server those for its next.
 async function onPostgres() {
   const folder = await mkdtemp(path.join(tmpdir(), 'freight-simulation-'));
   const database = await createDatabase();
-  const options = { env: { ...NO_RATE_LIMIT, DATA_DIR: folder, DATABASE_URL: database.url } };
+  const options = { env: { ...ENV, DATA_DIR: folder, DATABASE_URL: database.url } };
   return {
     options,
     carryOver: () => options,
@@ -20,7 +23,7 @@ async function onPostgres() {
 
 // On disk, the embedded database holds up the whole process at every commit.
 function inMemory() {
-  const options = { env: NO_RATE_LIMIT };
+  const options = { env: ENV };
   return {
     options,
     carryOver({ context }) {
@@ -44,9 +47,18 @@ function inMemory() {
 /** A server for many seeds. Its database, photos and clock outlive a restart. */
 export async function startBackend() {
   const storage = POSTGRES_URL ? await onPostgres() : inMemory();
+  // Test sign-in has one agent, so the second comes through Google's stand-in.
+  const google = await startGoogle();
+  const server = await startServer({
+    ...storage.options,
+    settings: { googleKeysUrl: google.keysUrl },
+  });
+  const secondAgent = await signIn(server.url, await google.idToken({ email: AGENT_EMAIL }));
+  google.stop();
 
   const backend = {
-    server: await startServer(storage.options),
+    server,
+    secondAgent,
     now: () => backend.server.clock.now(),
     passTime: (ms) => backend.server.clock.advance(ms),
     async restart() {

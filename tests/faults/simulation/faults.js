@@ -6,13 +6,13 @@ import { choose } from './scenario.js';
 const SKEWS_MS = [0, HOUR / 6, -HOUR / 6, 5 * HOUR, -5 * HOUR, 400 * DAY, -400 * DAY];
 
 async function restartServer({ world }) {
-  const { backend, network, seats, people, agent } = world;
+  const { backend, network, seats, people, agents } = world;
   const links = seats.map(({ phone }) => phone.link);
   const wereOffline = links.map((link) => link.isOffline);
   network.isServerDown = true;
   for (const link of links) link.setOffline(true);
   await backend.restart();
-  for (const client of [agent, ...people]) client.url = backend.server.url;
+  for (const client of [...agents, ...people]) client.url = backend.server.url;
   for (const link of links) link.serverUrl = backend.server.url;
   links.forEach((link, index) => link.setOffline(wereOffline[index]));
   network.isServerDown = false;

@@ -35,6 +35,36 @@ export const MUTANTS = {
     from: 'TRIP_ORDER.indexOf(status) > 0 &&',
     to: 'false &&',
   },
+  'silent-change': {
+    file: 'mobile/app/services/features/trips/progress.js',
+    from: 'changes.filter(',
+    to: 'changes.slice(-1).filter(',
+  },
+  'acknowledge-unseen': {
+    file: 'server/subjects/trips/changeTerms.js',
+    from: 'lte(tripChanges.version, seen.version)',
+    to: 'undefined',
+  },
+  'late-terms-apply': {
+    file: 'server/subjects/trips/changeTerms.js',
+    from: 'changesMissedBy(service, delivery)',
+    to: '[]',
+  },
+  'last-save-wins': {
+    file: 'server/platform/edits.js',
+    from: 'if (clashes.length === 0) return values;',
+    to: 'return edit.mine;',
+  },
+  'blind-decision': {
+    file: 'server/subjects/trips/access.js',
+    from: 'version !== trip.version',
+    to: 'false',
+  },
+  'load-stays-open': {
+    file: 'server/subjects/trips/offerOfTrip.js',
+    from: "offer.status === 'open'",
+    to: 'false',
+  },
 };
 
 let mutant;

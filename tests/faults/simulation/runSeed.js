@@ -1,13 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { waitAtMost } from '../../../mobile/app/services/kernel/timing.js';
-import { AGENT_ACTIONS } from './agentActions.js';
+import { AGENT_ACTIONS, openPage } from './agentActions.js';
 import { FAULTS, MISHAPS } from './faults.js';
 import { bookedOnce } from './invariants/bookedOnce.js';
+import { changesShown } from './invariants/changesShown.js';
 import { agrees, queuesEmpty } from './invariants/inStep.js';
 import { keptPrivate } from './invariants/keptPrivate.js';
+import { loadsOnTheBoard } from './invariants/offTheBoard.js';
 import { savedOnce } from './invariants/savedOnce.js';
+import { keptCapacity } from './invariants/seenFirst.js';
 import { trueRecord } from './invariants/trueRecord.js';
-import { scenarioOf } from './scenario.js';
+import { choose, scenarioOf } from './scenario.js';
 import { readServer } from './serverState.js';
 import { USER_ACTIONS } from './userActions.js';
 import { createWorld } from './world.js';
@@ -36,12 +39,14 @@ async function act(world, seat, { name, mishap = 'none', pick }) {
 async function takeStep(world, step) {
   const { name, phone, pick } = step;
   const seat = world.seats[phone];
+  const turn = { world, seat, person: seat.person, agent: choose(world.agents, pick), pick };
   if (name === 'raceForOffer') {
     await Promise.all(world.seats.map((each) => act(world, each, { name, pick })));
   } else if (name in USER_ACTIONS) await act(world, seat, step);
-  else await (AGENT_ACTIONS[name] ?? FAULTS[name])({ world, seat, person: seat.person, pick });
+  else await (AGENT_ACTIONS[name] ?? FAULTS[name])(turn);
   await sleep(pick % 3);
   await world.network.afterStep();
+  world.report(await loadsOnTheBoard(world));
   if (seat.isSignedIn()) report(world, seat.person, keptPrivate(world, seat));
 }
 
@@ -78,6 +83,10 @@ function tally(trips, holdings) {
   const ended = (status) => trips.filter((trip) => trip.status === status).length;
   return {
     ...{ trips: trips.length, delivered: ended('delivered'), cancelled: ended('cancelled') },
+    changes: trips.flatMap((trip) => trip.changes).length,
+    crossed: trips.filter(({ endedAt, events }) => events.some((one) => one.receivedAt > endedAt))
+      .length,
+    settlements: trips.flatMap((trip) => trip.settlements).length,
     ...{ photos: count('photos'), pings: count('pings'), messages: count('messages') },
   };
 }
@@ -92,7 +101,10 @@ async function check(world, server) {
   for (const [person, held] of server) {
     for await (const violation of savedOnce(person, held)) report(world, person, [violation]);
     report(world, person, trueRecord(world, person, held));
+    report(world, person, changesShown(world, person, held));
+    report(world, person, keptCapacity(person, held));
   }
+  world.report(await loadsOnTheBoard(world));
   const trips = [...server].flatMap(([person, held]) =>
     held.trips.filter(({ driverId }) => driverId === person.id),
   );
@@ -105,6 +117,7 @@ export async function runSeed(backend, seed, { onStep } = {}) {
   const scenario = scenarioOf(seed);
   const world = await createWorld(backend, scenario);
   try {
+    for (const agent of world.agents) await openPage(agent, world.offers[seed % 2].id);
     for (const step of scenario.steps) {
       onStep?.({ ...step, holder: world.seats[step.phone].person.name });
       await takeStep(world, step);

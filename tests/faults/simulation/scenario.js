@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 const PHONES = 4;
-const STEPS = 52;
+const STEPS = 54;
 
 // How often each kind of step comes. The names are those of userActions, agentActions and faults.
 const WEIGHTS = {
@@ -11,6 +11,7 @@ const WEIGHTS = {
   photographIncident: 3,
   removePhoto: 3,
   cancelTrip: 1.5,
+  acknowledge: 4,
   drive: 16,
   takeOver: 4,
   sendMessage: 8,
@@ -23,8 +24,12 @@ const WEIGHTS = {
 
   reply: 2,
   publishOffer: 1,
-  changePay: 1,
-  cancelFromOperations: 1.5,
+  editOffer: 8,
+  cancelFromOperations: 2,
+  recordDelivery: 0.7,
+  settle: 3,
+  editUnheard: 1.5,
+  cancelUnheard: 1.5,
   approveVehicles: 2,
 
   loseSignal: 4,
@@ -37,6 +42,21 @@ const WEIGHTS = {
   reboot: 1,
   expireTokens: 1,
   restartServer: 0.3,
+};
+
+// Chance alone would seldom have an agent act on the very trip that goes on without signal.
+const unheard = (act) => [
+  'loseSignal',
+  'openService',
+  act,
+  'acknowledge',
+  'workOnTrip',
+  'workOnTrip',
+  'regainSignal',
+];
+const SEQUENCES = {
+  editUnheard: unheard('editOffer'),
+  cancelUnheard: unheard('cancelFromOperations'),
 };
 
 // What befalls the phone in the middle of a user's step. The names are those of MISHAPS in faults.
@@ -63,8 +83,10 @@ const step = fc.record({
   pick,
 });
 const fate = fc.record({ name: weighted({ ...FATES, ...LATE_FATES }), pick });
+const spellOut = (drawn) =>
+  (SEQUENCES[drawn.name] ?? [drawn.name]).map((name) => ({ ...drawn, name }));
 const scenario = fc.record({
-  steps: exactly(STEPS, step),
+  steps: exactly(STEPS, step).map((steps) => steps.flatMap(spellOut)),
   fates: exactly(PHONES, exactly(101, fate)),
 });
 

@@ -10,10 +10,12 @@ import {
 const flag = (deed, name) => deed && (deed[name] = true);
 
 function readTrips(state, ledger, signIn) {
-  for (const { id: serviceId, events, photos } of Object.values(selectTripsById(state))) {
+  for (const { id: serviceId, events, photos, offer: terms } of Object.values(
+    selectTripsById(state),
+  )) {
     ledger.note('trip', serviceId, { isShown: true });
     for (const { id, status, occurredAt } of events.filter((event) => event.pending)) {
-      ledger.note('step', id, { serviceId, status, occurredAt, signIn, isShown: true });
+      ledger.note('step', id, { serviceId, status, occurredAt, signIn, terms, isShown: true });
     }
     for (const { lat } of photos) flag(ledger.find('photo', lat), 'isShown');
   }
@@ -23,6 +25,8 @@ function readTrips(state, ledger, signIn) {
   const refused = selectTripRefusals(state).flatMap((entry) => [entry, ...entry.setAside]);
   for (const { id, type, payload, refusal } of refused) {
     if (refusal.code === 'step_out_of_order') flag(ledger.find('step', id), 'isOutOfOrder');
+    if (refusal.code === 'service_cancelled' && type === ENTRIES.step)
+      flag(ledger.find('step', id), 'isDropped');
     if (type === ENTRIES.addPhoto) flag(ledger.find('photo', payload.lat), 'isRefused');
     else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
     else {
@@ -39,9 +43,11 @@ function readChat(state, ledger) {
 }
 
 function readVehicles(state, ledger) {
-  for (const { id, brand, refusal } of selectVehicles(state)) {
+  for (const { id, brand, capacityKg, refusal } of selectVehicles(state)) {
     flag(ledger.find('vehicle', brand), 'isShown');
+    flag(ledger.find('capacity', capacityKg), 'isShown');
     if (!refusal) continue;
+    flag(ledger.find('capacity', refusal.values?.capacityKg), 'isRefused');
     const removal = ledger.all('vehicle').findLast((deed) => deed.id === id && deed.isRemoval);
     flag(refusal.values ? ledger.find('vehicle', refusal.values.brand) : removal, 'isRefused');
   }

@@ -17,6 +17,8 @@ async function holdingsOf({ agent, backend }, person) {
   const rows = await db.select().from(tripRows).where(inArray(tripRows.id, ids));
   return {
     ...{ trips, vehicles, trailers, messages },
+    // With the terms that a driver no longer gets after the end.
+    wholeTrips: await Promise.all(ids.map((id) => agent.ok.get(`/services/${id}`))),
     photos: driven.flatMap((trip) => trip.photos),
     turns: Object.fromEntries(rows.map(({ id, turns }) => [id, turns])),
     tracks: Object.fromEntries(await Promise.all(ids.map(trackOf))),
@@ -24,7 +26,7 @@ async function holdingsOf({ agent, backend }, person) {
   };
 }
 
-/** A map from each person to `{trips, vehicles, trailers, messages, photos, turns, tracks, pings}`. */
+/** A map from each person to what the server holds for them. */
 export async function readServer(world) {
   const entryOf = async (person) => [person, await holdingsOf(world, person)];
   return new Map(await Promise.all(world.people.map(entryOf)));

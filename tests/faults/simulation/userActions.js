@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { editableIn } from '@freight/domain/edits/editable';
 import { missingPhotoKinds, nextStatus } from '@freight/domain/tripFlow';
 import {
   selectTrailers,
@@ -7,8 +8,10 @@ import {
 import { selectMessages } from '../../../mobile/app/services/features/chat/selectors.js';
 import { selectOfferList } from '../../../mobile/app/services/features/offers/slice.js';
 import { selectTripTrackedElsewhere } from '../../../mobile/app/services/features/tracking/selectors.js';
+import { unacknowledgedChanges } from '../../../mobile/app/services/features/trips/progress.js';
 import {
   selectActiveTrips,
+  selectChangedTrips,
   selectTripRefusals,
 } from '../../../mobile/app/services/features/trips/selectors.js';
 import { pictureNumber } from './pictures.js';
@@ -93,6 +96,15 @@ async function cancelTrip({ phone, commands, pick }) {
   if (trip) await commands.trips.cancel(trip.id, { reason: 'vehicle_breakdown' });
 }
 
+async function acknowledge({ seat, phone, commands, person, pick }) {
+  const trip = choose(selectChangedTrips(phone.state), pick);
+  if (!trip) return;
+  const shown = unacknowledgedChanges(trip);
+  for (const { id } of shown)
+    person.ledger.note('reading', id, { signIns: [] }).signIns.push(seat.signIn);
+  await commands.trips.acknowledge(trip.id, shown.at(-1).id);
+}
+
 /** A few fixes, on GPS time or the phone's, from wherever the person's truck has got to. */
 async function drive({ world, seat, phone, person, pick, canTap }) {
   for (let left = 1 + (pick % MOST_FIXES); left > 0 && canTap(); left -= 1) {
@@ -133,15 +145,18 @@ async function addVehicle(turn) {
   await saveVehicle(turn, randomUUID(), await world.make.vehicleInput({ upload }));
 }
 
+function editCapacity({ world, phone, commands, person }) {
+  const vehicle = selectVehicles(phone.state).find(({ id }) => id === person.vehicle.id);
+  if (!vehicle) return undefined;
+  const values = { ...editableIn('vehicle', vehicle), capacityKg: 10_000 + world.nextSerial() };
+  person.ledger.note('capacity', values.capacityKg);
+  return commands.accounts.save({ kind: 'vehicle', id: vehicle.id, values });
+}
+
 async function editVehicle(turn) {
   const vehicle = choose(ownVehicles(turn), turn.pick);
-  if (!vehicle) return;
-  const { plate, bodyType, modelYear, capacityKg, driverPhone } = vehicle;
-  const { registrationPhotoId, insuranceExpiry, insurancePhotoId } = vehicle;
-  await saveVehicle(turn, vehicle.id, {
-    ...{ plate, bodyType, modelYear, capacityKg, driverPhone },
-    ...{ registrationPhotoId, insuranceExpiry, insurancePhotoId },
-  });
+  if (turn.seat.isSecondPhone) await editCapacity(turn);
+  else if (vehicle) await saveVehicle(turn, vehicle.id, editableIn('vehicle', vehicle));
 }
 
 async function removeVehicle(turn) {
@@ -171,6 +186,7 @@ export const USER_ACTIONS = {
   photographIncident,
   removePhoto,
   cancelTrip,
+  acknowledge,
   drive,
   takeOver,
   sendMessage: (turn) => write(turn),

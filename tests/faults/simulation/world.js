@@ -43,12 +43,14 @@ export async function createWorld(backend, { fates }) {
   // The offers of the seed before expire.
   backend.passTime((OFFER_HOURS + 1) * HOUR);
   const make = fixturesFor({ url: backend.server.url, context: { now: backend.now } });
+  const agent = await make.agent();
   let serial = 0;
 
   const world = {
     backend,
     make,
-    agent: await make.agent(),
+    agent,
+    agents: [agent, backend.secondAgent],
     people: await makePeople(backend.server.url, make),
     network: createNetwork(),
     offers: [],
@@ -56,6 +58,9 @@ export async function createWorld(backend, { fates }) {
     actions: [],
     /** What went wrong while the steps ran, as opposed to what is found after them. */
     violations: new Set(),
+    report: (found) => [...found].forEach((violation) => world.violations.add(violation)),
+    /** Each saved edit of an offer, with the offer before and after. */
+    edits: [],
     /** When each time that a phone's clock showed really was. */
     trueTimes: new Map(),
     /** Marks what a user makes, so that it can be told apart without trusting the app's ids. */

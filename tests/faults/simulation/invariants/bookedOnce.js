@@ -1,35 +1,47 @@
 import { isDeepStrictEqual } from 'node:util';
+import { eventOf } from '@freight/domain/tripFlow';
 import { TRIP_ORDER } from '@freight/domain/vocabulary';
 
 const PROOF = { in_transit: ['loading'], delivered: ['delivery', 'delivery_document'] };
 
-// By the server's clock. A delivered trip frees its truck, and never its offer.
-function heldUntil(trip, field) {
-  const isKept = !trip.endedAt || (field === 'offerId' && trip.status === 'delivered');
-  return isKept ? Infinity : Date.parse(trip.endedAt);
+// By the server's clock. A delivered trip frees its truck, and never its offer. One that an agent
+// recorded as delivered after its cancellation held nothing in between.
+function spellsOf({ acceptedAt, endedAt, status, events }, field) {
+  const freedAt = eventOf({ events }, 'cancelled')?.receivedAt ?? endedAt;
+  const spells = [[Date.parse(acceptedAt), freedAt ? Date.parse(freedAt) : Infinity]];
+  if (field === 'offerId' && status === 'delivered') spells.push([Date.parse(endedAt), Infinity]);
+  return spells;
 }
 
 function* checkBookings(trips, field) {
-  const overlaps = (a, b) => Date.parse(a.acceptedAt) < heldUntil(b, field);
+  const overlap = (a, b) =>
+    spellsOf(a, field).some(([from, to]) =>
+      spellsOf(b, field).some(([start, end]) => from < end && start < to),
+    );
   for (const [index, trip] of trips.entries()) {
     const rivals = trips.slice(0, index).filter((other) => other[field] === trip[field]);
-    if (trip[field] && rivals.some((other) => overlaps(trip, other) && overlaps(other, trip))) {
+    if (trip[field] && rivals.some((other) => overlap(trip, other))) {
       yield `booked twice: ${field} ${trip[field]}`;
     }
   }
 }
 
-function* checkStates({ status, events, photos }) {
-  const entered = events.map((event) => event.status);
-  const isCancelled = status === 'cancelled';
-  const expected = isCancelled
-    ? [...TRIP_ORDER.slice(0, Math.min(entered.length, TRIP_ORDER.length) - 1), status]
-    : TRIP_ORDER.slice(0, TRIP_ORDER.indexOf(status) + 1);
-  const arrivals = events.map(({ receivedAt }) => receivedAt);
-  if (!isDeepStrictEqual(entered, expected) || !isDeepStrictEqual(arrivals, arrivals.toSorted())) {
+function* checkStates({ status, events, photos, settlements }) {
+  const isDecision = (event) =>
+    event.status === 'cancelled' || settlements.some(({ id }) => id === event.id);
+  const steps = events.filter((event) => !isDecision(event));
+  const entered = steps.map((event) => event.status);
+  const arrivals = steps.map(({ receivedAt }) => receivedAt);
+  const isInOrder =
+    isDeepStrictEqual(entered, TRIP_ORDER.slice(0, entered.length)) &&
+    isDeepStrictEqual(arrivals, arrivals.toSorted());
+  if (!isInOrder || events.at(-1).status !== status) {
     yield `skipped: a ${status} trip went through ${entered.join(', ')}`;
   }
-  for (const kind of entered.flatMap((state) => PROOF[state] ?? [])) {
+  // A step that came after the end entered no state, and needs no photo.
+  const cameInTime = (step) =>
+    events.filter(isDecision).every(({ receivedAt }) => step.receivedAt < receivedAt);
+  for (const kind of steps.filter(cameInTime).flatMap((step) => PROOF[step.status] ?? [])) {
     if (!photos.some((photo) => photo.kind === kind)) yield `skipped: the ${kind} photo`;
   }
 }

@@ -19,11 +19,13 @@ function* checkKind(ledger, kind, storedMarks, deeds = ledger.all(kind)) {
 
 function* checkSteps(ledger, trips) {
   const events = trips.flatMap((trip) => trip.events);
-  // The same step, taken on the driver's other phone, stands for this one.
+  // The same step, taken on the driver's other phone or recorded by an agent, stands for this one.
+  const recorded = trips.flatMap((trip) => trip.settlements).map(({ id }) => id);
+  const deedOf = ({ id, status }) => (recorded.includes(id) ? { status } : ledger.find('step', id));
   const isTakenElsewhere = ({ serviceId, status, signIn }) =>
     trips
       .find(({ id }) => id === serviceId)
-      ?.events.map(({ id }) => ledger.find('step', id))
+      ?.events.map(deedOf)
       .some((other) => other?.status === status && other.signIn !== signIn);
   yield* checkCounts(
     ledger.all('step').filter((deed) => !isTakenElsewhere(deed)),
@@ -31,6 +33,9 @@ function* checkSteps(ledger, trips) {
   );
   for (const deed of ledger.all('step').filter(isTakenElsewhere)) {
     if (deed.isOutOfOrder) yield `refused: ${describe(deed)}, which another phone had taken`;
+  }
+  for (const deed of ledger.all('step').filter(({ isDropped }) => isDropped)) {
+    yield `refused: ${describe(deed)}, which met a cancellation`;
   }
   for (const { id, occurredAt } of events) {
     const deed = ledger.find('step', id);

@@ -20,8 +20,10 @@ function* checkTaps({ trueTimes }, trip) {
   for (const event of events)
     yield* checkTime(`step ${event.status}`, event, truthOf(event.occurredAt));
   for (const photo of photos) yield* checkTime('a photo', photo, truthOf(photo.takenAt));
-  // An offline driver goes on after someone else's cancellation.
-  const own = isCalledOff(trip) ? events.slice(0, -1) : events;
+  // An offline driver goes on after a cancellation, or after an agent has recorded the delivery.
+  const isDecision = ({ id, status }) =>
+    status === 'cancelled' || trip.settlements.some((one) => one.id === id);
+  const own = events.filter((event) => !isDecision(event));
   const isInOrder = own.every(({ at }, index) => index === 0 || at >= own[index - 1].at);
   if (!isInOrder || statusChangedAt !== events.at(-1).at) yield 'untrue: steps are out of order';
 }
