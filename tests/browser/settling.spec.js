@@ -122,7 +122,8 @@ test('an agent gives a late cancellation new times, and records a delivery with 
   });
   await make.driveTo(driver, missed, 'loading');
   await button(form, 'Cancel service').click();
-  await expect(form).toContainText(/had begun loading.*Something new arrived/);
+  await expect(form.getByText('Something new arrived')).toBeInViewport();
+  await expect(form).toContainText('This truck had begun loading');
   await button(form, 'Cancel service').click();
   await expect(form).toHaveCount(0);
   expect((await driver.ok.get('/offers')).items).toMatchObject([{ id: missed.offerId }]);

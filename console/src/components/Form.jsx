@@ -6,6 +6,9 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { texts } from './texts';
 
+// In a dialog that scrolls, the message would otherwise appear below the fold.
+const bringIntoView = (element) => void element?.scrollIntoView({ block: 'nearest' });
+
 /** Lays out a `useServerForm`: its fields, a failed save's message, and its two buttons. */
 export function Form({
   serverForm,
@@ -34,7 +37,7 @@ export function Form({
           {children}
         </fieldset>
         {failure && (
-          <Notice tone="error">
+          <Notice ref={failure.fields ? undefined : bringIntoView} tone="error">
             {failure.code === 'id_reused' ? t('savedEarlier') : failure.message}
           </Notice>
         )}

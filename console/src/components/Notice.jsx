@@ -1,8 +1,13 @@
 import { toneStyle } from './Chip';
 
-export function Notice({ tone, action, children }) {
+export function Notice({ ref, tone, action, children }) {
   return (
-    <div className="notice" style={toneStyle(tone)} role={tone === 'error' ? 'alert' : 'status'}>
+    <div
+      ref={ref}
+      className="notice"
+      style={toneStyle(tone)}
+      role={tone === 'error' ? 'alert' : 'status'}
+    >
       <span>{children}</span>
       {action}
     </div>
