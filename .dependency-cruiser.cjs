@@ -19,6 +19,8 @@ const SUBJECTS = [
   'diagnostics',
   'news',
   'chat',
+  'arrival',
+  'manifests',
   'tracking',
   'trips',
   'offers',

@@ -4,6 +4,7 @@ export const LIMITS = {
   photoBytes: 500 * 1000,
   photoLongEdge: 1600,
   photosPerTrip: 10,
+  manifestPages: 8,
   pingsPerBatch: 50,
   trackingTurns: 50,
   chatCharacters: 4000,

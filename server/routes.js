@@ -1,11 +1,13 @@
 import { opsRoutes } from './ops/routes.js';
 import { statusRoutes } from './platform/http/status.js';
+import { arrivalRoutes } from './subjects/arrival/routes.js';
 import { authRoutes } from './subjects/auth/routes.js';
 import { benefitRoutes } from './subjects/benefits/routes.js';
 import { chatRoutes } from './subjects/chat/routes.js';
 import { diagnosticsRoutes } from './subjects/diagnostics/routes.js';
 import { fleetRoutes } from './subjects/fleet/routes.js';
 import { limitRoutes } from './subjects/limits/routes.js';
+import { manifestRoutes } from './subjects/manifests/routes.js';
 import { mediaRoutes } from './subjects/media/routes.js';
 import { newsRoutes } from './subjects/news/routes.js';
 import { offerRoutes } from './subjects/offers/routes.js';
@@ -28,6 +30,8 @@ export const ROUTES = [
   offerRoutes,
   tripRoutes,
   trackingRoutes,
+  arrivalRoutes,
+  manifestRoutes,
   benefitRoutes,
   chatRoutes,
   newsRoutes,

@@ -1,4 +1,5 @@
 import { TRIP_STATUSES } from '../vocabulary.js';
+import { Estimate } from './arrival.js';
 import { Offer } from './offers.js';
 import { flag, id, instant, integer, listOf, number, oneOf, Point, shape, text } from './shapes.js';
 import { Service } from './trips.js';
@@ -21,6 +22,7 @@ export const ServiceRow = shape({
   acceptedAt: instant,
   endedAt: instant.nullable(),
   offer: Offer.pick({
+    number: true,
     originCity: true,
     originDepartment: true,
     destCity: true,
@@ -31,6 +33,7 @@ export const ServiceRow = shape({
   driver: Contact.describe('With the name that they had at the accept'),
   owner: Contact,
   positionAgeSeconds: integer.nullable(),
+  arrival: Estimate.nullable(),
   isSilent: flag,
   hasMockedPositions: flag,
   hasLateProof: flag.describe('Steps, photos or pings came after it was cancelled'),

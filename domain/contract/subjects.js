@@ -1,4 +1,5 @@
 import * as accounts from './accounts.js';
+import * as arrival from './arrival.js';
 import * as auth from './auth.js';
 import * as benefits from './benefits.js';
 import * as chat from './chat.js';
@@ -16,6 +17,7 @@ import * as users from './users.js';
 
 const SUBJECTS = [
   accounts,
+  arrival,
   auth,
   benefits,
   chat,

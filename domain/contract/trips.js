@@ -7,6 +7,7 @@ import {
   PHOTO_SOURCES,
   TRIP_STATUSES,
 } from '../vocabulary.js';
+import { DepartureEstimate } from './arrival.js';
 import { Trailer, Vehicle } from './fleet.js';
 import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
@@ -96,6 +97,10 @@ export const Service = shape({
     'The agreed terms. After the end, only agents get phones',
   ),
   road: Road.nullable().describe('From the pickup to the delivery, while the service is active'),
+  departureEstimate: DepartureEstimate.nullable().describe(
+    'The arrival at the delivery, as estimated when the loaded truck left',
+  ),
+  manifestPages: listOf(shape({ mediaId: id })).describe('After the end, only agents get them'),
   vehicle: Vehicle.pick({ plate: true, bodyType: true, brand: true, capacityKg: true }),
   trailer: Trailer.pick({ plate: true, trailerType: true, capacityKg: true }).nullable(),
   photos: listOf(ServicePhoto),
@@ -116,6 +121,7 @@ export const events = {
 export const ServiceNews = Towns.extend({ serviceId: id });
 
 export const news = {
+  [NEWS.manifestAttached]: ServiceNews,
   [NEWS.serviceAssigned]: ServiceNews,
   [NEWS.serviceChanged]: ServiceNews.extend({ fields: listOf(text) }),
   [NEWS.serviceCancelled]: ServiceNews.extend({ cancelledBy: canceller }),

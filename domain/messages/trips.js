@@ -20,6 +20,10 @@ export const tripMessages = {
     en: 'A taken offer keeps its currency. Cancel its service to change it.',
     es: 'Una oferta tomada conserva su moneda. Cancela su servicio para cambiarla.',
   },
+  manifest_page_limit: {
+    en: `A manifest has ${LIMITS.manifestPages} pages at most`,
+    es: `Un manifiesto tiene máximo ${LIMITS.manifestPages} páginas`,
+  },
   id_reused: {
     en: 'Something else was already saved with this id',
     es: 'Ya se guardó algo distinto con este identificador',

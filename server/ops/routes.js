@@ -46,7 +46,7 @@ export async function opsRoutes(app, { context }) {
 
   list(
     '/ops/offers',
-    'Offers in any status, newest first; `search` is a town or a shipper',
+    'Offers in any status, newest first; `search` is a number, a town or a shipper',
     { ...searchable, status: optional(choice([...OFFER_STATUSES, 'expired', 'needs_times'])) },
     listOffers,
     pageOf(OfferRow),
@@ -72,7 +72,7 @@ export async function opsRoutes(app, { context }) {
 
   list(
     '/ops/services',
-    'Services in brief, silent trucks first; `search` is a plate or a driver',
+    'Services in brief, silent trucks first; `search` is a load’s number, a plate or a driver',
     { ...searchable, section: choice(SERVICE_SECTIONS).default('active'), userId: optional(id) },
     listServiceRows,
     pageOf(ServiceRow),

@@ -7,7 +7,10 @@ import { tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
 import { involves, isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
+import { offers } from '../db/schema/offers.js';
+import { presentArrival } from '../subjects/arrival/present.js';
 import { mentions } from './mentions.js';
+import { hasNumber } from './offers.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 
 const drivers = alias(users, 'drivers');
@@ -53,6 +56,7 @@ export const SERVICE_SECTIONS = Object.keys(SECTIONS);
 const person = ({ id, fullName, phone }) => ({ id, fullName, phone });
 
 function selectRows(db, now) {
+  const { lat, lng, seenAt, stoppedSince } = positions;
   return db
     .select({
       id: trips.id,
@@ -64,7 +68,9 @@ function selectRows(db, now) {
       driver: person(drivers),
       driverName: trips.driverName,
       owner: person(owners),
-      seenAt: positions.seenAt,
+      statusChangedAt: trips.statusChangedAt,
+      vehicle: trips.vehicle,
+      marker: { lat, lng, seenAt, stoppedSince },
       isSilent: isSilentAt(now),
       hasMockedPositions: sql`${positions.anyMocked} is true`,
       hasLateProof,
@@ -82,12 +88,15 @@ function selectRows(db, now) {
     .innerJoin(owners, eq(owners.id, trips.ownerId));
 }
 
-function present({ terms, seenAt, driverName, ...row }, now) {
-  const { originCity, originDepartment, destCity, destDepartment, deliveryBy } = terms;
+function present({ terms, statusChangedAt, vehicle, marker, driverName, ...row }, now) {
+  const trip = { status: row.status, statusChangedAt, terms, vehicle };
+  const seenAt = marker?.seenAt ?? null;
+  const { number, originCity, originDepartment, destCity, destDepartment, deliveryBy } = terms;
   return {
     ...row,
     driver: { ...row.driver, fullName: driverName },
-    offer: { originCity, originDepartment, destCity, destDepartment, deliveryBy },
+    arrival: presentArrival(trip, marker, now).estimate,
+    offer: { number, originCity, originDepartment, destCity, destDepartment, deliveryBy },
     // By the server's clock, since the agent's may be off.
     positionAgeSeconds: seenAt && Math.max(0, Math.round((now - seenAt) / 1000)),
   };
@@ -95,7 +104,9 @@ function present({ terms, seenAt, driverName, ...row }, now) {
 
 function matches(db, search) {
   const named = db.select({ id: users.id }).from(users).where(mentions(search, users.fullName));
+  const isNumbered = hasNumber(search);
   return or(
+    isNumbered && eq(trips.offerId, db.select({ id: offers.id }).from(offers).where(isNumbered)),
     mentions(search, plate),
     mentions(search, trips.driverName),
     inArray(trips.driverId, named),

@@ -125,7 +125,12 @@ test('when the owner accepts, it is the driver’s licence and the driver’s se
     [idsOf(await active(driver)), idsOf(await active(owner))],
     [[service.id], [service.id]],
   );
-  const data = { serviceId: service.id, originCity: 'Bogotá', destCity: 'Medellín' };
+  const data = {
+    serviceId: service.id,
+    originCity: 'Bogotá',
+    destCity: 'Medellín',
+    number: service.offer.number,
+  };
   assert.deepEqual(
     (await notificationsOf(driver)).filter(({ kind }) => kind === 'service_assigned'),
     [{ kind: 'service_assigned', data }],

@@ -76,6 +76,7 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'PATCH /lanes': [200, () => stranger.patch('/lanes', { limitsNotifications: false })],
     'PUT /lanes/:id': [200, () => put(`/lanes/${randomUUID()}`, { origin: 'Cali' })],
     'DELETE /lanes/:id': [200, () => stranger.delete(`/lanes/${randomUUID()}`)],
+    'GET /services/:id/arrival': [404, () => get(`${trip}/arrival`)],
     'GET /services/:id/way-back': [404, () => get(`${trip}/way-back`)],
     'GET /services': [200, () => get('/services?section=active')],
     'GET /services/:id': [404, () => get(trip)],

@@ -110,10 +110,14 @@ test('photos go both ways, and only the thread’s two sides can see them', asyn
 
 test('a message carries its service’s route, and when it was written', async () => {
   const ana = await online(make.driverWithTruck());
-  const { id: serviceId } = await make.service(ana);
+  const { id: serviceId, offer } = await make.service(ana);
   const writtenAt = make.timeIn(-3 * HOUR);
   const { message } = await ana.send({ text: 'Varado', serviceId, writtenAt });
-  assert.deepEqual(message.service, { originCity: 'Bogotá', destCity: 'Medellín' });
+  assert.deepEqual(message.service, {
+    originCity: 'Bogotá',
+    destCity: 'Medellín',
+    number: offer.number,
+  });
   assert.equal(message.writtenAt, writtenAt);
 
   const ahead = (await ana.send({ text: 'Hi', writtenAt: make.timeIn(HOUR) })).message;

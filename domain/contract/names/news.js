@@ -1,6 +1,7 @@
 /** The kinds of notification. They are stored, so a value never changes. */
 export const NEWS = {
   driverChanged: 'driver_changed',
+  manifestAttached: 'manifest_attached',
   newOffers: 'new_offers',
   serviceAssigned: 'service_assigned',
   serviceCancelled: 'service_cancelled',

@@ -15,13 +15,13 @@ export const sealedParts = ({ id, threadId, senderId, text, writtenAt, sentAt })
   new Date(writtenAt ?? sentAt),
 ];
 
-function presentMessage(seals, { message, sender, originCity, destCity }) {
+function presentMessage(seals, { message, sender, originCity, destCity, number }) {
   const fromAgent = message.senderId !== message.threadId;
   return {
     ...declaredIn(ChatMessage, message),
     fromAgent,
     senderName: fromAgent ? signatureOf(sender) : sender.fullName,
-    service: message.serviceId ? { originCity, destCity } : null,
+    service: message.serviceId ? { originCity, destCity, number } : null,
     state: 'sent',
     ...(fromAgent && { seal: seals.of(sealedParts(message)) }),
   };
@@ -34,6 +34,7 @@ async function findMessages({ db, seals }, threadId, { where, orderBy = chatMess
       sender: { id: users.id, givenName: users.givenName, fullName: users.fullName },
       originCity: sql`${trips.terms} ->> 'originCity'`,
       destCity: sql`${trips.terms} ->> 'destCity'`,
+      number: sql`(${trips.terms} ->> 'number')::int`,
     })
     .from(chatMessages)
     .innerJoin(users, eq(users.id, chatMessages.senderId))

@@ -1,3 +1,4 @@
+import { roadOfService } from '@freight/domain/arrival/onRoads';
 import { declaredIn } from '@freight/domain/contract/trim';
 import {
   Service,
@@ -6,12 +7,12 @@ import {
   Settlement,
   TermsChange,
 } from '@freight/domain/contract/trips';
-import { roadOfOffer } from '@freight/domain/roads/offerRoute';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
-import { isActive } from '@freight/domain/tripFlow';
+import { isActive, mayHaveLoad } from '@freight/domain/tripFlow';
 import { TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../../platform/database/json.js';
+import { manifestPages } from '../../db/schema/manifests.js';
 import {
   tripChanges,
   tripEvents,
@@ -23,11 +24,11 @@ import { sessions } from '../../db/schema/users.js';
 import { driverLastHeardAt } from './lastHeard.js';
 
 /** A trip's rows in another table, as a JSON array. */
-function childRows(table, shape, order) {
+function childRows(table, shape, order, isKept = sql`true`) {
   const row = jsonObject(declaredIn(shape, table));
   return sql`(
     select coalesce(json_agg(${row} order by ${order}), '[]')
-    from ${table} where ${table.serviceId} = ${trips.id})`;
+    from ${table} where ${table.serviceId} = ${trips.id} and ${isKept})`;
 }
 
 const lastTurn = sql`${trips.turns} -> -1`;
@@ -51,6 +52,12 @@ const SERVICE_COLUMNS = {
       array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
   ),
   changes: childRows(tripChanges, TermsChange, tripChanges.version),
+  manifestPages: childRows(
+    manifestPages,
+    Service.shape.manifestPages.element,
+    manifestPages.version,
+    sql`${manifestPages.mediaId} is not null`,
+  ),
   settlements: childRows(tripSettlements, Settlement, tripSettlements.version),
 };
 
@@ -65,14 +72,15 @@ export const selectServices = (db) =>
     .from(trips)
     .crossJoin(sql`(select) nothing`);
 
-/** A Service. Once it has ended, only agents still get the shipper's phone. */
+/** A Service. Once it has ended, only agents still get its phones and its manifest. */
 export function presentService(trip, { isAgent = false } = {}) {
   const ofItsPeople = isActive(trip.status) ? 'activeService' : 'service';
   const access = isAgent ? 'agent' : ofItsPeople;
   return {
     ...declaredIn(Service, trip),
     offer: { id: trip.offerId, ...termsSeenWith(access, trip.terms) },
-    road: isActive(trip.status) ? roadOfOffer(trip.terms) : null,
+    road: isActive(trip.status) ? roadOfService(trip.terms) : null,
+    manifestPages: isAgent || mayHaveLoad(trip) ? trip.manifestPages : [],
     changes: changesSeenWith(access, trip.changes),
   };
 }

@@ -1,3 +1,4 @@
+import { departureEstimateOf } from '@freight/domain/arrival/outcome';
 import { isActive, isStepTaken, lateStepRefusal, stepRefusal } from '@freight/domain/tripFlow';
 import { tripEvents } from '../../db/schema/trips.js';
 import { Refusal } from '../../platform/errors.js';
@@ -36,6 +37,9 @@ export const enterStatus = ({ user, trip, reviseTrip }, { status, at, receivedAt
     ...(user.id === trip.driverId && { driverLastHeardAt: receivedAt }),
   });
 
+const estimateKeptBy = ({ status, at }, service) =>
+  status === 'in_transit' && { departureEstimate: departureEstimateOf(service, at) };
+
 /**
  * A step that comes after the trip was ended elsewhere is kept, and changes no state. Refusing it
  * would have the phone set aside the steps behind it, and hide where the load is.
@@ -52,7 +56,8 @@ export function advanceTrip(context, user, serviceId, step) {
     const turn = turnOfStep(trip, user, { ...step, ...event });
     const deliveredBy = status === 'delivered' ? 'driver' : null;
     if (isLate) await held.reviseTrip({ ...turn, driverLastHeardAt: event.receivedAt });
-    else await enterStatus(held, event, { ...turn, deliveredBy });
+    else
+      await enterStatus(held, event, { ...turn, ...estimateKeptBy(event, service), deliveredBy });
     await holdIfLoaded(held, event);
     if (deliveredBy) await restoreTermsAt(held, service, { ...event, lastChangeId });
   }

@@ -2,6 +2,7 @@ import { LIMITS } from '@freight/domain/limits';
 import { and, eq, getTableColumns, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import { involves, isActiveTrip } from '../../db/conditions.js';
 import { chatMessages } from '../../db/schema/chat.js';
+import { manifestPages } from '../../db/schema/manifests.js';
 import { media } from '../../db/schema/media.js';
 import { trips } from '../../db/schema/trips.js';
 import { users } from '../../db/schema/users.js';
@@ -32,7 +33,8 @@ function erase(tx, { table, set }, rows) {
 }
 
 /** Takes deleted drivers' names and places off the services that have served long enough as proof. */
-export async function lapseProof({ db, now }, { driverId, signal }) {
+export async function lapseProof(context, { driverId, signal }) {
+  const { db, now } = context;
   const isDue = and(
     isNotNull(users.deletedAt),
     driverId && eq(users.id, driverId),
@@ -48,11 +50,17 @@ export async function lapseProof({ db, now }, { driverId, signal }) {
       .limit(TRIPS_AT_ONCE);
     if (due.length === 0) return;
     const ids = due.map((trip) => trip.id);
+    const pages = await db
+      .select()
+      .from(manifestPages)
+      .where(inArray(manifestPages.serviceId, ids));
+    const pageIds = pages.map((page) => page.id);
     await db.transaction(async (tx) => {
       for (const { serviceId = 'serviceId', ...holding } of holdingsTo('lapse')) {
         await erase(tx, holding, inArray(holding.table[serviceId], ids));
       }
     });
+    await eraseUnusedMedia(context, inArray(media.id, pageIds));
     // The embedded database runs on this thread, so requests get a turn between batches.
     await new Promise(setImmediate);
   }

@@ -81,7 +81,8 @@ export const HOLDINGS = {
   tripMarks: OF_THE_LOAD,
   tripChanges: OF_THE_LOAD,
   tripSettlements: OF_THE_LOAD,
-  manifestPages: OF_THE_LOAD,
+  // A manifest gives the driver's name and national ID.
+  manifestPages: { ...OF_THE_LOAD, lapse: {} },
   tripPhotos: { ...OF_THE_LOAD, lapse: { set: { lat: null, lng: null } } },
   pings: { ...OF_THE_LOAD, download: { rows: ofTripsBy('driverId') }, lapse: {} },
   positions: { ...OF_THE_LOAD, download: 'It is worked out from the pings', lapse: {} },

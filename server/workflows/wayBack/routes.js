@@ -1,18 +1,25 @@
+import { roadOfService } from '@freight/domain/arrival/onRoads';
 import { ListedOffer } from '@freight/domain/contract/offers';
 import { pageOf } from '@freight/domain/contract/shapes';
 import { destinationOf, originOf } from '@freight/domain/distance';
 import { withRests } from '@freight/domain/roads/feasibility';
 import { idParams } from '@freight/domain/schemas/fields';
+import { nextStop } from '@freight/domain/stops';
+import { readArrival } from '../../subjects/arrival/read.js';
 import { createWayBackSearch } from '../../subjects/offers/wayBack.js';
-import { loadService } from '../../subjects/trips/read.js';
+import { loadTrip } from '../../subjects/trips/access.js';
 
-/** The soonest that the truck could be at its delivery. */
-function freeAt({ offer, road, events }, now) {
-  const departure = events.find(({ status }) => status === 'in_transit');
-  const leavesAt = departure
-    ? Date.parse(departure.at)
-    : Math.max(now, Date.parse(offer.pickupFrom));
-  return Math.max(now, road ? leavesAt + withRests(road.drivingMinutes) * 60_000 : 0);
+/** When the truck is likely to be at its delivery. */
+async function freeAt(context, user, trip) {
+  const now = context.now();
+  const { estimate } = await readArrival(context, user, trip);
+  const arrives = estimate ? Math.max(now, Date.parse(estimate.likeliest)) : now;
+  const road =
+    nextStop({ ...trip, offer: trip.terms })?.kind === 'pickup' && roadOfService(trip.terms);
+  if (!road) return arrives;
+  return (
+    Math.max(arrives, Date.parse(trip.terms.pickupFrom)) + withRests(road.drivingMinutes) * 60_000
+  );
 }
 
 export async function wayBackRoutes(app, { context }) {
@@ -28,12 +35,12 @@ export async function wayBackRoutes(app, { context }) {
       },
     },
     async ({ user, params }) => {
-      const service = await loadService(context.db, user, params.id);
-      const { offer, vehicle, trailer } = service;
+      const trip = await loadTrip(context.db, user, params.id);
+      const { terms: offer, vehicle, trailer } = trip;
       const items = await find({
         from: destinationOf(offer),
         home: originOf(offer),
-        freeAt: freeAt(service, context.now()),
+        freeAt: await freeAt(context, user, trip),
         bodyType: vehicle.bodyType,
         capacityKg: Math.min(vehicle.capacityKg, trailer?.capacityKg ?? Infinity),
       });
