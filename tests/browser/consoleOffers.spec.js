@@ -92,7 +92,7 @@ test('a publish whose answer is lost keeps the form, and a second try makes no s
   await page.goto('/console/offers/new');
   await expect(field(page, 'Pay (COP)')).toHaveValue('$ 2.500.000');
   await button(page, 'Publish').click();
-  await expect(page.getByText('Published: Bogotá → Medellín.')).toBeVisible();
+  await expect(page.getByText('Published: Bogotá → Medellín · Load #10001.')).toBeVisible();
   expect(await storedOffers(make)).toHaveLength(1);
 
   await link(page, 'New offer').click();

@@ -1,16 +1,17 @@
 import { Linking, Platform } from 'react-native';
 import { dialLink } from './dialLink';
 import { noting } from './errorLog';
+import { mapsQuery } from './mapsQuery';
 
 const BATTERY_SETTINGS = 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS';
 
 const opened = (attempt) => attempt.then(() => true, noting('links', false));
 
 // On Android a geo: address lets the driver choose Waze, Google Maps or any other app.
-const directionsLink = ({ lat, lng }) =>
+const directionsLink = (place) =>
   Platform.OS === 'ios'
-    ? `maps://?daddr=${lat},${lng}&dirflg=d`
-    : `geo:${lat},${lng}?q=${lat},${lng}`;
+    ? `maps://?daddr=${mapsQuery(place)}&dirflg=d`
+    : `geo:${place.lat},${place.lng}?q=${mapsQuery(place)}`;
 
 /** Hands a job to another app. Each resolves to false when no app takes it. */
 export const links = {
@@ -20,7 +21,7 @@ export const links = {
     Platform.OS === 'android' &&
     (() => opened(Linking.sendIntent('android.settings.DATE_SETTINGS'))),
   call: (phone) => opened(Linking.openURL(dialLink(phone))),
-  navigateTo: (point) => opened(Linking.openURL(directionsLink(point))),
+  navigateTo: (place) => opened(Linking.openURL(directionsLink(place))),
   openPage: (url) => opened(Linking.openURL(url)),
   /** The browser can take a large file in the background, and puts it where the user looks for it. */
   download: (url) => links.openPage(url),

@@ -1,4 +1,5 @@
 import { dialLink } from './dialLink';
+import { mapsQuery } from './mapsQuery';
 
 async function open(address, target) {
   window.open(address, target, 'noopener');
@@ -10,8 +11,8 @@ export const links = {
   canOpenSettings: false,
   openClockSettings: false,
   call: (phone) => open(dialLink(phone), '_self'),
-  navigateTo: ({ lat, lng }) =>
-    open(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`, '_blank'),
+  navigateTo: (place) =>
+    open(`https://www.google.com/maps/dir/?api=1&destination=${mapsQuery(place)}`, '_blank'),
   openPage: (url) => open(url, '_blank'),
   async download(url) {
     Object.assign(document.createElement('a'), { href: url, download: '' }).click();

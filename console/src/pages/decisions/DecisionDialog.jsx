@@ -3,7 +3,7 @@ import { Form, TextField } from '../../components/Form';
 import { Facts } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
 import { texts } from './texts';
 
 export const lastStepOf = ({ events }) => events.findLast(({ status }) => status !== 'cancelled');
@@ -19,7 +19,8 @@ export function DecisionDialog({ title, service, onClose, children, ...form }) {
       <Form {...form} onLeave={onClose}>
         <Facts
           facts={{
-            [t('load')]: `${routeOf(offer)} · ${format.money(offer.payAmount, offer.currency)}`,
+            [t('load')]:
+              `${loadName(offer, format)} · ${format.money(offer.payAmount, offer.currency)}`,
             [t('lastStep')]: `${format.label('status', step.status)} · ${format.dateTime(step.at)}`,
             [t('lastHeard')]: driverLastHeardAt && format.dateTime(driverLastHeardAt),
           }}

@@ -29,7 +29,9 @@ function Message({ message, isSeen, isNewSubject }) {
     <>
       {service && isNewSubject && (
         <li className="subject small">
-          <Link href={`/trips/${message.serviceId}`}>{t('about', service)}</Link>
+          <Link href={`/trips/${message.serviceId}`}>
+            {t('about', service)} · {format.load(service)}
+          </Link>
         </li>
       )}
       <li className={fromAgent ? 'bubble own' : 'bubble'}>

@@ -17,7 +17,7 @@ import { useTexts } from '../../hooks/useTexts';
 import { OfferClash } from './OfferClash';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { withWholePlaces } from './RouteFields';
-import { routeOf } from './routeOf';
+import { loadName } from './routeOf';
 import { texts } from './texts';
 
 function OfferEditor({ offer, reload }) {
@@ -37,7 +37,7 @@ function OfferEditor({ offer, reload }) {
     const expected = { ...seen, ...pick(merged, Object.keys(edits)) };
     const changes = describeDifferences(expected, merged, format).join('; ');
     const news = [
-      t('saved', { route: routeOf(saved) }),
+      t('saved', { route: loadName(saved, format) }),
       changes && t('meanwhile.merged', { changes }),
     ];
     return news.filter(Boolean).join(' ');
@@ -60,12 +60,12 @@ function OfferEditor({ offer, reload }) {
     // After a refusal the page shows the offer as it is now, and a second try names that version.
     await patch({ status: 'withdrawn', version: offer.version }).finally(reload);
     serverForm.discard();
-    navigate('/offers', { state: { done: t('withdrawn', { route: routeOf(offer) }) } });
+    navigate('/offers', { state: { done: t('withdrawn', { route: loadName(offer, format) }) } });
   }
 
   return (
     <Page
-      title={routeOf(offer)}
+      title={loadName(offer, format)}
       badge={<StatusChip status={offer.isExpired ? 'expired' : offer.status} />}
       back={back}
       actions={

@@ -6,12 +6,12 @@ import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
 import { OfferFields, formValuesOf } from './OfferFields';
-import { routeOf } from './routeOf';
+import { loadName } from './routeOf';
 import { texts } from './texts';
 
 export function NewOfferPage() {
   const t = useTexts(texts);
-  const { session, region } = useConsole();
+  const { session, region, format } = useConsole();
   const [, navigate] = useLocation();
   const serverForm = useServerForm({
     schema: offerSchema({ region }),
@@ -19,7 +19,7 @@ export function NewOfferPage() {
     draftName: 'offer.new',
     save: (terms, { id }) => session.send('POST', '/ops/offers', { ...terms, id }),
     onSaved: (offer) =>
-      navigate('/offers', { state: { done: t('published', { route: routeOf(offer) }) } }),
+      navigate('/offers', { state: { done: t('published', { route: loadName(offer, format) }) } }),
   });
 
   return (

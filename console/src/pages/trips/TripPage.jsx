@@ -7,7 +7,9 @@ import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { useTexts } from '../../hooks/useTexts';
 import { Actions, DIALOGS, Pending } from '../decisions/Decisions';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
+import { Arrival } from './arrival/Arrival';
+import { Manifest } from './manifest/Manifest';
 import { People, Photos, Terms } from './ServiceCards';
 import { Standing } from './Standing';
 import { texts } from './texts';
@@ -16,13 +18,14 @@ import { Track } from './Track';
 
 function Trip({ reload, ...shown }) {
   const t = useTexts(texts);
+  const { format } = useConsole();
   const { service, row } = shown;
   const [deciding, setDeciding] = useState(null);
   const Decision = DIALOGS[deciding];
 
   return (
     <Page
-      title={`${row.plate} · ${routeOf(service.offer)}`}
+      title={`${row.plate} · ${loadName(service.offer, format)}`}
       badge={<Standing row={row} />}
       back={{ href: '/trips', label: t('title') }}
       actions={<Actions {...shown} onDecide={setDeciding} />}
@@ -36,8 +39,10 @@ function Trip({ reload, ...shown }) {
         <div className="stack">
           <Track service={service} row={row} />
           <Photos service={service} />
+          <Manifest service={service} reload={reload} />
         </div>
         <div className="stack">
+          <Arrival service={service} row={row} />
           <People service={service} row={row} />
           <Timeline service={service} />
           <Terms service={service} />

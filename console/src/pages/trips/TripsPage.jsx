@@ -13,7 +13,8 @@ import { POLLED } from '../../hooks/useLiveUpdates';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
+import { ArrivalCell } from './arrival/Arrival';
 import { PositionAge } from './PositionAge';
 import { Standing } from './Standing';
 import { texts } from './texts';
@@ -40,11 +41,19 @@ const columnsFor = (t, format) => [
             : t('ended', { time: format.dateTime(endedAt) })
         }
       >
-        {routeOf(offer)}
+        {loadName(offer, format)}
       </TwoLines>
     ),
   },
-  { title: t('status'), cell: (row) => <Standing row={row} /> },
+  {
+    title: t('status'),
+    cell: (row) => (
+      <>
+        <Standing row={row} />
+        <ArrivalCell row={row} />
+      </>
+    ),
+  },
   {
     title: t('tracking'),
     cell: (row) => (

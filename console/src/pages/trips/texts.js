@@ -7,7 +7,7 @@ export const texts = {
     flagged: { en: 'Flagged', es: 'Con alertas' },
     history: { en: 'History', es: 'Historial' },
   },
-  search: { en: 'Plate or driver', es: 'Placa o conductor' },
+  search: { en: 'Number, plate or driver', es: 'Número, placa o conductor' },
   services: { en: 'Services', es: 'Servicios' },
   truck: { en: 'Truck', es: 'Camión' },
   route: { en: 'Route', es: 'Ruta' },

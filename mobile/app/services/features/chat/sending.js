@@ -51,7 +51,9 @@ export function startSending(session, receive) {
 
   function routeOf(serviceId) {
     const offer = selectRecords(store.getState(), 'trip')[serviceId]?.offer;
-    return offer ? { originCity: offer.originCity, destCity: offer.destCity } : null;
+    return offer
+      ? { originCity: offer.originCity, destCity: offer.destCity, number: offer.number }
+      : null;
   }
 
   return {

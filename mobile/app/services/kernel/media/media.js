@@ -6,7 +6,8 @@ import { createSharedWork } from '../sync/sharedWork.js';
 import { postPhoto } from './postPhoto.js';
 import { selectUpload, uploadChanged, uploadForgotten } from './slice.js';
 
-const IS_UNUSED = `NOT EXISTS (SELECT 1 FROM outbox WHERE instr(body, media.id))
+const IS_UNUSED = `media.id NOT IN (SELECT id FROM media WHERE uploadState = 'pinned')
+  AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(body, media.id))
   AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(value, media.id))`;
 
 /** Photos on the phone. One stays in durable storage while a draft or an entry, queued or kept, names it. */
@@ -95,18 +96,40 @@ export async function openMedia({ device, config, db, store, api, files, acknowl
     await collect([...(await files.keptIds()).filter(isOrphan), ...rows.map((row) => row.id)]);
   }
 
-  async function download(id) {
-    const bytes = await api.request({
+  const fetchBytes = (id) =>
+    api.request({
       url: `/media/${id}`,
       responseType: 'arraybuffer',
       // Android's timeout covers the whole call, and a photo takes over a minute on a slow link.
       timeout: 10 * config.timing.request,
     });
-    await files.cacheDownload(id, bytes);
+
+  async function download(id) {
+    await files.cacheDownload(id, await fetchBytes(id));
     return files.uriOf(id);
   }
 
   const uriOf = async (id) => (await files.uriOf(id)) ?? shareDownload(id, () => download(id));
+
+  /** Keeps one of the server's photos out of the cache, which the system may empty, until `unpin`. */
+  const pin = (id) =>
+    shareDownload(id, async () => {
+      const bytes = await fetchBytes(id);
+      keptThisRun.add(id);
+      await files.keepDownload(id, bytes).catch((cause) => {
+        throw new NotSaved(cause);
+      });
+      await db.transaction(async (tx) => {
+        await tx.run("INSERT OR REPLACE INTO media VALUES (?, ?, 'pinned')", [
+          id,
+          bytes.byteLength,
+        ]);
+        tx.afterCommit(() => store.dispatch(uploadChanged({ id, uploadState: 'pinned' })));
+      });
+      return files.uriOf(id);
+    });
+
+  const unpin = (id) => mark(id, 'done').then(() => collect([id]));
 
   const uploadAgain = (ids) => Promise.all(ids.filter(stateOf).map((id) => mark(id, 'queued')));
 
@@ -118,5 +141,7 @@ export async function openMedia({ device, config, db, store, api, files, acknowl
     collect: (ids) => collect(ids.filter(stateOf)),
     sweep,
     uriOf,
+    pin,
+    unpin,
   };
 }
