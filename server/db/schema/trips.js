@@ -122,10 +122,16 @@ export const tripPhotos = pgTable(
     lng: doublePrecision(),
     receivedAt: instant().notNull(),
     ...trueTime(),
+    // Only on a delivery document.
+    receiverName: text(),
+    remarks: text(),
   },
   (table) => [
     index('trip_photos_by_trip').on(table.serviceId),
     index('trip_photos_by_media').on(table.mediaId),
+    index('remarked_photos')
+      .on(table.receivedAt, table.serviceId)
+      .where(sql`${table.remarks} is not null`),
   ],
 );
 
