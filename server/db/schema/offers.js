@@ -53,6 +53,11 @@ export const offers = pgTable(
     termsVersion: version(),
     createdAt: instant().notNull(),
     insertedIn: insertedIn(),
+    // By the database's clock. It only finds the rows that were written last.
+    writtenAt: instant()
+      .notNull()
+      .defaultNow()
+      .$onUpdate(() => sql`clock_timestamp()`),
     reopenedAt: instant(),
 
     // For searching: the place names without case or accents, and a sort key.
@@ -109,6 +114,7 @@ export const offers = pgTable(
       index('sites_by_shipper')
         .on(table.siteShipperKey, table.createdAt)
         .where(sql`${table.siteShipperKey} is not null`),
+      index('offers_by_writing').on(table.writtenAt),
       index('offers_by_age').on(table.createdAt, table.id),
       index('closed_offers_by_age')
         .on(table.status, table.createdAt, table.id)
