@@ -1,5 +1,6 @@
 export * from './benefits.js';
 export * from './chat.js';
+export * from './customerLinks.js';
 export * from './diagnostics.js';
 export * from './fleet.js';
 export * from './limits.js';

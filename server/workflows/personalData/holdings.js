@@ -92,11 +92,16 @@ export const HOLDINGS = {
     download: { rows: ofTripsBy('ownerId'), present: ({ authorId, ...entry }) => entry },
   },
   ledgers: { ...OF_THE_LOAD, download: { rows: by('ownerId') } },
+  customerLinks: {
+    ...own('authorId'),
+    download: { rows: by('authorId'), present: ({ token, ...link }) => link },
+  },
 
   opsLog: { download: { rows: by('agentId') }, erase: 'It is the record of what agents did' },
   benefits: IMPERSONAL,
   meta: IMPERSONAL,
   offers: IMPERSONAL,
+  releasedPhotos: IMPERSONAL,
   removedTripPhotos: IMPERSONAL,
   serverRuns: IMPERSONAL,
 };
