@@ -13,6 +13,7 @@ export * from './notifications.js';
 export * from './offers.js';
 export * from './opsLog.js';
 export * from './pings.js';
+export * from './queue.js';
 export * from './trips.js';
 export * from './unplaced.js';
 export * from './users.js';

@@ -81,6 +81,11 @@ export const trips = pgTable(
     index('unsettled_trips')
       .on(table.offerId)
       .where(sql`${table.unsettledSince} is not null`),
+    index('assigned_trips')
+      .on(table.offerId)
+      .where(sql`${table.status} = 'assigned'`),
+    index('trips_by_offer').on(table.offerId),
+    index('trips_by_accept').on(table.acceptedAt, table.id),
     index('trips_by_end')
       .on(table.endedAt, table.id)
       .where(sql`${table.endedAt} is not null`),

@@ -97,6 +97,13 @@ export const HOLDINGS = {
     download: { rows: by('authorId'), present: ({ token, ...link }) => link },
   },
 
+  roadTroubles: { ...OF_THE_LOAD, download: 'It is worked out from the pings', lapse: {} },
+  queueStates: IMPERSONAL,
+  queueActions: {
+    download: { rows: by('authorId') },
+    erase: 'It is the record of what agents did',
+    lapse: { serviceId: 'subjectId', set: { note: null } },
+  },
   opsLog: { download: { rows: by('agentId') }, erase: 'It is the record of what agents did' },
   benefits: IMPERSONAL,
   meta: IMPERSONAL,
