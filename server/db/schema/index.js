@@ -14,6 +14,7 @@ export * from './offers.js';
 export * from './opsLog.js';
 export * from './pings.js';
 export * from './queue.js';
+export * from './sheetLayouts.js';
 export * from './trips.js';
 export * from './unplaced.js';
 export * from './users.js';

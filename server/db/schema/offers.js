@@ -74,6 +74,8 @@ export const offers = pgTable(
     deliveryTown: integer().notNull().default(0),
     // The shipper's name as it is compared, where the offer has a site that they may use again.
     siteShipperKey: text(),
+    // Names the spreadsheet row that the offer came from, whatever has been edited since.
+    importKey: text(),
   },
   (table) => {
     // An offer that nobody took stays `open`. With `pickupTo` in each index, a search steps over
@@ -111,6 +113,12 @@ export const offers = pgTable(
         .where(sql`${table.isDistanceApproximate} is null`),
       index('offers_needing_times').on(table.createdAt, table.id).where(needsNewTimes(table)),
       uniqueIndex('offers_by_number').on(table.number),
+      uniqueIndex('offers_by_import_key')
+        .on(table.importKey)
+        .where(sql`${table.importKey} is not null`),
+      index('offers_by_customer_reference')
+        .on(sql`lower(${table.customerReference})`)
+        .where(sql`${table.customerReference} is not null`),
       index('sites_by_shipper')
         .on(table.siteShipperKey, table.createdAt)
         .where(sql`${table.siteShipperKey} is not null`),

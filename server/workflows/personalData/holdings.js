@@ -111,6 +111,7 @@ export const HOLDINGS = {
   releasedPhotos: IMPERSONAL,
   removedTripPhotos: IMPERSONAL,
   serverRuns: IMPERSONAL,
+  sheetLayouts: IMPERSONAL,
 };
 
 /** The entries that do something on that occasion, each with its `name` and `table`. */
