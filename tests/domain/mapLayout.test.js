@@ -11,7 +11,7 @@ import { pathOf } from '@freight/domain/roads/line';
 import { roadBetween } from '@freight/domain/roads/road';
 import { ROAD_TOWNS } from '@freight/domain/roads/shortestPaths';
 import fc from 'fast-check';
-import { boundsOf, fitView, visiblePoints } from '../../mobile/app/components/maps/mapView.js';
+import { boundsOf, fitView, visiblePoints } from '@freight/domain/atlas/mapView';
 import { layOutNames } from '../../mobile/app/components/maps/outlineNames.js';
 
 const SIZE = { width: 358, height: 220 };

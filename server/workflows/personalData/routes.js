@@ -1,31 +1,11 @@
 import { file, Reference } from '@freight/domain/contract/shapes';
 import { Download } from '@freight/domain/contract/users';
 import { line, record } from '@freight/domain/schemas/fields';
-import { and, eq, isNull } from 'drizzle-orm';
-import { sessions } from '../../db/schema/users.js';
-import { Refusal } from '../../platform/errors.js';
 import { createCounter } from '../../platform/http/protection.js';
+import { holderOfPass, issuePass } from '../../subjects/auth/passes.js';
 import { deleteAccount } from './deleteAccount.js';
 
-const LINK_MS = 10 * 60_000;
 const DOWNLOADS = { max: 10, timeWindow: 3_600_000 };
-
-// A phone hands the download to its browser, which has no token. So the address carries a pass,
-// which lasts a few minutes and ends with the sign-in that asked for it.
-function issuePass({ seals, now }, sessionId) {
-  const until = now() + LINK_MS;
-  const pass = [sessionId, until, seals.of(['own-data', sessionId, String(until)])].join('.');
-  return { url: `/me/data.zip?pass=${pass}`, expiresAt: new Date(until) };
-}
-
-async function holderOfPass({ db, seals, now }, pass) {
-  const [sessionId, until, seal = ''] = pass.split('.');
-  const isGood = seals.fits(seal, ['own-data', sessionId, until]) && Number(until) > now();
-  const isLive = and(eq(sessions.id, sessionId), isNull(sessions.revokedAt));
-  const [session] = isGood ? await db.select().from(sessions).where(isLive) : [];
-  if (!session) throw new Refusal(401, 'download_expired');
-  return session.userId;
-}
 
 export async function personalDataRoutes(app, { context }) {
   const countDownload = createCounter(app, DOWNLOADS);
@@ -35,7 +15,10 @@ export async function personalDataRoutes(app, { context }) {
     {
       schema: { summary: 'A short-lived address for downloading one’s own data', reply: Download },
     },
-    async ({ user }) => issuePass(context, user.sessionId),
+    async ({ user }) => {
+      const { pass, expiresAt } = issuePass(context, 'own-data', user.sessionId);
+      return { url: `/me/data.zip?pass=${pass}`, expiresAt };
+    },
   );
 
   app.get(
@@ -50,7 +33,7 @@ export async function personalDataRoutes(app, { context }) {
       },
     },
     async ({ query }, reply) => {
-      const userId = await holderOfPass(context, query.pass);
+      const userId = await holderOfPass(context, 'own-data', query.pass);
       await countDownload(userId, reply);
       const { zipOwnData } = await import('./download.js');
       const zip = await zipOwnData(context, userId);

@@ -1,3 +1,4 @@
+import { MAP_PADDING, visiblePoints } from '@freight/domain/atlas/mapView';
 import { mapColours } from '@freight/domain/atlas/mapColours';
 import { kmBetween } from '@freight/domain/distance';
 import { palette } from '@freight/domain/palette';
@@ -5,7 +6,6 @@ import { splitPath } from '@freight/domain/tracking/path';
 import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import { DestinationMark, OriginMark, TruckMark } from './marks';
-import { MAP_PADDING, visiblePoints } from './mapView';
 
 const DASHES = 16;
 const GAP_DASH_PIXELS = 10;

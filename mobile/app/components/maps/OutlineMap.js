@@ -1,3 +1,5 @@
+import { scaleBarOf, svgLine } from '@freight/domain/atlas/mapView';
+import { layOutLand } from '@freight/domain/atlas/outlineScene';
 import { ATLAS_CREDIT, mapColours } from '@freight/domain/atlas/mapColours';
 import { TOWN_FONT_SIZE } from '@freight/domain/atlas/townLabels';
 import { palette } from '@freight/domain/palette';
@@ -6,10 +8,8 @@ import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { fonts } from '../../design-system';
-import { scaleBarOf, svgLine } from './mapView';
 import { DestinationMark, OriginMark, StopMark, TruckMark } from './marks';
 import { END_FONT_SIZE, layOutNames } from './outlineNames';
-import { layOutLand } from './outlineScene';
 
 const PIN_BOX = 40;
 const FOOTNOTE = { fontSize: 9, fill: mapColours.townName };

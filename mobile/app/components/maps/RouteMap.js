@@ -1,9 +1,9 @@
+import { boundsOf, fitView } from '@freight/domain/atlas/mapView';
 import { pathOf } from '@freight/domain/roads/line';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../design-system';
 import { loadDrawing } from './loadDrawing';
-import { boundsOf, fitView } from './mapView';
 
 const NONE = [];
 const RETRY_MS = 5000;

@@ -1,10 +1,10 @@
+import { visiblePoints } from '@freight/domain/atlas/mapView';
 import {
   boxAround,
   boxesOverlap,
   estimateTextWidth,
   placeTownLabels,
 } from '@freight/domain/atlas/townLabels';
-import { visiblePoints } from './mapView.js';
 
 export const END_FONT_SIZE = 13;
 const MARKER_RADIUS = 16;

@@ -1,6 +1,6 @@
-import { ABROAD_RINGS, HOME_RINGS } from '@freight/domain/atlas/data/outlines';
-import { TOWNS } from '@freight/domain/atlas/towns';
-import { boundsOf, svgLine } from './mapView';
+import { ABROAD_RINGS, HOME_RINGS } from './data/outlines.js';
+import { TOWNS } from './towns.js';
+import { boundsOf, svgLine } from './mapView.js';
 
 const SETTLEMENTS_SHOWN = 70;
 
