@@ -19,6 +19,7 @@ const SUBJECTS = [
   'diagnostics',
   'news',
   'chat',
+  'waiting',
   'arrival',
   'manifests',
   'tracking',

@@ -18,6 +18,7 @@ export const TRIP_STATUSES = [...TRIP_ORDER, 'cancelled'];
 export const ACTIVE_STATUSES = ['assigned', 'en_route_pickup', 'loading', 'in_transit'];
 /** The truck is on the job, and is tracked. */
 export const RUNNING_STATUSES = ['en_route_pickup', 'loading', 'in_transit'];
+export const MARK_KINDS = ['loading_started', 'arrived_delivery', 'unloading_started'];
 
 /** `delivery` undoes edits that the driver's Delivered came before. */
 export const CHANGE_CAUSES = ['edit', 'delivery', 'settlement'];

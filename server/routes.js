@@ -15,6 +15,7 @@ import { trackingRoutes } from './subjects/tracking/routes.js';
 import { tripRoutes } from './subjects/trips/routes.js';
 import { unplacedRoutes } from './subjects/unplaced/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
+import { waitingRoutes } from './subjects/waiting/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
 import { personalDataRoutes } from './workflows/personalData/routes.js';
 import { profileEditingRoutes } from './workflows/profileEditing/routes.js';
@@ -30,6 +31,7 @@ export const ROUTES = [
   offerRoutes,
   tripRoutes,
   trackingRoutes,
+  waitingRoutes,
   arrivalRoutes,
   manifestRoutes,
   benefitRoutes,

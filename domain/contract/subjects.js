@@ -14,6 +14,7 @@ import * as tracking from './tracking.js';
 import * as trips from './trips.js';
 import * as unplaced from './unplaced.js';
 import * as users from './users.js';
+import * as waiting from './waiting.js';
 
 const SUBJECTS = [
   accounts,
@@ -32,6 +33,7 @@ const SUBJECTS = [
   trips,
   unplaced,
   users,
+  waiting,
 ];
 
 /** The `events`, `requests`, `news` or `entries` that the subjects export, as one table. */

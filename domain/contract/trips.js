@@ -1,6 +1,7 @@
 import {
   CANCEL_REASONS,
   CHANGE_CAUSES,
+  MARK_KINDS,
   OUTCOMES,
   PHONE_SOURCES,
   PHOTO_KINDS,
@@ -38,6 +39,8 @@ export const ServicePhoto = shape({
     ),
   lat: number.nullable(),
   lng: number.nullable(),
+  receiverName: text.nullable().describe('Like `remarks`, only on a delivery document'),
+  remarks: text.nullable(),
   receivedAt: instant,
   ...trueTime,
 });
@@ -49,6 +52,8 @@ export const ServiceEvent = shape({
   receivedAt: instant,
   ...trueTime,
 });
+
+export const ServiceMark = ServiceEvent.omit({ status: true }).extend({ kind: oneOf(MARK_KINDS) });
 
 export const TermsChange = shape({
   id,
@@ -105,6 +110,7 @@ export const Service = shape({
   trailer: Trailer.pick({ plate: true, trailerType: true, capacityKg: true }).nullable(),
   photos: listOf(ServicePhoto),
   events: listOf(ServiceEvent).describe('In the order of the states, with the present one last'),
+  marks: listOf(ServiceMark),
   changes: listOf(TermsChange),
   settlements: listOf(Settlement),
 });
@@ -144,6 +150,7 @@ export const stamp = shape({
 export const entries = {
   [ENTRIES.acknowledge]: shape({ changeId: id, occurredAt: instant, stamp }),
   [ENTRIES.step]: shape({ status, occurredAt: instant, stamp, lastChangeId: id.nullish() }),
+  [ENTRIES.mark]: shape({ kind: oneOf(MARK_KINDS), occurredAt: instant, stamp }),
   [ENTRIES.takeOver]: shape({ occurredAt: instant, stamp }),
   [ENTRIES.cancel]: shape({
     reason: oneOf(CANCEL_REASONS),
@@ -156,6 +163,8 @@ export const entries = {
     source: oneOf(PHONE_SOURCES).optional(),
     lat: number.nullish(),
     lng: number.nullish(),
+    receiverName: text.nullish(),
+    remarks: text.nullish(),
     stamp,
   }),
   [ENTRIES.removePhoto]: shape({ photoId: id }),

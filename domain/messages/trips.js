@@ -83,6 +83,18 @@ export const tripMessages = {
     en: 'That is not the next step of this service',
     es: 'Ese no es el siguiente paso de este servicio',
   },
+  mark_too_early: {
+    en: 'The service has not reached that stop',
+    es: 'El servicio no ha llegado a esa parada',
+  },
+  waiting_decided: {
+    en: 'An agent has already decided on this wait. Reverse that entry to decide again.',
+    es: 'Un agente ya decidió sobre esta espera. Reversa ese movimiento para decidir de nuevo.',
+  },
+  waiting_unfinished: {
+    en: 'The truck has not finished at that stop',
+    es: 'El camión no ha terminado en esa parada',
+  },
   service_cancelled: { en: 'This service was cancelled', es: 'Este servicio fue cancelado' },
   service_delivered: {
     en: 'This service is already delivered',

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { CANCEL_REASONS, PHONE_SOURCES, PHOTO_KINDS, TRIP_STATUSES } from '../vocabulary.js';
+import {
+  CANCEL_REASONS,
+  MARK_KINDS,
+  PHONE_SOURCES,
+  PHOTO_KINDS,
+  TRIP_STATUSES,
+} from '../vocabulary.js';
 import {
   choice,
   id,
@@ -47,6 +53,8 @@ export const acknowledgeSchema = record({
   occurredAt: optional(instant),
 });
 
+export const markSchema = record({ id, kind: choice(MARK_KINDS), ...tapFields });
+
 export const takeOverSchema = record({ id, ...tapFields, phoneModel });
 
 export const cancelSchema = record({
@@ -55,6 +63,9 @@ export const cancelSchema = record({
   note: optional(note),
   ...tapFields,
 });
+
+/** What the receiver adds to a delivery document. */
+export const receiptSchema = record({ receiverName: optional(line), remarks: optional(note) });
 
 export const tripPhotoSchema = record({
   id,
@@ -65,6 +76,7 @@ export const tripPhotoSchema = record({
   ...trueTimeFields,
   lat: optional(latitude),
   lng: optional(longitude),
+  ...receiptSchema.shape,
 });
 
 export const tripListSchema = record({

@@ -24,6 +24,11 @@ export const LABELS = {
     delivered: { en: 'Delivered', es: 'Entregado' },
     cancelled: { en: 'Cancelled', es: 'Cancelado' },
   },
+  mark: {
+    loading_started: { en: 'Loading started', es: 'Inició el cargue' },
+    arrived_delivery: { en: 'Arrived at delivery', es: 'Llegada a la entrega' },
+    unloading_started: { en: 'Unloading started', es: 'Inició el descargue' },
+  },
   photoKind: {
     loading: { en: 'Loading photo', es: 'Foto del cargue' },
     delivery: { en: 'Delivery photo', es: 'Foto de la entrega' },

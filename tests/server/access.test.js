@@ -81,6 +81,11 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'GET /services': [200, () => get('/services?section=active')],
     'GET /services/:id': [404, () => get(trip)],
     'POST /services/:id/status': [404, () => post(`${trip}/status`, make.stepInput('in_transit'))],
+    'POST /services/:id/marks': [
+      404,
+      () => post(`${trip}/marks`, make.markInput('loading_started')),
+    ],
+    'GET /services/:id/waiting': [404, () => get(`${trip}/waiting`)],
     'POST /services/:id/tracker': [404, () => post(`${trip}/tracker`, make.stepInput())],
     'POST /services/:id/acknowledge': [
       404,

@@ -165,6 +165,13 @@ export function fixturesFor({ url, context }) {
     ...overrides,
   });
 
+  const markInput = (kind, overrides) => ({
+    id: randomUUID(),
+    kind,
+    occurredAt: timeIn(),
+    ...overrides,
+  });
+
   /** Takes every step up to `status`, each with its photos, and gives the service. */
   async function driveTo(driver, { id }, status) {
     let service = await driver.ok.get(`/services/${id}`);
@@ -256,6 +263,7 @@ export function fixturesFor({ url, context }) {
     photoInput,
     addPhoto,
     stepInput,
+    markInput,
     driveTo,
     service,
     cancelInput,

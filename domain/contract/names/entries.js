@@ -8,6 +8,7 @@ export const ENTRIES = {
   join: 'account.join',
   laneSettings: 'lanes.settings',
   leave: 'account.leave',
+  mark: 'trip.mark',
   message: 'chat.message',
   removeLane: 'lanes.remove',
   removePhoto: 'trip.removePhoto',

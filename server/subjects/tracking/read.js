@@ -1,12 +1,12 @@
 import { LatestPosition, Ping } from '@freight/domain/contract/tracking';
 import { declaredIn } from '@freight/domain/contract/trim';
 import { describeTrack, NEW_TRACK } from '@freight/domain/tracking/track';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, between, eq, not, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { pings } from '../../db/schema/pings.js';
 import { keepTrack, lastHeardAt } from './keptTrack.js';
 import { presentPosition, presentProgress, presentTrack } from './present.js';
-import { loadReviewedPosition } from './review.js';
+import { loadReviewedPosition, milliseconds } from './review.js';
 
 const visibleTo = (viewer, trip) =>
   and(
@@ -59,6 +59,17 @@ export async function readPosition(context, viewer, trip) {
   }
   const latest = position?.at ? presentPosition(position, context.now()) : null;
   return { latest, ...presentProgress(position ?? {}) };
+}
+
+/** The fixes between two times that can serve as evidence, in order: none that is mocked or doubtful. */
+export async function loadSoundFixes(db, viewer, trip, from, to) {
+  const fix = sql`array[${pings.lat}, ${pings.lng}, ${pings.accuracyM}, ${milliseconds(pings.at)}]`;
+  const isSound = and(pings.counts, not(pings.mocked), not(pings.isDoubtful));
+  const [{ fixes }] = await db
+    .select({ fixes: sql`coalesce(json_agg(${fix} order by ${pings.at}), '[]')` })
+    .from(pings)
+    .where(and(visibleTo(viewer, trip), isSound, between(pings.at, new Date(from), new Date(to))));
+  return fixes.map(([lat, lng, accuracyM, time]) => ({ lat, lng, accuracyM, time }));
 }
 
 export async function listPings(context, viewer, trip, { limit, cursor }) {

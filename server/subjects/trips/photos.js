@@ -20,8 +20,12 @@ async function wasRemoved(tx, serviceId, id) {
 
 /** Taken in every state, since proof from a phone that was offline is still proof. */
 export async function addPhoto(context, user, serviceId, sent) {
-  // Where a picture was picked says nothing of where it was taken.
-  const photo = sent.source === 'gallery' ? { ...sent, lat: null, lng: null } : sent;
+  const photo = {
+    ...sent,
+    // Where a picture was picked says nothing of where it was taken.
+    ...(sent.source === 'gallery' && { lat: null, lng: null }),
+    ...(sent.kind !== 'delivery_document' && { receiverName: null, remarks: null }),
+  };
 
   async function add(held, service) {
     const { tx } = held;

@@ -3,16 +3,18 @@ import { declaredIn } from '@freight/domain/contract/trim';
 import {
   Service,
   ServiceEvent,
+  ServiceMark,
   ServicePhoto,
   Settlement,
   TermsChange,
 } from '@freight/domain/contract/trips';
 import { changesSeenWith, termsSeenWith } from '@freight/domain/terms/access';
 import { isActive, mayHaveLoad } from '@freight/domain/tripFlow';
-import { TRIP_STATUSES } from '@freight/domain/vocabulary';
+import { MARK_KINDS, TRIP_STATUSES } from '@freight/domain/vocabulary';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { jsonObject } from '../../platform/database/json.js';
 import { manifestPages } from '../../db/schema/manifests.js';
+import { tripMarks } from '../../db/schema/marks.js';
 import {
   tripChanges,
   tripEvents,
@@ -31,6 +33,9 @@ function childRows(table, shape, order, isKept = sql`true`) {
     from ${table} where ${table.serviceId} = ${trips.id} and ${isKept})`;
 }
 
+const placeAmong = (values, column) =>
+  sql`array_position(${sql.raw(`'{${values}}'`)}::text[], ${column})`;
+
 const lastTurn = sql`${trips.turns} -> -1`;
 
 const tracker = sql`(
@@ -48,9 +53,9 @@ const SERVICE_COLUMNS = {
   events: childRows(
     tripEvents,
     ServiceEvent,
-    sql`${tripEvents.status} = ${trips.status},
-      array_position(${sql.raw(`'{${TRIP_STATUSES}}'`)}::text[], ${tripEvents.status})`,
+    sql`${tripEvents.status} = ${trips.status}, ${placeAmong(TRIP_STATUSES, tripEvents.status)}`,
   ),
+  marks: childRows(tripMarks, ServiceMark, placeAmong(MARK_KINDS, tripMarks.kind)),
   changes: childRows(tripChanges, TermsChange, tripChanges.version),
   manifestPages: childRows(
     manifestPages,

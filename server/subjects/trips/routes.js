@@ -6,6 +6,7 @@ import {
   acceptSchema,
   acknowledgeSchema,
   cancelSchema,
+  markSchema,
   stepSchema,
   takeOverSchema,
   tripListSchema,
@@ -14,6 +15,7 @@ import {
 import { acceptOffer } from './accept.js';
 import { cancelTrip, cancelTripAsAgent } from './cancel.js';
 import { acknowledgeChanges } from './changeTerms.js';
+import { addMark } from './marks.js';
 import { addPhoto, removePhoto } from './photos.js';
 import { listServices, loadService } from './read.js';
 import { recordDelivery, settleTrip } from './settle.js';
@@ -52,6 +54,7 @@ export async function tripRoutes(app, { context }) {
 
   post('/offers/:id/accept', 'Accept an offer', acceptSchema, acceptOffer);
   post('/services/:id/status', 'Enter the next state', stepSchema, advanceTrip);
+  post('/services/:id/marks', 'Mark a moment at a stop', markSchema, addMark);
   post('/services/:id/tracker', 'Track the trip on this phone', takeOverSchema, takeOverTracking);
   post('/services/:id/cancel', 'Cancel before loading', cancelSchema, cancelTrip);
   post('/services/:id/photos', 'Attach an uploaded photo', tripPhotoSchema, addPhoto, AddedPhoto);

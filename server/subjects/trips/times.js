@@ -39,13 +39,25 @@ const tapOf = ({ occurredAt, receivedAt, at, isDoubtful }, more) => ({
   ...{ isDoubtful, ...more },
 });
 
-/** `{at, isDoubtful}` of a photo or other tap that is no step, and came after `notBefore`. */
-export async function timeLoneTap(tx, context, user, trip, request, notBefore = trip.acceptedAt) {
-  const row = arrivingTap(context, user, request);
-  const contacts = row.untimedBy && (await loadContacts(tx, trip.id, row.untimedBy));
-  const tap = tapOf(row, { contacts, queuedUntil: Infinity });
+const arrivalsOf = ({ photos, events, marks }) =>
+  [...photos, ...events, ...marks].map(({ receivedAt }) => Date.parse(receivedAt));
+
+async function timeAlone(tx, serviceId, row, notBefore, queuedUntil) {
+  const contacts = row.untimedBy && (await loadContacts(tx, serviceId, row.untimedBy));
+  const tap = tapOf(row, { contacts, queuedUntil });
   const { at, isDoubtful } = timeTap(tap, new Date(notBefore).getTime());
   return { at: new Date(at), isDoubtful };
+}
+
+/** `{at, isDoubtful}` of a photo or other tap that is no step, and came after `notBefore`. */
+export const timeLoneTap = (tx, context, user, trip, request, notBefore = trip.acceptedAt) =>
+  timeAlone(tx, trip.id, arrivingTap(context, user, request), notBefore, Infinity);
+
+/** A mark's time columns. Since it can earn pay, it is doubted whenever a step would be. */
+export async function timeMark({ tx, context, user }, service, request, notBefore) {
+  const row = arrivingTap(context, user, request);
+  const queuedUntil = Math.max(...arrivalsOf(service));
+  return { ...row, ...(await timeAlone(tx, service.id, row, notBefore, queuedUntil)) };
 }
 
 /**
@@ -64,7 +76,7 @@ export async function timeEvent(tx, service, event) {
   for (const sessionId of new Set(rows.map((row) => row.untimedBy).filter(Boolean))) {
     contacts.set(sessionId, await loadContacts(tx, service.id, sessionId));
   }
-  const arrivals = [...service.photos, ...service.events].map((one) => Date.parse(one.receivedAt));
+  const arrivals = arrivalsOf(service);
   const taps = rows.map((row) =>
     tapOf(row, {
       contacts: contacts.get(row.untimedBy),

@@ -11,18 +11,18 @@ const NOTABLE_DELAY_MS = 5 * 60_000;
 
 const isApart = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) > NOTABLE_DELAY_MS;
 
-function Step({ event: { id, status, at, isDoubtful, occurredAt, receivedAt }, service }) {
+/** A step, which has a `status`, or a mark, which has a `kind`. */
+function Tap({ tap: { id, status, kind, at, isDoubtful, occurredAt, receivedAt }, service }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const isAgents = service.settlements.some((settlement) => settlement.id === id);
   const cameLate = !isAgents && isApart(receivedAt, at);
   const { cancelledBy, cancelReason, cancelNote } = service;
   const isCancellation = status === 'cancelled';
+  const name = kind ? format.label('mark', kind) : format.label('status', status);
   return (
     <li>
-      <strong>
-        {isCancellation ? format.label('cancelledBy', cancelledBy) : format.label('status', status)}
-      </strong>
+      <strong>{isCancellation ? format.label('cancelledBy', cancelledBy) : name}</strong>
       <div className="muted small">
         {format.dateTime(at)}
         {cameLate && ` · ${t('timeline.received', { time: format.dateTime(receivedAt) })}`}
@@ -83,8 +83,9 @@ export function Timeline({ service }) {
   return (
     <Card title={t('timeline.title')}>
       <ol className="timeline">
-        {historyOf(service).map(({ event, change, settlement }) => {
-          if (event) return <Step key={event.status} event={event} service={service} />;
+        {historyOf(service).map(({ event, mark, change, settlement }) => {
+          const tap = event ?? mark;
+          if (tap) return <Tap key={tap.status ?? tap.kind} tap={tap} service={service} />;
           if (change) return <Change key={change.id} change={change} service={service} />;
           return <Settlement key={settlement.id} settlement={settlement} />;
         })}

@@ -3,6 +3,7 @@ import { atOf } from '@freight/domain/time/trueTime';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Flag from 'lucide-react-native/icons/flag';
 import Headset from 'lucide-react-native/icons/headset';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Timer from 'lucide-react-native/icons/timer';
@@ -25,11 +26,44 @@ export const cancellationReason = ({ cancelReason, cancelNote }) =>
 
 export const signedNote = ({ authorName, note }) => [authorName, note].filter(Boolean).join(': ');
 
+/** What there is to say of a step's or a mark's time, and of its way to the server. */
+function TapNotes({ tap, isAgents }) {
+  const cameLate = !isAgents && Date.parse(tap.receivedAt) - Date.parse(atOf(tap)) > LATE_MS;
+  return (
+    <>
+      {tap.isDoubtful && (
+        <Fact icon={ClockAlert} color={tones.warning.text}>
+          {t('clock.doubtfulStep')}
+        </Fact>
+      )}
+      {tap.pending && (
+        <Fact icon={Clock} color={tones.warning.text}>
+          {t('common.waitingToSend')}
+        </Fact>
+      )}
+      {cameLate && (
+        <Note>{t('trips.receivedLater', { time: formatDateTime(tap.receivedAt) })}</Note>
+      )}
+    </>
+  );
+}
+
+const MarkRow = ({ row: { at, mark }, isLast }) => (
+  <TimelineRow
+    look="done"
+    icon={Flag}
+    title={t(`labels.mark.${mark.kind}`)}
+    time={at}
+    isLast={isLast}
+  >
+    <TapNotes tap={mark} />
+  </TimelineRow>
+);
+
 function StepRow({ row: { status, event, state, minutes }, trip, isLast }) {
   const isCancel = status === 'cancelled';
   const time = event && atOf(event);
   const isAgents = trip.settlements?.some(({ id }) => id === event?.id);
-  const cameLate = !isAgents && Date.parse(event?.receivedAt) - Date.parse(time) > LATE_MS;
   return (
     <TimelineRow
       look={isCancel ? 'cancelled' : state}
@@ -47,19 +81,7 @@ function StepRow({ row: { status, event, state, minutes }, trip, isLast }) {
           })}
         </Fact>
       )}
-      {event?.isDoubtful && (
-        <Fact icon={ClockAlert} color={tones.warning.text}>
-          {t('clock.doubtfulStep')}
-        </Fact>
-      )}
-      {event?.pending && (
-        <Fact icon={Clock} color={tones.warning.text}>
-          {t('common.waitingToSend')}
-        </Fact>
-      )}
-      {cameLate && (
-        <Note>{t('trips.receivedLater', { time: formatDateTime(event.receivedAt) })}</Note>
-      )}
+      {event && <TapNotes tap={event} isAgents={isAgents} />}
     </TimelineRow>
   );
 }
@@ -92,13 +114,16 @@ const SettlementRow = ({ row: { at, settlement }, isLast }) => (
   </TimelineRow>
 );
 
+const OTHER_ROWS = { mark: MarkRow, change: ChangeRow, settlement: SettlementRow };
+
 export function Timeline({ trip, now }) {
   const rows = timelineOf(trip, now);
   return (
     <Card role="list" aria-label={t('trips.timeline')} style={styles.card}>
       {rows.map((row, index) => {
-        const Row = (row.change && ChangeRow) ?? (row.settlement && SettlementRow) ?? StepRow;
-        const key = row.status ?? (row.change ?? row.settlement).id;
+        const kind = Object.keys(OTHER_ROWS).find((name) => row[name]);
+        const Row = OTHER_ROWS[kind] ?? StepRow;
+        const key = row.status ?? row[kind].id;
         return <Row key={key} row={row} trip={trip} isLast={index === rows.length - 1} />;
       })}
     </Card>
