@@ -52,6 +52,30 @@ export const ServiceRow = shape({
     .describe('Another service that has the same load, or is unsettled and may have it'),
 });
 
+export const LoadBrief = Offer.pick({
+  number: true,
+  originCity: true,
+  originDepartment: true,
+  destCity: true,
+  destDepartment: true,
+  pickupFrom: true,
+  pickupTo: true,
+  deliveryBy: true,
+}).extend({ shipperName: text, customerReference: text.nullable() });
+
+const firstFew = (item) => shape({ items: listOf(item), hasMore: flag });
+
+export const Findings = shape({
+  services: firstFew(
+    shape({ id, status: text, plate: text, driverName: text.nullable(), load: LoadBrief }),
+  ),
+  offers: firstFew(shape({ id, status: text, load: LoadBrief })),
+  people: firstFew(Contact),
+  fleet: firstFew(
+    shape({ id, plate: text, status: text, ownerId: id, ownerName: text.nullable() }),
+  ),
+});
+
 const TruckGroup = Point.extend({
   south: number,
   north: number,

@@ -127,6 +127,10 @@ export const fieldMessages = {
     en: 'Enter a real date, as day/month/year or year-month-day',
     es: 'Escribe una fecha real, como día/mes/año o año-mes-día',
   },
+  dates_reversed: {
+    en: 'The last date cannot be before the first',
+    es: 'La fecha final no puede ser anterior a la inicial',
+  },
   date_passed: { en: 'Choose today or a later date', es: 'Elige hoy o una fecha posterior' },
   expiry_not_future: {
     en: 'The expiry date must be in the future',

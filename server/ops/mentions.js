@@ -1,22 +1,46 @@
+import { townsNamed } from '@freight/domain/atlas/search';
 import { foldText } from '@freight/domain/foldText';
-import { sql } from 'drizzle-orm';
+import { readPhone } from '@freight/domain/phone';
+import { readSymbols } from '@freight/domain/typed';
+import { and, or, sql } from 'drizzle-orm';
 
 const ACCENTED = Array.from({ length: 0x180 - 0xc0 }, (_, at) => String.fromCharCode(0xc0 + at));
 const ANY_GAP = `[\\s.,;:()'’"-]*`;
+const LETTER_MEETS_DIGIT = /(?<=[a-z])(?=\d)|(?<=\d)(?=[a-z])/;
+// Otherwise the 45 of "OC-45" would be found in the middle of many a phone.
+const START_OF_NUMBER = '(^|\\D)0*';
 
 function patternFor(character) {
-  if (character === ' ') return ANY_GAP;
   if (/[!-/:-@[-`{-~]/.test(character)) return `\\${character}`;
   const spellings = ACCENTED.filter((accented) => foldText(accented) === character);
   return spellings.length > 0 ? `[${character}${spellings.join('')}]` : character;
 }
 
+function wordPattern(word) {
+  const parts = word.split(LETTER_MEETS_DIGIT).map((part) => [...part].map(patternFor).join(''));
+  return (/^\d/.test(word) ? START_OF_NUMBER : '') + parts.join(ANY_GAP);
+}
+
 /**
- * True where the column contains the typed text, whatever its accents, case or
- * punctuation. It is a pattern because the `unaccent` extension is not on every database.
- * Where `pg_trgm` is, the pattern uses the indexes of migration 0001.
+ * True where the column contains every typed word, in any order, whatever its accents, case or
+ * punctuation. They are patterns because the `unaccent` extension is not on every database.
+ * Where `pg_trgm` is, they use its indexes.
  */
 export function mentions(text, column) {
-  const pattern = [...foldText(text)].map(patternFor).join('');
-  return sql`${column} ~* ${pattern}`;
+  const words = new Set(foldText(readSymbols(text)).split(' '));
+  return and(...[...words].map((word) => sql`${column} ~* ${wordPattern(word)}`));
+}
+
+/** Values as one text, written as their index has it. No word matches across the separator. */
+export const textOf = (values) =>
+  sql`(${sql.join(
+    values.map((value) => sql`coalesce(${value}, '')`),
+    sql` || chr(1) || `,
+  )})`;
+
+/** `mentions`, for a load: it holds a town under one of its names, and a phone in one spelling. */
+export function mentionsLoad(search, column, region) {
+  const phone = readPhone(search, region);
+  const texts = [search, ...townsNamed(search).map(({ name }) => name), ...(phone ? [phone] : [])];
+  return or(...[...new Set(texts.map(foldText))].map((text) => mentions(text, column)));
 }

@@ -1,4 +1,3 @@
-import { townsNamed } from '@freight/domain/atlas/search';
 import { offerRefusal } from '@freight/domain/eligibility';
 import { foldText } from '@freight/domain/foldText';
 import { isActive } from '@freight/domain/tripFlow';
@@ -10,10 +9,15 @@ import { needsNewTimes, offers } from '../db/schema/offers.js';
 import { trips } from '../db/schema/trips.js';
 import { Refusal } from '../platform/errors.js';
 import { presentOfferToAgent } from '../subjects/offers/present.js';
-import { mentions } from './mentions.js';
+import { mentionsLoad, textOf } from './mentions.js';
 
-// As in the index `offers_by_text`. No search matches across the separator.
-export const searchedText = sql`(${offers.originKey} || chr(1) || ${offers.destKey} || chr(1) || ${offers.shipperName})`;
+// As in the index `offers_by_text`.
+export const searchedText = textOf([
+  ...[offers.originKey, offers.destKey, offers.shipperName],
+  ...[offers.customerReference, offers.manifestNumber, sql`${offers.number}::text`],
+  offers.shipperPhone,
+  ...[offers.pickupSite, offers.deliverySite].map((site) => sql`${site} ->> 'contactPhone'`),
+]);
 
 const unsettledServiceId = sql`(select unsettled.id from trips unsettled
   where unsettled.offer_id = ${offers.id} and unsettled.unsettled_since is not null limit 1)`;
@@ -50,21 +54,22 @@ export function hasNumber(search) {
   return number && number < 2 ** 31 ? eq(offers.number, number) : undefined;
 }
 
-// A town is stored under one of its names.
-function matches(search) {
-  const texts = new Set([search, ...townsNamed(search).map((town) => town.name)].map(foldText));
-  return or(hasNumber(search), ...[...texts].map((text) => mentions(text, searchedText)));
-}
+export const isOfferMeant = (search, region) =>
+  or(hasNumber(search), mentionsLoad(search, searchedText, region));
 
 /** Newest first. */
-export async function listOffers({ db, now }, { status, search, limit, cursor }) {
+export async function listOffers({ db, now, region }, { status, search, limit, cursor }) {
   const at = now();
   const { where, orderBy } = keyset(offers.createdAt, offers.id, readCursor(cursor), {
     descending: true,
   });
   const rows = await selectOffers(db)
     .where(
-      and(status ? hasStatus(status, at) : undefined, search ? matches(search) : undefined, where),
+      and(
+        status ? hasStatus(status, at) : undefined,
+        search ? isOfferMeant(search, region) : undefined,
+        where,
+      ),
     )
     .orderBy(...orderBy)
     .limit(limit + 1);

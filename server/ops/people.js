@@ -13,7 +13,7 @@ import { mentions } from './mentions.js';
 export const PERSON_COLUMNS = declaredIn(Person, users);
 
 // Ten digits can be a phone or a national ID, so they are tried as both.
-function matches(search, region) {
+export function isPersonMeant(search, region) {
   const phone = readPhone(search, region);
   const nationalId = readNationalId(search);
   if (!phone && !nationalId) return mentions(search, users.fullName);
@@ -31,7 +31,7 @@ export async function findPeople({ db, region }, { search, limit, cursor }) {
   const rows = await db
     .select(PERSON_COLUMNS)
     .from(users)
-    .where(and(isNotNull(users.fullName), matches(search, region), where))
+    .where(and(isNotNull(users.fullName), isPersonMeant(search, region), where))
     .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, { limit, sortedBy: 'createdAt', present: (row) => row });

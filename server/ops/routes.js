@@ -1,12 +1,11 @@
 import { AgentBenefit } from '@freight/domain/contract/benefits';
 import { Submission } from '@freight/domain/contract/fleet';
 import { OfferRow } from '@freight/domain/contract/offers';
-import { ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
+import { Findings, ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
 import { pageOf } from '@freight/domain/contract/shapes';
 import { Person, PersonRecord } from '@freight/domain/contract/users';
 import {
   choice,
-  id,
   idParams,
   latitude,
   line,
@@ -15,12 +14,14 @@ import {
   pageFields,
   record,
 } from '@freight/domain/schemas/fields';
+import { serviceFiltersSchema } from '@freight/domain/schemas/serviceFilters';
 import { OFFER_STATUSES } from '@freight/domain/vocabulary';
 import { listAllBenefits } from './benefits.js';
 import { listOffers, readOffer } from './offers.js';
 import { findPeople, readPerson } from './people.js';
 import { listReviews } from './reviews.js';
-import { SERVICE_SECTIONS, listServiceRows, readServiceRow } from './services.js';
+import { searchEverything } from './search.js';
+import { listServiceRows, readServiceRow } from './services.js';
 import { summarise } from './summary.js';
 import { groupTrucks } from './truckMap.js';
 
@@ -45,8 +46,16 @@ export async function opsRoutes(app, { context }) {
   );
 
   list(
+    '/ops/search',
+    'The first services, offers, people and plates that hold every word of a text',
+    { search: line },
+    searchEverything,
+    Findings,
+  );
+
+  list(
     '/ops/offers',
-    'Offers in any status, newest first; `search` is a number, a town or a shipper',
+    'Offers in any status, newest first; `search` is a number, a reference, a town, a shipper or a phone',
     { ...searchable, status: optional(choice([...OFFER_STATUSES, 'expired', 'needs_times'])) },
     listOffers,
     pageOf(OfferRow),
@@ -70,12 +79,16 @@ export async function opsRoutes(app, { context }) {
   );
   one('/ops/users/:id', 'One person, with a count of their services', readPerson, PersonRecord);
 
-  list(
+  app.get(
     '/ops/services',
-    'Services in brief, silent trucks first; `search` is a load’s number, a plate or a driver',
-    { ...searchable, section: choice(SERVICE_SECTIONS).default('active'), userId: optional(id) },
-    listServiceRows,
-    pageOf(ServiceRow),
+    {
+      schema: {
+        summary: 'Services in brief, filtered. Of the active ones, silent trucks come first',
+        querystring: serviceFiltersSchema(pageFields),
+        reply: pageOf(ServiceRow),
+      },
+    },
+    ({ query }) => listServiceRows(context, query),
   );
   one(
     '/ops/services/:id',

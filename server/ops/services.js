@@ -1,3 +1,4 @@
+import { sectionOf } from '@freight/domain/schemas/serviceFilters';
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -6,11 +7,9 @@ import { positions } from '../db/schema/pings.js';
 import { tripEvents, tripPhotos, trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
-import { involves, isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
-import { offers } from '../db/schema/offers.js';
+import { isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
 import { presentArrival } from '../subjects/arrival/present.js';
-import { mentions } from './mentions.js';
-import { hasNumber } from './offers.js';
+import { fitsFilters } from './serviceFilters.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 
 const drivers = alias(users, 'drivers');
@@ -49,9 +48,8 @@ const SECTIONS = {
     where: and(isNotNull(trips.endedAt), eq(trips.status, 'cancelled')),
     key: trips.endedAt,
   }),
+  all: () => ({ key: trips.acceptedAt }),
 };
-
-export const SERVICE_SECTIONS = Object.keys(SECTIONS);
 
 const person = ({ id, fullName, phone }) => ({ id, fullName, phone });
 
@@ -102,20 +100,14 @@ function present({ terms, statusChangedAt, vehicle, marker, driverName, ...row }
   };
 }
 
-function matches(db, search) {
-  const named = db.select({ id: users.id }).from(users).where(mentions(search, users.fullName));
-  const isNumbered = hasNumber(search);
-  return or(
-    isNumbered && eq(trips.offerId, db.select({ id: offers.id }).from(offers).where(isNumbered)),
-    mentions(search, plate),
-    mentions(search, trips.driverName),
-    inArray(trips.driverId, named),
-  );
-}
+/** The condition, on `trips` left-joined to `positions`, for being in a filtered list. */
+export const isListed = (context, filters, now) =>
+  and(SECTIONS[sectionOf(filters)](now).where, fitsFilters(context, filters));
 
-export async function listServiceRows({ db, now }, { section, search, userId, limit, cursor }) {
+export async function listServiceRows(context, { limit, cursor, ...filters }) {
+  const { db, now } = context;
   const at = now();
-  const { where: inSection, key, cursorValue } = SECTIONS[section](at);
+  const { key, cursorValue } = SECTIONS[sectionOf(filters)](at);
   const { where, orderBy } = keyset(key, trips.id, readCursor(cursor, cursorValue), {
     descending: true,
   });
@@ -124,14 +116,7 @@ export async function listServiceRows({ db, now }, { section, search, userId, li
     .select({ id: trips.id, key })
     .from(trips)
     .leftJoin(positions, eq(positions.serviceId, trips.id))
-    .where(
-      and(
-        inSection,
-        userId ? involves(userId) : undefined,
-        search ? matches(db, search) : undefined,
-        where,
-      ),
-    )
+    .where(and(isListed(context, filters, at), where))
     .orderBy(...orderBy)
     .limit(limit + 1);
   const rows = await selectRows(db, at).where(
