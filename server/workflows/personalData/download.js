@@ -6,7 +6,7 @@ import { media } from '../../db/schema/media.js';
 import { keyOf } from '../../subjects/media/photoStores.js';
 import { holdingsTo } from './holdings.js';
 
-const ROWS_AT_ONCE = 1000;
+const ROWS_AT_ONCE = 500;
 
 function primaryKeyOf(table) {
   const [composite] = getTableConfig(table).primaryKeys;
