@@ -27,6 +27,7 @@ import { EditOfferPage } from './pages/offers/EditOfferPage';
 import { NewOfferPage } from './pages/offers/NewOfferPage';
 import { OffersPage } from './pages/offers/OffersPage';
 import { PeoplePage } from './pages/people/PeoplePage';
+import { PersonPage } from './pages/people/PersonPage';
 import { ReviewPage } from './pages/review/ReviewPage';
 import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
@@ -109,8 +110,9 @@ export function Layout() {
           <Route path="/inbox/:id?">{({ id }) => <InboxPage threadId={id} />}</Route>
           <Route path="/people" component={PeoplePage} />
           <Route path="/alerts" component={AlertsPage} />
+          <Route path="/people/:id">{({ id }) => <PersonPage id={id} />}</Route>
           <Route path="/benefits" component={BenefitsPage} />
-          <Route path="/diagnostics/:id?">{({ id }) => <DiagnosticsPage userId={id} />}</Route>
+          <Route path="/diagnostics" component={DiagnosticsPage} />
           <Route>
             <Empty icon={SearchX} title={t('noPage')}>
               {t('noPageHelp')}

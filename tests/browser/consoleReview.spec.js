@@ -97,6 +97,7 @@ test('a phone that was claimed falsely is released for its real holder', async (
   const impostor = await make.person('impostor', { phone: '+573001234567' });
   await openConsole(page, 'people');
   await search(page, '300 123 4567');
+  await page.getByRole('link', { name: impostor.user.fullName }).click();
   await button(page, 'Release phone').click();
   await expectAccessible(page);
   await button(dialog(page), 'Release').click();

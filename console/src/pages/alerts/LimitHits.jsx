@@ -14,7 +14,7 @@ export function Person({ person: { id, fullName, phone } }) {
   const t = useTexts(texts);
   return (
     <TwoLines detail={phone && <PhoneLink phone={phone} />}>
-      <Link href={`/inbox/${id}`}>{fullName ?? t('noProfile')}</Link>
+      <Link href={`/people/${id}`}>{fullName ?? t('noProfile')}</Link>
     </TwoLines>
   );
 }

@@ -1,3 +1,4 @@
+import { ConfirmButton } from '../../components/Confirm';
 import { Paged } from '../../components/Paged';
 import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
@@ -10,7 +11,7 @@ const PAGE_ROWS = 5;
 /** A person's sign-ins, each with its phone and its version of the app. */
 export function Devices({ userId }) {
   const t = useTexts(texts);
-  const { format } = useConsole();
+  const { session, format } = useConsole();
   const list = usePagedList(`/ops/users/${userId}/devices`, {}, { pageRows: PAGE_ROWS });
   const columns = [
     {
@@ -26,6 +27,25 @@ export function Devices({ userId }) {
           {format.dateTime(lastUsedAt)}
         </TwoLines>
       ),
+    },
+    {
+      title: t('actions'),
+      alignsRight: true,
+      cell: ({ id, revokedAt }) =>
+        !revokedAt && (
+          <ConfirmButton
+            label={t('signOut')}
+            title={t('signOutQuestion')}
+            confirmLabel={t('signOutConfirm')}
+            action={() =>
+              session
+                .send('POST', `/ops/users/${userId}/devices/${id}/sign-out`)
+                .then(() => list.mutate())
+            }
+          >
+            {t('signOutHelp')}
+          </ConfirmButton>
+        ),
     },
   ];
   return (

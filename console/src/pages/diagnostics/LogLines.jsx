@@ -38,7 +38,7 @@ export function LogLines({ userId }) {
     !userId && {
       title: t('person'),
       cell: (line) => (
-        <Link href={`/diagnostics/${line.userId}`}>{line.fullName ?? t('noProfile')}</Link>
+        <Link href={`/people/${line.userId}?tab=phones`}>{line.fullName ?? t('noProfile')}</Link>
       ),
     },
     {

@@ -1,7 +1,5 @@
 export const texts = {
   title: { en: 'App errors', es: 'Errores de la app' },
-  titleOf: { en: 'App errors: %{name}', es: 'Errores de la app: %{name}' },
-  everyone: { en: 'All phones', es: 'Todos los teléfonos' },
   show: { en: 'Show', es: 'Mostrar' },
   sections: {
     faults: { en: 'Errors', es: 'Errores' },
@@ -50,5 +48,13 @@ export const texts = {
   unknown: { en: 'Not reported', es: 'Sin reportar' },
   signedIn: { en: 'Signed in', es: 'Inicio de sesión' },
   lastUsed: { en: 'Last used', es: 'Último uso' },
+  actions: { en: 'Actions', es: 'Acciones' },
+  signOut: { en: 'Sign out phone', es: 'Cerrar su sesión' },
+  signOutQuestion: { en: 'Sign out this phone?', es: '¿Cerrar la sesión de este teléfono?' },
+  signOutConfirm: { en: 'Sign out and erase', es: 'Cerrar sesión y borrar' },
+  signOutHelp: {
+    en: 'When it next has signal, the app erases all that it holds, including unsent steps, photos and positions. That cannot be undone. If it was stolen, they should also remove their Google account from it, or it can sign in again.',
+    es: 'Cuando vuelva a tener señal, la app borrará todo lo que guarda, incluso los pasos, fotos y posiciones sin enviar. No se puede deshacer. Si fue robado, la persona también debe desvincular su cuenta de Google de ese teléfono, o podrán volver a entrar.',
+  },
   signedOut: { en: 'Signed out: %{time}', es: 'Cierre de sesión: %{time}' },
 };

@@ -52,7 +52,7 @@ function Thread({ thread, onChange }) {
             <h2>{thread.userName ?? t('newUser')}</h2>
             <div className="row">
               {thread.userPhone && <PhoneLink phone={thread.userPhone} />}
-              <Link href={`/diagnostics/${thread.id}`}>{t('diagnostics')}</Link>
+              <Link href={`/people/${thread.id}`}>{t('person')}</Link>
             </div>
           </div>
           {thread.unansweredSince && (

@@ -16,7 +16,7 @@ export const texts = {
   unread: { en: '%{count} unread', es: '%{count} sin leer' },
   waiting: { en: 'Waiting %{duration}', es: '%{duration} en espera' },
   conversation: { en: 'Conversation', es: 'Conversación' },
-  diagnostics: { en: 'Phone and errors', es: 'Teléfono y errores' },
+  person: { en: 'Profile and phones', es: 'Perfil y teléfonos' },
   resolve: { en: 'No reply needed', es: 'No requiere respuesta' },
   messages: { en: 'Messages', es: 'Mensajes' },
   noMessages: { en: 'No messages yet', es: 'Aún no hay mensajes' },

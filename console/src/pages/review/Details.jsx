@@ -1,3 +1,4 @@
+import { missingCategory } from '@freight/domain/licence';
 import { Link } from 'wouter';
 import { Chip } from '../../components/Chip';
 import { Facts, PhoneLink } from '../../components/Page';
@@ -5,7 +6,7 @@ import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
 import { texts } from './texts';
 
-function Expiry({ date }) {
+export function Expiry({ date }) {
   const t = useTexts(texts);
   const { format, today } = useConsole();
   return (
@@ -21,9 +22,7 @@ function Person({ person }) {
   const { nationalId } = person;
   return (
     <>
-      <Link href={`/inbox/${person.id}`} title={t('write')}>
-        {person.fullName}
-      </Link>
+      <Link href={`/people/${person.id}`}>{person.fullName}</Link>
       <div className="muted small">
         {nationalId ? t('nationalId', { number: format.nationalId(nationalId) }) : t('idReleased')}
       </div>
@@ -34,8 +33,9 @@ function Person({ person }) {
 
 export function Details({ item }) {
   const t = useTexts(texts);
-  const { format } = useConsole();
+  const { format, region } = useConsole();
   const { driver } = item;
+  const needed = missingCategory(driver?.licenceCategory, item, region);
   const isVehicle = item.kind === 'vehicle';
   const missingDriver = isVehicle && <Chip tone="warning">{t('noDriver')}</Chip>;
   return (
@@ -51,9 +51,20 @@ export function Details({ item }) {
       <Facts
         facts={{
           [format.label('role', 'owner')]: <Person person={item.owner} />,
-          [format.label('role', 'driver')]: driver ? <Person person={driver} /> : missingDriver,
-          [t('licence')]:
-            driver?.licenceNumber && `${driver.licenceNumber} · ${driver.licenceCategory}`,
+          [format.label('role', 'driver')]: driver ? (
+            <>
+              <Person person={driver} />
+              {item.isDriverInvited && <Chip tone="neutral">{t('invited')}</Chip>}
+            </>
+          ) : (
+            missingDriver
+          ),
+          [t('licence')]: driver?.licenceNumber && (
+            <>
+              {driver.licenceNumber} · {driver.licenceCategory}{' '}
+              {needed && <Chip tone="warning">{t('needsCategory', { needed })}</Chip>}
+            </>
+          ),
           [t('licenceUntil')]: driver?.licenceExpiry && <Expiry date={driver.licenceExpiry} />,
         }}
       />

@@ -1,5 +1,6 @@
 import { reviewSchema } from '@freight/domain/schemas/review';
 import { useEffect, useState } from 'react';
+import { Link } from 'wouter';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Form, TextField } from '../../components/Form';
@@ -33,7 +34,25 @@ function useHasLasted(ms) {
   return hasLasted;
 }
 
-function RejectDialog({ item, send, onRejected, onClose }) {
+export function Documents({ item, onShown }) {
+  const t = useTexts(texts);
+  return (
+    <div className="photos large">
+      {documentsOf(item).map(([name, mediaId]) => (
+        <Photo
+          key={name}
+          mediaId={mediaId}
+          title={t(`documents.${name}`)}
+          onShown={() => onShown?.(name)}
+        >
+          {t(`documents.${name}`)}
+        </Photo>
+      ))}
+    </div>
+  );
+}
+
+export function RejectDialog({ item, send, onRejected, onClose, children }) {
   const t = useTexts(texts);
   const serverForm = useServerForm({
     schema: reviewSchema,
@@ -45,6 +64,7 @@ function RejectDialog({ item, send, onRejected, onClose }) {
   return (
     <Dialog title={t('rejectTitle', { plate: item.plate })} onClose={onClose}>
       <Form serverForm={serverForm} submitLabel={t('reject')} submitKind="danger" onLeave={onClose}>
+        {children}
         <TextField name="rejectReason" label={t('reason')} hint={t('reasonHint')} rows={3} />
       </Form>
     </Dialog>
@@ -101,20 +121,15 @@ export function Submission({ item, latest, onShowLatest, onRefused, onReviewed }
       )}
       {approval.problem && !isStale && <Notice tone="error">{approval.problem}</Notice>}
       {item.plateHolder && (
-        <Notice tone="warning">{t('plateHeld', { name: item.plateHolder })}</Notice>
+        <Notice tone="warning">
+          {t('plateHeld', { name: item.plateHolder })}{' '}
+          <Link href={`/people/${item.plateHolderId}?tab=${item.kind}`}>{t('seeHolder')}</Link>
+        </Notice>
       )}
-      <div className="photos large">
-        {documents.map(([name, mediaId]) => (
-          <Photo
-            key={name}
-            mediaId={mediaId}
-            title={t(`documents.${name}`)}
-            onShown={() => setShown((others) => ({ ...others, [name]: true }))}
-          >
-            {t(`documents.${name}`)}
-          </Photo>
-        ))}
-      </div>
+      <Documents
+        item={item}
+        onShown={(name) => setShown((others) => ({ ...others, [name]: true }))}
+      />
       <Details item={item} />
       {isRejecting && (
         <RejectDialog

@@ -12,11 +12,11 @@ import { texts } from './texts';
 // The page's title and the People card show these.
 const PLACED = ['originCity', 'destCity', 'shipperName', 'shipperPhone'];
 
-function Contact({ name, phone, chatHref }) {
+function Contact({ name, phone, href, chatHref }) {
   const t = useTexts(texts);
   return (
     <>
-      {name ?? t('people.deleted')}
+      {name && href ? <Link href={href}>{name}</Link> : (name ?? t('people.deleted'))}
       <div className="row">
         {phone && <PhoneLink phone={phone} />}
         {name && chatHref && (
@@ -33,7 +33,12 @@ export function People({ service: { id, offer }, row: { driver, owner } }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const contact = (user) => (
-    <Contact name={user.fullName} phone={user.phone} chatHref={`/inbox/${user.id}?service=${id}`} />
+    <Contact
+      name={user.fullName}
+      phone={user.phone}
+      href={`/people/${user.id}`}
+      chatHref={`/inbox/${user.id}?service=${id}`}
+    />
   );
   return (
     <Card title={t('people.title')}>
