@@ -9,6 +9,7 @@ import { fleetRoutes } from './subjects/fleet/routes.js';
 import { limitRoutes } from './subjects/limits/routes.js';
 import { manifestRoutes } from './subjects/manifests/routes.js';
 import { mediaRoutes } from './subjects/media/routes.js';
+import { moneyRoutes } from './subjects/money/routes.js';
 import { newsRoutes } from './subjects/news/routes.js';
 import { offerRoutes } from './subjects/offers/routes.js';
 import { trackingRoutes } from './subjects/tracking/routes.js';
@@ -32,6 +33,7 @@ export const ROUTES = [
   tripRoutes,
   trackingRoutes,
   waitingRoutes,
+  moneyRoutes,
   arrivalRoutes,
   manifestRoutes,
   benefitRoutes,

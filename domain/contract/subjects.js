@@ -7,6 +7,7 @@ import * as diagnostics from './diagnostics.js';
 import * as fleet from './fleet.js';
 import * as limits from './limits.js';
 import * as media from './media.js';
+import * as money from './money.js';
 import * as offers from './offers.js';
 import * as ops from './ops.js';
 import * as status from './status.js';
@@ -26,6 +27,7 @@ const SUBJECTS = [
   fleet,
   limits,
   media,
+  money,
   offers,
   ops,
   status,

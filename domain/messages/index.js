@@ -2,6 +2,7 @@ import { translator } from '../text/translate.js';
 import { accountMessages } from './accounts.js';
 import { chatMessages } from './chat.js';
 import { fieldMessages } from './fields.js';
+import { moneyMessages } from './money.js';
 import { requestMessages } from './requests.js';
 import { roadMessages } from './roads.js';
 import { trackingMessages } from './tracking.js';
@@ -17,6 +18,7 @@ export const MESSAGES = {
   ...roadMessages,
   ...trackingMessages,
   ...chatMessages,
+  ...moneyMessages,
   ...unplacedMessages,
 };
 

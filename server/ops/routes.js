@@ -1,5 +1,6 @@
 import { AgentBenefit } from '@freight/domain/contract/benefits';
 import { Submission } from '@freight/domain/contract/fleet';
+import { DueList } from '@freight/domain/contract/money';
 import { OfferRow } from '@freight/domain/contract/offers';
 import { Findings, ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
 import { pageOf } from '@freight/domain/contract/shapes';
@@ -15,8 +16,10 @@ import {
   record,
 } from '@freight/domain/schemas/fields';
 import { serviceFiltersSchema } from '@freight/domain/schemas/serviceFilters';
+import { dueListSchema } from '@freight/domain/schemas/money';
 import { OFFER_STATUSES } from '@freight/domain/vocabulary';
 import { listAllBenefits } from './benefits.js';
+import { listDues } from './dues.js';
 import { listOffers, readOffer } from './offers.js';
 import { findPeople, readPerson } from './people.js';
 import { listReviews } from './reviews.js';
@@ -61,6 +64,14 @@ export async function opsRoutes(app, { context }) {
     pageOf(OfferRow),
   );
   one('/ops/offers/:id', 'One offer, with its shipper and its service', readOffer, OfferRow);
+
+  list(
+    '/ops/accounts',
+    'Balances or advances to pay, oldest first; `search` is a number, a plate or an owner',
+    dueListSchema.shape,
+    listDues,
+    DueList,
+  );
 
   list(
     '/ops/reviews',

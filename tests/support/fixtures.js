@@ -216,6 +216,15 @@ export function fixturesFor({ url, context }) {
   const settle = (service, outcome, overrides) =>
     decide('settle', service, { outcome, ...overrides });
 
+  /** An agent's entry in a service's account. Gives the reply, whatever its status. */
+  const entry = async ({ id }, kind, amount, overrides) =>
+    (await agent()).post(`/ops/services/${id}/account`, {
+      id: randomUUID(),
+      kind,
+      amount,
+      ...overrides,
+    });
+
   const benefitInput = (overrides) => ({
     partnerName: 'Estaciones La Ruta',
     category: 'fuel',
@@ -270,6 +279,7 @@ export function fixturesFor({ url, context }) {
     cancelAsAgent,
     deliverAsAgent,
     settle,
+    entry,
     benefitInput,
     benefit,
     logLine,

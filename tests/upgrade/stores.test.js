@@ -58,6 +58,21 @@ test('the server still has every record that the release stored', async () => {
   }
 });
 
+test('a stored service has an account if it was under way, or once an agent opens it', async () => {
+  const { delivered, inTransit } = RELEASED.services;
+  const payOf = async (id) => (await agent.ok.get(`/services/${id}`)).offer.payAmount;
+  const accountOf = (id) => agent.ok.get(`/services/${id}/account`);
+
+  assert.equal((await accountOf(inTransit)).balance, await payOf(inTransit));
+  const { isOpen, balance, entries } = await accountOf(delivered);
+  assert.deepEqual([isOpen, balance, entries], [false, '0', []]);
+  assert.deepEqual((await agent.ok.get('/ops/accounts')).items, []);
+
+  const opened = await agent.ok.post(`/ops/services/${delivered}/account/open`);
+  assert.deepEqual([opened.balance, opened.dueOn], [await payOf(delivered), null]);
+  assert.deepEqual(await agent.ok.post(`/ops/services/${delivered}/account/open`), opened);
+});
+
 test('stored offers and services get a number, and no term that nobody agreed to', async () => {
   const numbers = new Map();
   for (const id of Object.values(RELEASED.services)) {

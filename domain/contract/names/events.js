@@ -1,4 +1,5 @@
 export const EVENTS = {
+  accountChanged: 'account:changed',
   messageNew: 'message:new',
   messageSend: 'message:send',
   notificationNew: 'notification:new',

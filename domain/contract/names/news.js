@@ -1,5 +1,6 @@
 /** The kinds of notification. They are stored, so a value never changes. */
 export const NEWS = {
+  accountEntry: 'account_entry',
   driverChanged: 'driver_changed',
   manifestAttached: 'manifest_attached',
   newOffers: 'new_offers',

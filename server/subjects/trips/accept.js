@@ -8,6 +8,7 @@ import { lockRows, revise, transact } from '../../platform/database/transact.js'
 import { Refusal } from '../../platform/errors.js';
 import { TRAILERS, VEHICLES } from '../fleet/kinds.js';
 import { loadRecord } from '../fleet/read.js';
+import { openLedger } from '../ledger/followTrip.js';
 import { termsOf } from '../offers/present.js';
 import { announceOffer } from '../offers/hints.js';
 import { lockOffer } from '../offers/records.js';
@@ -83,6 +84,7 @@ export async function takeOffer(tx, afterCommit, context, user, offer, request) 
   // Read again: the truck's last trip may have ended while this waited for its locks.
   const at = new Date(context.now());
   const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, at });
+  await openLedger({ tx, context, afterCommit, trip });
   const taken = await revise(tx, offers, offer, { status: 'taken' });
   afterCommit(() => announceOffer(context, offer, taken));
   const service = await announceService(tx, context, afterCommit, serviceId);

@@ -1,6 +1,7 @@
 import { offers } from '../../db/schema/offers.js';
 import { trips } from '../../db/schema/trips.js';
 import { differences, isEmpty, revise, transact } from '../../platform/database/transact.js';
+import { followTrip } from '../ledger/followTrip.js';
 import { announceOffer } from '../offers/hints.js';
 import { termsOf } from '../offers/present.js';
 import { lockOffer, termColumns } from '../offers/records.js';
@@ -14,7 +15,9 @@ export function holdTrip({ tx, context, afterCommit, user, trip, offer }) {
     ...{ tx, context, afterCommit, user, trip, offer },
 
     async reviseTrip(values) {
-      held.trip = await revise(tx, trips, held.trip, values);
+      const before = held.trip;
+      held.trip = await revise(tx, trips, before, values);
+      await followTrip(held, before);
     },
 
     async reviseOffer(values, terms = {}) {
