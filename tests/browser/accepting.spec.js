@@ -77,7 +77,7 @@ test('acceptance check 6: the second of two users sees "Offer already taken"', a
   expect(await servicesOf(beto)).toEqual([]);
 });
 
-test('every vehicle says why it cannot go, and a tractor goes with the chosen trailer', async ({
+test('every vehicle says why it cannot go, and a tractor takes the chosen trailer, with a warning of its type', async ({
   page,
   server,
 }) => {
@@ -90,11 +90,12 @@ test('every vehicle says why it cannot go, and a tractor goes with the chosen tr
   await make.approvedVehicle(ana, { ...tractor, insuranceExpiry: make.dateIn(1) });
   await make.vehicle(ana, tractor);
   await make.approvedTrailer(ana, { plate: 'R11111' });
-  const trailer = await make.approvedTrailer(ana, { plate: 'R22222' });
+  const trailer = await make.approvedTrailer(ana, { plate: 'R22222', trailerType: 'Tanque' });
   await make.approvedTrailer(ana, { capacityKg: 20_000 });
   const [pickupFrom, pickupTo, deliveryBy] = [3, 4, 5].map((days) => `${make.dateIn(days)}T08:00`);
   const offer = await make.offer({
     requiredBodyType: 'tractor',
+    requiredTrailerType: 'plataforma',
     weightKg: 30_000,
     pickupFrom,
     pickupTo,
@@ -116,7 +117,10 @@ test('every vehicle says why it cannot go, and a tractor goes with the chosen tr
   await page.getByRole('radio', { name: 'BBB222' }).click();
   await page.getByRole('radio', { name: 'R22222' }).click();
   await expect(text(page, 'Vehicle: BBB222 + R22222')).toBeVisible();
-  await acceptShownOffer(page);
+  await button(page, 'Accept').click();
+  await expect(dialog(page)).toContainText(/Load #10001.*plataforma.*R22222.*Tanque/s);
+  await button(dialog(page), 'Accept anyway').click();
+  await expectStatus(page, 'Assigned');
   expect(await servicesOf(ana)).toMatchObject([{ vehicleId: chosen.id, trailerId: trailer.id }]);
 });
 

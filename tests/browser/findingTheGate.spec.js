@@ -1,16 +1,21 @@
+import { testCard } from '../support/pictures.js';
 import { SITES } from '../support/sites.js';
+import { signIn, text } from './support/app.js';
 import {
   button,
   expect,
   expectAccessible,
+  expectPicture,
   field,
   fillIn,
   link,
   openConsole,
+  region,
   tableRows,
   test,
   typedOffer,
 } from './support/console.js';
+import { IN_BOGOTA, openService } from './support/trips.js';
 
 test('a shipper’s earlier site fills a new offer, and is questioned when its town changes', async ({
   page,
@@ -47,4 +52,39 @@ test('a shipper’s earlier site fills a new offer, and is questioned when its t
     advanceAmount: '500000',
     paymentDays: 5,
   });
+});
+
+test('a driver has the gate, the arrival and an attached manifest without signal', async ({
+  page,
+  newPage,
+  make,
+}) => {
+  const service = await make.service(await make.driverWithTruck('ana'), 'in_transit', SITES);
+  await openConsole(page, `trips/${service.id}`);
+  await expect(region(page, 'Arrival')).toContainText(/On time.*Estimated at departure/);
+  await field(page, 'Pages of the manifest').setInputFiles(
+    ['1.jpg', '2.jpg'].map((name) => ({ name, mimeType: 'image/jpeg', buffer: testCard() })),
+  );
+  await expect(region(page, 'Manifest')).toContainText('Page 2');
+
+  const phone = await newPage({ ...IN_BOGOTA, viewport: { width: 390, height: 844 } });
+  await signIn(phone, 'ana');
+  await openService(phone, service);
+  await expect(text(phone, 'Saved on this phone. It opens without signal.')).toBeVisible();
+  await phone.context().setOffline(true);
+  await expect(phone.getByTestId('service-summary')).toContainText(
+    /Next stop: delivery.*Carrera 52 # 10-70.*Estimated arrivalOn time/,
+  );
+  await phone.evaluate(() => {
+    window.opened = [];
+    window.open = (address) => window.opened.push(address);
+  });
+  await button(phone, 'Navigate to Medellín').click();
+  await button(phone, 'Call Nubia Cárdenas').click();
+  expect(await phone.evaluate(() => window.opened)).toEqual([
+    expect.stringContaining('destination=6.2154,-75.5851'),
+    'tel:+573205550177',
+  ]);
+  await phone.getByRole('button', { name: /Manifest, page 2 of 2/ }).click();
+  await expectPicture(phone.getByRole('dialog').locator('img'));
 });

@@ -13,6 +13,7 @@ const shownOn = (phone) =>
   phone.hardware.notifications.map(({ title, body }) => `${title} | ${body}`);
 const untilCount = (phone, count) => waitFor(() => shownOn(phone).length >= count);
 const poll = (phone) => phone.commands.refresh('notifications');
+const named = ({ number }) => `Bogotá to Medellín · Load #${number}`;
 const lastTarget = (phone) => phone.hardware.notifications.at(-1).data.target;
 
 test('review results, changes to a service and replies each show once', async (t) => {
@@ -24,12 +25,14 @@ test('review results, changes to a service and replies each show once', async (t
   phone.commands.notifier.onNotification(({ kind }) => heard.push(kind));
   const rejection = { status: 'rejected', rejectReason: 'Blurred card', version: trailer.version };
   const cancellation = { id: randomUUID(), note: 'No cargo', reopen: false };
+  const manifest = { mediaIds: [await agent.upload()] };
   const ofService = { screen: 'TripDetail', params: { serviceId: service.id } };
 
   const events = [
     [() => make.approve(vehicle), { screen: 'Vehicles' }],
     [() => agent.ok.post(`/ops/trailers/${trailer.id}/review`, rejection), { screen: 'Vehicles' }],
     [() => agent.ok.patch(`/ops/offers/${service.offerId}`, { payAmount: '2600000' }), ofService],
+    [() => agent.ok.post(`/ops/services/${service.id}/manifest`, manifest), ofService],
     [() => agent.ok.post(`/ops/services/${service.id}/cancel`, cancellation), ofService],
     [() => replyTo(agent, ana, 'On our way'), { screen: 'Chat' }],
   ];
@@ -45,11 +48,12 @@ test('review results, changes to a service and replies each show once', async (t
   assert.deepEqual(shownOn(phone), [
     `Vehicle ${vehicle.plate} approved | It can now be used to take offers.`,
     `Trailer ${trailer.plate} rejected | Blurred card`,
-    'Your service has changed | Bogotá → Medellín',
-    'Your service was cancelled | Bogotá → Medellín',
+    `Your service has changed | ${named(service.offer)}`,
+    `Your manifest is ready | ${named(service.offer)}`,
+    `Your service was cancelled | ${named(service.offer)}`,
     'Andrea from support replied | On our way',
   ]);
-  assert.equal(heard.length, 5);
+  assert.equal(heard.length, 6);
 });
 
 test('a hired driver hears of a service taken for them; the owner who took it does not', async (t) => {
@@ -59,7 +63,7 @@ test('a hired driver hears of a service taken for them; the owner who took it do
   await make.tryAccept(owner, offer);
   await untilCount(drivers, 1);
   await poll(owners);
-  assert.deepEqual(shownOn(drivers), ['You have a new service | Bogotá → Medellín']);
+  assert.deepEqual(shownOn(drivers), [`You have a new service | ${named(offer)}`]);
   assert.deepEqual(shownOn(owners), []);
 });
 
@@ -69,16 +73,17 @@ test('a matching offer is announced by its socket event, and opens that offer', 
   await make.offer({ requiredBodyType: 'tanker' });
   const offer = await make.offer({ requiredBodyType: 'van' });
   await untilCount(phone, 1);
-  assert.deepEqual(shownOn(phone), ['New offer for your vehicle | Bogotá → Medellín · $2,500,000']);
+  assert.deepEqual(shownOn(phone), [`New offer for your vehicle | ${named(offer)} · $2,500,000`]);
   assert.deepEqual(lastTarget(phone), { screen: 'OfferDetail', params: { offerId: offer.id } });
 });
 
 test('a burst of offers is one notification', async (t) => {
   const phone = await phoneOf(t, await make.driverWithTruck(), { timing: { offerBurst: 600_000 } });
-  for (let count = 0; count < 12; count += 1) await make.offer();
+  for (let count = 0; count < 11; count += 1) await make.offer();
+  const latest = await make.offer();
   await poll(phone);
   assert.deepEqual(shownOn(phone), [
-    '12 new offers for your vehicles | Bogotá → Medellín · $2,500,000, and more',
+    `12 new offers for your vehicles | ${named(latest)} · $2,500,000, and more`,
   ]);
   assert.deepEqual(lastTarget(phone), { screen: 'Offers' });
 });
@@ -141,14 +146,15 @@ test('Offers holds back a notice only when its search has room for the offers', 
 test('a load that is too heavy is announced, but not as one for the user’s vehicle', async (t) => {
   const phone = await phoneOf(t, await make.driverWithTruck(), { timing: { offerBurst: 600_000 } });
   const heavy = { weightKg: 30_000, payAmount: '7000000' };
+  const offers = [];
   for (const burst of [[heavy], [heavy, heavy], [{}, heavy]]) {
-    for (const terms of burst) await make.offer(terms);
+    for (const terms of burst) offers.push(await make.offer(terms));
     await poll(phone);
   }
   assert.deepEqual(shownOn(phone), [
-    'New offer, above your capacity | Bogotá → Medellín · 30,000 kg · $7,000,000',
-    '2 new offers, above your capacity | Bogotá → Medellín · 30,000 kg · $7,000,000, and more',
-    '2 new offers, 1 within your capacity | Bogotá → Medellín · $2,500,000, and more',
+    `New offer, above your capacity | ${named(offers[0])} · 30,000 kg · $7,000,000`,
+    `2 new offers, above your capacity | ${named(offers[2])} · 30,000 kg · $7,000,000, and more`,
+    `2 new offers, 1 within your capacity | ${named(offers[3])} · $2,500,000, and more`,
   ]);
 });
 

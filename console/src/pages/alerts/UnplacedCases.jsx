@@ -8,7 +8,7 @@ import { Paged } from '../../components/Paged';
 import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
 import { termFacts } from '../offers/termFacts';
 import { Person } from './LimitHits';
 import { ReinstateDialog } from './ReinstateDialog';
@@ -92,10 +92,11 @@ function Copy({ copy, reinstate }) {
 
 function Case({ unplaced, act }) {
   const t = useTexts(texts);
+  const { format } = useConsole();
   const { id, copies, entries, hasService, lastReceivedAt } = unplaced;
   const reinstate = hasService ? null : (body) => act(unplaced, 'reinstate', body);
   return (
-    <Card title={copies[0] ? routeOf(copies[0].offer) : t('otherWork')}>
+    <Card title={copies[0] ? loadName(copies[0].offer, format) : t('otherWork')}>
       {copies.map((copy) => (
         <Copy key={copy.person.id} {...{ copy, reinstate }} />
       ))}

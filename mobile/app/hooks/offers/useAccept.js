@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { confirm, inform, toast } from '../../components/feedback';
 import { t } from '../../content';
 import { currentFormat, formatMoney } from '../../content/format';
-import { loadName, pickupLine, platesOf, routeName, trailerWarning } from '../../content/terms';
+import { loadName, pickupLine, platesOf, trailerWarning } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { messageFor, useAction } from '../useAction';
 import { useCommands } from '../useCore';
@@ -24,7 +24,8 @@ function askToAccept(offer, choice) {
     ...(warning && { icon: CircleAlert, tone: 'warning' }),
     title: t('offers.acceptQuestion'),
     message: [
-      `${routeName(offer)} · ${formatMoney(offer.payAmount, offer.currency)}`,
+      loadName(offer),
+      formatMoney(offer.payAmount, offer.currency),
       pickupLine(offer),
       t('offers.withVehicle', { plates: platesOf(choice) }),
       ...(warning ? ['', warning] : []),

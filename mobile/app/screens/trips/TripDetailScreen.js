@@ -30,6 +30,7 @@ import { TripTracking } from '../tracking/TripTracking';
 import { TroubleNotice } from '../tracking/TroubleNotice';
 import { CancelTrip } from './CancelTrip';
 import { SupportContacts } from './contacts';
+import { Manifest } from './Manifest';
 import { StuckPhotos } from './StuckPhotos';
 import { NeededPhotos, OtherPhotos } from './TripPhotos';
 import { UnseenChanges } from './UnseenChanges';
@@ -122,6 +123,7 @@ function TripDetail({ trip, reload, navigation }) {
       <TripSummary trip={trip}>
         {active && <NextStop trip={trip} isDriver={isDriver} />}
       </TripSummary>
+      <Manifest trip={trip} isDriver={isDriver} />
       {mapLeads && <TripTracking trip={trip} />}
       <NeededPhotos {...photos} />
       {!proofLeads && proof}

@@ -2,8 +2,7 @@ import { NEWS } from '@freight/domain/contract/names/news';
 
 import { formatMoney, formatWeight } from '../../../content/format.js';
 import { t } from '../../../content/index.js';
-
-const routeOf = ({ originCity, destCity }) => `${originCity} → ${destCity}`;
+import { loadName } from '../../../content/terms.js';
 
 const review = ({ id, plate, status, rejectReason }, kind) => ({
   key: `review:${id}`,
@@ -22,7 +21,7 @@ const fleetNews = ({ id, plate }, topic, key) => ({
 const tripNews = (data, kind) => ({
   key: `service:${data.serviceId}`,
   title: t(`notifications.${kind}`),
-  body: routeOf(data),
+  body: loadName(data),
   target: { screen: 'TripDetail', params: { serviceId: data.serviceId } },
 });
 
@@ -31,7 +30,7 @@ function newOffers(data) {
   const { count, fitCount, offerId } = data;
   const fit = { 0: 'noneFits', [count]: 'allFit' }[fitCount] ?? 'someFit';
   const weight = fitCount === 0 && formatWeight(data.weightKg);
-  const facts = [routeOf(data), weight, formatMoney(data.payAmount, data.currency)];
+  const facts = [loadName(data), weight, formatMoney(data.payAmount, data.currency)];
   return {
     key: 'offers',
     title: t(`notifications.newOffers.${fit}`, { count, fitCount }),
@@ -52,13 +51,14 @@ const DESCRIBERS = {
     body: note ?? t('notifications.mayAcceptAgain'),
     target: { screen: 'Account' },
   }),
+  [NEWS.manifestAttached]: tripNews,
   [NEWS.serviceAssigned]: tripNews,
   [NEWS.serviceChanged]: tripNews,
   [NEWS.serviceCancelled]: tripNews,
   [NEWS.workAfterCancellation]: tripNews,
   [NEWS.serviceSettled]: (data, kind) => ({
     ...tripNews(data, kind),
-    body: `${routeOf(data)} · ${t(`labels.outcome.${data.outcome}`)}`,
+    body: `${loadName(data)} · ${t(`labels.outcome.${data.outcome}`)}`,
   }),
   [NEWS.supportReply]: ({ senderName: name, text }) => ({
     key: 'chat',
