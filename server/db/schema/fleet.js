@@ -56,6 +56,7 @@ export const vehicles = pgTable(
     modelYear: integer().notNull(),
     insuranceExpiry: date().notNull(),
     insurancePhotoId: uuid().references(() => media.id),
+    roadworthinessExpiry: date(),
   },
   (table) => [
     ...reviewedIndexes('vehicles', table),
