@@ -20,6 +20,7 @@ import { waitingRoutes } from './subjects/waiting/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
 import { personalDataRoutes } from './workflows/personalData/routes.js';
 import { profileEditingRoutes } from './workflows/profileEditing/routes.js';
+import { stampRoutes } from './workflows/stamps/routes.js';
 import { wayBackRoutes } from './workflows/wayBack/routes.js';
 
 /** The API, as Fastify plugins that each take `{context}`. */
@@ -45,6 +46,7 @@ export const ROUTES = [
   opsRoutes,
   offerEditingRoutes,
   profileEditingRoutes,
+  stampRoutes,
   wayBackRoutes,
   personalDataRoutes,
 ];

@@ -10,6 +10,7 @@ import * as media from './media.js';
 import * as money from './money.js';
 import * as offers from './offers.js';
 import * as ops from './ops.js';
+import * as stamps from './stamps.js';
 import * as status from './status.js';
 import * as tracking from './tracking.js';
 import * as trips from './trips.js';
@@ -30,6 +31,7 @@ const SUBJECTS = [
   money,
   offers,
   ops,
+  stamps,
   status,
   tracking,
   trips,

@@ -1,37 +1,22 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import net from 'node:net';
 import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
 import { startDrivingPhone } from './drivingPhone.js';
+import { startMeter } from './meter.js';
 import { MINUTE, northbound } from './tracks.js';
 import { waitFor } from './waitFor.js';
 
 const SECONDS = 3600;
 const HEARTBEAT_BYTES = (SECONDS / 25) * (3 + 7);
 
-/** Counts the bytes between the phone and the server, in both directions. */
-async function startMeter(t, server) {
-  const meter = { bytes: 0 };
-  const relay = net.createServer((near) => {
-    const far = net.connect(new URL(server.url).port, '127.0.0.1');
-    for (const side of [near, far]) {
-      side.on('data', (chunk) => (meter.bytes += chunk.length)).on('error', () => {});
-      side.on('close', () => [near, far].forEach((end) => end.destroy()));
-    }
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => relay.close());
-  return Object.assign(meter, { url: `http://127.0.0.1:${relay.address().port}` });
-}
-
 /**
  * Drives an hour at 80 km/h on a moved clock, and gives the `bytes` that it took, its `requests`, and how
  * many `offerNotices` the phone showed.
  * In the background, fixes come 20 s at a time. An app that `isKilled` starts anew for each delivery.
- * Meanwhile `offersAnHour` offers that fit the truck are published, and leave the list again.
+ * Meanwhile `offersAnHour` offers that fit the truck are published, and leave the list again, and the
+ * phone loses its signal and `reconnects` that often.
  */
-export async function driveMeteredHour(t, server, make, { isActive, isKilled, offersAnHour = 0 }) {
+export async function driveMeteredHour(t, server, make, conditions) {
+  const { isActive, isKilled, offersAnHour = 0, reconnects = 0 } = conditions;
   const { now } = server.clock;
   const meter = await startMeter(t, server);
   // The wait that gathers a burst of offers runs on real time, which would hide most of their cost.
@@ -46,10 +31,12 @@ export async function driveMeteredHour(t, server, make, { isActive, isKilled, of
   meter.bytes = isKilled ? 0 : HEARTBEAT_BYTES;
   const requestsBefore = trip.phone.link.requests.length;
 
+  const isDue = (done, anHour, time) => done < ((time - fixes[0].time) / 1000 / SECONDS) * anHour;
+  let tunnels = 0;
   let published = 0;
   let listed = null;
   async function trade(time) {
-    if (published >= ((time - fixes[0].time) / 1000 / SECONDS) * offersAnHour) return;
+    if (!isDue(published, offersAnHour, time)) return;
     if (listed)
       await (await make.agent()).ok.patch(`/ops/offers/${listed.id}`, { status: 'withdrawn' });
     listed = await make.offer();
@@ -67,6 +54,7 @@ export async function driveMeteredHour(t, server, make, { isActive, isKilled, of
     assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
     if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
     await trade(time);
+    for (; isDue(tunnels, reconnects, time); tunnels += 1) await trip.phone.passTunnel();
     // The server's timer runs on real time, so its notice is given here.
     const [socket] = await sockets();
     if (isKilled || socket.data.expiresAt - now() > MINUTE) continue;

@@ -1,4 +1,5 @@
 import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
+import { selectOnline } from '../../mobile/app/services/kernel/sync/slice.js';
 import { makeJpeg } from './client.js';
 import { startPhone } from './phone.js';
 
@@ -22,6 +23,16 @@ export async function phoneOf(t, person, { url = person.url, now = Date.now, tim
     photograph: ({ id }, kind, jpeg = makeJpeg()) =>
       phone.commands.trips.addPhoto(id, kind, phone.snap(jpeg)),
     requestsTo: (ending) => phone.link.requests.filter(({ path }) => path.endsWith(ending)),
+    /** Loses the signal for as long as `meanwhile` takes, and resolves when it has caught up. */
+    async passTunnel(meanwhile) {
+      phone.setOffline(true);
+      if (phone.hardware.isActive) await phone.until((state) => !selectOnline(state));
+      await meanwhile?.();
+      // It names no topic, so it runs at every comparison.
+      const before = phone.state.loads.lostTrips;
+      phone.setOffline(false);
+      await phone.until((state) => state.loads.lostTrips !== before && hasFetchedAll(state));
+    },
   });
 }
 

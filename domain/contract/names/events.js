@@ -12,5 +12,6 @@ export const EVENTS = {
   serviceWatch: 'service:watch',
   sessionExpiring: 'session:expiring',
   sessionRenew: 'session:renew',
+  stamps: 'stamps',
   threadChanged: 'thread:changed',
 };

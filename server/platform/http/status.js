@@ -1,8 +1,17 @@
 import { Config, Health } from '@freight/domain/contract/status';
 import { sql } from 'drizzle-orm';
 
+export const configOf = ({ region, settings }) => ({
+  ...region,
+  testSignIn: settings.isDemo,
+  googleClientId: settings.googleClientIds[0] ?? null,
+  policyVersion: settings.policyVersion,
+  minAppVersion: settings.minAppVersion,
+  appUpdateUrl: settings.appUpdateUrl,
+});
+
 export async function statusRoutes(app, { context }) {
-  const { db, photoStore, region, settings } = context;
+  const { db, photoStore } = context;
   const config = { public: true, rateLimit: false };
 
   app.get(
@@ -26,13 +35,6 @@ export async function statusRoutes(app, { context }) {
         reply: Config,
       },
     },
-    async () => ({
-      ...region,
-      testSignIn: settings.isDemo,
-      googleClientId: settings.googleClientIds[0] ?? null,
-      policyVersion: settings.policyVersion,
-      minAppVersion: settings.minAppVersion,
-      appUpdateUrl: settings.appUpdateUrl,
-    }),
+    async () => configOf(context),
   );
 }

@@ -1,6 +1,7 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
+import { TOPICS } from '@freight/domain/contract/names/topics';
 import { editableIn } from '@freight/domain/edits/editable';
 import { seenBeneath } from '@freight/domain/edits/merge';
 import { isActive } from '@freight/domain/tripFlow';
@@ -28,9 +29,21 @@ const photoIdsIn = (values) =>
     .map(([, mediaId]) => mediaId);
 
 function startFetching({ socket, records, refreshers }, refetch) {
-  refreshers.define('profile', () => refetch('profile'));
-  refreshers.define('fleet', () => Promise.all([refetch('vehicle'), refetch('trailer')]));
-  refreshers.define('benefits', () => refetch('benefit'));
+  refreshers.define(
+    'profile',
+    () => refetch('profile'),
+    () => [TOPICS.profile],
+  );
+  refreshers.define(
+    'fleet',
+    () => Promise.all([refetch('vehicle'), refetch('trailer')]),
+    () => [TOPICS.fleet, TOPICS.trips, TOPICS.news],
+  );
+  refreshers.define(
+    'benefits',
+    () => refetch('benefit'),
+    () => [TOPICS.benefits],
+  );
 
   socket.on(EVENTS.notificationNew, ({ kind }) =>
     refreshers.request(kind === NEWS.suspensionChanged ? 'profile' : 'fleet'),

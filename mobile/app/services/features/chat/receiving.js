@@ -1,4 +1,5 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { TOPICS } from '@freight/domain/contract/names/topics';
 import { LIMITS } from '@freight/domain/limits';
 
 import { olderLoaded, PAGE_SIZE } from './slice.js';
@@ -24,13 +25,14 @@ export function startReceiving({ userId, db, store, api, socket, refreshers }, h
     return page.thread;
   }
 
-  refreshers.define('chat', async () => {
+  async function fetchThread() {
     let server;
     do server = await fetchNextPage();
     while (thread().syncedSeq === null || thread().syncedSeq < server.lastSeq);
     const seq = thread().userReadSeq;
     if (seq > server.userReadSeq) await api.post('/chat/read', { seq });
-  });
+  }
+  refreshers.define('chat', fetchThread, () => [TOPICS.chat]);
 
   /** For a message that came alone, which may have overtaken others. */
   async function receive(tx, message) {

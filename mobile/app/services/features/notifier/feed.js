@@ -1,5 +1,6 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
+import { TOPICS } from '@freight/domain/contract/names/topics';
 
 const FEED = ['notifier', 'feed'];
 const ASKED_AT = 'feedAskedAt';
@@ -29,7 +30,7 @@ export function followFeed(session, onNews) {
     return { ...page, items: [...items, ...offers] };
   }
 
-  refreshers.define('notifications', async () => {
+  async function readNews() {
     pacing.set(ASKED_AT, device.now());
     const { items, checkpoint, bodyTypes } = await readSince(place.checkpoint).catch((error) => {
       if (error.code === 'invalid_input') place = { ...place, checkpoint: null };
@@ -40,7 +41,8 @@ export function followFeed(session, onNews) {
     // Kept in memory first, so that a full disk does not repeat the news at every poll.
     place = { id: FEED[1], checkpoint, bodyTypes };
     await records.save(FEED[0], place);
-  });
+  }
+  refreshers.define('notifications', readNews, () => [TOPICS.news, TOPICS.market, TOPICS.fleet]);
 
   const poll = () => refreshers.request('notifications');
 

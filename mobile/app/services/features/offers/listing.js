@@ -1,8 +1,10 @@
+import { TOPICS } from '@freight/domain/contract/names/topics';
 import { LIMITS } from '@freight/domain/limits';
 import { SORTS_BY_POSITION } from '@freight/domain/vocabulary';
 
 import { createSharedWork } from '../../kernel/sync/sharedWork.js';
 import { waitAtMost } from '../../kernel/timing.js';
+import { selectTrackedTrip } from '../tracking/selectors.js';
 import { DEFAULT_SEARCH, searchKey, searchParams } from './search.js';
 import { offerActions, selectOfferList, selectSearch } from './slice.js';
 
@@ -15,7 +17,7 @@ const needsPosition = ({ sort }) => SORTS_BY_POSITION.includes(sort);
 const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) });
 
 /** The Offers list: its search, its refresh and its later pages. */
-export function startListing({ device, clock, store, refreshers }, { loadOffers }) {
+export function startListing({ device, clock, scope, store, refreshers }, { loadOffers }) {
   const latestAsks = new Map();
   const sharePage = createSharedWork();
   let stopWaiting = () => {};
@@ -59,9 +61,12 @@ export function startListing({ device, clock, store, refreshers }, { loadOffers 
   }
 
   // A new search does not queue behind a slow answer to the one before.
-  refreshers.define('offers', () =>
-    Promise.race([loadList(), new Promise((resolve) => (stopWaiting = resolve))]),
-  );
+  const refresh = () =>
+    Promise.race([loadList(), new Promise((resolve) => (stopWaiting = resolve))]);
+  // On the road, the list is fetched only for someone who may be looking at it.
+  const topics = () => (selectTrackedTrip(store.getState()) ? [] : [TOPICS.market, TOPICS.fleet]);
+  refreshers.define('offers', refresh, topics);
+  scope.onClose(device.appState.subscribe((isActive) => isActive && refreshers.expire('offers')));
 
   function loadPage({ key, search, measuredFrom, nextCursor: cursor }) {
     const params = { ...searchParams(search), ...measuredFrom, limit: PAGE, cursor };

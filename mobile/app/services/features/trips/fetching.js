@@ -1,4 +1,5 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
+import { TOPICS } from '@freight/domain/contract/names/topics';
 import { isActive } from '@freight/domain/tripFlow';
 
 import { LOST } from '../../kernel/restore/lost.js';
@@ -31,7 +32,7 @@ export function startFetchingTrips(session, markLost) {
     }
   }
 
-  refreshers.define('trips', async () => {
+  async function fetchActive() {
     const active = await records.refetch('trip', () =>
       api.getAll('/services', { section: 'active' }),
     );
@@ -42,9 +43,10 @@ export function startFetchingTrips(session, markLost) {
     for (const trip of ended) {
       if (!(await reloadTrip(trip.id))) await db.transaction((tx) => markLost(tx, [trip]));
     }
-  });
+  }
+  refreshers.define('trips', fetchActive, () => [TOPICS.trips]);
 
-  refreshers.define('history', async () => {
+  async function fetchHistory() {
     const known = records.list('trip').filter((trip) => !isActive(trip.status));
     const { items, nextCursor } = await historyPage();
     // Older pages are kept only while they are known to join up with the first.
@@ -56,7 +58,8 @@ export function startFetchingTrips(session, markLost) {
       for (const trip of known) if (!listed.has(trip.id)) await forget(tx, trip);
       tx.afterCommit(() => store.dispatch(historyReached(nextCursor)));
     });
-  });
+  }
+  refreshers.define('history', fetchHistory, () => [TOPICS.trips]);
 
   socket.on(EVENTS.serviceChanged, (trip) => records.save('trip', trip));
 

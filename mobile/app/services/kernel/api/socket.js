@@ -59,6 +59,8 @@ export function createSocket({ config, language, tokens, memory, lanes, scope, l
       isWanted = true;
       return lane.wake();
     },
+    /** The same, but opens no socket that was not wanted. */
+    attempt: lane.wake,
     /** An event comes only once, so `onMissed` hears when a listener fails, as on a full disk. */
     on(event, listener) {
       socket.on(event, (...details) => {

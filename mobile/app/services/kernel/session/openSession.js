@@ -1,3 +1,5 @@
+import { TOPICS } from '@freight/domain/contract/names/topics';
+
 import { createApi } from '../api/api.js';
 import { createHttp } from '../api/http.js';
 import { createSocket } from '../api/socket.js';
@@ -74,7 +76,11 @@ export async function openSession({ userId, scope, device, config, features, onE
     ...{ device, clock, config, scope, db, store, api, records },
     ...{ media, memory, acknowledged, lanes, log },
   });
-  refreshers.define('config', () => shared.loadConfig(send, cache));
+  refreshers.define(
+    'config',
+    () => shared.loadConfig(send, cache),
+    () => [TOPICS.config],
+  );
 
   const commands = {
     media: { keep: (picture) => media.keep(picture), uriOf: media.uriOf },

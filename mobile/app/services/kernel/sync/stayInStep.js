@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+
 import { waitAtMost } from '../timing.js';
 import { reachChanged, selectOnline } from './slice.js';
 
@@ -5,14 +7,32 @@ import { reachChanged, selectOnline } from './slice.js';
  * Decides when to send and fetch. Only answers from our server say whether the phone is online;
  * the system's network state is often wrong, and only prompts a look.
  */
-export function stayInStep({ device, config, scope, send, socket, lanes, refreshers, store }) {
+export function stayInStep(session) {
+  const { device, config, clock, scope, send, socket, lanes, refreshers, store } = session;
+  const isOnline = () => selectOnline(store.getState());
   let isInDoubt = false;
+  let isBehind = false;
+
+  const comparison = lanes.open('stamps', async () => {
+    if (!isBehind || !socket.isConnected()) return false;
+    const hearTime = clock.awaitServerTime();
+    const stamps = await socket.ask(EVENTS.stamps, {}).catch((error) => {
+      refreshers.requestUnstamped();
+      throw error;
+    });
+    isBehind = false;
+    hearTime(new Date(stamps.now).toUTCString());
+    refreshers.requestChanged(stamps);
+    return false;
+  });
 
   // In the background there is no banner to correct, and the lanes retry by themselves.
   const probe = lanes.open('probe', async () => {
-    const isWorthAsking = isInDoubt || !selectOnline(store.getState());
+    const mayBeOffline = isInDoubt && isOnline();
     isInDoubt = false;
-    if (isWorthAsking && device.appState.isActive()) await send({ url: '/health' });
+    // A socket that connects is as good an answer, and is being tried anyway.
+    if (!isOnline()) await waitAtMost(config.timing.socketHeadStart, socket.attempt());
+    if ((mayBeOffline || !isOnline()) && device.appState.isActive()) await send({ url: '/health' });
     return false;
   });
 
@@ -22,31 +42,29 @@ export function stayInStep({ device, config, scope, send, socket, lanes, refresh
   }
 
   async function catchUp() {
+    isBehind = true;
     lanes.hurry();
-    if (!socket.isConnected()) {
-      // Connecting refreshes everything, so give it a moment and fetch once.
-      await waitAtMost(config.timing.socketHeadStart, socket.open());
-      if (socket.isConnected()) return;
-    }
-    refreshers.requestAll();
+    // The socket tells what has changed, so give it a moment before fetching everything.
+    await waitAtMost(config.timing.socketHeadStart, socket.open());
+    await waitAtMost(config.timing.socketHeadStart, comparison.wake());
+    if (isBehind) refreshers.requestAll();
   }
 
-  let wasOnline = selectOnline(store.getState());
+  let wasOnline = isOnline();
   store.subscribe(() => {
-    const isOnline = selectOnline(store.getState());
-    if (isOnline === wasOnline) return;
-    wasOnline = isOnline;
-    if (isOnline) lanes.hurry();
+    if (isOnline() === wasOnline) return;
+    wasOnline = !wasOnline;
+    if (wasOnline) lanes.hurry();
     else probe.retryLater();
   });
 
   socket.on('connect', () => {
+    isBehind = true;
     store.dispatch(reachChanged(true));
-    refreshers.requestAll();
     lanes.hurry();
   });
   socket.on('disconnect', doubt);
-  socket.on('connect_error', () => selectOnline(store.getState()) && doubt());
+  socket.on('connect_error', () => isOnline() && doubt());
   // The system reports the state at once, and in the background it starts the app again and again.
   let seemedUp = true;
   function onNetwork(seemsUp) {
