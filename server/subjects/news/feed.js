@@ -1,7 +1,9 @@
 import { NewOffers } from '@freight/domain/contract/offers';
 import { declaredIn } from '@freight/domain/contract/trim';
-import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
+import { prepared } from '../../platform/database/prepared.js';
+import { isEmpty } from '../../platform/database/transact.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { offers } from '../../db/schema/offers.js';
 import { heaviestLoads } from '../offers/fit.js';
@@ -11,10 +13,9 @@ export const OLDEST_NEWS_MS = 30 * 24 * 3_600_000;
 
 // A checkpoint is a PostgreSQL snapshot: the set of transactions that had committed. A time or a
 // serial number is taken before the commit, so paging by one skips a row that commits late.
-async function takeCheckpoint(db) {
-  const { rows } = await db.execute(sql`select pg_current_snapshot()::text as checkpoint`);
-  return rows[0].checkpoint;
-}
+const takeCheckpoint = prepared('checkpoint', (db) =>
+  db.select({ checkpoint: sql`pg_current_snapshot()::text` }).from(sql`(select) nothing`),
+);
 
 /**
  * A dump that is restored into a new PostgreSQL brings transaction ids from that server's future.
@@ -33,18 +34,17 @@ function committedBetween({ insertedIn }, since, until) {
   const isIn = (checkpoint) =>
     sql`pg_visible_in_snapshot(${insertedIn}, ${checkpoint}::pg_snapshot)`;
   if (!since) return isIn(until);
-  // The lower bound adds nothing but lets an index find the rows.
-  const isRecent = sql`${insertedIn} >= pg_snapshot_xmin(${since}::pg_snapshot)`;
+  // The bounds add nothing, but let an index find the rows. With both, a kept plan expects few.
+  const isRecent = sql`${insertedIn} >= pg_snapshot_xmin(${since}::pg_snapshot)
+    and ${insertedIn} < pg_snapshot_xmax(${until}::pg_snapshot)`;
   return and(isRecent, sql`not ${isIn(since)}`, isIn(until));
 }
 
 /** Counted for each reader, so that publishing an offer writes nothing for each user. */
-async function summariseNewOffers({ db, now }, { heaviest, since, until }, isOnLane) {
-  const bodyTypes = Object.keys(heaviest);
-  if (!since || bodyTypes.length === 0) return null;
-  const heaviestKg = sql`${JSON.stringify(heaviest)}::text::jsonb ->> ${offers.requiredBodyType}`;
-  const fits = sql`${offers.weightKg} <= (${heaviestKg})::int`;
-  const [latest = null] = await db
+function selectNewOffers(db, { heaviest, since, until, now }, isOnLane) {
+  const heaviestKg = sql`(${heaviest}::text::jsonb ->> ${offers.requiredBodyType})::int`;
+  const fits = sql`${offers.weightKg} <= ${heaviestKg}`;
+  return db
     .select({
       ...declaredIn(NewOffers, offers),
       offerId: offers.id,
@@ -54,24 +54,49 @@ async function summariseNewOffers({ db, now }, { heaviest, since, until }, isOnL
     .from(offers)
     .where(
       and(
-        sql`${offers.status} = 'open'`,
-        gt(offers.pickupTo, new Date(now())),
-        inArray(offers.requiredBodyType, bodyTypes),
+        sql`${offers.status} = 'open' and ${offers.pickupTo} > ${now}`,
+        isNotNull(heaviestKg),
         committedBetween(offers, since, until),
         isOnLane,
       ),
     )
     .orderBy(desc(fits), desc(offers.createdAt), offers.id)
     .limit(1);
-  return latest;
 }
+const newOffersAnywhere = prepared('new_offers', selectNewOffers);
 
 // Most readings find no new offer, and so never read the lanes.
-async function newOffersFor(context, userId, wanted) {
-  const anywhere = await summariseNewOffers(context, wanted);
-  const isOnLane = anywhere && (await isOnNotifiedLane(context.db, userId));
-  return isOnLane ? summariseNewOffers(context, wanted, isOnLane) : anywhere;
+async function newOffersFor({ db, now }, userId, { heaviest, since, until }) {
+  if (!since || isEmpty(heaviest)) return null;
+  const wanted = {
+    heaviest: JSON.stringify(heaviest),
+    since,
+    until,
+    now: new Date(now()).toJSON(),
+  };
+  const [anywhere = null] = await newOffersAnywhere(db, wanted);
+  const isOnLane = anywhere && (await isOnNotifiedLane(db, userId));
+  return isOnLane ? ((await selectNewOffers(db, wanted, isOnLane))[0] ?? null) : anywhere;
 }
+
+const readNotifications = prepared('notifications', (db, values) => {
+  const { userId, oldest, since, until, afterTime, afterId, rows } = values;
+  const after = afterId && [afterTime, afterId];
+  const { where, orderBy } = keyset(notifications.createdAt, notifications.id, after);
+  return db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        gt(notifications.createdAt, oldest),
+        committedBetween(notifications, since, until),
+        where,
+      ),
+    )
+    .orderBy(...orderBy)
+    .limit(rows);
+});
 
 const present = ({ id, kind, data, createdAt }) => ({ id, kind, data, createdAt });
 
@@ -81,21 +106,18 @@ const present = ({ id, kind, data, createdAt }) => ({ id, kind, data, createdAt 
  */
 export async function readFeed(context, userId, { since, limit, cursor, ...query }) {
   const { db, now } = context;
-  const until = query.until ?? (await takeCheckpoint(db));
-  const { where, orderBy } = keyset(notifications.createdAt, notifications.id, readCursor(cursor));
-  const rows = await db
-    .select()
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.userId, userId),
-        gt(notifications.createdAt, new Date(now() - OLDEST_NEWS_MS)),
-        committedBetween(notifications, since, until),
-        where,
-      ),
-    )
-    .orderBy(...orderBy)
-    .limit(limit + 1);
+  const until = query.until ?? (await takeCheckpoint(db, {}))[0].checkpoint;
+  const [afterTime, afterId] = readCursor(cursor) || [];
+  const oldest = new Date(now() - OLDEST_NEWS_MS).toJSON();
+  const rows = await readNotifications(db, {
+    userId,
+    oldest,
+    since,
+    until,
+    afterTime,
+    afterId,
+    rows: limit + 1,
+  });
 
   const heaviest = await heaviestLoads(db, userId);
   return {
