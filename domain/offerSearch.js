@@ -22,10 +22,11 @@ const MEETS = {
   dayEnd: (offer, end) => new Date(offer.pickupFrom) < new Date(end),
   heaviestKg: (offer, heaviest) => offer.weightKg <= heaviest[offer.requiredBodyType],
 };
+const TESTS = Object.entries(MEETS);
 
 /**
  * Whether a search lists an offer that is on the board. The offer is an `OfferHint` or a stored row,
  * and the search is its `Criteria`, in which the server has resolved towns, dates and vehicles.
  */
 export const belongsInSearch = (offer, criteria) =>
-  Object.entries(MEETS).every(([name, meets]) => !criteria[name] || meets(offer, criteria[name]));
+  TESTS.every(([name, meets]) => !criteria[name] || meets(offer, criteria[name]));

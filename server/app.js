@@ -13,8 +13,9 @@ import {
 import { pages } from './pages/pages.js';
 import { addApiHeaders, limitRates } from './platform/http/protection.js';
 import { declareReplies } from './platform/http/replies.js';
+import { shedLoad } from './platform/http/shedding.js';
 import { installSwitches } from './platform/switches.js';
-import { ROUTES } from './routes.js';
+import { ROUTES, URGENT_ROUTES } from './routes.js';
 
 async function api(app, { context, routeTable }) {
   declareReplies(app, context.onBreach);
@@ -27,6 +28,7 @@ async function api(app, { context, routeTable }) {
   context.realtime.attach(app.server, await limitRates(app, context.settings));
   limitLookups(app);
   noteLimitHits(app, context);
+  shedLoad(app, context.capacity, URGENT_ROUTES);
   compressJson(app);
   if (context.settings.metricsToken) {
     (await import('./platform/http/metrics.js')).serveMetrics(app, context);

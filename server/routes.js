@@ -50,3 +50,7 @@ export const ROUTES = [
   wayBackRoutes,
   personalDataRoutes,
 ];
+
+/** The last to be turned away: steps, chat, what those need, and a load balancer's check. */
+export const URGENT_ROUTES =
+  /^\/(services\/:id\/(status|marks|photos|cancel)|chat\/|ops\/threads\/|media$|auth\/refresh|health|metrics)/;

@@ -3,6 +3,7 @@ import { buildApp } from './app.js';
 import { createAccessTokens } from './subjects/auth/accessTokens.js';
 import { createSessions } from './subjects/auth/sessions.js';
 import { checkFolderMark, keepOnce, markFolder } from './platform/database/marks.js';
+import { createCapacity } from './platform/capacity.js';
 import { openDatabase } from './platform/database/open.js';
 import { startRun } from './platform/database/runs.js';
 import { StartError } from './platform/errors.js';
@@ -32,10 +33,12 @@ async function createContext({ settings, database, now, log, onBreach }, teardow
   const runs = await startRun({ db, now, log });
   teardown.push(runs.stop);
   const switches = settings.isDemo ? createSwitches() : undefined;
-  const realtime = createRealtime({ sessions, runs, switches, now, log, onBreach });
+  const capacity = createCapacity(settings);
+  const realtime = createRealtime({ sessions, runs, capacity, switches, now, log, onBreach });
   const photoStore = await openWatchedStore({ db, settings, log });
   teardown.push(photoStore.stop);
   return {
+    capacity,
     db,
     pool,
     prepareStatement,

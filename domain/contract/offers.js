@@ -1,4 +1,4 @@
-import { offerHintsSchema } from '../schemas/offer.js';
+import { LIMITS } from '../limits.js';
 import { OFFER_STATUSES, TRIP_STATUSES } from '../vocabulary.js';
 import { ENTRIES } from './names/entries.js';
 import { EVENTS } from './names/events.js';
@@ -40,7 +40,9 @@ export const ListedOffer = Offer.extend({
 const Circle = Point.extend({ radiusKm: number });
 
 const End = shape({
-  places: listOf(shape({ key: text.nullable(), departmentKey: text.nullable() })),
+  places: listOf(shape({ key: text.nullable(), departmentKey: text.nullable() })).max(
+    LIMITS.pageRows,
+  ),
   circle: Circle.optional(),
 });
 
@@ -146,8 +148,19 @@ export const events = {
   [EVENTS.offerClosed]: Reference,
 };
 
+const HintsWanted = shape({
+  enabled: flag,
+  interest: shape({
+    criteria: Criteria,
+    bodyTypes: listOf(Offer.shape.requiredBodyType)
+      .max(LIMITS.pageRows)
+      .describe('New offers of these too'),
+    offerIds: listOf(id).max(LIMITS.pageRows).describe('And these, whatever the criteria'),
+  }).optional(),
+});
+
 export const requests = {
-  [EVENTS.offerHints]: { input: offerHintsSchema, acknowledgement: Nothing },
+  [EVENTS.offerHints]: { input: HintsWanted, acknowledgement: Nothing },
 };
 
 // An entry's subject is the lane's id, or the user's.

@@ -170,5 +170,3 @@ export const offerSearchSchema = record({
   fitsMyVehicles: isAskedFor,
   withCriteria: isAskedFor,
 }).check(needsPosition('lat'), needsPosition('lng'));
-
-export const offerHintsSchema = record({ enabled: z.boolean('choice_invalid') });

@@ -13,6 +13,16 @@ export class Refusal extends Error {
   }
 }
 
+/** The server has more in hand than it can do in good time. */
+export class Overload extends Refusal {
+  constructor() {
+    super(503, 'unavailable');
+  }
+}
+
+export const isWorthLogging = (refusal) =>
+  refusal.statusCode >= 500 && !(refusal instanceof Overload);
+
 /** A 400 for `{code, ...values}` by field, which says the first of them. */
 export const refusalOf = (problems) => new Refusal(400, Object.values(problems)[0].code, problems);
 

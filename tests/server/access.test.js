@@ -140,6 +140,7 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'socket message:send': [404, () => emit('message:send', intrusion)],
     'socket service:watch': [200, () => emit('service:watch', { serviceId: service.id })],
     'socket offers:hints': [200, () => emit('offers:hints', { enabled: true })],
+    'socket stamps': [200, () => emit('stamps', {})],
     // Last, since it ends the stranger.
     'DELETE /me': [200, () => stranger.delete(`/me?id=${driver.id}`)],
   };

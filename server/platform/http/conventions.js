@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
+import { errorBody, isWorthLogging, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 import { compileSerializer } from './replies.js';
 
@@ -7,7 +7,7 @@ const RETRY_AFTER_SECONDS = 5;
 
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error);
-  if (refusal.statusCode >= 500) request.log.error({ err: error }, 'a request failed');
+  if (isWorthLogging(refusal)) request.log.error({ err: error }, 'a request failed');
   if (refusal.statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
   // Closing on a client that is still sending would show it a reset, and it would try for ever.

@@ -1,6 +1,7 @@
 import { LIMITS } from '@freight/domain/limits';
 import { Server } from 'socket.io';
-import { errorBody, parseInput, Refusal, toRefusal } from '../errors.js';
+import { PRIORITY } from '../capacity.js';
+import { errorBody, isWorthLogging, parseInput, Refusal, toRefusal } from '../errors.js';
 import { languageOf } from '../language.js';
 import { endWithToken } from './expiry.js';
 import { createWire } from './wire.js';
@@ -13,9 +14,10 @@ const sessionRoom = (id) => `session:${id}`;
  * The signed-in socket. Its events are hints: whatever they say can also be fetched.
  * `switches` is the stand-in's, and absent in production.
  */
-export function createRealtime({ sessions, runs, switches, now, log, onBreach }) {
+export function createRealtime({ sessions, runs, capacity, switches, now, log, onBreach }) {
   const wire = createWire(onBreach);
   const handlers = new Map();
+  const narrowedRooms = new Map();
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
@@ -49,16 +51,17 @@ export function createRealtime({ sessions, runs, switches, now, log, onBreach })
     }
   });
 
-  async function answer(socket, { input, handle, write }, payload) {
+  async function answer(socket, { input, handle, write, priority }, payload) {
     const { user, language } = socket.data;
     try {
       await switches?.beforeWrite();
       sessions.authenticate(socket.handshake.auth.token);
       if (await isOverLimit(user)) throw new Refusal(429, 'rate_limited');
-      return write(await handle(parseInput(input, payload), user, socket));
+      capacity.admit(priority);
+      return write(await capacity.hold(() => handle(parseInput(input, payload), user, socket)));
     } catch (err) {
       const refusal = toRefusal(err);
-      if (refusal.statusCode >= 500) log.error({ err }, 'a socket request failed');
+      if (isWorthLogging(refusal)) log.error({ err }, 'a socket request failed');
       const error = { ...errorBody(refusal, language), status: refusal.statusCode };
       return wire.failure({ error });
     }
@@ -91,15 +94,24 @@ export function createRealtime({ sessions, runs, switches, now, log, onBreach })
   switches?.onOffline(dropConnections);
   runs.onLoss(dropConnections);
 
-  /** Emits to this server's own sockets. */
-  function deliver({ rooms, event, payload }) {
-    // To Socket.IO no rooms means everyone, and it encodes an event even when nobody is there.
-    const occupied = rooms.filter((room) => io.sockets.adapter.rooms.has(room));
-    if (occupied.length > 0) io.local.to(occupied).emit(event, payload);
+  function audienceIn(room, hint) {
+    const members = io.sockets.adapter.rooms.get(room);
+    const concerns = narrowedRooms.get(room);
+    if (!members) return [];
+    return concerns
+      ? [...members].filter((id) => concerns(io.sockets.sockets.get(id), hint))
+      : room;
   }
 
-  function toRooms(rooms, event, payload) {
-    const hint = { rooms, event, payload: wire.event(event, payload) };
+  /** Emits to this server's own sockets. */
+  function deliver(hint) {
+    // To Socket.IO no rooms means everyone, and it encodes an event even when nobody is there.
+    const audience = hint.rooms.flatMap((room) => audienceIn(room, hint));
+    if (audience.length > 0) io.local.to(audience).emit(hint.event, hint.payload);
+  }
+
+  function toRooms(rooms, event, payload, subjects) {
+    const hint = { rooms, event, payload: wire.event(event, payload), subjects };
     deliver(hint);
     forward?.(hint);
   }
@@ -120,8 +132,8 @@ export function createRealtime({ sessions, runs, switches, now, log, onBreach })
      * Answers a client's event. `handle(input, user, socket)` returns the acknowledgement or throws a
      * Refusal, which is acknowledged as `{error: {code, message, fields?, status}}`.
      */
-    onRequest(event, handle) {
-      handlers.set(event, { ...wire.request(event), handle });
+    onRequest(event, handle, priority = PRIORITY.urgent) {
+      handlers.set(event, { ...wire.request(event), handle, priority });
     },
 
     /** One copy to each of these users' sockets, and to the agents' too if asked. */
@@ -130,5 +142,7 @@ export function createRealtime({ sessions, runs, switches, now, log, onBreach })
     },
     toAgents: (event, payload) => toRooms([AGENTS], event, payload),
     toRooms,
+    /** An event to this room reaches a socket only if `concerns(socket, {event, subjects})`. */
+    narrowRoom: (room, concerns) => void narrowedRooms.set(room, concerns),
   };
 }

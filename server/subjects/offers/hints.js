@@ -3,13 +3,27 @@ import { ChangedOffer, OfferHint } from '@freight/domain/contract/offers';
 import { Reference } from '@freight/domain/contract/shapes';
 import { declaredIn } from '@freight/domain/contract/trim';
 import { offerRefusal } from '@freight/domain/eligibility';
+import { belongsInSearch } from '@freight/domain/offerSearch';
 
 const MARKET = 'market';
 
-/** Every socket hears of offers until it asks not to, as a phone on a trip does to spare its data. */
+function isOfInterest({ data: { interest } }, { event, subjects }) {
+  if (!interest || !subjects) return true;
+  const isNew = event === EVENTS.offerPublished;
+  return subjects.some(
+    (offer) =>
+      (isNew && interest.bodyTypes.includes(offer.requiredBodyType)) ||
+      interest.offerIds.includes(offer.id) ||
+      belongsInSearch(offer, interest.criteria),
+  );
+}
+
+/** A socket hears of every offer until it names its interest, or asks for none. */
 export function startOfferHints({ realtime }) {
   realtime.io.on('connection', (socket) => socket.join(MARKET));
-  realtime.onRequest(EVENTS.offerHints, ({ enabled }, user, socket) => {
+  realtime.narrowRoom(MARKET, isOfInterest);
+  realtime.onRequest(EVENTS.offerHints, ({ enabled, interest }, user, socket) => {
+    socket.data.interest = interest;
     if (enabled) socket.join(MARKET);
     else socket.leave(MARKET);
     return {};
@@ -19,7 +33,9 @@ export function startOfferHints({ realtime }) {
 /** Says that an offer joined the board, changed on it or left it. `before` is null for a new one. */
 export function announceOffer({ realtime, now }, before, after) {
   const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
-  const announce = (event, shape) => realtime.toRooms([MARKET], event, declaredIn(shape, after));
+  const subjects = [before, after].filter(isListed).map((offer) => declaredIn(OfferHint, offer));
+  const announce = (event, shape) =>
+    realtime.toRooms([MARKET], event, declaredIn(shape, after), subjects);
   if (isListed(before) && isListed(after)) announce(EVENTS.offerChanged, ChangedOffer);
   else if (isListed(after)) announce(EVENTS.offerPublished, OfferHint);
   else if (isListed(before)) announce(EVENTS.offerClosed, Reference);

@@ -3,6 +3,7 @@ import { EVENTS } from '@freight/domain/contract/names/events';
 import { TOPICS } from '@freight/domain/contract/names/topics';
 import { regionDate } from '@freight/domain/region';
 import { sql } from 'drizzle-orm';
+import { PRIORITY } from '../../platform/capacity.js';
 import { configOf } from '../../platform/http/status.js';
 import { FINGERPRINTS } from './fingerprints.js';
 
@@ -17,9 +18,10 @@ export async function stampRoutes(app, { context }) {
     .from(sql`(select) nothing`)
     .prepare('fingerprints');
 
-  realtime.onRequest(EVENTS.stamps, async (input, user) => {
+  async function readStamps(input, user) {
     const [row] = await fingerprints.execute({ userId: user.id, today: regionDate(now(), region) });
     const stamps = Object.entries(row).map(([topic, sum]) => [topic, stampOf(sum)]);
     return { ...Object.fromEntries(stamps), [TOPICS.config]: configStamp, now: now() };
-  });
+  }
+  realtime.onRequest(EVENTS.stamps, readStamps, PRIORITY.reading);
 }

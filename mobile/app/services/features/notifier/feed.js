@@ -2,8 +2,12 @@ import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
 import { TOPICS } from '@freight/domain/contract/names/topics';
 
+import { selectRecords } from '../../kernel/records/slice.js';
+
 const FEED = ['notifier', 'feed'];
 const ASKED_AT = 'feedAskedAt';
+
+export const selectNotifiedBodyTypes = (state) => selectRecords(state, FEED[0])[FEED[1]]?.bodyTypes;
 
 /**
  * Reads the server's notification feed from where this phone last stopped, and passes what is new

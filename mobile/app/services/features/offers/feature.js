@@ -4,7 +4,7 @@ import { notifierFeature } from '../notifier/feature.js';
 import { trackingFeature } from '../tracking/feature.js';
 import { tripsFeature } from '../trips/feature.js';
 import { keepOffersCached } from './cache.js';
-import { spareHintsOnTheRoad } from './hints.js';
+import { chooseHints } from './hints.js';
 import { startListing } from './listing.js';
 import { startSavedLanes } from './savedLanes.js';
 import { offerActions, offersSlice, selectListCovers } from './slice.js';
@@ -40,7 +40,7 @@ async function start(session) {
   }
   const close = (id) => hear(id, offerActions.offerClosed(id));
 
-  spareHintsOnTheRoad(session);
+  chooseHints(session);
   socket.on(EVENTS.offerClosed, ({ id }) => close(id));
   socket.on(EVENTS.offerChanged, (offer) => hear(offer.id, offerActions.offerChanged(offer)));
   socket.on(EVENTS.offerPublished, (hint) => hear(hint.id, offerActions.offerPublished(hint)));

@@ -1,0 +1,25 @@
+import { Overload } from './errors.js';
+
+/** How many times the server's limit may be in hand before a kind of work is turned away. */
+export const PRIORITY = { reading: 1, writing: 2, urgent: 8 };
+
+/**
+ * Counts the requests in hand. Whether the processor or the database falls behind, they pile up,
+ * and each one more only makes the others wait.
+ */
+export function createCapacity({ requestsInHand: limit }) {
+  let inHand = 0;
+  return {
+    admit(priority) {
+      if (inHand >= limit * priority) throw new Overload();
+    },
+    async hold(work) {
+      inHand += 1;
+      try {
+        return await work();
+      } finally {
+        inHand -= 1;
+      }
+    },
+  };
+}
