@@ -26,6 +26,7 @@ const SUBJECTS = [
   'tracking',
   'trips',
   'ledger',
+  'imports',
   'offers',
   'fleet',
   'auth',

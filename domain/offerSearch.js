@@ -28,5 +28,8 @@ const TESTS = Object.entries(MEETS);
  * Whether a search lists an offer that is on the board. The offer is an `OfferHint` or a stored row,
  * and the search is its `Criteria`, in which the server has resolved towns, dates and vehicles.
  */
-export const belongsInSearch = (offer, criteria) =>
-  TESTS.every(([name, meets]) => !criteria[name] || meets(offer, criteria[name]));
+export function belongsInSearch(offer, search) {
+  // All that such a hint tells of the others is their body type.
+  const criteria = offer.standsForOthers ? { bodyType: search.bodyType } : search;
+  return TESTS.every(([name, meets]) => !criteria[name] || meets(offer, criteria[name]));
+}

@@ -77,7 +77,7 @@ export function readKilometres(value) {
 export function readDegrees(value) {
   if (typeof value === 'number') return value;
   const text = readSymbols(value).replace(',', '.').replace(/ ?°$/, '');
-  return /^[+-]?\d+(\.\d+)?(e-\d+)?$/.test(text) ? Number(text) : null;
+  return /^[+-]?\d+(\.\d+)?(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : null;
 }
 
 /** `{lat, lng}` from a pair as a map copies it, `4.6697, -74.1441`, or a shared location's link. */

@@ -7,7 +7,8 @@ import { selectOwnTracking } from '../mobile/app/services/features/tracking/sele
 import { selectActiveTrips, selectTrip } from '../mobile/app/services/features/trips/selectors.js';
 import { makeJpeg, signIn } from '../tests/support/client.js';
 import { startPhone } from '../tests/support/phone.js';
-import { generateFixes, readFixes, startingAt } from './lib/fixes.js';
+import { generateFixes, startingAt } from './lib/fixes.js';
+import { readFixes } from './lib/readFixes.js';
 import { main } from './lib/run.js';
 
 const REPORT_EVERY_MS = 2000;
@@ -102,7 +103,7 @@ async function drive(phone, recorded) {
 }
 
 await main(async () => {
-  const recorded = options.csv && readFixes(options.csv);
+  const recorded = options.csv && (await readFixes(options.csv));
   const phone = await startPhone(options.server);
   await drive(phone, recorded).finally(phone.stop);
 });

@@ -6,6 +6,7 @@ import { benefitRoutes } from './subjects/benefits/routes.js';
 import { chatRoutes } from './subjects/chat/routes.js';
 import { diagnosticsRoutes } from './subjects/diagnostics/routes.js';
 import { fleetRoutes } from './subjects/fleet/routes.js';
+import { importRoutes } from './subjects/imports/routes.js';
 import { limitRoutes } from './subjects/limits/routes.js';
 import { manifestRoutes } from './subjects/manifests/routes.js';
 import { mediaRoutes } from './subjects/media/routes.js';
@@ -31,6 +32,7 @@ export const ROUTES = [
   userRoutes,
   fleetRoutes,
   offerRoutes,
+  importRoutes,
   tripRoutes,
   trackingRoutes,
   waitingRoutes,

@@ -89,6 +89,12 @@ export const SavedOffer = AgentOffer.extend({
   warnings: mapOf(text).optional().describe('What is possible but doubtful, by field'),
 });
 
+export const PublishedOffer = SavedOffer.extend({
+  copies: listOf(Offer.pick({ id: true, number: true }))
+    .optional()
+    .describe('The offers for the other trucks, when there are several'),
+});
+
 const Place = Point.extend({ code: text.nullable(), name: text, department: text.nullable() });
 
 export const Route = shape({
@@ -143,7 +149,11 @@ export const NewOffers = OfferHint.omit({ id: true }).extend({
 });
 
 export const events = {
-  [EVENTS.offerPublished]: OfferHint,
+  [EVENTS.offerPublished]: OfferHint.extend({
+    standsForOthers: flag
+      .optional()
+      .describe('Different offers of its body type came with it, and have no event of their own'),
+  }),
   [EVENTS.offerChanged]: ChangedOffer,
   [EVENTS.offerClosed]: Reference,
 };

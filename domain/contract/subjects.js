@@ -5,6 +5,7 @@ import * as benefits from './benefits.js';
 import * as chat from './chat.js';
 import * as diagnostics from './diagnostics.js';
 import * as fleet from './fleet.js';
+import * as imports from './imports.js';
 import * as limits from './limits.js';
 import * as media from './media.js';
 import * as money from './money.js';
@@ -26,6 +27,7 @@ const SUBJECTS = [
   chat,
   diagnostics,
   fleet,
+  imports,
   limits,
   media,
   money,

@@ -5,6 +5,7 @@ import { fieldMessages } from './fields.js';
 import { moneyMessages } from './money.js';
 import { requestMessages } from './requests.js';
 import { roadMessages } from './roads.js';
+import { sheetMessages } from './sheets.js';
 import { trackingMessages } from './tracking.js';
 import { tripMessages } from './trips.js';
 import { unplacedMessages } from './unplaced.js';
@@ -16,6 +17,7 @@ export const MESSAGES = {
   ...accountMessages,
   ...tripMessages,
   ...roadMessages,
+  ...sheetMessages,
   ...trackingMessages,
   ...chatMessages,
   ...moneyMessages,

@@ -1,7 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
+import { LIMITS } from '../limits.js';
 import { AMOUNTS, TERMS } from '../terms/table.js';
-import { readDate, readSymbols } from '../typed.js';
+import { readTimeParts } from '../typedTime.js';
 import { BODY_TYPES, OFFER_SORTS, SORTS_BY_POSITION } from '../vocabulary.js';
 import * as fields from './fields.js';
 import {
@@ -9,7 +10,6 @@ import {
   choice,
   date,
   id,
-  instant,
   isBlank,
   isPlausibleTime,
   kilometres,
@@ -22,21 +22,22 @@ import {
   seen,
   typed,
   version,
+  wholeNumber,
 } from './fields.js';
 import * as pay from './pay.js';
 import { phoneNumber } from './phone.js';
 
-const WALL_TIME = /^(.+?)(?:T|,? )([01]?\d|2[0-3]):([0-5]\d)(?::00)?$/;
-
 /** An instant, or a date and time with no zone, which is read on the region's clock. */
 export function readRegionTime(value, region) {
-  const text = readSymbols(value);
-  if (instant.safeParse(text).success) return new Date(text).toISOString();
-  const [, typedDay = '', hour, minute] = WALL_TIME.exec(text) ?? [];
-  const [year, month, day] = readDate(typedDay)?.split('-').map(Number) ?? [];
-  if (!year) return null;
-  const time = +new TZDate(year, month - 1, day, Number(hour), Number(minute), region.timeZone);
-  return isPlausibleTime(time) ? new Date(time).toISOString() : null;
+  const { day, clock, zoneMinutes } = readTimeParts(value);
+  if (!day || !clock) return null;
+  const [year, month, date] = day.split('-').map(Number);
+  const wall = [year, month - 1, date, clock.hour, clock.minute];
+  const minuteBegan =
+    zoneMinutes === null
+      ? +new TZDate(...wall, region.timeZone)
+      : Date.UTC(...wall) - zoneMinutes * 60_000;
+  return isPlausibleTime(minuteBegan) ? new Date(minuteBegan + clock.ms).toISOString() : null;
 }
 
 export const regionTime = (region) =>
@@ -95,8 +96,8 @@ const isAdvanceWithinPay = (offer) =>
 const notBeforePickup = (field, message) =>
   across([field, 'pickupFrom'], (offer) => offer[field] >= offer.pickupFrom, message);
 
-export function offerSchema({ region }) {
-  return record({ id: id.optional(), ...termFields(region) }).check(
+export function offerSchema({ region }, otherFields) {
+  return record({ id: id.optional(), ...termFields(region), ...otherFields }).check(
     ...pay.inCurrency(AMOUNTS),
     withDefaultAmounts(region),
     across(['advanceAmount', 'payAmount'], isAdvanceWithinPay, 'advance_over_pay'),
@@ -104,6 +105,12 @@ export function offerSchema({ region }) {
     notBeforePickup('deliveryBy', 'delivery_before_pickup'),
   );
 }
+
+/** An offer to publish, once for each of its `trucks`. */
+export const newOfferSchema = (context) =>
+  offerSchema(context, {
+    trucks: wholeNumber(1, LIMITS.trucksPerOffer, 'trucks_invalid').default(1),
+  });
 
 /**
  * Only the fields that were sent. If the offer has moved on, an edit with `seen` is merged, and one

@@ -28,6 +28,7 @@ export const PHONE = {
 export const oneOf = (choices, labels) => ({
   type: 'text',
   choices,
+  labels,
   schema: (fields) => fields.choice(choices),
   show: (choice, format) => format.label(labels, choice),
 });

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { replyTo } from '../support/chat.js';
 import { FROM_CALI } from '../support/loadBoard.js';
 import { startMarketplace } from '../support/marketplace.js';
+import { csvOf, manyLoads, sheetForm } from '../support/sheets.js';
 import { phoneOf } from '../support/signedInPhone.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -65,6 +66,17 @@ test('a hired driver hears of a service taken for them; the owner who took it do
   await poll(owners);
   assert.deepEqual(shownOn(drivers), [`You have a new service | ${named(offer)}`]);
   assert.deepEqual(shownOn(owners), []);
+});
+
+test('a sheet of loads is one notification', async (t) => {
+  const ana = await make.driverWithTruck(undefined, { bodyType: 'dump' });
+  const phone = await phoneOf(t, ana, { timing: { offerBurst: 10 } });
+  const loads = manyLoads(make, 60, { requiredBodyType: 'dump' });
+  await agent.ok.post('/ops/offers/import', sheetForm(csvOf(loads)));
+  await untilCount(phone, 1);
+  await poll(phone);
+  assert.equal(shownOn(phone).length, 1);
+  assert.match(shownOn(phone)[0], /^60 new offers/);
 });
 
 test('a matching offer is announced by its socket event, and opens that offer', async (t) => {

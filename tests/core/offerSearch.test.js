@@ -5,12 +5,14 @@ import { selectLanes } from '../../mobile/app/services/features/offers/savedLane
 import { NO_FILTERS } from '../../mobile/app/services/features/offers/search.js';
 import {
   selectEmptyKm,
+  selectHasNewOffers,
   selectOffer,
   selectSavedSearch,
   selectSearch,
 } from '../../mobile/app/services/features/offers/slice.js';
 import { DAY } from '../support/fixtures.js';
 import { FROM_CALI, openLoadBoard } from '../support/loadBoard.js';
+import { csvOf, loadRow, sheetForm } from '../support/sheets.js';
 import { waitFor } from '../support/waitFor.js';
 
 test('a cold start offline has the last search and its list, and no list for another', async (t) => {
@@ -115,4 +117,17 @@ test('lanes that are changed offline show at once, and reach the server in order
   assert.equal(lanes().refusal.code, 'town_unknown');
   assert.deepEqual(shown(lanes()), [[['Bogotá', 30]], true]);
   assert.deepEqual(shown(await ana.ok.get('/lanes')), shown(lanes()));
+});
+
+test('a filtered list hears of a sheet whose one event describes another load', async (t) => {
+  const { make, phone, signIn, offers } = await openLoadBoard(t);
+  await signIn();
+  await offers().changeSearch({ origin: { name: 'Cali' } });
+  const loads = [loadRow(make), loadRow(make, { originCity: 'Cali' })];
+  await (await make.agent()).ok.post('/ops/offers/import', sheetForm(csvOf(loads)));
+  await phone.until(selectHasNewOffers);
+  assert.deepEqual(
+    phone.state.offers.news.map(({ originKey }) => originKey),
+    ['bogota'],
+  );
 });

@@ -5,7 +5,8 @@ import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
-import { readFixes, startingAt } from '../../scripts/lib/fixes.js';
+import { startingAt } from '../../scripts/lib/fixes.js';
+import { readFixes } from '../../scripts/lib/readFixes.js';
 import { startDrivingPhone } from '../support/drivingPhone.js';
 import { fixturesFor, HOUR } from '../support/fixtures.js';
 import { driveMeteredHour } from '../support/meteredHour.js';
@@ -90,7 +91,8 @@ test('drift at a long stop adds no distance, and the stop is found', async (t) =
 });
 
 describe('recorded tracks', { skip: !FIELD_DATA && 'FIELD_DATA is not set' }, () => {
-  const recorded = (t, name) => replay(t, readFixes(path.join(FIELD_DATA, 'tracks', name)));
+  const recorded = async (t, name) =>
+    replay(t, await readFixes(path.join(FIELD_DATA, 'tracks', name)));
 
   test('a car in a city makes 64 to 68 pings', async (t) => {
     const { pings, distanceKm } = await recorded(t, 'city-1hz.csv');

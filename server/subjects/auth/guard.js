@@ -11,6 +11,7 @@ function recordAuthor(route, { db, now }) {
   const entries = new WeakMap();
 
   async function record(request) {
+    if (route.config?.onlyLooks?.(request)) return;
     const agentId = request.user.id;
     const [{ id }] = await db
       .insert(opsLog)

@@ -4,6 +4,8 @@ import { Reference } from '@freight/domain/contract/shapes';
 import { declaredIn } from '@freight/domain/contract/trim';
 import { offerRefusal } from '@freight/domain/eligibility';
 import { belongsInSearch } from '@freight/domain/offerSearch';
+import { BODY_TYPES } from '@freight/domain/vocabulary';
+import { differences, isEmpty } from '../../platform/database/transact.js';
 
 const MARKET = 'market';
 
@@ -30,7 +32,7 @@ export function startOfferHints({ realtime }) {
   });
 }
 
-/** Says that an offer joined the board, changed on it or left it. `before` is null for a new one. */
+/** Says that an offer came back to the board, changed on it or left it. */
 export function announceOffer({ realtime, now }, before, after) {
   const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
   const subjects = [before, after].filter(isListed).map((offer) => declaredIn(OfferHint, offer));
@@ -39,4 +41,17 @@ export function announceOffer({ realtime, now }, before, after) {
   if (isListed(before) && isListed(after)) announce(EVENTS.offerChanged, ChangedOffer);
   else if (isListed(after)) announce(EVENTS.offerPublished, OfferHint);
   else if (isListed(before)) announce(EVENTS.offerClosed, Reference);
+}
+
+/** Says that offers joined the board together, in one event for each body type however many they are. */
+export function announceOffers({ realtime, now }, created) {
+  const listed = created.filter((offer) => offerRefusal(offer, now()) === null);
+  for (const bodyType of BODY_TYPES) {
+    const [first, ...others] = listed.filter((offer) => offer.requiredBodyType === bodyType);
+    if (!first) continue;
+    const { id, ...searchedBy } = declaredIn(OfferHint, first);
+    const standsForOthers = others.some((other) => !isEmpty(differences(other, searchedBy)));
+    const hint = { id, ...searchedBy, ...(standsForOthers && { standsForOthers }) };
+    realtime.toRooms([MARKET], EVENTS.offerPublished, hint, [hint]);
+  }
 }

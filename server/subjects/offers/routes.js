@@ -2,8 +2,8 @@ import {
   Lanes,
   OfferPage,
   OfferWithRoad,
+  PublishedOffer,
   Route,
-  SavedOffer,
   UsedSite,
 } from '@freight/domain/contract/offers';
 import { pageOf } from '@freight/domain/contract/shapes';
@@ -11,7 +11,7 @@ import { idParams, line, record } from '@freight/domain/schemas/fields';
 import {
   laneSchema,
   laneSettingsSchema,
-  offerSchema,
+  newOfferSchema,
   offerSearchSchema,
   routeQuerySchema,
 } from '@freight/domain/schemas/offer';
@@ -57,8 +57,18 @@ export async function offerRoutes(app, { context }) {
 
   app.post(
     '/ops/offers',
-    { schema: { summary: 'Publish an offer', body: offerSchema(context), reply: SavedOffer } },
-    async ({ body, headers }) => presentSavedOffer(await publishOffer(context, body), headers),
+    {
+      schema: {
+        summary: 'Publish an offer, for one truck or several',
+        body: newOfferSchema(context),
+        reply: PublishedOffer,
+      },
+    },
+    async ({ body, headers }) => {
+      const [offer, ...others] = await publishOffer(context, body);
+      const copies = others.map(({ id, number }) => ({ id, number }));
+      return { ...presentSavedOffer(offer, headers), ...(copies.length > 0 && { copies }) };
+    },
   );
 
   app.get(

@@ -1,0 +1,90 @@
+import { LIMITS } from '@freight/domain/limits';
+import { isEmptyCell } from '@freight/domain/sheets/cells';
+import { refusalOf } from '../errors.js';
+import { delimitedGrids } from './delimited.js';
+import { workbookGrids } from './workbook.js';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const HEADER_WITHIN_ROWS = 50;
+// Rows of nothing but separators count for this, and not for `mostRows`.
+const READ_PER_ROW = 3;
+const TOTAL = /^((sub|gran |grand )?total(es|s)?( general)?|suma?):?$/i;
+
+const refuse = (problem) => refusalOf({ file: problem });
+const filledIn = ({ cells }) => cells.filter((cell) => !isEmptyCell(cell));
+const firstOf = ({ cells }) => cells.find((cell) => !isEmptyCell(cell));
+
+/** The likeliest header of a grid, as `{line, cells, known, width}`, or none. */
+function headerOf(grid, isKnown) {
+  const candidates = grid.read(HEADER_WITHIN_ROWS).rows.map((row) => {
+    const filled = filledIn({ cells: row.cells.slice(0, LIMITS.sheetColumns) });
+    const known = filled.filter((cell) => isKnown(String(cell))).length;
+    // One known word may as well be a value.
+    return { ...row, known: known > 1 ? known : 0, width: filled.length };
+  });
+  const widest = Math.max(1, ...candidates.map(({ width }) => width));
+  const untitled = candidates.filter(({ width }) => width > widest / 2);
+  return untitled.sort((a, b) => b.known - a.known)[0];
+}
+
+function rowsUnder(header, grid, mostRows) {
+  const mostRead = HEADER_WITHIN_ROWS + mostRows * READ_PER_ROW;
+  const { rows: all, problem } = grid.read(mostRead);
+  if (problem) throw refuse(problem);
+  const isHeader = ({ cells }) => header.cells.every((cell, at) => cell === (cells[at] ?? ''));
+  const rows = all.filter((row) => {
+    const first = firstOf(row);
+    return row.line > header.line && first !== undefined && !TOTAL.test(first) && !isHeader(row);
+  });
+  if (rows.length > mostRows || all.length === mostRead) {
+    throw refuse({ code: 'too_many_rows', most: mostRows });
+  }
+  if (rows.length === 0) throw refuse({ code: 'sheet_empty' });
+  return rows;
+}
+
+const widthOf = ({ cells }) => cells.findLastIndex((cell) => !isEmptyCell(cell)) + 1;
+
+// In a text, a separator inside a value moves every later cell. Some programs end each row with one.
+function markTooWide(rows, header) {
+  const narrowest = rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
+  const usual = Math.max(header.cells.length, narrowest);
+  for (const row of rows) {
+    row.isTooWide = row.cells.length > usual || widthOf(row) > header.cells.length;
+  }
+}
+
+/**
+ * The table in a CSV or XLSX file: `{headers, rows, sheet, sheets}`. A row is `{line, cells}`, and
+ * may be `isHidden` or `isTooWide`. Titles, empty rows, repeated headers and totals are left out.
+ *
+ * A file offers several grids, each `{name, read(most)}`: a workbook's sheets, or a text as each
+ * separator splits it. The table is in the `sheet` asked for, or where `isKnown(header)` holds most.
+ */
+export async function readTable(bytes, { isKnown, mostRows, encoding, sheet }) {
+  const isWorkbook = bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE;
+  const grids = isWorkbook ? await workbookGrids(bytes) : delimitedGrids(bytes, encoding);
+  const tables = grids
+    .map((grid) => ({ grid, header: headerOf(grid, isKnown) }))
+    .filter(({ header }) => header);
+  if (tables.length === 0) throw refuse({ code: 'sheet_empty' });
+
+  const [best] = tables.toSorted(
+    ({ header: a }, { header: b }) => b.known - a.known || b.width - a.width,
+  );
+  const { grid, header } = tables.find((table) => table.grid.name === sheet) ?? best;
+  const rows = rowsUnder(header, grid, mostRows);
+  const width = rows.reduce((most, row) => Math.max(most, widthOf(row)), widthOf(header));
+  if (width > LIMITS.sheetColumns) throw refuse({ code: 'too_many_columns' });
+  if (!isWorkbook) markTooWide(rows, header);
+
+  const alike = tables.filter(
+    (table) => table.header.width > best.header.width / 2 || table.header.known,
+  );
+  return {
+    headers: Array.from({ length: width }, (_, at) => String(header.cells[at] ?? '')),
+    rows,
+    sheet: grid.name,
+    sheets: isWorkbook ? alike.map((table) => table.grid.name) : [],
+  };
+}
