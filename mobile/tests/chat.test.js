@@ -53,6 +53,10 @@ test('a refused message says why, and can be deleted', async () => {
   await see('Not sent: The test server is set to refuse every change');
   await server.setSwitches({ refuse: false });
   await tap('Delete');
+  await tap('Keep it');
+  await see('Hello');
+  await tap('Delete');
+  await tap('Delete message');
   await untilGone('Hello');
 });
 

@@ -152,6 +152,18 @@ test('a photo that will not upload can be deleted, which frees the text behind i
   await waitFor(() => phone.hardware.keptFiles.size === 0);
 });
 
+test('the text of a photo that will not upload can go alone, in its place', async (t) => {
+  const { ana, phone } = await setUp(t);
+  const { chat } = phone.commands;
+  phone.link.intercept = ({ path }) => (path === '/media' ? 'dropRequest' : undefined);
+  await chat.send({ text: 'Accident at km 40', mediaIds: [await keepPhoto(phone)] });
+  await chat.send({ text: 'Nobody is hurt' });
+  await chat.sendWithoutPhoto(selectMessages(phone.state)[0].id);
+  await untilShown(phone, ['Accident at km 40: sent', 'Nobody is hurt: sent']);
+  assert.deepEqual(await textsOnServer(ana), ['Accident at km 40', 'Nobody is hurt']);
+  await waitFor(() => phone.hardware.keptFiles.size === 0);
+});
+
 test('a message typed in a tunnel goes out from a background start, with its own time', async (t) => {
   server.clock.advance(-2 * HOUR);
   const { ana, phone } = await setUp(t, { now: server.clock.now });

@@ -38,6 +38,7 @@ export function Bubble({
   photo,
   onRetry,
   onDelete,
+  onSendText,
 }) {
   const { fromAgent, text, refusal, stuck } = message;
   const ownState = isRead ? 'read' : message.state;
@@ -77,6 +78,7 @@ export function Bubble({
       {(onDelete || onRetry) && (
         <View style={styles.actions}>
           {onDelete && <Button variant="link" title={t('chat.delete')} onPress={onDelete} />}
+          {onSendText && <Button variant="link" title={t('chat.sendText')} onPress={onSendText} />}
           {onRetry && <Button variant="link" title={t('common.retry')} onPress={onRetry} />}
         </View>
       )}

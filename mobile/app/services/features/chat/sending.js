@@ -56,6 +56,14 @@ export function startSending(session, receive) {
       : null;
   }
 
+  /** Changes a message only if the server cannot have it: it was refused, or its photo is not there. */
+  const ifUnsent = (id, change) =>
+    db.transaction(async (tx) => {
+      const entry = outbox.find(id);
+      const upload = entry && selectUpload(store.getState(), entry.payload.mediaId);
+      if (entry?.refusal || (upload && upload.uploadState !== 'done')) await change(tx, entry);
+    });
+
   return {
     /**
      * Queues a message for each photo, the last with the text, or the text alone. The draft goes in
@@ -80,15 +88,13 @@ export function startSending(session, receive) {
 
     retry: (id) => outbox.retry(id),
 
-    /** Deletes a message that the server cannot have: it was refused, or its photo is not there yet. */
-    discard: (id) =>
-      db.transaction(async (tx) => {
-        const entry = outbox.find(id);
-        const upload = entry && selectUpload(store.getState(), entry.payload.mediaId);
-        if (entry?.refusal || (upload && upload.uploadState !== 'done')) {
-          await outbox.remove(tx, entry);
-        }
-      }),
+    discard: (id) => ifUnsent(id, outbox.remove),
+
+    /** Gives up a message's photo. Its text keeps its place in the queue. */
+    async sendWithoutPhoto(id) {
+      await ifUnsent(id, (tx, entry) => outbox.dropPhotos(tx, entry, { mediaId: null }));
+      await outbox.retry(id);
+    },
 
     /** Deletes a photo that was taken off the draft. */
     discardPhoto: (mediaId) => media.collect([mediaId]),

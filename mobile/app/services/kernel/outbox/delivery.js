@@ -29,9 +29,12 @@ export function createDelivery({ config, db, api, records, media, memory, log },
 
   const nextIn = (lane) => entries().find((entry) => entry.lane === lane && isDue(entry));
 
+  // During an upload, the user may delete the entry or give up its photos.
+  const isGivenUp = ({ id, mediaIds }) => find(id)?.mediaIds.length !== mediaIds.length;
+
   async function afterPhotos(entry, request, isRepeat = false) {
     for (const mediaId of entry.mediaIds) await media.upload(mediaId);
-    if (!find(entry.id)) return null;
+    if (isGivenUp(entry)) return null;
     try {
       return { reply: await request() };
     } catch (error) {
@@ -91,7 +94,7 @@ export function createDelivery({ config, db, api, records, media, memory, log },
       const { code, message, fields } = error;
       await db.transaction(async (tx) => {
         assertNoLoss();
-        if (!find(entry.id)) return;
+        if (isGivenUp(entry)) return;
         await queue.setRefusal(tx, entry, { code, message, fields });
         await handler.onRefused?.(tx, entry);
       });

@@ -77,11 +77,14 @@ export async function openOutbox(session) {
     return entry;
   }
 
+  // A photo that this fails to collect is swept at the next start.
+  const collectPhotos = (tx, { mediaIds }) =>
+    tx.afterCommit(() => media.collect(mediaIds).catch(log.noting('media/collect')));
+
   async function remove(tx, entry) {
     await tx.run('DELETE FROM outbox WHERE id = ?', [entry.id]);
     publish(tx, entryRemoved(entry.id));
-    // A photo that this fails to collect is swept at the next start.
-    tx.afterCommit(() => media.collect(entry.mediaIds).catch(log.noting('media/collect')));
+    collectPhotos(tx, entry);
   }
 
   async function acknowledge(tx, entry) {
@@ -115,6 +118,11 @@ export async function openOutbox(session) {
     setRefusal,
     /** Changes fields of the payload of an entry that has not been sent. */
     amend: (tx, entry, fields) => change(tx, entry, { payload: { ...entry.payload, ...fields } }),
+    /** Amends an entry so that it goes without its photos. */
+    async dropPhotos(tx, entry, fields) {
+      await change(tx, entry, { mediaIds: [], payload: { ...entry.payload, ...fields } });
+      collectPhotos(tx, entry);
+    },
 
     /**
      * Sends now, also what is stuck. Given the id of a refused entry or of its photo, queues that
