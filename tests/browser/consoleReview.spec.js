@@ -28,7 +28,15 @@ test('the oldest record comes first, with its documents, and is approved or reje
   ]);
   await expectAccessible(page);
   await button(shown, 'Open: Driver’s licence').click();
-  await expectPicture(dialog(page).getByRole('img'));
+  const licence = dialog(page).getByRole('img');
+  await expectPicture(licence);
+  const width = async () => Math.round((await licence.boundingBox()).width);
+  const fitted = await width();
+  await button(page, 'Zoom in').click();
+  await expect.poll(width).toBeGreaterThan(fitted * 1.4);
+  await button(page, 'Rotate right').click();
+  await expect(licence).toHaveCSS('rotate', '90deg');
+  await expect.poll(width).toBe(fitted);
   await page.keyboard.press('Escape');
   await button(shown, 'Approve').click();
 

@@ -26,11 +26,11 @@ function Question({ title, confirmLabel, action, onClose, children }) {
 }
 
 /** A button for a write that cannot be undone. `children` says what will happen. */
-export function ConfirmButton({ label, ...question }) {
+export function ConfirmButton({ label, kind = 'danger', ...question }) {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button kind="danger" onClick={() => setAsking(true)}>
+      <Button kind={kind} onClick={() => setAsking(true)}>
         {label}
       </Button>
       {isAsking && <Question {...question} onClose={() => setAsking(false)} />}

@@ -25,6 +25,11 @@ export function Tabs({ label, options, nameOf, value, onChange }) {
 export function SearchBox({ label, value, onSearch }) {
   const t = useTexts(texts);
   const [text, setText] = useState(value);
+  const [searched, setSearched] = useState(value);
+  if (searched !== value) {
+    setSearched(value);
+    setText(value);
+  }
   return (
     <form
       role="search"

@@ -2,7 +2,17 @@ import { ChevronLeft } from 'lucide-react';
 import { Link } from 'wouter';
 import { useConsole } from '../hooks/useConsole';
 import { useTexts } from '../hooks/useTexts';
+import { useWayBack } from '../hooks/useView';
 import { texts } from './texts';
+
+function BackLink({ href, label }) {
+  return (
+    <Link href={useWayBack(href)} className="back">
+      <ChevronLeft size={16} />
+      {label}
+    </Link>
+  );
+}
 
 /** `back` is `{href, label}`. */
 export function Page({ title, badge, back, actions, children }) {
@@ -12,12 +22,7 @@ export function Page({ title, badge, back, actions, children }) {
       <title>{t('tabTitle', { title })}</title>
       <header className="page-header">
         <div>
-          {back && (
-            <Link href={back.href} className="back">
-              <ChevronLeft size={16} />
-              {back.label}
-            </Link>
-          )}
+          {back && <BackLink {...back} />}
           <div className="row">
             <h1>{title}</h1>
             {badge}

@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useBlobUrl } from '../hooks/useBlobUrl';
 import { useConsole } from '../hooks/useConsole';
 import { useTexts } from '../hooks/useTexts';
 import { Dialog } from './Dialog';
+import { PhotoViewer } from './PhotoViewer';
 import { texts } from './texts';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -9,25 +11,16 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 // An <img> cannot send the bearer token, so the picture is fetched and shown from memory.
 function usePhotoUrl(mediaId) {
   const { session } = useConsole();
-  const [attempt, setAttempt] = useState(0);
-  const [photo, setPhoto] = useState({});
-  useEffect(() => {
-    const download = new AbortController();
-    const { signal } = download;
-    let url;
-    session
-      .get(`/media/${mediaId}`, { responseType: 'blob', signal, timeout: DOWNLOAD_TIMEOUT_MS })
-      .then(
-        (blob) => signal.aborted || setPhoto({ url: (url = URL.createObjectURL(blob)) }),
-        () => signal.aborted || setPhoto({ hasFailed: true }),
-      );
-    return () => {
-      download.abort();
-      if (url) URL.revokeObjectURL(url);
-      setPhoto({});
-    };
-  }, [session, mediaId, attempt]);
-  return { ...photo, retry: () => setAttempt(attempt + 1) };
+  const download = useCallback(
+    (signal) =>
+      session.get(`/media/${mediaId}`, {
+        responseType: 'blob',
+        signal,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      }),
+    [session, mediaId],
+  );
+  return useBlobUrl(download);
 }
 
 /** A thumbnail that opens at full size. */
@@ -54,10 +47,7 @@ export function Photo({ mediaId, title, onShown, children }) {
       {children && <figcaption>{children}</figcaption>}
       {isOpen && (
         <Dialog title={title} isWide onClose={() => setOpen(false)}>
-          <img src={url} alt={title} />
-          <a href={url} download={`${mediaId}.jpg`}>
-            {t('download')}
-          </a>
+          <PhotoViewer url={url} title={title} fileName={`${mediaId}.jpg`} />
         </Dialog>
       )}
     </figure>

@@ -38,5 +38,9 @@ export const texts = {
   page: { en: 'Page %{number}', es: 'Página %{number}' },
   photoFailed: { en: 'Not loaded. Try again', es: 'No cargó. Reintentar' },
   openPhoto: { en: 'Open: %{title}', es: 'Abrir: %{title}' },
+  zoomIn: { en: 'Zoom in', es: 'Acercar' },
+  zoomOut: { en: 'Zoom out', es: 'Alejar' },
+  rotateLeft: { en: 'Rotate left', es: 'Girar a la izquierda' },
+  rotateRight: { en: 'Rotate right', es: 'Girar a la derecha' },
   download: { en: 'Download', es: 'Descargar' },
 };

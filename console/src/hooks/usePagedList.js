@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import useSWR from 'swr';
+import { useViewState } from './useView';
 
 const PAGE_ROWS = 50;
 
@@ -12,7 +12,7 @@ export function withQuery(path, params) {
 export function usePagedList(path, filters = {}, options = {}) {
   const { pageRows = PAGE_ROWS, ...swrOptions } = options;
   const list = withQuery(path, filters);
-  const [trail, setTrail] = useState({ list, cursors: [] });
+  const [trail, setTrail] = useViewState(`pages:${path}`, { list, cursors: [] });
   const cursors = trail.list === list ? trail.cursors : [];
   const { data, error, mutate } = useSWR(
     withQuery(path, { ...filters, limit: pageRows, cursor: cursors.at(-1) }),

@@ -230,13 +230,28 @@ dialog {
     margin: -8px -8px 8px 0;
   }
   &.wide {
-    width: fit-content;
-    min-width: 320px;
+    width: min(1100px, 100vw - 32px);
   }
-  > img {
-    display: block;
-    max-width: 100%;
-    max-height: calc(100vh - 180px);
-    margin: 0 auto 12px;
+}
+
+.viewer {
+  container-type: size;
+  height: max(240px, 100vh - 200px);
+  overflow: hidden;
+  border-radius: 12px;
+  background: var(--tonal);
+  cursor: grab;
+  img {
+    position: absolute;
+    top: 50%;
+    left: 50%;
+    width: 100cqw;
+    height: 100cqh;
+    object-fit: contain;
+    translate: -50% -50%;
+  }
+  img.sideways {
+    width: 100cqh;
+    height: 100cqw;
   }
 }

@@ -165,6 +165,7 @@
     }
   }
   .page {
+    flex: 1;
     padding: 16px;
   }
 }
@@ -194,5 +195,15 @@
   gap: 24px;
   .facts > div {
     align-items: center;
+  }
+}
+
+@media (max-width: 760px) {
+  .master-detail {
+    grid-template-columns: minmax(0, 1fr);
+    .card.picker {
+      flex: none;
+      max-height: 30vh;
+    }
   }
 }
