@@ -1,8 +1,9 @@
 import { createFormat } from '@freight/domain/text/format';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { SWRConfig } from 'swr';
 import useSWRImmutable from 'swr/immutable';
 import { Router } from 'wouter';
+import { createReplyQueue } from './api/replyQueue';
 import { request } from './api/request';
 import { getSessionState, subscribeToSession } from './api/session';
 import { Loadable } from './components/Loadable';
@@ -16,9 +17,17 @@ const BASE = import.meta.env.BASE_URL.slice(0, -1);
 
 function SignedIn({ session, region, language }) {
   const today = useToday(region);
+  const replies = useMemo(() => createReplyQueue(session), [session]);
+  useEffect(() => replies.start(), [replies]);
   const shared = useMemo(
-    () => ({ session, region, today, format: createFormat({ language, region, now: Date.now }) }),
-    [session, region, today, language],
+    () => ({
+      session,
+      replies,
+      region,
+      today,
+      format: createFormat({ language, region, now: Date.now }),
+    }),
+    [session, replies, region, today, language],
   );
   const fetching = useMemo(
     () => ({ provider: () => new Map(), fetcher: (url) => session.get(url), dedupingInterval: 0 }),

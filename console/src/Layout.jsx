@@ -9,20 +9,22 @@ import {
   Truck,
   Users,
 } from 'lucide-react';
+import { useReducer } from 'react';
 import useSWR from 'swr';
 import { Link, Redirect, Route, Switch, useLocation, useRoute } from 'wouter';
 import { Brand } from './components/Brand';
-import { Button } from './components/Button';
 import { Empty } from './components/Empty';
 import { LanguageSwitch } from './components/LanguageSwitch';
 import { Notice } from './components/Notice';
 import { useConsole } from './hooks/useConsole';
 import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
 import { useTexts } from './hooks/useTexts';
+import { viewOf } from './hooks/useView';
 import { AlertsPage } from './pages/alerts/AlertsPage';
 import { BenefitsPage } from './pages/benefits/BenefitsPage';
 import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
 import { InboxPage } from './pages/inbox/InboxPage';
+import { UnsentNotices } from './pages/inbox/UnsentNotices';
 import { EditOfferPage } from './pages/offers/EditOfferPage';
 import { NewOfferPage } from './pages/offers/NewOfferPage';
 import { OffersPage } from './pages/offers/OffersPage';
@@ -31,6 +33,7 @@ import { PersonPage } from './pages/people/PersonPage';
 import { ReviewPage } from './pages/review/ReviewPage';
 import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
+import { SignOutButton } from './SignOutButton';
 import { texts } from './texts';
 
 // `counts` name figures of /ops/summary.
@@ -58,7 +61,7 @@ function Count({ figures, summary }) {
   );
 }
 
-function Sidebar() {
+function Sidebar({ onOpen }) {
   const t = useTexts(texts);
   const { session } = useConsole();
   const [location] = useLocation();
@@ -71,6 +74,7 @@ function Sidebar() {
           <Link
             key={name}
             href={`/${name}`}
+            onClick={() => onOpen(`/${name}`)}
             aria-current={location.startsWith(`/${name}`) ? 'page' : undefined}
           >
             <Icon size={20} />
@@ -83,7 +87,7 @@ function Sidebar() {
         {summary?.arePhotosFailing && <Notice tone="error">{t('photosFailing')}</Notice>}
         <LanguageSwitch />
         <span className="muted small">{session.agent.email}</span>
-        <Button onClick={session.signOut}>{t('signOut')}</Button>
+        <SignOutButton />
       </footer>
     </aside>
   );
@@ -93,11 +97,21 @@ export function Layout() {
   const t = useTexts(texts);
   const [, openTrip] = useRoute('/trips/:id');
   useLiveUpdates(openTrip?.id ?? null);
+  const { session } = useConsole();
+  const [visit, nextVisit] = useReducer((count) => count + 1, 0);
+
+  // Back returns to a section as it was left. The menu starts it again from its first page.
+  function startAfresh(path) {
+    viewOf(session.agent, path).forget();
+    nextVisit();
+  }
+
   return (
     <div className="shell">
-      <Sidebar />
+      <Sidebar onOpen={startAfresh} />
       <main className="page">
-        <Switch>
+        <UnsentNotices />
+        <Switch key={visit}>
           <Route path="/">
             <Redirect to="/offers" replace />
           </Route>

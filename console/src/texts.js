@@ -24,6 +24,17 @@ export const texts = {
     es: 'El servidor no puede guardar fotos. Los teléfonos las conservan mientras tanto. Avisa a quien lo administra.',
   },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
+  unsent: {
+    question: {
+      en: 'Sign out with replies unsent?',
+      es: '¿Cerrar sesión con respuestas sin enviar?',
+    },
+    help: {
+      en: 'Replies that have not been sent: %{number}. Signing out deletes them.',
+      es: 'Respuestas que no se han enviado: %{number}. Al cerrar sesión se eliminan.',
+    },
+    confirm: { en: 'Delete and sign out', es: 'Eliminar y cerrar sesión' },
+  },
   noPage: { en: 'There is no such page', es: 'Esta página no existe' },
   noPageHelp: { en: 'Choose a section from the menu.', es: 'Elige una sección del menú.' },
 };

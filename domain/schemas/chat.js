@@ -16,7 +16,9 @@ function isSendable(message, context) {
   if (refusal) context.addIssue({ code: 'custom', message: refusal, input: message });
 }
 
-export const agentMessageSchema = record(messageFields).superRefine(isSendable);
+export const agentMessageSchema = record({ ...messageFields, seenSeq: optional(seq) }).superRefine(
+  isSendable,
+);
 
 export const userMessageSchema = record({
   ...messageFields,

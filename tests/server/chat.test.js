@@ -217,6 +217,21 @@ test('resolving leaves a message that the agent has not seen waiting', async () 
   assert.equal((await agent.ok.get(`/ops/threads/${ana.id}`)).unansweredSince, message.sentAt);
 });
 
+test('a reply neither reads nor answers what came after the last message that its author saw', async () => {
+  const ana = await online();
+  async function standing() {
+    const thread = await agent.ok.get(`/ops/threads/${ana.id}`);
+    return [thread.agentReadSeq, thread.unreadCount, thread.unansweredSince];
+  }
+  await ana.send({ text: 'Hello' });
+  server.clock.advance(1000);
+  const { message } = await ana.send({ text: 'Accident at km 40' });
+  await reply(ana, { text: 'Good morning', seenSeq: 1 });
+  assert.deepEqual(await standing(), [1, 1, message.sentAt]);
+  await reply(ana, { text: 'Help is coming', seenSeq: 2 });
+  assert.deepEqual(await standing(), [2, 0, null]);
+});
+
 test(
   'numbers have no gaps when both sides send at once on two servers',
   needsPostgres,

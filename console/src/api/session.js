@@ -1,6 +1,7 @@
 import { Problem } from '../language';
 import { clearDrafts } from './drafts';
 import { takeGoogleAnswer } from './googleSignIn';
+import { clearReplies } from './replyStore';
 import { request } from './request';
 import { revoke, sendSignOuts } from './signOuts';
 import { texts } from './texts';
@@ -87,6 +88,7 @@ function openSession({ agent, refreshToken, accessToken, signOutToken }) {
     signOut() {
       end();
       clearDrafts();
+      clearReplies(agent);
       signOuts.postMessage(null);
       revoke({ refreshToken, signOutToken });
     },

@@ -1,7 +1,9 @@
 .inbox {
+  /* It fills what the page leaves, however long its lists are. */
+  contain: size;
+  flex: 1;
   grid-template-rows: minmax(0, 1fr);
   align-items: stretch;
-  height: calc(100vh - 108px);
   min-height: 420px;
   .picker {
     flex: 1;
@@ -38,6 +40,7 @@
   flex-direction: column;
   padding: 0;
   > header {
+    flex-wrap: wrap;
     min-height: 69px;
     padding: 12px 16px;
     border-bottom: 1px solid var(--card-border);
@@ -51,6 +54,7 @@
   padding: 16px;
   overflow-y: auto;
   outline-offset: -2px;
+  scroll-padding-top: 60px;
   ol {
     display: flex;
     flex-direction: column;
@@ -86,6 +90,48 @@
   }
 }
 
+.unsent {
+  display: flex;
+  flex-direction: column;
+  align-items: end;
+  gap: 6px;
+  img {
+    display: block;
+    max-width: min(220px, 100%);
+    max-height: 165px;
+    margin: 4px 0;
+    border-radius: 12px;
+  }
+  svg {
+    vertical-align: -2px;
+  }
+  .problem {
+    color: var(--error);
+    text-align: right;
+  }
+}
+
+.to-unread {
+  z-index: 1;
+  display: flex;
+  justify-content: center;
+  height: 0;
+  /* A message that arrives in view is unread for an instant. */
+  animation: hold-back 0.6s step-end;
+  .button {
+    margin-top: 8px;
+    border-radius: 22px;
+    color: var(--link);
+    box-shadow: 0 4px 12px rgb(59 59 59 / 12%);
+  }
+}
+
+@keyframes hold-back {
+  from {
+    visibility: hidden;
+  }
+}
+
 .reply {
   padding: 12px 16px;
   border-top: 1px solid var(--card-border);
@@ -105,4 +151,44 @@
   display: flex;
   align-items: end;
   gap: 8px;
+}
+
+/* No room beside the thread, so the service becomes a strip above it. */
+@media (max-width: 1300px) {
+  .thread {
+    display: flex;
+    flex-direction: column;
+  }
+  .conversation {
+    flex: 1;
+    min-height: 0;
+  }
+  .attached {
+    flex: none;
+    flex-direction: row;
+    align-items: center;
+    order: -1;
+    width: 100%;
+    margin: 0 0 12px;
+    padding: 8px 16px;
+    h2 {
+      flex: 1;
+      font-size: 14px;
+      line-height: 18px;
+    }
+    .facts,
+    .loading {
+      display: none;
+    }
+  }
+}
+
+@media (max-width: 760px) {
+  .inbox {
+    contain: none;
+    grid-template-rows: auto;
+  }
+  .thread {
+    height: max(420px, 100vh - 32px);
+  }
 }

@@ -1,6 +1,6 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, gte } from 'drizzle-orm';
 import { chatMessages, chatThreads } from '../../db/schema/chat.js';
 import { lockRows, transact } from '../../platform/database/transact.js';
 import { withdrawNotifications } from '../notifications/record.js';
@@ -50,15 +50,29 @@ export function markReadByAgent(context, threadId, seq) {
   }));
 }
 
-/** Says that the messages up to `seq` need no answer. One that came after them still waits. */
-export function resolveThread(context, threadId, seq) {
-  const firstLater = sql`(
-    select min(${chatMessages.sentAt}) from ${chatMessages}
-    where ${chatMessages.threadId} = ${threadId} and ${chatMessages.seq} > ${seq}
-      and ${chatMessages.sentAt} >= ${chatThreads.unansweredSince}
-  )`;
-  return changeMarks(context, threadId, (thread) => ({
+/** What changes in a thread once its messages up to `seq` are dealt with. Later ones still wait. */
+export async function answeredUpTo(tx, thread, seq) {
+  const [waiting] =
+    thread.unansweredSince && seq < thread.lastSeq
+      ? await tx
+          .select({ sentAt: chatMessages.sentAt })
+          .from(chatMessages)
+          .where(
+            and(
+              eq(chatMessages.threadId, thread.id),
+              eq(chatMessages.senderId, thread.id),
+              gt(chatMessages.seq, seq),
+              gte(chatMessages.sentAt, thread.unansweredSince),
+            ),
+          )
+          .orderBy(chatMessages.seq)
+          .limit(1)
+      : [];
+  return {
     agentReadSeq: raised(thread.agentReadSeq, seq, thread),
-    unansweredSince: firstLater,
-  }));
+    unansweredSince: waiting?.sentAt ?? null,
+  };
 }
+
+export const resolveThread = (context, threadId, seq) =>
+  changeMarks(context, threadId, (thread, tx) => answeredUpTo(tx, thread, seq));

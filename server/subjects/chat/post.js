@@ -10,7 +10,7 @@ import { requireRoomToKeep } from '../media/quota.js';
 import { requireOwnMedia } from '../media/store.js';
 import { recordNotification, withdrawNotifications } from '../notifications/record.js';
 import { involves } from '../../db/conditions.js';
-import { announceMarks, presentMarks } from './marks.js';
+import { announceMarks, answeredUpTo, presentMarks } from './marks.js';
 import { findMessage, sealedParts } from './messages.js';
 
 const PREVIEW_CHARACTERS = 200;
@@ -46,7 +46,7 @@ async function notifyOfReply(tx, context, { threadId, seq, senderName, text }) {
 
 /** Stores a message under the thread's next number. A repeat of its id returns what is stored. */
 export function postMessage(context, { threadId, senderId }, input) {
-  const { id, text, mediaId, serviceId, writtenAt } = input;
+  const { id, text, mediaId, serviceId, writtenAt, seenSeq } = input;
   return transact(context, async (tx, afterCommit) => {
     const findStored = () => findMessage({ ...context, db: tx }, threadId, id);
     const thread = await lockThread(tx, threadId, new Date(context.now()));
@@ -69,7 +69,7 @@ export function postMessage(context, { threadId, senderId }, input) {
       lastSeq: seq,
       lastMessageAt: sentAt,
       ...(message.fromAgent
-        ? { agentReadSeq: seq, unansweredSince: null }
+        ? await answeredUpTo(tx, { ...thread, lastSeq: seq }, seenSeq ?? seq)
         : { unansweredSince: thread.unansweredSince ?? sentAt }),
     };
     await tx.update(chatThreads).set(changes).where(eq(chatThreads.id, threadId));

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import useSWR from 'swr';
 import { Link, useSearchParams } from 'wouter';
 import { Button } from '../../components/Button';
@@ -13,22 +13,10 @@ import { AttachedService } from './AttachedService';
 import { Messages } from './Messages';
 import { ReplyBox } from './ReplyBox';
 import { texts } from './texts';
-
-/** The driver is told that support has read a message, so a hidden tab marks nothing. */
-function useMarkRead({ id, lastSeq, agentReadSeq }) {
-  const { session } = useConsole();
-  useEffect(() => {
-    if (agentReadSeq >= lastSeq) return;
-    function mark() {
-      if (document.hidden) return;
-      // A mark that is lost is made again by the next message or visit.
-      session.send('POST', `/ops/threads/${id}/read`, { seq: lastSeq }).catch(() => {});
-    }
-    mark();
-    document.addEventListener('visibilitychange', mark);
-    return () => document.removeEventListener('visibilitychange', mark);
-  }, [session, id, lastSeq, agentReadSeq]);
-}
+import { UnsentReplies } from './UnsentReplies';
+import { useMessages } from './useMessages';
+import { useReading } from './useReading';
+import { useReplies } from './useReplies';
 
 function Thread({ thread, onChange }) {
   const t = useTexts(texts);
@@ -37,12 +25,14 @@ function Thread({ thread, onChange }) {
   // Set when the agent came from a service to write about it.
   const chosenServiceId = params.get('service') ?? undefined;
   const serviceId = chosenServiceId ?? thread.serviceId;
+  const log = useRef(null);
+  const history = useMessages(thread);
+  const reading = useReading(thread, history.messages);
   const resolving = useAction(() =>
     session
-      .send('POST', `/ops/threads/${thread.id}/resolve`, { seq: thread.lastSeq })
+      .send('POST', `/ops/threads/${thread.id}/resolve`, { seq: reading.seenSeq })
       .then(onChange),
   );
-  useMarkRead(thread);
 
   return (
     <>
@@ -62,8 +52,13 @@ function Thread({ thread, onChange }) {
           )}
         </header>
         {resolving.problem && <Notice tone="error">{resolving.problem}</Notice>}
-        <Messages thread={thread} />
-        <ReplyBox threadId={thread.id} serviceId={chosenServiceId} onSent={onChange} />
+        <Messages log={log} thread={thread} history={history} reading={reading} />
+        <ReplyBox
+          thread={thread}
+          serviceId={chosenServiceId}
+          seenSeq={reading.seenSeq}
+          onQueued={() => log.current.scrollTo(0, 0)}
+        />
       </section>
       {serviceId && <AttachedService id={serviceId} />}
     </>
@@ -76,9 +71,19 @@ export function Conversation({ threadId, onChange }) {
     query.mutate();
     onChange();
   }
+  const { unsent, sent } = useReplies(threadId);
+  const lastSentId = sent.at(-1)?.id;
+  const onSent = useEffectEvent(refresh);
+  useEffect(() => void (lastSentId && onSent()), [lastSentId]);
+
   return (
     <div className="thread">
       <Loadable query={query}>{(thread) => <Thread thread={thread} onChange={refresh} />}</Loadable>
+      {query.error && !query.data && unsent.length > 0 && (
+        <div className="card messages">
+          <UnsentReplies unsent={unsent} />
+        </div>
+      )}
     </div>
   );
 }

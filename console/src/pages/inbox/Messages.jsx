@@ -1,29 +1,31 @@
 import { MessageCircle } from 'lucide-react';
-import { useEffect } from 'react';
-import useSWRInfinite from 'swr/infinite';
+import { useState } from 'react';
 import { Link } from 'wouter';
 import { Button } from '../../components/Button';
 import { Empty } from '../../components/Empty';
 import { Loadable } from '../../components/Loadable';
 import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
-import { withQuery } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
 import { texts } from './texts';
+import { UnsentReplies } from './UnsentReplies';
+import { useOnScreen } from './useOnScreen';
 
 const NOTABLE_DELAY_MS = 5 * 60_000;
 
-function Message({ message, isSeen, isNewSubject }) {
+function Message({ message, isSeen, isNewSubject, isUnread, onRead }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const { fromAgent, sentAt, writtenAt, service } = message;
+  const [isWhole, setWhole] = useState(!message.mediaId);
+  const bubble = useOnScreen(isUnread && isWhole, onRead);
   const wasDelayed = Date.parse(sentAt) - Date.parse(writtenAt) > NOTABLE_DELAY_MS;
   const details = [
     fromAgent && message.senderName,
     wasDelayed
       ? t('delayed', { written: format.dateTime(writtenAt), arrived: format.dateTime(sentAt) })
       : format.dateTime(sentAt),
-    fromAgent && isSeen && t('seen'),
+    fromAgent && t(isSeen ? 'seen' : 'sent'),
   ];
   return (
     <>
@@ -34,8 +36,10 @@ function Message({ message, isSeen, isNewSubject }) {
           </Link>
         </li>
       )}
-      <li className={fromAgent ? 'bubble own' : 'bubble'}>
-        {message.mediaId && <Photo mediaId={message.mediaId} title={t('chatPhoto')} />}
+      <li ref={bubble} className={fromAgent ? 'bubble own' : 'bubble'} data-unread={isUnread}>
+        {message.mediaId && (
+          <Photo mediaId={message.mediaId} title={t('chatPhoto')} onShown={() => setWhole(true)} />
+        )}
         <p className="typed">{message.text}</p>
         <small>{details.filter(Boolean).join(' · ')}</small>
       </li>
@@ -43,58 +47,60 @@ function Message({ message, isSeen, isNewSubject }) {
   );
 }
 
-export function Messages({ thread }) {
+/** `log` is a ref to the scrolling element, and `history` what `useMessages` gives. */
+export function Messages({ log, thread, history: { query, messages, unsent }, reading }) {
   const t = useTexts(texts);
-  const query = useSWRInfinite((index, newer) =>
-    newer?.nextCursor === null
-      ? null
-      : withQuery(`/ops/threads/${thread.id}/messages`, {
-          newest: true,
-          cursor: newer?.nextCursor,
-        }),
-  );
-  const { mutate, size, setSize } = query;
-  useEffect(() => void mutate(), [mutate, thread.lastSeq]);
+  const { data: pages = [], size, setSize } = query;
+  const showEarlier = () => setSize(pages.length + 1);
+  const isUnreadEarlier = messages[0]?.seq > reading.readSeq + 1;
+
+  async function showUnread() {
+    if (isUnreadEarlier) await showEarlier();
+    requestAnimationFrame(() =>
+      log.current?.querySelector('[data-unread=true]')?.scrollIntoView({ container: 'nearest' }),
+    );
+  }
 
   return (
-    // The column is reversed in the style sheet, which keeps it scrolled to the newest message.
-    <div className="messages" role="log" aria-label={t('messages')} tabIndex={0}>
-      <div className="stack">
-        <Loadable query={query}>
-          {(pages) => {
-            const messages = pages.toReversed().flatMap(({ items }) => items);
-            if (messages.length === 0) {
-              return (
+    <>
+      {(isUnreadEarlier || messages.some(({ seq }) => reading.isUnread(seq))) && (
+        <div className="to-unread">
+          <Button onClick={showUnread}>{t('showUnread')}</Button>
+        </div>
+      )}
+      {/* The column is reversed in the style sheet, which keeps it scrolled to the newest message. */}
+      <div ref={log} className="messages" role="log" aria-label={t('messages')} tabIndex={0}>
+        <div className="stack">
+          {pages.at(-1)?.nextCursor && (
+            <Button isBusy={size > pages.length && !query.error} onClick={showEarlier}>
+              {t('showEarlier')}
+            </Button>
+          )}
+          <ol>
+            {messages.map((message, index) => (
+              <Message
+                key={message.seq}
+                message={message}
+                isSeen={message.seq <= thread.userReadSeq}
+                isNewSubject={message.serviceId !== messages[index - 1]?.serviceId}
+                isUnread={reading.isUnread(message.seq)}
+                onRead={() => reading.see(message.seq)}
+              />
+            ))}
+          </ol>
+          {/* Under the messages, where a failure to load the newest is in view. */}
+          <Loadable query={query}>
+            {() =>
+              messages.length + unsent.length === 0 && (
                 <Empty icon={MessageCircle} title={t('noMessages')}>
                   {t('noMessagesHelp')}
                 </Empty>
-              );
+              )
             }
-            return (
-              <>
-                {pages.at(-1).nextCursor && (
-                  <Button
-                    isBusy={size > pages.length && !query.error}
-                    onClick={() => setSize(pages.length + 1)}
-                  >
-                    {t('showEarlier')}
-                  </Button>
-                )}
-                <ol>
-                  {messages.map((message, index) => (
-                    <Message
-                      key={message.seq}
-                      message={message}
-                      isSeen={message.seq <= thread.userReadSeq}
-                      isNewSubject={message.serviceId !== messages[index - 1]?.serviceId}
-                    />
-                  ))}
-                </ol>
-              </>
-            );
-          }}
-        </Loadable>
+          </Loadable>
+          <UnsentReplies unsent={unsent} />
+        </div>
       </div>
-    </div>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useTexts } from '../../hooks/useTexts';
+import { KeptPhoto } from './KeptPhoto';
 import { texts } from './texts';
 import { useReply } from './useReply';
 
@@ -33,9 +34,9 @@ export function ReplyBox(props) {
   return (
     <form className="reply stack" onSubmit={submit}>
       {reply.problem && <Notice tone="error">{reply.problem}</Notice>}
-      {reply.photo && (
+      {reply.mediaId && (
         <div className="row">
-          <img src={reply.photo.url} alt={t('reply.photo')} />
+          <KeptPhoto mediaId={reply.mediaId} alt={t('reply.photo')} />
           <Button
             icon={X}
             aria-label={t('reply.removePhoto')}
@@ -57,7 +58,6 @@ export function ReplyBox(props) {
           placeholder={t('reply.placeholder')}
           rows={1}
           value={reply.text}
-          readOnly={reply.isBusy}
           onChange={({ target }) => reply.setText(target.value)}
           onKeyDown={handleKey}
           onPaste={handlePaste}

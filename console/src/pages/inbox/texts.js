@@ -22,6 +22,8 @@ export const texts = {
   noMessages: { en: 'No messages yet', es: 'Aún no hay mensajes' },
   noMessagesHelp: { en: 'Write the first one below.', es: 'Escribe el primero abajo.' },
   showEarlier: { en: 'Show earlier messages', es: 'Ver mensajes anteriores' },
+  showUnread: { en: 'Show unread messages', es: 'Ver mensajes sin leer' },
+  sent: { en: 'Sent', es: 'Enviado' },
   seen: { en: 'Seen', es: 'Visto' },
   chatPhoto: { en: 'Chat photo', es: 'Foto del chat' },
   delayed: {
@@ -36,11 +38,31 @@ export const texts = {
     attach: { en: 'Attach a photo', es: 'Adjuntar una foto' },
     photo: { en: 'Photo to send', es: 'Foto por enviar' },
     removePhoto: { en: 'Remove photo', es: 'Quitar foto' },
-    notSent: { en: 'Not sent.', es: 'No se envió.' },
     notAPicture: {
       en: 'That file is not a picture that can be read. Choose a PNG or a JPEG.',
       es: 'Ese archivo no es una imagen que se pueda leer. Elige un PNG o un JPEG.',
     },
+  },
+  unsent: {
+    states: {
+      sending: { en: 'Sending', es: 'Enviando' },
+      waiting: { en: 'Waiting to send', es: 'Pendiente de envío' },
+      refused: { en: 'Not sent', es: 'No enviado' },
+    },
+    retry: { en: 'Send now', es: 'Enviar ahora' },
+    sendText: { en: 'Send without the photo', es: 'Enviar sin la foto' },
+    delete: { en: 'Delete', es: 'Eliminar' },
+    deleteQuestion: { en: 'Delete this reply?', es: '¿Eliminar esta respuesta?' },
+    deleteHelp: {
+      en: 'It has not been sent, and none of it is kept.',
+      es: 'No se ha enviado, y no se conserva nada de ella.',
+    },
+    deleteConfirm: { en: 'Delete reply', es: 'Eliminar respuesta' },
+    notice: {
+      en: 'Your reply to %{name} has not been sent.',
+      es: 'Tu respuesta a %{name} no se ha enviado.',
+    },
+    open: { en: 'Open conversation', es: 'Abrir conversación' },
   },
   attached: { en: 'Attached service', es: 'Servicio adjunto' },
   truck: { en: 'Truck', es: 'Camión' },

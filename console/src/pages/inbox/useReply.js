@@ -1,68 +1,58 @@
-import { useMemo, useState } from 'react';
-import useSWR from 'swr';
+import { messageRefusal, messageText } from '@freight/domain/chat';
+import { MESSAGES } from '@freight/domain/messages/index';
+import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { draftOf } from '../../api/drafts';
 import { useAction } from '../../hooks/useAction';
 import { useConsole } from '../../hooks/useConsole';
-import { useTexts } from '../../hooks/useTexts';
-import { texts } from './texts';
+import { Problem } from '../../language';
 import { toJpeg } from './toJpeg';
 
-/**
- * One thread's unsent reply. It stays until the server has it, and trying again sends the same
- * id, so a reply whose answer was lost does not reach the driver twice.
- */
-export function useReply({ threadId, serviceId, onSent }) {
-  const t = useTexts(texts);
-  const { session } = useConsole();
-  const draft = useMemo(() => draftOf(session.agent, `reply.${threadId}`), [session, threadId]);
-  const [reply, setReply] = useState(() => draft.read() ?? { id: uuid(), text: '' });
-  // Too large for a draft, the photo waits in the session's cache while other threads are open.
-  const { data: photo, mutate } = useSWR(`unsentPhoto.${threadId}`, null);
+const BLANK = { text: '', mediaId: null };
 
-  function setText(text) {
-    const edited = { id: uuid(), text };
-    setReply(edited);
-    draft.write(edited);
+/** The reply being written in one thread. Sending hands it to the queue, and frees the box at once. */
+export function useReply({ thread, serviceId, seenSeq, onQueued }) {
+  const { session, replies } = useConsole();
+  const draft = draftOf(session.agent, `reply.${thread.id}`);
+  const [{ text, mediaId }, setReply] = useState(() => ({ ...BLANK, ...draft.read() }));
+
+  function change(changes) {
+    setReply((current) => ({ ...current, ...changes }));
+    draft.write({ ...draft.read(), ...changes });
   }
 
-  function setPhoto(next) {
-    if (photo) URL.revokeObjectURL(photo.url);
-    mutate(next, { revalidate: false });
-    setReply((current) => ({ ...current, id: uuid() }));
+  function setPhoto(id) {
+    change({ mediaId: id });
+    replies.photos.remove(mediaId);
   }
 
   const attaching = useAction(async (file) => {
-    const jpeg = await toJpeg(file);
-    setPhoto({ id: uuid(), jpeg, url: URL.createObjectURL(jpeg) });
+    const id = uuid();
+    await replies.photos.keep(id, await toJpeg(file));
+    setPhoto(id);
   });
 
-  const sending = useAction(async () => {
-    if (photo) await session.upload(photo.id, photo.jpeg);
-    await session.send('POST', `/ops/threads/${threadId}/messages`, {
-      id: reply.id,
-      text: reply.text.trim() || undefined,
-      mediaId: photo?.id,
-      serviceId,
-    });
-    setPhoto(null);
-    setText('');
-    onSent();
+  const queueing = useAction(() => {
+    const content = { text: messageText(text.trim()), mediaId };
+    const refusal = messageRefusal(content);
+    if (refusal) throw new Problem(MESSAGES[refusal]);
+    replies.add({ ...content, threadId: thread.id, userName: thread.userName, serviceId, seenSeq });
+    change(BLANK);
+    onQueued();
   });
 
-  const isBusy = sending.isBusy || attaching.isBusy;
   return {
-    text: reply.text,
-    photo,
-    isBusy,
-    canSend: !isBusy && Boolean(reply.text.trim() || photo),
-    problem: attaching.problem ?? (sending.problem && `${t('reply.notSent')} ${sending.problem}`),
-    setText,
+    text,
+    mediaId,
+    isBusy: attaching.isBusy,
+    canSend: !attaching.isBusy && Boolean(messageText(text) || mediaId),
+    problem: attaching.problem ?? queueing.problem,
+    setText: (typed) => change({ text: typed }),
     attach: attaching.run,
     removePhoto: () => setPhoto(null),
     send() {
       attaching.forget();
-      sending.run();
+      queueing.run();
     },
   };
 }
