@@ -164,8 +164,21 @@ test('the list is paged and searched on the server, and says when it cannot load
   await expect(tableRows(page)).toHaveCount(50);
   await button(page, 'Next').click();
   await expect(tableRows(page)).toHaveCount(2);
+  const openFirst = () => tableRows(page).getByRole('link').first().click();
+  await openFirst();
+  await page.goBack();
+  await expect(tableRows(page)).toHaveCount(2);
+  await goTo(page, 'Offers');
+  await expect(tableRows(page)).toHaveCount(50);
+  await button(page, 'Next').click();
+
   await search(page, 'tuquerres');
   await expect(tableRows(page)).toHaveText([/Túquerres/]);
+  await openFirst();
+  await page.reload();
+  await link(page.getByRole('main'), 'Offers').click();
+  await expect(tableRows(page)).toHaveText([/Túquerres/]);
+  await expect(page.getByRole('searchbox')).toHaveValue('tuquerres');
 });
 
 test('a benefit is added, edited and ended', async ({ page, make }) => {

@@ -28,6 +28,8 @@ function Thread({ thread, onChange }) {
   const log = useRef(null);
   const history = useMessages(thread);
   const reading = useReading(thread, history.messages);
+  const hasSeenLatest =
+    history.messages.findLast(({ fromAgent }) => !fromAgent)?.seq <= reading.seenSeq;
   const resolving = useAction(() =>
     session
       .send('POST', `/ops/threads/${thread.id}/resolve`, { seq: reading.seenSeq })
@@ -46,7 +48,7 @@ function Thread({ thread, onChange }) {
             </div>
           </div>
           {thread.unansweredSince && (
-            <Button isBusy={resolving.isBusy} onClick={resolving.run}>
+            <Button disabled={!hasSeenLatest} isBusy={resolving.isBusy} onClick={resolving.run}>
               {t('resolve')}
             </Button>
           )}

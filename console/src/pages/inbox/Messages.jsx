@@ -1,5 +1,5 @@
 import { MessageCircle } from 'lucide-react';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Link } from 'wouter';
 import { Button } from '../../components/Button';
 import { Empty } from '../../components/Empty';
@@ -13,19 +13,22 @@ import { useOnScreen } from './useOnScreen';
 
 const NOTABLE_DELAY_MS = 5 * 60_000;
 
-function Message({ message, isSeen, isNewSubject, isUnread, onRead }) {
+function Message({ message, isSeen, isNewSubject, isUnread, onShown }) {
   const t = useTexts(texts);
   const { format } = useConsole();
   const { fromAgent, sentAt, writtenAt, service } = message;
   const [isWhole, setWhole] = useState(!message.mediaId);
-  const bubble = useOnScreen(isUnread && isWhole, onRead);
+  const { ref, isOnScreen } = useOnScreen(isUnread);
+  const tell = useEffectEvent(onShown);
+  useEffect(() => void (isOnScreen && tell(isWhole)), [isOnScreen, isWhole]);
+
   const wasDelayed = Date.parse(sentAt) - Date.parse(writtenAt) > NOTABLE_DELAY_MS;
   const details = [
     fromAgent && message.senderName,
     wasDelayed
       ? t('delayed', { written: format.dateTime(writtenAt), arrived: format.dateTime(sentAt) })
       : format.dateTime(sentAt),
-    fromAgent && t(isSeen ? 'seen' : 'sent'),
+    fromAgent && (isSeen ? t('seen') : t('sent')),
   ];
   return (
     <>
@@ -36,7 +39,7 @@ function Message({ message, isSeen, isNewSubject, isUnread, onRead }) {
           </Link>
         </li>
       )}
-      <li ref={bubble} className={fromAgent ? 'bubble own' : 'bubble'} data-unread={isUnread}>
+      <li ref={ref} className={fromAgent ? 'bubble own' : 'bubble'} data-unread={isUnread}>
         {message.mediaId && (
           <Photo mediaId={message.mediaId} title={t('chatPhoto')} onShown={() => setWhole(true)} />
         )}
@@ -84,7 +87,7 @@ export function Messages({ log, thread, history: { query, messages, unsent }, re
                 isSeen={message.seq <= thread.userReadSeq}
                 isNewSubject={message.serviceId !== messages[index - 1]?.serviceId}
                 isUnread={reading.isUnread(message.seq)}
-                onRead={() => reading.see(message.seq)}
+                onShown={(isWhole) => reading.see(message.seq, isWhole)}
               />
             ))}
           </ol>

@@ -37,13 +37,14 @@ function UnsentReply({ reply }) {
   const { text, mediaId, problem, isRefused } = reply;
   const Icon = isRefused ? CircleAlert : Clock;
   const pending = problem ? 'waiting' : 'sending';
+  const state = isRefused ? 'refused' : pending;
   return (
     <li className="unsent">
       <div className="bubble own">
         {mediaId && <KeptPhoto mediaId={mediaId} alt={t('chatPhoto')} />}
         <p className="typed">{text}</p>
         <small>
-          <Icon size={12} /> {t(`unsent.states.${isRefused ? 'refused' : pending}`)}
+          <Icon size={12} /> {t(`unsent.states.${state}`)}
         </small>
       </div>
       {problem && (

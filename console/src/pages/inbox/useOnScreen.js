@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useInView } from 'react-intersection-observer';
 
 const THRESHOLDS = Array.from({ length: 21 }, (_, step) => step / 20);
@@ -11,13 +11,10 @@ function onVisibilityChange(listener) {
   return () => document.removeEventListener('visibilitychange', listener);
 }
 
-/** A ref. While `isWatched`, `onShown` is called when its element can be read in a visible tab. */
-export function useOnScreen(isWatched, onShown) {
+/** While `isWatched`, whether the element with this `ref` can be read in a visible tab. */
+export function useOnScreen(isWatched) {
   const { ref, entry } = useInView({ threshold: THRESHOLDS, skip: !isWatched });
   const isTabHidden = useSyncExternalStore(onVisibilityChange, () => document.hidden);
   const isInView = entry?.intersectionRatio >= MOST || entry?.intersectionRect.height >= ENOUGH_PX;
-  const isShown = isWatched && isInView && !isTabHidden;
-  const tell = useEffectEvent(onShown);
-  useEffect(() => void (isShown && tell()), [isShown]);
-  return ref;
+  return { ref, isOnScreen: isWatched && isInView && !isTabHidden };
 }

@@ -8,11 +8,12 @@ import { useNow } from '../../hooks/useNow';
  */
 export function useReading({ id, agentReadSeq }, messages) {
   const { session } = useConsole();
-  const [seen, setSeen] = useState(() => new Set());
+  // By number, whether it showed whole. One whose photo did not load can be answered, but is unread.
+  const [seen, setSeen] = useState(() => new Map());
 
   const own = new Set(messages.filter(({ fromAgent }) => fromAgent).map(({ seq }) => seq));
   let readSeq = agentReadSeq;
-  while (seen.has(readSeq + 1) || own.has(readSeq + 1)) readSeq += 1;
+  while (seen.get(readSeq + 1) || own.has(readSeq + 1)) readSeq += 1;
 
   // A mark that is lost is made again at the next tick.
   const now = useNow();
@@ -23,8 +24,8 @@ export function useReading({ id, agentReadSeq }, messages) {
 
   return {
     readSeq,
-    seenSeq: Math.max(readSeq, ...seen),
-    isUnread: (seq) => seq > readSeq && !seen.has(seq) && !own.has(seq),
-    see: (seq) => setSeen((others) => new Set(others).add(seq)),
+    seenSeq: Math.max(readSeq, ...seen.keys()),
+    isUnread: (seq) => seq > readSeq && !seen.get(seq) && !own.has(seq),
+    see: (seq, isWhole) => setSeen((others) => new Map(others).set(seq, isWhole)),
   };
 }

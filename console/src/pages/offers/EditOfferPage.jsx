@@ -14,6 +14,7 @@ import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
+import { useWayBack } from '../../hooks/useView';
 import { OfferClash } from './OfferClash';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { withWholePlaces } from './RouteFields';
@@ -28,6 +29,7 @@ function OfferEditor({ offer, reload }) {
     ? { href: `/trips/${offer.serviceId}`, label: t('service') }
     : { href: '/offers', label: t('title') };
 
+  const wayBack = useWayBack(back.href);
   const patch = (fields) => session.send('PATCH', `/ops/offers/${offer.id}`, fields);
 
   async function save(terms, { changed, seen }) {
@@ -53,14 +55,14 @@ function OfferEditor({ offer, reload }) {
     },
     draftName: `offer.${offer.id}`,
     save,
-    onSaved: (done) => navigate(back.href, { state: { done } }),
+    onSaved: (done) => navigate(wayBack, { state: { done } }),
   });
 
   async function withdraw() {
     // After a refusal the page shows the offer as it is now, and a second try names that version.
     await patch({ status: 'withdrawn', version: offer.version }).finally(reload);
     serverForm.discard();
-    navigate('/offers', { state: { done: t('withdrawn', { route: loadName(offer, format) }) } });
+    navigate(wayBack, { state: { done: t('withdrawn', { route: loadName(offer, format) }) } });
   }
 
   return (
@@ -102,7 +104,7 @@ function OfferEditor({ offer, reload }) {
         serverForm={serverForm}
         submitLabel={t('save')}
         isReadOnly={!offer.isEditable}
-        onLeave={() => navigate(back.href)}
+        onLeave={() => navigate(wayBack)}
       >
         <OfferFields />
         {offer.isEditable && <OfferClash serverForm={serverForm} />}

@@ -5,6 +5,7 @@ import { Page } from '../../components/Page';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
+import { useWayBack } from '../../hooks/useView';
 import { OfferFields, formValuesOf } from './OfferFields';
 import { loadName } from './routeOf';
 import { texts } from './texts';
@@ -13,6 +14,7 @@ export function NewOfferPage() {
   const t = useTexts(texts);
   const { session, region, format } = useConsole();
   const [, navigate] = useLocation();
+  const wayBack = useWayBack('/offers');
   const serverForm = useServerForm({
     schema: offerSchema({ region }),
     initialValues: formValuesOf(null, region),
@@ -24,7 +26,7 @@ export function NewOfferPage() {
 
   return (
     <Page title={t('newOffer')} back={{ href: '/offers', label: t('title') }}>
-      <Form serverForm={serverForm} submitLabel={t('publish')} onLeave={() => navigate('/offers')}>
+      <Form serverForm={serverForm} submitLabel={t('publish')} onLeave={() => navigate(wayBack)}>
         <OfferFields />
       </Form>
     </Page>
