@@ -54,6 +54,7 @@ test('a refused message says why, and can be deleted', async () => {
   await server.setSwitches({ refuse: false });
   await tap('Delete');
   await tap('Keep it');
+  await untilGone('Delete this message?');
   await see('Hello');
   await tap('Delete');
   await tap('Delete message');
