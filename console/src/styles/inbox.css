@@ -40,10 +40,12 @@
   flex-direction: column;
   padding: 0;
   > header {
-    flex-wrap: wrap;
     min-height: 69px;
     padding: 12px 16px;
     border-bottom: 1px solid var(--card-border);
+    .row {
+      row-gap: 0;
+    }
   }
 }
 
@@ -114,12 +116,12 @@
 .to-unread {
   z-index: 1;
   display: flex;
-  justify-content: center;
+  justify-content: end;
   height: 0;
   /* A message that arrives in view is unread for an instant. */
   animation: hold-back 0.6s step-end;
   .button {
-    margin-top: 8px;
+    margin: 8px 16px 0;
     border-radius: 22px;
     color: var(--link);
     box-shadow: 0 4px 12px rgb(59 59 59 / 12%);

@@ -180,7 +180,7 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
   align-items: start;
-  gap: 0 24px;
+  gap: 8px 24px;
 }
 .master-detail {
   display: grid;

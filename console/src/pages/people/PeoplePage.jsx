@@ -1,6 +1,5 @@
 import { roleOf } from '@freight/domain/vocabulary';
 import { UserSearch } from 'lucide-react';
-import { useState } from 'react';
 import { Link } from 'wouter';
 import { Chip } from '../../components/Chip';
 import { Empty } from '../../components/Empty';
@@ -11,6 +10,7 @@ import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
+import { useViewState } from '../../hooks/useView';
 import { texts } from './texts';
 
 function Results({ search }) {
@@ -50,7 +50,7 @@ function Results({ search }) {
 export function PeoplePage() {
   const t = useTexts(texts);
   // Not in the address, which would leave people's numbers in the browser's history.
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useViewState('search', '');
   return (
     <Page title={t('title')}>
       <SearchBox label={t('search')} value={search} onSearch={setSearch} />
