@@ -30,12 +30,13 @@ export async function openHistory({ db, store, records, outbox, memory }) {
     tx.afterCommit(() => store.dispatch(historyCut(seq)));
   }
 
-  // Only a server restored from a backup gives a number or an id to a second message.
+  // Only a server restored from a backup gives a number, an id or a time of arrival twice.
   async function contradicts(tx, messages) {
     const clashes = await tx.all(
       `SELECT 1 FROM json_each(?) AS given CROSS JOIN messages AS held
        WHERE (held.seq = given.value ->> 'seq' AND held.id <> given.value ->> 'id')
-          OR (held.id = given.value ->> 'id' AND held.seq <> given.value ->> 'seq')`,
+          OR (held.id = given.value ->> 'id'
+            AND (held.seq, held.body ->> 'sentAt') <> (given.value ->> 'seq', given.value ->> 'sentAt'))`,
       [JSON.stringify(messages)],
     );
     return clashes.length > 0;
