@@ -60,6 +60,21 @@ test("a take-over counts from its tap, however late it and the first phone's pin
   await assertRefused(owner.post(`${path}/tracker`, takeOver), 403, 'driver_only');
 });
 
+test('a take-over still counts when it arrives ahead of the Start that it followed', async () => {
+  const { path, first, second, assertDrove } = await startTrip('assigned');
+  const [startedAt, fixes] = [first.shown(), road(20)];
+  first.record(fixes.slice(0, 10));
+  await second.client.ok.post(`${path}/tracker`, {
+    id: randomUUID(),
+    occurredAt: make.timeIn(1000),
+  });
+  second.record(fixes.slice(10));
+
+  await first.step('en_route_pickup', startedAt);
+  await Promise.all([first.flush(), second.flush()]);
+  await assertDrove(fixes);
+});
+
 test('a step already taken counts as done, and a later one moves the tracking', async () => {
   const { path, driver, first, second, assertDrove } = await startTrip('loading');
   const before = await driver.ok.get(path);

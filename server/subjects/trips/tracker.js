@@ -21,7 +21,10 @@ function turnValues(trip, turn, turns = withTurn(trip.turns, turn)) {
 export function turnOfStep(trip, { sessionId }, { status, at, phoneModel }) {
   const isStart = status === 'en_route_pickup';
   const turn = { sessionId, from: isStart ? 0 : at.getTime(), phoneModel };
-  return isStart ? turnValues(trip, turn, [turn]) : turnValues(trip, turn);
+  if (!isStart) return turnValues(trip, turn);
+  // After a restore, a take-over can be given back ahead of the Start that it followed.
+  const takeOvers = trip.turns.filter(({ id }) => id);
+  return turnValues(trip, turn, [turn, ...takeOvers]);
 }
 
 /** Also after the trip's end, since the tap may have waited in a queue with its pings. */
