@@ -153,6 +153,19 @@ test('a conversation comes back with support’s replies, ahead of what was writ
   );
 });
 
+test('a second phone notices that a message has come back under its old number', async (t) => {
+  const { driver, phone } = await withPhone(t);
+  const message = { id: randomUUID(), threadId: driver.id, text: 'Llegué' };
+  const write = () => driver.ok.post('/chat/messages', message);
+  const restore = await backUp();
+  await write();
+  await phone.commands.refresh('chat');
+
+  let again;
+  await restore(phone, async () => (again = await write()));
+  await phone.until((state) => selectMessages(state)[0]?.sentAt === again.sentAt);
+});
+
 test('a load published after the backup goes on, and an agent puts it back', async (t) => {
   const { driver, phone, accept } = await withPhone(t);
   const restore = await backUp();
@@ -192,6 +205,7 @@ test('a load that another truck took after the restore is left to an agent', asy
   const restore = await backUp();
   const service = await accept(offer);
   await load(phone, service);
+  await deliver(phone, service);
   await restore(phone, () => make.tryAccept(rival, offer));
   await phone.until(({ outbox }) => outbox.every((entry) => entry.isHandedOver));
 
@@ -203,6 +217,30 @@ test('a load that another truck took after the restore is left to an agent', asy
   await untilDrained(phone);
   await phone.until(() => !phone.trip(service));
   await waitFor(() => phone.hardware.notifications.some(({ title }) => /cancelled/i.test(title)));
+});
+
+test('a service whose case is closed early leaves the phone after its proof, and the driver is told', async (t) => {
+  const { phone, accept } = await withPhone(t);
+  const restore = await backUp();
+  const service = await accept(await make.offer());
+  let timesShown = 0;
+  phone.link.intercept = ({ path }) => {
+    if (path.endsWith('/copy')) timesShown += 1;
+    return path === '/unplaced' ? 'dropRequest' : undefined;
+  };
+  await restore(phone, () => load(phone, service));
+
+  const { lastReceivedAt } = await waitFor(() => caseOf(service));
+  timesShown = 0;
+  await agent.ok.post(`/ops/unplaced/${service.id}/close`, { lastReceivedAt });
+  await waitFor(() => phone.hardware.notifications.some(({ title }) => /cancelled/i.test(title)));
+  await waitFor(() => timesShown > 0);
+  assert.ok(phone.trip(service));
+
+  phone.link.intercept = () => {};
+  await phone.until(() => !phone.trip(service));
+  const { entries } = await caseOf(service);
+  assert.equal(entries.flatMap((entry) => entry.mediaIds).length, 1);
 });
 
 test('an agent is shown a change of pay that the restore undid', async (t) => {

@@ -2,7 +2,6 @@ import { NEWS } from '@freight/domain/contract/names/news';
 import { declaredIn } from '@freight/domain/contract/trim';
 import { Contact } from '@freight/domain/contract/users';
 import { messageFor, MESSAGES } from '@freight/domain/messages/index';
-import { isActive } from '@freight/domain/tripFlow';
 import { and, countDistinct, eq, inArray, lte, max, min, sql } from 'drizzle-orm';
 import { trips } from '../../db/schema/trips.js';
 import { unplacedPhotos, unplacedWork } from '../../db/schema/unplaced.js';
@@ -98,9 +97,9 @@ export function closeCase(context, id, { lastReceivedAt }) {
       .returning();
     if (await tx.$count(trips, eq(trips.id, id))) return;
 
-    // To those who were still running the service, this is its cancellation.
+    // The service is about to leave their phones, delivered or not, so this is its cancellation.
     for (const { type, payload, userId } of closed) {
-      if (type !== SERVICE || !isActive(payload.status)) continue;
+      if (type !== SERVICE || payload.status === 'cancelled') continue;
       const news = {
         userIds: [userId],
         kind: NEWS.serviceCancelled,

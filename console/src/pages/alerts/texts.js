@@ -39,8 +39,8 @@ export const texts = {
     es: 'Sale de esta página para siempre. Antes, vuelve a registrar lo que siga vigente.',
   },
   closeLostHelp: {
-    en: 'The service will not be put back. It leaves the driver’s phone with its positions, and they are told if it was still active.',
-    es: 'El servicio no se recuperará. Sale del teléfono del conductor con sus posiciones, y se le avisa si seguía activo.',
+    en: 'The service will not be put back. It leaves the driver’s phone with its positions, and they are told that operations cancelled it.',
+    es: 'El servicio no se recuperará. Sale del teléfono del conductor con sus posiciones, y se le avisa que operaciones lo canceló.',
   },
   limits: {
     cancellations: { en: 'Cancellations in 24 hours', es: 'Cancelaciones en 24 horas' },

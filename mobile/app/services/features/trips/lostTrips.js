@@ -1,3 +1,4 @@
+import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { isActive } from '@freight/domain/tripFlow';
 
@@ -10,30 +11,34 @@ const inOrderDriven = (a, b) =>
   isActive(a.status) - isActive(b.status) ||
   Date.parse(a.statusChangedAt) - Date.parse(b.statusChangedAt);
 
+const isProof = ({ type, mediaIds }) => type === ENTRIES.step || mediaIds.length > 0;
+
 /** After a restore, shows the server each trip that it may lack. It puts it back, or asks an agent. */
 export function startReturningTrips(session) {
   const { db, store, api, socket, records, outbox, lanes, refreshers, memory } = session;
   const givenUpListeners = [];
   const lostTrips = () => records.list('trip').filter(({ id }) => records.get(LOST, id));
   // Those that are with an agent are asked about again only when something may have changed.
-  const asked = new Set(
-    records.list(LOST).flatMap(({ id, isWithAgent }) => (isWithAgent ? id : [])),
-  );
+  let asked = new Set(records.list(LOST).flatMap(({ id, isWithAgent }) => (isWithAgent ? id : [])));
+  const closed = new Set();
+  const entriesOf = (id) => outbox.entries().filter((entry) => entry.subject === id);
+  const owesProof = (id) =>
+    entriesOf(id).some((entry) => isProof(entry) && !entry.isHandedOver && !entry.refusal);
   const nextTrip = () =>
     lostTrips()
       .sort(inOrderDriven)
-      .find(({ id }) => !asked.has(id));
+      .find(({ id }) => !asked.has(id) || (closed.has(id) && !owesProof(id)));
 
   const isReturningMoves = () =>
     outbox.entries().some((entry) => entry.isReturned && movesTrip(entry) && outbox.isDue(entry));
 
   async function giveUp(tx, id) {
-    const own = outbox.entries().filter((entry) => entry.subject === id);
-    // No photo goes before an agent has it.
-    if (own.some((entry) => entry.mediaIds.length > 0 && !entry.isHandedOver && !entry.refusal)) {
+    // No step or photo goes before an agent has it.
+    if (owesProof(id)) {
+      tx.afterCommit(() => closed.add(id));
       return records.put(tx, LOST, { id, isWithAgent: true });
     }
-    for (const entry of own) await outbox.remove(tx, entry);
+    for (const entry of entriesOf(id)) await outbox.remove(tx, entry);
     for (const listener of givenUpListeners) await listener(tx, id);
     await records.remove(tx, 'trip', id);
     return records.remove(tx, LOST, id);
@@ -41,6 +46,8 @@ export function startReturningTrips(session) {
 
   async function show({ id, road, ...copy }) {
     const assertNoLoss = memory.watch();
+    // News that overtakes the answer starts a new round, in which the trip is asked about again.
+    const round = asked;
     // If even this is refused, each of the trip's entries gets a verdict of its own.
     const { outcome } = await api.post(`/services/${id}/copy`, copy).catch((error) => {
       if (!(error instanceof Refusal)) throw error;
@@ -50,8 +57,11 @@ export function startReturningTrips(session) {
       await records.refetch('trip', async () => [await api.get(`/services/${id}`)]);
     await db.transaction(async (tx) => {
       assertNoLoss();
-      tx.afterCommit(() => asked.add(id));
-      const hasEntries = outbox.entries().some((entry) => entry.subject === id);
+      tx.afterCommit(() => {
+        round.add(id);
+        closed.delete(id);
+      });
+      const hasEntries = entriesOf(id).length > 0;
       if (outcome === 'with_agent') await records.put(tx, LOST, { id, isWithAgent: true });
       else if (outcome === 'closed' || (!outcome && !hasEntries)) await giveUp(tx, id);
       else await records.remove(tx, LOST, id);
@@ -71,7 +81,7 @@ export function startReturningTrips(session) {
   );
 
   function askAgain() {
-    asked.clear();
+    asked = new Set();
     lane.hurry();
   }
 
