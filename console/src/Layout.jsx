@@ -23,10 +23,11 @@ import { viewOf } from './hooks/useView';
 import { AlertsPage } from './pages/alerts/AlertsPage';
 import { BenefitsPage } from './pages/benefits/BenefitsPage';
 import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
+import { ImportPage } from './pages/import/ImportPage';
 import { InboxPage } from './pages/inbox/InboxPage';
 import { UnsentNotices } from './pages/inbox/UnsentNotices';
 import { EditOfferPage } from './pages/offers/EditOfferPage';
-import { NewOfferPage } from './pages/offers/NewOfferPage';
+import { CopyOfferPage, NewOfferPage } from './pages/offers/NewOfferPage';
 import { OffersPage } from './pages/offers/OffersPage';
 import { PeoplePage } from './pages/people/PeoplePage';
 import { PersonPage } from './pages/people/PersonPage';
@@ -117,6 +118,8 @@ export function Layout() {
           </Route>
           <Route path="/offers" component={OffersPage} />
           <Route path="/offers/new" component={NewOfferPage} />
+          <Route path="/offers/import" component={ImportPage} />
+          <Route path="/offers/:id/copy">{({ id }) => <CopyOfferPage key={id} id={id} />}</Route>
           <Route path="/offers/:id">{({ id }) => <EditOfferPage key={id} id={id} />}</Route>
           <Route path="/review" component={ReviewPage} />
           <Route path="/trips" component={TripsPage} />

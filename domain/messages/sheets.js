@@ -39,6 +39,10 @@ export const sheetMessages = {
     en: 'A quotation mark opens a cell on line %{line}, and none closes it',
     es: 'Unas comillas abren una celda en la línea %{line} y no se cierran',
   },
+  sheet_second_header: {
+    en: 'Line %{line} starts another table with other columns. Import each table by itself',
+    es: 'En la línea %{line} empieza otra tabla con otras columnas. Importa cada tabla por separado',
+  },
   columns_missing: {
     en: 'No column was found for: %{names}. Check the headers',
     es: 'No se encontró una columna para: %{names}. Revisa los encabezados',

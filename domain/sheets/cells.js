@@ -10,8 +10,9 @@ const FORMULA_ERROR = /^#(#+|N\/[AD]|[¡¿]?[A-ZÚ/0]+[!?])$/;
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 // A phone that was taken for a number, and given thousands or decimals.
 const FORMATTED_DIGITS = /^(\d{7,}|\d{1,3}([.,]\d{3})+)([.,]00?)?$/;
-// UTF-8 that some program has read as Windows text, as in `BogotÃ¡`, or a letter that it lost.
-const GARBLED = /[ÃÂ][\u0080-\u00bf‘“‰šœ]|â€|ï¿½|\ufffd/;
+// UTF-8 that some program has read as Windows text, as in `BogotÃ¡`, a letter that it lost, or
+// text of MS-DOS or a Macintosh that was read as Windows text, as in `Pe¤a`.
+const GARBLED = /[ÃÂ][\u0080-\u00bf‘“‰šœ]|â€|ï¿½|\ufffd|[a-z][¡¢£¤‚‡Ž]+[a-z]/;
 
 export const isEmptyCell = (cell) => cell === undefined || readLine(String(cell)) === '';
 

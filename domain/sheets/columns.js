@@ -1,12 +1,18 @@
 // From a table, `{headers, rows: [{line, cells}]}`, to the text of each field of each offer.
 import { TERM_FIELDS, termField } from '../terms/fields.js';
+import { TERM_GROUPS } from '../terms/table.js';
 import { readTimeParts } from '../typedTime.js';
 import { cellText, isEmptyCell } from './cells.js';
 import { headerKey, unitIn } from './headers.js';
 
 export const isRequired = (field) => !field.isOptional && !field.isFilledIn && !field.defaultIn;
 
-const REQUIRED = TERM_FIELDS.filter(isRequired).map(({ name }) => name);
+/** The fields as the form groups them, with the required ones first. */
+export const FIELDS_IN_ORDER = TERM_GROUPS.flatMap((name) =>
+  TERM_FIELDS.filter(({ group }) => group === name),
+).sort((a, b) => isRequired(b) - isRequired(a));
+
+const REQUIRED = FIELDS_IN_ORDER.filter(isRequired).map(({ name }) => name);
 
 /**
  * A table's columns, as `{index, key, header, sample, field, isMatched}`. `matches` gives a field's

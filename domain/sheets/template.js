@@ -1,8 +1,6 @@
-import { TERM_FIELDS } from '../terms/fields.js';
-import { TERM_GROUPS } from '../terms/table.js';
 import { translator } from '../text/translate.js';
 import { choiceNames } from './cells.js';
-import { isRequired } from './columns.js';
+import { FIELDS_IN_ORDER, isRequired } from './columns.js';
 import { headerOf } from './headers.js';
 
 const texts = {
@@ -30,8 +28,6 @@ const EXAMPLES = {
 /** The rows of each sheet of the template, by its name: the headers to fill in under, and a guide. */
 export function templateSheets(language, region) {
   const t = translator(texts, language);
-  const inOrder = TERM_GROUPS.flatMap((name) => TERM_FIELDS.filter(({ group }) => group === name));
-  const fields = inOrder.sort((a, b) => isRequired(b) - isRequired(a));
   const header = (field) => headerOf(field, language, region);
 
   function exampleOf(field) {
@@ -40,10 +36,10 @@ export function templateSheets(language, region) {
     return EXAMPLES[field.name] ?? EXAMPLES[field.input ?? field.type] ?? '';
   }
   return {
-    [t('loads')]: [fields.filter(({ input }) => input !== 'degrees').map(header)],
+    [t('loads')]: [FIELDS_IN_ORDER.filter(({ input }) => input !== 'degrees').map(header)],
     [t('guide')]: [
       [t('column'), t('needed'), t('how')],
-      ...fields.map((field) => [
+      ...FIELDS_IN_ORDER.map((field) => [
         header(field),
         t(isRequired(field) ? 'yes' : 'no'),
         exampleOf(field),

@@ -116,7 +116,7 @@ test('unknown headers are matched once, and remembered for that shipper alone', 
     400,
     'columns_missing',
   );
-  assert.match(refusal.message, /Pay \(payAmount\), Pickup from/);
+  assert.match(refusal.message, /Pickup from \(pickupFrom\), Pay/);
 
   const matches = {
     'flete#1': 'payAmount',

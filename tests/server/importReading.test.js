@@ -121,6 +121,7 @@ test('what cannot be read for certain is an error that names its column and its 
     ['deliveryBy', 47926.75, /saved as a plain number/],
     ['requiredBodyType', 'Estacas', /“Estacas” is not one of: Box, Flatbed/],
     ['cargoType', 'AzÃºcar', /accents were garbled/],
+    ['cargoType', 'Az£car', /accents were garbled/],
     ['customerReference', '4,50012E+11', /shortened this number/],
   ];
   const whole = { ...ROW, advanceAmount: '', customerReference: '' };
@@ -161,6 +162,15 @@ test('a separator or a quotation mark too many moves and loses nothing unseen', 
   for (const file of [csvOf([row]).replace('kg"', 'kg'), csvOf([row, row]).replace('kg"', 'kg')]) {
     assert.match((await assertRefused(send(file), 400, 'sheet_quote_open')).message, /line 2/);
   }
+});
+
+test('a shipper called Total is no total, and a second table is not read by the first’s header', async () => {
+  const { shipperName, ...rest } = ROW;
+  const total = { shipperName: 'Total', ...rest };
+  assert.deepEqual(await outcomesOf(csvOf([total])), [{ ...CLEAN, shipperName: 'Total' }]);
+  assert.deepEqual(await outcomesOf(`${csvOf([ROW])}\n\n${csvOf([ROW])}`), [CLEAN, CLEAN]);
+  const swapped = `${csvOf([ROW])}\n\n${csvOf([{ destCity: '', ...ROW }])}`;
+  assert.match((await assertRefused(send(swapped), 400, 'sheet_second_header')).message, /Line 4/);
 });
 
 test('what is too large, or no table, is refused by its cause', async () => {

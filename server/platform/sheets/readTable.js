@@ -11,35 +11,46 @@ const READ_PER_ROW = 3;
 const TOTAL = /^((sub|gran |grand )?total(es|s)?( general)?|suma?):?$/i;
 
 const refuse = (problem) => refusalOf({ file: problem });
-const filledIn = ({ cells }) => cells.filter((cell) => !isEmptyCell(cell));
+const filledIn = ({ cells }) =>
+  cells.slice(0, LIMITS.sheetColumns).filter((cell) => !isEmptyCell(cell));
+const knownIn = (row, isKnown) => filledIn(row).filter((cell) => isKnown(String(cell))).length;
 const firstOf = ({ cells }) => cells.find((cell) => !isEmptyCell(cell));
 
 /** The likeliest header of a grid, as `{line, cells, known, width}`, or none. */
 function headerOf(grid, isKnown) {
   const candidates = grid.read(HEADER_WITHIN_ROWS).rows.map((row) => {
-    const filled = filledIn({ cells: row.cells.slice(0, LIMITS.sheetColumns) });
-    const known = filled.filter((cell) => isKnown(String(cell))).length;
+    const known = knownIn(row, isKnown);
     // One known word may as well be a value.
-    return { ...row, known: known > 1 ? known : 0, width: filled.length };
+    return { ...row, known: known > 1 ? known : 0, width: filledIn(row).length };
   });
   const widest = Math.max(1, ...candidates.map(({ width }) => width));
   const untitled = candidates.filter(({ width }) => width > widest / 2);
   return untitled.sort((a, b) => b.known - a.known)[0];
 }
 
-function rowsUnder(header, grid, mostRows) {
+function rowsUnder(header, grid, { isKnown, mostRows }) {
   const mostRead = HEADER_WITHIN_ROWS + mostRows * READ_PER_ROW;
   const { rows: all, problem } = grid.read(mostRead);
   if (problem) throw refuse(problem);
   const isHeader = ({ cells }) => header.cells.every((cell, at) => cell === (cells[at] ?? ''));
-  const rows = all.filter((row) => {
-    const first = firstOf(row);
-    return row.line > header.line && first !== undefined && !TOTAL.test(first) && !isHeader(row);
-  });
+  // A load may start with a company called Total, but has more words after it.
+  const isTotal = (row) =>
+    TOTAL.test(firstOf(row)) &&
+    filledIn(row)
+      .slice(1)
+      .every((cell) => !/[a-z]{4}/i.test(cell));
+  const rows = all.filter(
+    (row) =>
+      row.line > header.line && firstOf(row) !== undefined && !isTotal(row) && !isHeader(row),
+  );
   if (rows.length > mostRows || all.length === mostRead) {
     throw refuse({ code: 'too_many_rows', most: mostRows });
   }
   if (rows.length === 0) throw refuse({ code: 'sheet_empty' });
+  const second = rows.find(
+    (row) => isKnown(String(firstOf(row))) && knownIn(row, isKnown) > header.width / 2,
+  );
+  if (second) throw refuse({ code: 'sheet_second_header', line: second.line });
   return rows;
 }
 
@@ -73,7 +84,7 @@ export async function readTable(bytes, { isKnown, mostRows, encoding, sheet }) {
     ({ header: a }, { header: b }) => b.known - a.known || b.width - a.width,
   );
   const { grid, header } = tables.find((table) => table.grid.name === sheet) ?? best;
-  const rows = rowsUnder(header, grid, mostRows);
+  const rows = rowsUnder(header, grid, { isKnown, mostRows });
   const width = rows.reduce((most, row) => Math.max(most, widthOf(row)), widthOf(header));
   if (width > LIMITS.sheetColumns) throw refuse({ code: 'too_many_columns' });
   if (!isWorkbook) markTooWide(rows, header);

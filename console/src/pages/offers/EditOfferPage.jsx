@@ -2,8 +2,7 @@ import { pick } from '@freight/domain/edits/merge';
 import { editableInOffer, OFFER_MERGING } from '@freight/domain/edits/offer';
 import { offerSchema } from '@freight/domain/schemas/offer';
 import { describeDifferences } from '@freight/domain/terms/describe';
-import { useId } from 'react';
-import useSWRImmutable from 'swr/immutable';
+import { Copy } from 'lucide-react';
 import { Link, useLocation } from 'wouter';
 import { StatusChip } from '../../components/Chip';
 import { ConfirmButton } from '../../components/Confirm';
@@ -20,6 +19,7 @@ import { OfferFields, formValuesOf } from './OfferFields';
 import { withWholePlaces } from './RouteFields';
 import { loadName } from './routeOf';
 import { texts } from './texts';
+import { useOffer } from './useOffer';
 
 function OfferEditor({ offer, reload }) {
   const t = useTexts(texts);
@@ -71,16 +71,22 @@ function OfferEditor({ offer, reload }) {
       badge={<StatusChip status={offer.isExpired ? 'expired' : offer.status} />}
       back={back}
       actions={
-        offer.status === 'open' && (
-          <ConfirmButton
-            label={t('withdraw')}
-            title={t('withdrawQuestion')}
-            confirmLabel={t('withdrawConfirm')}
-            action={withdraw}
-          >
-            {t('withdrawHelp')}
-          </ConfirmButton>
-        )
+        <>
+          <Link href={`/offers/${offer.id}/copy`} className="button">
+            <Copy size={18} />
+            {t('duplicate')}
+          </Link>
+          {offer.status === 'open' && (
+            <ConfirmButton
+              label={t('withdraw')}
+              title={t('withdrawQuestion')}
+              confirmLabel={t('withdrawConfirm')}
+              action={withdraw}
+            >
+              {t('withdrawHelp')}
+            </ConfirmButton>
+          )}
+        </>
       }
     >
       {offer.isExpired && <Notice tone="warning">{t('expired')}</Notice>}
@@ -114,10 +120,7 @@ function OfferEditor({ offer, reload }) {
 }
 
 export function EditOfferPage({ id }) {
-  const { session } = useConsole();
-  // A key for this visit alone: the form must not start from a cached copy, and what a save
-  // names as seen must not move on by itself.
-  const query = useSWRImmutable(`visit${useId()}`, () => session.get(`/ops/offers/${id}`));
+  const query = useOffer(id);
   return (
     <Loadable query={query}>
       {(offer) => <OfferEditor offer={offer} reload={() => query.mutate()} />}

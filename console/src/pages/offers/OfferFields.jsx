@@ -56,7 +56,8 @@ function TermGroup({ group, children, after }) {
   );
 }
 
-export function OfferFields() {
+/** `children` are further fields about the cargo. */
+export function OfferFields({ children }) {
   const t = useTexts(texts);
   const { region } = useConsole();
   return (
@@ -72,7 +73,7 @@ export function OfferFields() {
           <TermGroup group="shipper" after={<FoldedGroup group="references" />} />
         </div>
         <div className="stack">
-          <TermGroup group="cargo" />
+          <TermGroup group="cargo" after={children} />
           <TermGroup group="pay" after={<FoldedGroup group="payment" />} />
         </div>
       </div>

@@ -1,5 +1,5 @@
 import { OFFER_STATUSES } from '@freight/domain/vocabulary';
-import { Package, Plus } from 'lucide-react';
+import { FileSpreadsheet, Package, Plus } from 'lucide-react';
 import useSWR from 'swr';
 import { Link } from 'wouter';
 import { useHistoryState } from 'wouter/use-browser-location';
@@ -9,64 +9,29 @@ import { SearchBox, Tabs } from '../../components/Filters';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Paged } from '../../components/Paged';
-import { Table, TwoLines } from '../../components/Table';
-import { useConsole } from '../../hooks/useConsole';
+import { Table } from '../../components/Table';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { routeOf } from './routeOf';
 import { texts } from './texts';
+import { useOfferColumns } from './useOfferColumns';
 
-const columnsFor = (t, format) => [
-  {
-    title: t('groups.route'),
-    cell: (offer) => (
-      <TwoLines detail={`${format.load(offer)} · ${format.loadedDistance(offer)}`}>
-        <Link href={`/offers/${offer.id}`}>{routeOf(offer)}</Link>
-      </TwoLines>
-    ),
-  },
-  {
-    title: format.term('cargoType'),
-    cell: (offer) => (
-      <TwoLines
-        detail={`${format.weight(offer.weightKg)} · ${format.label('bodyType', offer.requiredBodyType)}`}
-      >
-        {offer.cargoType}
-      </TwoLines>
-    ),
-  },
-  {
-    title: t('pickup'),
-    cell: ({ pickupFrom, pickupTo }) => (
-      <TwoLines detail={format.hoursOf(pickupFrom, pickupTo)}>
-        <span className="unbroken">{format.day(pickupFrom)}</span>
-      </TwoLines>
-    ),
-  },
-  { title: format.term('shipperName'), cell: (offer) => offer.shipperName },
-  {
-    title: format.term('payAmount'),
-    alignsRight: true,
-    cell: (offer) => format.money(offer.payAmount, offer.currency),
-  },
-  {
-    title: t('status'),
-    cell: (offer) => (
-      <div className="row">
-        <StatusChip status={offer.isExpired ? 'expired' : offer.status} />
-        {offer.serviceId && <Link href={`/trips/${offer.serviceId}`}>{t('service')}</Link>}
-        {offer.unsettledServiceId && (
-          <Link href={`/trips/${offer.unsettledServiceId}`}>{t('settle')}</Link>
-        )}
-      </div>
-    ),
-  },
-];
+const statusColumn = (t) => ({
+  title: t('status'),
+  cell: (offer) => (
+    <div className="row">
+      <StatusChip status={offer.isExpired ? 'expired' : offer.status} />
+      {offer.serviceId && <Link href={`/trips/${offer.serviceId}`}>{t('service')}</Link>}
+      {offer.unsettledServiceId && (
+        <Link href={`/trips/${offer.unsettledServiceId}`}>{t('settle')}</Link>
+      )}
+    </div>
+  ),
+});
 
 export function OffersPage() {
   const t = useTexts(texts);
-  const { format } = useConsole();
+  const columns = [...useOfferColumns(), statusColumn(t)];
   const [filters, setFilter] = useUrlFilters({ status: 'open', search: '' });
   const list = usePagedList('/ops/offers', filters);
   const count = useSWR('/ops/summary').data?.needingTimes;
@@ -76,10 +41,16 @@ export function OffersPage() {
     <Page
       title={t('title')}
       actions={
-        <Link href="/offers/new" className="button main">
-          <Plus size={18} />
-          {t('newOffer')}
-        </Link>
+        <>
+          <Link href="/offers/import" className="button">
+            <FileSpreadsheet size={18} />
+            {t('import')}
+          </Link>
+          <Link href="/offers/new" className="button main">
+            <Plus size={18} />
+            {t('newOffer')}
+          </Link>
+        </>
       }
     >
       {done && <Notice tone="success">{done}</Notice>}
@@ -113,7 +84,7 @@ export function OffersPage() {
           </Empty>
         }
       >
-        {(offers) => <Table label={t('title')} columns={columnsFor(t, format)} rows={offers} />}
+        {(offers) => <Table label={t('title')} columns={columns} rows={offers} />}
       </Paged>
     </Page>
   );

@@ -51,7 +51,21 @@ export const texts = {
   },
   settle: { en: 'Settle', es: 'Resolver' },
   publish: { en: 'Publish', es: 'Publicar' },
-  published: { en: 'Published: %{route}.', es: 'Publicada: %{route}.' },
+  published: {
+    one: { en: 'Published: %{route}.', es: 'Publicada: %{route}.' },
+    other: {
+      en: 'Published for %{count} trucks, starting with %{route}.',
+      es: 'Publicada para %{count} camiones, empezando por %{route}.',
+    },
+  },
+  import: { en: 'Import loads', es: 'Importar cargas' },
+  duplicate: { en: 'Duplicate', es: 'Duplicar' },
+  copyOf: { en: 'Copied from %{route}.', es: 'Copiada de %{route}.' },
+  trucks: { en: 'Trucks', es: 'Camiones' },
+  trucksHelp: {
+    en: 'Each gets an offer of its own, with this weight and pay.',
+    es: 'Cada uno tiene su propia oferta, con este peso y este pago.',
+  },
   save: { en: 'Save changes', es: 'Guardar cambios' },
   saved: { en: 'Saved: %{route}.', es: 'Guardada: %{route}.' },
   withdraw: { en: 'Withdraw', es: 'Retirar' },
