@@ -30,6 +30,7 @@ export const entries = {
       registrationPhotoId: id,
       insuranceExpiry: date,
       insurancePhotoId: id,
+      roadworthinessExpiry: date.nullish(),
     }),
     trailer: form({ plate: text, trailerType: text, capacityKg: integer, registrationPhotoId: id }),
   }),

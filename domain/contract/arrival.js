@@ -1,5 +1,5 @@
 import { Road } from './offers.js';
-import { flag, instant, integer, oneOf, Point, shape } from './shapes.js';
+import { flag, id, instant, integer, oneOf, Point, shape } from './shapes.js';
 
 const range = { earliest: instant, likeliest: instant, latest: instant };
 
@@ -22,6 +22,14 @@ export const Arrival = shape({
   line: Road.shape.line
     .nullable()
     .describe('The way to the stop, when the truck is not on the service’s `road`'),
+});
+
+/** Where a running trip was last seen. */
+export const Sighting = Point.extend({
+  id: id.describe('The service’s'),
+  seenAt: instant,
+  stoppedSince: instant.nullable(),
+  line: Arrival.shape.line,
 });
 
 /** The point is the delivery's at the time. */

@@ -28,6 +28,7 @@ const RegisteredVehicle = Registered.extend({
   modelYear: integer,
   insuranceExpiry: date,
   insurancePhotoId: documentId,
+  roadworthinessExpiry: date.nullable(),
 });
 
 const RegisteredTrailer = Registered.extend({ trailerType: text });

@@ -19,6 +19,7 @@ const FIELDS = {
     'registrationPhotoId',
     'insuranceExpiry',
     'insurancePhotoId',
+    'roadworthinessExpiry',
   ],
   trailer: ['plate', 'trailerType', 'capacityKg', 'registrationPhotoId'],
   benefit: ['partnerName', 'category', 'discountText', 'code', 'instructions', 'validUntil'],

@@ -4,6 +4,7 @@ import { readPlate, readWholeNumber } from '../typed.js';
 import { BODY_TYPES } from '../vocabulary.js';
 import {
   choice,
+  date,
   expiryDate,
   kilograms,
   line,
@@ -33,5 +34,7 @@ export function vehicleSchema({ region, now }) {
     registrationPhotoId: photoId,
     insuranceExpiry: expiryDate({ region, now }),
     insurancePhotoId: photoId,
+    // Left out, it stays. It may be past, or a lapsed test would stop the insurance's renewal.
+    roadworthinessExpiry: optional(date).unwrap().optional(),
   });
 }

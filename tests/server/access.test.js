@@ -59,6 +59,7 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
     'DELETE /vehicles/:id': [404, () => stranger.delete(vehicle)],
     // The stranger does not drive it, so this is answered as a repeat and changes nothing.
     'POST /vehicles/:id/leave': [200, () => post(`${vehicle}/leave`, {})],
+    'GET /fleet/positions': [200, () => get('/fleet/positions')],
     'GET /trailers': [200, () => get('/trailers')],
     'PUT /trailers/:id': [
       404,

@@ -17,6 +17,8 @@ export function createHardware() {
     /** Every notification shown, and those still in the tray by key. Emit 'tap' with one's data. */
     notifications: [],
     tray: new Map(),
+    /** Those left with the system to show later, by key. */
+    scheduled: new Map(),
     events: new EventEmitter(),
     gps: createGps(),
     /** The system's scheduler. `fire` runs the task of the running app, and resolves when it ends. */
@@ -128,6 +130,9 @@ export function createDevice(hardware, run) {
         hardware.tray.set(notification.key, notification);
         return true;
       }),
+      showLater: reading((later) => Boolean(hardware.scheduled.set(later.key, later))),
+      scheduledKeys: reading(() => [...hardware.scheduled.keys()]),
+      cancelScheduled: reading(() => hardware.scheduled.clear()),
       dismiss: reading((key) => hardware.tray.delete(key)),
       dismissAll: reading(() => hardware.tray.clear()),
       subscribeToTaps: subscriptionTo('tap'),

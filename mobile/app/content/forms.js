@@ -13,6 +13,10 @@ export const forms = {
     expiry: {
       licence: { past: 'Licence expired on %{date}', soon: 'Licence expires on %{date}' },
       insurance: { past: 'Insurance expired on %{date}', soon: 'Insurance expires on %{date}' },
+      roadworthiness: {
+        past: 'Roadworthiness test expired on %{date}',
+        soon: 'Roadworthiness test expires on %{date}',
+      },
     },
   },
   es: {
@@ -29,6 +33,10 @@ export const forms = {
     expiry: {
       licence: { past: 'La licencia venció el %{date}', soon: 'La licencia vence el %{date}' },
       insurance: { past: 'El seguro venció el %{date}', soon: 'El seguro vence el %{date}' },
+      roadworthiness: {
+        past: 'La tecnomecánica venció el %{date}',
+        soon: 'La tecnomecánica vence el %{date}',
+      },
     },
   },
 };

@@ -15,9 +15,11 @@ import { offers } from './offers.js';
 import { phones } from './phones.js';
 import { photos } from './photos.js';
 import { problems } from './problems.js';
+import { reminders } from './reminders.js';
 import { stops } from './stops.js';
 import { tracking } from './tracking.js';
 import { trips } from './trips.js';
+import { trucks } from './trucks.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
 export const AREAS = {
@@ -34,9 +36,11 @@ export const AREAS = {
   phones,
   photos,
   problems,
+  reminders,
   stops,
   tracking,
   trips,
+  trucks,
 };
 
 const textsIn = (language) =>

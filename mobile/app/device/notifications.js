@@ -16,6 +16,16 @@ Notifications.setNotificationHandler({
 // On Android, only `status` also covers the app's notifications being switched off.
 const isAllowed = ({ status }) => status === 'granted';
 
+async function post({ key, title, body, data }, when) {
+  if (!isAllowed(await Notifications.getPermissionsAsync())) return false;
+  await Notifications.scheduleNotificationAsync({
+    identifier: key,
+    content: { title, body, data, sound: true },
+    trigger: { channelId: CHANNEL_ID, ...when },
+  });
+  return true;
+}
+
 /** The system's notification tray. */
 export const notifications = {
   /** Prompts for as long as the system is willing to, and says whether the app may notify. */
@@ -29,15 +39,18 @@ export const notifications = {
   },
 
   /** Replaces any notification with the same key. Gives false when the system may not show it. */
-  async show({ key, title, body, data }) {
-    if (!isAllowed(await Notifications.getPermissionsAsync())) return false;
-    await Notifications.scheduleNotificationAsync({
-      identifier: key,
-      content: { title, body, data, sound: true },
-      trigger: { channelId: CHANNEL_ID },
-    });
-    return true;
-  },
+  show: (notification) => post(notification),
+
+  /** As `show`, in `inMs`, also if the app is closed then. A date would count on the phone's clock. */
+  showLater: ({ inMs, ...notification }) =>
+    post(notification, {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: Math.ceil(inMs / 1000),
+    }),
+
+  scheduledKeys: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
   dismiss: (key) => Notifications.dismissNotificationAsync(key),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),

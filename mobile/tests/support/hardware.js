@@ -43,6 +43,7 @@ export function resetHardware() {
     notificationsAllowed: true,
     /** The content of each notification on show, by its identifier. */
     tray: new Map(),
+    scheduled: new Map(),
     lastNotificationTap: null,
   });
 }

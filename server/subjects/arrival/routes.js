@@ -1,6 +1,8 @@
-import { Arrival } from '@freight/domain/contract/arrival';
-import { idParams } from '@freight/domain/schemas/fields';
+import { Arrival, Sighting } from '@freight/domain/contract/arrival';
+import { pageOf } from '@freight/domain/contract/shapes';
+import { idParams, wholeListSchema } from '@freight/domain/schemas/fields';
 import { loadTrip } from '../trips/access.js';
+import { listSightings } from './fleet.js';
 import { readArrival } from './read.js';
 
 export async function arrivalRoutes(app, { context }) {
@@ -15,5 +17,17 @@ export async function arrivalRoutes(app, { context }) {
     },
     async ({ user, params }) =>
       readArrival(context, user, await loadTrip(context.db, user, params.id)),
+  );
+
+  app.get(
+    '/fleet/positions',
+    {
+      schema: {
+        summary: 'The last position of each running service of the user’s own vehicles',
+        querystring: wholeListSchema,
+        reply: pageOf(Sighting),
+      },
+    },
+    ({ user, query }) => listSightings(context, user.id, query),
   );
 }

@@ -46,6 +46,9 @@ export function Details({ item }) {
           [t('model')]: isVehicle && `${item.brand} ${item.modelYear}`,
           [t('capacity')]: format.weight(item.capacityKg),
           [t('insuredUntil')]: isVehicle && <Expiry date={item.insuranceExpiry} />,
+          [t('roadworthyUntil')]: item.roadworthinessExpiry && (
+            <Expiry date={item.roadworthinessExpiry} />
+          ),
         }}
       />
       <Facts

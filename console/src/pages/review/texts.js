@@ -18,6 +18,7 @@ export const texts = {
   type: { en: 'Type', es: 'Tipo' },
   model: { en: 'Model', es: 'Modelo' },
   capacity: { en: 'Capacity', es: 'Capacidad' },
+  roadworthyUntil: { en: 'Roadworthy until', es: 'Tecnomecánica hasta' },
   insuredUntil: { en: 'Insured until', es: 'Seguro hasta' },
   licence: { en: 'Licence', es: 'Licencia' },
   licenceUntil: { en: 'Licence until', es: 'Licencia hasta' },

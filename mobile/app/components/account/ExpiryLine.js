@@ -1,3 +1,4 @@
+import { REMINDER_DAYS } from '@freight/domain/expiry';
 import { daysBetween } from '@freight/domain/text/times';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { t } from '../../content';
@@ -5,9 +6,9 @@ import { formatDate } from '../../content/format';
 import { tones } from '../../design-system';
 import { Fact } from '../base';
 
-const WARNING_DAYS = 30;
+const [WARNING_DAYS] = REMINDER_DAYS;
 
-/** Says that a `document` (licence or insurance) has expired or soon will. It is valid on its day. */
+/** Says that a `document`, such as the licence, has expired or soon will. It is valid on its day. */
 export function ExpiryLine({ document, expiry, today }) {
   if (!expiry || daysBetween(today, expiry) > WARNING_DAYS) return null;
   const past = expiry < today;

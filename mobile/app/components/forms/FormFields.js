@@ -8,7 +8,7 @@ import { space } from '../../design-system';
 import { DateField, Field, OptionPicker, Pill, Pills, TextField } from '../base';
 import { Clash } from './Clash';
 
-/** `{form, scrollRef}` of the screen that a field is in. */
+/** `{form, scrollRef, openAt}` of the screen that a field is in. */
 export const FormContext = createContext(null);
 
 // The schemas give a message's code; the server has already put its own into words.
@@ -39,7 +39,7 @@ function scrollTo(view, scroller) {
  * In a clash, `show(value, allValues)` gives each side's value under the field's `label`.
  */
 export function FormField({ name, label, show, render, style }) {
-  const { form, scrollRef } = useContext(FormContext);
+  const { form, scrollRef, openAt } = useContext(FormContext);
   const { field, fieldState } = useController({ control: form.control, name });
   const view = useRef(null);
   const clash = form.clashes.find(([first]) => first === name);
@@ -49,6 +49,13 @@ export function FormField({ name, label, show, render, style }) {
     if (isNextToSettle) scrollTo(view.current, scrollRef.current);
   }, [isNextToSettle, scrollRef]);
 
+  // Until it is laid out, a field has no place to scroll to.
+  const wasLaidOut = useRef(false);
+  function onLayout() {
+    if (!wasLaidOut.current && name === openAt) scrollTo(view.current, scrollRef.current);
+    wasLaidOut.current = true;
+  }
+
   function attach(node) {
     view.current = node;
     field.ref({ focus: () => scrollTo(view.current, scrollRef.current) });
@@ -56,7 +63,7 @@ export function FormField({ name, label, show, render, style }) {
 
   const { value, onChange, onBlur } = field;
   return (
-    <View ref={attach} collapsable={false} style={[styles.field, style]}>
+    <View ref={attach} collapsable={false} style={[styles.field, style]} onLayout={onLayout}>
       {render({ value, onChange, onBlur, error: textOf(fieldState.error) })}
       {clash && <FieldClash names={clash} label={label} show={show} />}
     </View>

@@ -8,8 +8,11 @@ import { Button, Screen } from '../base';
 import { Notice, SkeletonCards } from '../feedback';
 import { FormContext } from './FormFields';
 
-/** The screen around a `form` from useDraftForm: its notices, its fields and its Save button. */
-export function FormScreen({ form, saveLabel = t('common.save'), children, ...screen }) {
+/**
+ * The screen around a `form` from useDraftForm: its notices, its fields and its Save button.
+ * `openAt` names a field to scroll to.
+ */
+export function FormScreen({ form, openAt, saveLabel = t('common.save'), children, ...screen }) {
   const { ready, restored, problem } = form;
   const scrollRef = useRef(null);
 
@@ -38,7 +41,7 @@ export function FormScreen({ form, saveLabel = t('common.save'), children, ...sc
         </Notice>
       )}
       {ready ? (
-        <FormContext value={{ form, scrollRef }}>
+        <FormContext value={{ form, scrollRef, openAt }}>
           <View style={styles.fields}>{children}</View>
         </FormContext>
       ) : (

@@ -5,7 +5,8 @@ import { palette } from '@freight/domain/palette';
 import { splitPath } from '@freight/domain/tracking/path';
 import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
-import { DestinationMark, OriginMark, TruckMark } from './marks';
+import { groupTrucks } from './groupTrucks';
+import { DestinationMark, GroupMark, OriginMark, TruckMark } from './marks';
 
 const DASHES = 16;
 const GAP_DASH_PIXELS = 10;
@@ -60,7 +61,7 @@ function Pinned({ at, ...props }) {
  * Children come and go only at the end of the list, which `zIndex` also orders. On Android one that
  * is inserted takes the place of the next, which is then missing after a visit to another screen.
  */
-export function GoogleMap({ view, origin, destination, road, path, position, stops }) {
+function Ground({ view, children }) {
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
   const { south, north, west, east } = view.bounds;
@@ -73,8 +74,6 @@ export function GoogleMap({ view, origin, destination, road, path, position, sto
     ];
     map.current.fitToCoordinates(corners, { edgePadding: MAP_PADDING, animated: false });
   }, [isReady, south, north, west, east]);
-
-  const driven = useMemo(() => drivenLines(path, view), [path, view]);
 
   return (
     <MapView
@@ -95,6 +94,15 @@ export function GoogleMap({ view, origin, destination, road, path, position, sto
       toolbarEnabled={false}
       moveOnMarkerPress={false}
     >
+      {children}
+    </MapView>
+  );
+}
+
+function Route({ view, origin, destination, road, path, position, stops }) {
+  const driven = useMemo(() => drivenLines(path, view), [path, view]);
+  return (
+    <Ground view={view}>
       {(road ? piecesOf(road) : dashesBetween(origin, destination)).map((line, index) => (
         <Polyline key={index} coordinates={line} strokeColor={mapColours.route} strokeWidth={2} />
       ))}
@@ -129,6 +137,24 @@ export function GoogleMap({ view, origin, destination, road, path, position, sto
           />
         ))}
       </Fragment>
-    </MapView>
+    </Ground>
   );
 }
+
+// A marker is a picture taken once, so a new caption needs a new marker.
+function Trucks({ view, trucks, onChoose }) {
+  const groups = useMemo(() => groupTrucks(trucks, view), [trucks, view]);
+  return (
+    <Ground view={view}>
+      <Fragment key={groups.map(({ caption }) => caption).join()}>
+        {groups.map((group, index) => (
+          <Pinned key={index} at={group.at} onPress={() => onChoose(group.ids)}>
+            <GroupMark group={group} />
+          </Pinned>
+        ))}
+      </Fragment>
+    </Ground>
+  );
+}
+
+export const GOOGLE_MAPS = { route: Route, trucks: Trucks };

@@ -7,9 +7,12 @@ import { splitPath } from '@freight/domain/tracking/path';
 import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
+import { t } from '../../content';
 import { fonts } from '../../design-system';
-import { DestinationMark, OriginMark, StopMark, TruckMark } from './marks';
-import { END_FONT_SIZE, layOutNames } from './outlineNames';
+import { Touchable } from '../base';
+import { GROUP_SIZE, groupTrucks } from './groupTrucks';
+import { DestinationMark, GroupMark, OriginMark, StopMark, TruckMark } from './marks';
+import { END_FONT_SIZE, layOutNames, namesAround } from './outlineNames';
 
 const PIN_BOX = 40;
 const FOOTNOTE = { fontSize: 9, fill: mapColours.townName };
@@ -35,14 +38,9 @@ function Pinned({ at: { x, y }, children, testID }) {
 }
 
 /** The bundled map: coast, borders and towns. It needs no key and no signal. */
-export function OutlineMap({ view, origin, destination, road, path, position, stops }) {
+function Ground({ view, towns, lines, names, children }) {
   const { width, height } = view.size;
   const { abroad, home, settlements } = useMemo(() => layOutLand(view), [view]);
-  const [driven, unseen] = useMemo(() => {
-    const { roads, gaps } = splitPath(path);
-    return [roads, gaps].map((lines) => lines.map((line) => svgLine(line, view)).join(''));
-  }, [path, view]);
-  const { ends, towns } = layOutNames(view, { origin, destination, road, path, position, stops });
   const scale = scaleBarOf(view, width / 5);
 
   return (
@@ -52,29 +50,7 @@ export function OutlineMap({ view, origin, destination, road, path, position, st
         <Path d={abroad} fill={mapColours.abroad} stroke={mapColours.border} strokeWidth={0.5} />
         <Path d={home} fill={mapColours.home} stroke={mapColours.border} {...ROUNDED} />
         <Path d={settlements} fill={mapColours.settlement} />
-        <Path
-          testID={road ? 'map-road' : undefined}
-          d={svgLine(road ?? [origin, destination], view)}
-          fill="none"
-          stroke={mapColours.route}
-          strokeWidth={2}
-          strokeDasharray={road ? undefined : '5 7'}
-          {...ROUNDED}
-        />
-        {path.length > 1 && (
-          <Path d={driven} fill="none" stroke={mapColours.driven} strokeWidth={3.5} {...ROUNDED} />
-        )}
-        {unseen !== '' && (
-          <Path
-            testID="map-gap"
-            d={unseen}
-            fill="none"
-            stroke={mapColours.driven}
-            strokeWidth={3.5}
-            strokeDasharray="0.1 8"
-            {...ROUNDED}
-          />
-        )}
+        {lines}
         {towns.map(({ town, x, y, textX }) => (
           <Fragment key={town.label}>
             <Circle cx={x} cy={y} r={2} fill={mapColours.town} />
@@ -83,19 +59,7 @@ export function OutlineMap({ view, origin, destination, road, path, position, st
             </Name>
           </Fragment>
         ))}
-        {ends.map(({ name, x, y }, index) => (
-          <Name
-            key={index}
-            x={x}
-            y={y}
-            textAnchor="middle"
-            fontSize={END_FONT_SIZE}
-            fontFamily={fonts.semibold}
-            fill={palette.text}
-          >
-            {name}
-          </Name>
-        ))}
+        {names}
         <Path
           d={`M12 ${height - 13}v4h${scale.width}v-4`}
           fill="none"
@@ -108,6 +72,60 @@ export function OutlineMap({ view, origin, destination, road, path, position, st
           {ATLAS_CREDIT}
         </Name>
       </Svg>
+      {children}
+    </View>
+  );
+}
+
+function Route({ view, origin, destination, road, path, position, stops }) {
+  const [driven, unseen] = useMemo(() => {
+    const { roads, gaps } = splitPath(path);
+    return [roads, gaps].map((lines) => lines.map((line) => svgLine(line, view)).join(''));
+  }, [path, view]);
+  const { ends, towns } = layOutNames(view, { origin, destination, road, path, position, stops });
+  const lines = (
+    <>
+      <Path
+        testID={road ? 'map-road' : undefined}
+        d={svgLine(road ?? [origin, destination], view)}
+        fill="none"
+        stroke={mapColours.route}
+        strokeWidth={2}
+        strokeDasharray={road ? undefined : '5 7'}
+        {...ROUNDED}
+      />
+      {path.length > 1 && (
+        <Path d={driven} fill="none" stroke={mapColours.driven} strokeWidth={3.5} {...ROUNDED} />
+      )}
+      {unseen !== '' && (
+        <Path
+          testID="map-gap"
+          d={unseen}
+          fill="none"
+          stroke={mapColours.driven}
+          strokeWidth={3.5}
+          strokeDasharray="0.1 8"
+          {...ROUNDED}
+        />
+      )}
+    </>
+  );
+  const names = ends.map(({ name, x, y }, index) => (
+    <Name
+      key={index}
+      x={x}
+      y={y}
+      textAnchor="middle"
+      fontSize={END_FONT_SIZE}
+      fontFamily={fonts.semibold}
+      fill={palette.text}
+    >
+      {name}
+    </Name>
+  ));
+
+  return (
+    <Ground {...{ view, towns, lines, names }}>
       {stops.map((stop, index) => (
         <Pinned key={index} at={view.project(stop)} testID="map-stop">
           <StopMark />
@@ -124,9 +142,36 @@ export function OutlineMap({ view, origin, destination, road, path, position, st
           <TruckMark />
         </Pinned>
       )}
-    </View>
+    </Ground>
   );
 }
+
+function Trucks({ view, trucks, onChoose }) {
+  const groups = useMemo(() => groupTrucks(trucks, view), [trucks, view]);
+  const towns = useMemo(() => namesAround(view, groups), [view, groups]);
+  return (
+    <>
+      <Ground view={view} towns={towns} />
+      {groups.map((group) => (
+        <Touchable
+          key={group.ids[0]}
+          testID="map-trucks"
+          label={t('trucks.group', { count: group.ids.length, plate: group.caption })}
+          style={[
+            styles.pin,
+            GROUP_SIZE,
+            { left: group.x - GROUP_SIZE.width / 2, top: group.y - GROUP_SIZE.height / 2 },
+          ]}
+          onPress={() => onChoose(group.ids)}
+        >
+          <GroupMark group={group} />
+        </Touchable>
+      ))}
+    </>
+  );
+}
+
+export const OUTLINE_MAPS = { route: Route, trucks: Trucks };
 
 const styles = StyleSheet.create({
   map: { pointerEvents: 'none' },

@@ -1,32 +1,7 @@
-import { boundsOf, fitView } from '@freight/domain/atlas/mapView';
 import { pathOf } from '@freight/domain/roads/line';
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../design-system';
-import { loadDrawing } from './loadDrawing';
+import { MapFrame } from './MapFrame';
 
 const NONE = [];
-const RETRY_MS = 5000;
-
-// In a browser the drawing is a download. Without signal the frame stays empty until it arrives.
-function useDrawing() {
-  const [Drawing, setDrawing] = useState(null);
-  useEffect(() => {
-    let isMounted = true;
-    let retry;
-    const load = () =>
-      loadDrawing().then(
-        (loaded) => isMounted && setDrawing(() => loaded),
-        () => isMounted && (retry = setTimeout(load, RETRY_MS)),
-      );
-    load();
-    return () => {
-      isMounted = false;
-      clearTimeout(retry);
-    };
-  }, []);
-  return Drawing;
-}
 
 /**
  * A route along its road's `line`, or straight and dashed without one, with the driven `path` and
@@ -43,38 +18,16 @@ export function RouteMap({
   height = 220,
   label,
 }) {
-  const Drawing = useDrawing();
-  const [width, setWidth] = useState(0);
   const road = line ? pathOf(line) : null;
-  const { south, north, west, east } = boundsOf(
-    [origin, destination].concat(road ?? NONE, path, stops, position ?? NONE),
-  );
-  const view = useMemo(
-    () => fitView({ south, north, west, east }, { width, height }),
-    [south, north, west, east, width, height],
-  );
-
   return (
-    <View
+    <MapFrame
       accessible
       role="img"
       aria-label={label}
-      style={[styles.frame, { height }]}
-      onLayout={({ nativeEvent }) => setWidth(Math.ceil(nativeEvent.layout.width))}
-    >
-      {Drawing && width > 0 && (
-        <Drawing {...{ view, origin, destination, road, path, position, stops }} />
-      )}
-    </View>
+      kind="route"
+      height={height}
+      points={[origin, destination].concat(road ?? NONE, path, stops, position ?? NONE)}
+      content={{ origin, destination, road, path, position, stops }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.tonal,
-  },
-});

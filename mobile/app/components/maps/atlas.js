@@ -2,4 +2,4 @@
 export { whereabouts } from '@freight/domain/atlas/nearest';
 export { findTowns } from '@freight/domain/atlas/search';
 export { TOWNS } from '@freight/domain/atlas/towns';
-export { OutlineMap } from './OutlineMap';
+export { OUTLINE_MAPS } from './OutlineMap';

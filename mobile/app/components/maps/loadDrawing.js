@@ -1,7 +1,7 @@
 import { config } from '../../config';
 
 /** Google's view crashes on Android when the build has no key. */
-export const loadDrawing = async () =>
+export const loadDrawing = async (kind) =>
   config.hasMapsKey
-    ? (await import('./GoogleMap')).GoogleMap
-    : (await import('./atlas')).OutlineMap;
+    ? (await import('./GoogleMap')).GOOGLE_MAPS[kind]
+    : (await import('./atlas')).OUTLINE_MAPS[kind];

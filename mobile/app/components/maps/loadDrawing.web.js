@@ -1,1 +1,1 @@
-export const loadDrawing = async () => (await import('./atlas')).OutlineMap;
+export const loadDrawing = async (kind) => (await import('./atlas')).OUTLINE_MAPS[kind];

@@ -3,7 +3,8 @@ import { palette } from '@freight/domain/palette';
 import Flag from 'lucide-react-native/icons/flag';
 import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { fonts } from '../../design-system';
 
 // Not collapsable: Google's marker takes its size from one child, which must hold the icon.
 function Disc({ size, colour, icon: Icon }) {
@@ -22,7 +23,24 @@ export const DestinationMark = () => <Disc size={26} colour={mapColours.destinat
 export const StopMark = () => <Disc size={12} colour={mapColours.stop} />;
 export const TruckMark = () => <Disc size={34} colour={mapColours.truck} icon={Truck} />;
 
+/** One truck's plate, or the number of several. Like the map's names, it keeps its size. */
+export const GroupMark = ({ group: { ids, caption } }) => (
+  <View collapsable={false} style={[styles.disc, ids.length > 1 ? styles.several : styles.plate]}>
+    <Text allowFontScaling={false} numberOfLines={1} style={styles.caption}>
+      {caption}
+    </Text>
+  </View>
+);
+
 const styles = StyleSheet.create({
+  plate: { height: 26, paddingHorizontal: 5, backgroundColor: mapColours.truck },
+  several: { minWidth: 34, height: 34, paddingHorizontal: 4, backgroundColor: palette.text },
+  caption: {
+    fontFamily: fonts.semibold,
+    fontSize: 12,
+    includeFontPadding: false,
+    color: palette.card,
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

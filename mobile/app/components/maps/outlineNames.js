@@ -13,6 +13,14 @@ const END_NAME_OFFSET = 26;
 const FOOTER_HEIGHT = 20;
 const PIXELS_PER_TOWN = 7000;
 
+const footerOf = ({ width, height }) => ({
+  left: 0,
+  right: width,
+  top: height - FOOTER_HEIGHT,
+  bottom: Infinity,
+});
+const townsFor = ({ width, height }) => Math.ceil((width * height) / PIXELS_PER_TOWN);
+
 /** An end's name takes the first free place around its marker, starting on its own `side`. */
 function placeEndName(name, pixel, side, size, occupied) {
   const halfWidth = estimateTextWidth(name, END_FONT_SIZE) / 2 + 6;
@@ -43,7 +51,7 @@ export function layOutNames(view, { origin, destination, road, path, position, s
   const { size, project } = view;
   const [from, to] = [project(origin), project(destination)];
   const occupied = [
-    { left: 0, right: size.width, top: size.height - FOOTER_HEIGHT, bottom: Infinity },
+    footerOf(size),
     ...[origin, destination]
       .concat(position ?? [])
       .map((point) => boxAround(project(point), MARKER_RADIUS)),
@@ -63,9 +71,21 @@ export function layOutNames(view, { origin, destination, road, path, position, s
   const towns = placeTownLabels({
     project,
     size,
-    limit: Math.ceil((size.width * size.height) / PIXELS_PER_TOWN),
+    limit: townsFor(size),
     occupied: [...occupied, ...ends.map(({ box }) => box)],
     lines: [road ?? [origin, destination], visiblePoints(path, view, 8)],
   });
   return { ends, towns };
+}
+
+/** Names for as many towns as fit around groups of trucks. */
+export function namesAround({ size, project }, groups) {
+  const boxOf = (group) =>
+    boxAround(
+      group,
+      Math.max(MARKER_RADIUS, estimateTextWidth(group.caption, END_FONT_SIZE) / 2 + 8),
+      MARKER_RADIUS,
+    );
+  const occupied = [footerOf(size), ...groups.map(boxOf)];
+  return placeTownLabels({ project, size, limit: townsFor(size), occupied });
 }

@@ -10,20 +10,22 @@ import { Chip } from '../base';
 
 const ICONS = { on_time: CircleCheck, tight: Clock, late: CircleAlert };
 
-export function Arrival({ estimate, offer, now }) {
+export function Arrival({ estimate, offer, now, title = t('stops.arrival'), hidesBasis }) {
   const { when, verdict, tone, basis } = describeArrival(estimate, offer, currentFormat(), now);
   return (
     <View testID="arrival">
       <View style={styles.top}>
         <Text variant="label" color="secondaryText">
-          {t('stops.arrival')}
+          {title}
         </Text>
         <Chip tone={tone} icon={ICONS[estimate.punctuality]} label={verdict} />
       </View>
       <Text variant="cardTitle">{when}</Text>
-      <Text variant="caption" color="secondaryText">
-        {basis}
-      </Text>
+      {!hidesBasis && (
+        <Text variant="caption" color="secondaryText">
+          {basis}
+        </Text>
+      )}
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { Notice } from '../feedback';
 
 export const FLEET_ICONS = { vehicle: Truck, trailer: Container };
 
-function driverOf({ driverId, driverName, invitedName, driverPhone }, userId) {
+export function driverOf({ driverId, driverName, invitedName, driverPhone }, userId) {
   if (driverId === userId) return t('fleet.youDrive');
   if (driverId || !driverPhone) return driverName ?? t('fleet.noDriver');
   return t('fleet.invited', { name: invitedName ?? formatPhone(driverPhone) });
@@ -34,6 +34,14 @@ export function CategoryLine({ held, vehicle, region }) {
     )
   );
 }
+
+export const ExpiryLines = ({ vehicle, today }) => (
+  <>
+    <ExpiryLine document="insurance" expiry={vehicle.insuranceExpiry} today={today} />
+    <ExpiryLine document="roadworthiness" expiry={vehicle.roadworthinessExpiry} today={today} />
+    <ExpiryLine document="licence" expiry={vehicle.driverLicenceExpiry} today={today} />
+  </>
+);
 
 export const RejectReason = ({ record }) =>
   record.status === 'rejected' && (
@@ -73,8 +81,7 @@ export function FleetCard({ kind, record, userId, today, region, onPress, childr
         {isVehicle && <Fact icon={UserRound}>{driverOf(record, userId)}</Fact>}
         {record.ownerId !== userId && <Fact icon={KeyRound}>{t('fleet.someoneElses')}</Fact>}
       </Facts>
-      <ExpiryLine document="insurance" expiry={record.insuranceExpiry} today={today} />
-      <ExpiryLine document="licence" expiry={record.driverLicenceExpiry} today={today} />
+      <ExpiryLines vehicle={record} today={today} />
       <CategoryLine held={record.driverLicenceCategory} vehicle={record} region={region} />
       <RejectReason record={record} />
       {record.refusal?.values && (

@@ -75,6 +75,7 @@ export function ProfileScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
+      openAt={route.params?.field}
       title={t(isSetup ? 'account.setupTitle' : 'account.editProfile')}
       onBack={isSetup ? undefined : navigation.goBack}
       action={isSetup && <ChatButton />}

@@ -6,11 +6,12 @@ import { RejectReason } from '../../components/vehicles/FleetCard';
 import { t } from '../../content';
 
 /** What the vehicle and trailer forms share. `fleetForm` is from useFleetForm. */
-export function FleetFormScreen({ fleetForm: { kind, form, record, remove }, children }) {
+export function FleetFormScreen({ fleetForm: { kind, form, record, remove }, openAt, children }) {
   const navigation = useNavigation();
   return (
     <FormScreen
       form={form}
+      openAt={openAt}
       title={record?.plate ?? t(`fleet.${kind}.newTitle`)}
       subtitle={record && t(`labels.fleetKind.${kind}`)}
       saveLabel={t(record?.status === 'rejected' ? 'fleet.resubmit' : 'common.save')}

@@ -10,8 +10,8 @@ import { useToday } from '../../hooks/useToday';
 import { FormPhoto } from '../photos/FormPhoto';
 import { FleetFormScreen } from './FleetFormScreen';
 
-export function VehicleFormScreen({ route }) {
-  const fleetForm = useVehicleForm(route.params?.id);
+function VehicleForm({ id, field }) {
+  const fleetForm = useVehicleForm(id);
   const { form, draftKey, ownerDrives } = fleetForm;
   const today = useToday();
   const hiresDriver = form.watch('driver') === 'other';
@@ -22,7 +22,7 @@ export function VehicleFormScreen({ route }) {
   ];
   const isStacked = isTextLarge() || form.clashes.length > 0;
   return (
-    <FleetFormScreen fleetForm={fleetForm}>
+    <FleetFormScreen fleetForm={fleetForm} openAt={field}>
       <FormText name="plate" label={t('fleet.vehicle.plate')} mask={plateMask} upperCase />
       <FormPicker name="bodyType" label={t('fleet.bodyType')} options={bodyTypes} />
       <FormText name="brand" label={t('fleet.brand')} />
@@ -63,10 +63,22 @@ export function VehicleFormScreen({ route }) {
         <FormPhoto name="registrationPhotoId" label={t('fleet.vehicle.photo')} formKey={draftKey} />
         <FormDate name="insuranceExpiry" label={t('fleet.insuranceExpiry')} min={today} />
         <FormPhoto name="insurancePhotoId" label={t('fleet.insurancePhoto')} formKey={draftKey} />
+        <FormDate
+          clearable
+          name="roadworthinessExpiry"
+          label={t('fleet.roadworthinessExpiry')}
+          hint={t('fleet.roadworthinessHint')}
+          min={today}
+        />
       </Section>
     </FleetFormScreen>
   );
 }
+
+// A reminder may open another vehicle while this screen is up.
+export const VehicleFormScreen = ({ route: { params } }) => (
+  <VehicleForm key={params?.id} {...params} />
+);
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },

@@ -19,6 +19,7 @@ import {
   selectVehicles,
 } from '../../services/features/accounts/selectors';
 import { InvitationAnswer } from './InvitationAnswer';
+import { TrucksLink } from './TrucksLink';
 
 const FORMS = { vehicle: 'VehicleForm', trailer: 'TrailerForm' };
 
@@ -148,7 +149,12 @@ export function VehiclesScreen({ navigation }) {
         }}
         data={rows}
         renderItem={({ item }) => <FleetRow {...item} onEdit={openForm} />}
-        ListHeaderComponent={top}
+        ListHeaderComponent={
+          <View style={styles.row}>
+            {top}
+            <TrucksLink />
+          </View>
+        }
       />
       <AddSheet visible={adding} onClose={() => setAdding(false)} onChoose={openForm} />
     </Screen>

@@ -3,10 +3,12 @@ import { chatFeature } from './chat/feature.js';
 import { diagnosticsFeature } from './diagnostics/feature.js';
 import { notifierFeature } from './notifier/feature.js';
 import { offersFeature } from './offers/feature.js';
+import { remindersFeature } from './reminders/feature.js';
 import { roadsideFeature } from './roadside/feature.js';
 import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
 import { wakingFeature } from './waking/feature.js';
+import { whereaboutsFeature } from './whereabouts/feature.js';
 
 /**
  * The parts of the core, started in this order. A feature has:
@@ -23,6 +25,8 @@ export const FEATURES = [
   roadsideFeature,
   offersFeature,
   accountsFeature,
+  remindersFeature,
+  whereaboutsFeature,
   chatFeature,
   wakingFeature,
   diagnosticsFeature,

@@ -18,6 +18,8 @@ export const DEFAULT_TIMING = {
   lastSendBeforeStop: 5_000,
   fixWatchdog: 30_000,
   positionPoll: 20_000,
+  fleetPoll: 60_000,
+  reminderPause: 3_000,
   simulationTick: 1_000,
 };
 

@@ -1,6 +1,7 @@
 import { hardware } from '../hardware';
 
 export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { TIME_INTERVAL: 'timeInterval' };
 
 export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = async () => null;
@@ -10,8 +11,12 @@ export const getPermissionsAsync = async () => ({
 });
 export const requestPermissionsAsync = getPermissionsAsync;
 
-export const scheduleNotificationAsync = async ({ identifier, content }) =>
-  void hardware.tray.set(identifier, content);
+export async function scheduleNotificationAsync(request) {
+  if (request.trigger.type) hardware.scheduled.set(request.identifier, request);
+  else hardware.tray.set(request.identifier, request.content);
+}
+export const getAllScheduledNotificationsAsync = async () => [...hardware.scheduled.values()];
+export const cancelAllScheduledNotificationsAsync = async () => hardware.scheduled.clear();
 export const dismissNotificationAsync = async (identifier) => void hardware.tray.delete(identifier);
 export const dismissAllNotificationsAsync = async () => hardware.tray.clear();
 

@@ -37,6 +37,16 @@ function startNotifier(session) {
     for (const listener of listeners) listener(shown);
   }
 
+  /** Leaves these with the system, each to show `inMs`, in place of any others. False if it may not. */
+  async function schedule(notifications) {
+    await tray.cancelScheduled();
+    for (const { key, title, body, target, inMs } of notifications) {
+      const isTaken = await tray.showLater({ key, title, body, inMs, data: { userId, target } });
+      if (!isTaken) return false;
+    }
+    return true;
+  }
+
   function dismiss(key) {
     unheard.delete(key);
     lastShown.delete(key);
@@ -56,6 +66,8 @@ function startNotifier(session) {
 
   return {
     show,
+    schedule,
+    scheduledKeys: tray.scheduledKeys,
     dismiss,
     pollIfDue,
 
@@ -98,5 +110,6 @@ function startNotifier(session) {
 export const notifierFeature = {
   name: 'notifier',
   start: startNotifier,
-  releaseDevice: (device) => device.notifications.dismissAll(),
+  releaseDevice: ({ notifications }) =>
+    Promise.all([notifications.cancelScheduled(), notifications.dismissAll()]),
 };

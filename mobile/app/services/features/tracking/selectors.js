@@ -29,6 +29,12 @@ export function selectKnownTrack(state, serviceId) {
   return !own.latest || served?.distanceKm >= own.distanceKm ? served : own;
 }
 
+/** A track's last position, as an estimate of the arrival takes it. */
+export function positionOn({ latest, stops }) {
+  const stop = stops.at(-1);
+  return latest && { ...latest, stoppedSince: stop?.to >= latest.time ? stop.from : null };
+}
+
 /** The trip being driven, if another of the driver's phones tracks it. */
 export function selectTripTrackedElsewhere(state) {
   const trip = selectDrivenTrip(state);
