@@ -10,6 +10,7 @@ import { RouteMap } from '../app/components/maps/RouteMap';
 import { PhotoViewer } from '../app/components/photos/PhotoViewer';
 import { SignaturePad } from '../app/components/photos/SignaturePad';
 import { PAGE_SCRIPT } from '../app/components/photos/signaturePage';
+import { TrucksMap } from '../app/components/trucks/TrucksMap';
 import { config } from '../app/config';
 import { formatMoney } from '../app/content/format';
 import { pickFromGallery } from '../app/device/photos/gallery';
@@ -80,6 +81,24 @@ test("as a trip goes on, Google's map gains children only at the end of its list
 
 test('the hour after midnight is 00, also where the engine calls it 24', () => {
   expect(regionDateTime('2030-03-16T05:15:00Z', DEFAULT_REGION)).toBe('2030-03-16T00:15');
+});
+
+test("Google's map of 200 trucks has few markers, which between them choose each truck once", async () => {
+  jest.replaceProperty(config, 'hasMapsKey', true);
+  const trucks = Array.from({ length: 200 }, (_, id) => ({
+    id,
+    vehicle: { plate: `ABC${id + 100}` },
+    position: { lat: 2 + (id % 20) / 3, lng: -77 + id / 40 },
+  }));
+  const chosen = [];
+  render(<TrucksMap trucks={trucks} onChoose={(ids) => chosen.push(...ids)} />);
+  await act(async () => {});
+  const frame = screen.getByLabelText('Map of your trucks');
+  fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 358 } } });
+  const markers = await screen.findAllByTestId('marker');
+  expect(markers.length).toBeLessThan(20);
+  for (const marker of markers) fireEvent.press(marker);
+  expect(chosen.sort((a, b) => a - b)).toEqual([...trucks.keys()]);
 });
 
 test("without a key the outline map is drawn, and Google's view is never mounted", async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { answer, launchApp, openTab, see, tap, type, untilGone } from './support/app';
 import { addPhotoTo, pickDate } from './support/forms';
 import { hardware } from './support/hardware';
@@ -117,4 +117,17 @@ test('an assigned driver cannot edit the vehicle, and can leave it', async () =>
   await answer(`Stop driving ${plate}?`, 'Leave this vehicle');
   await see('No vehicles yet');
   await waitFor(async () => expect(await vehiclesOf(owner)).toMatchObject([{ driverId: null }]));
+});
+
+test('a reminder that is due is shown, the next is left with the system, and a tap opens the form', async () => {
+  await server.make.driverWithTruck('remy', { insuranceExpiry: server.make.dateIn(20) });
+  await launchApp(server, { as: 'remy' });
+  await waitFor(() => expect(hardware.scheduled.size).toBe(3));
+  const [{ content, trigger }] = hardware.scheduled.values();
+  expect([...hardware.tray.values()]).toEqual([content]);
+  expect(trigger).toMatchObject({ type: 'timeInterval', channelId: 'updates' });
+  expect(Math.abs(trigger.seconds / 86_400 - 13)).toBeLessThan(1);
+
+  await act(async () => hardware.events.emit('notificationTap', { notification: { request: { content } } }));
+  await see('Insurance expiry date');
 });

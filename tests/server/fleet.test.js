@@ -235,3 +235,15 @@ test('a vehicle and trailer on a service cannot be deleted or left until it ends
   await owner.ok.delete(path);
   assert.equal((await driver.ok.get(`/services/${service.id}`)).vehicle.plate, owner.vehicle.plate);
 });
+
+test('a roadworthiness date may be past, stays when it is left out, and goes when blank', async () => {
+  const owner = await make.person();
+  const [path, input] = [`/vehicles/${randomUUID()}`, await make.vehicleInput(owner)];
+  const saved = [];
+  for (const roadworthinessExpiry of [undefined, '2020-05-01', undefined, '']) {
+    saved.push((await owner.ok.put(path, { ...input, roadworthinessExpiry })).roadworthinessExpiry);
+  }
+  assert.deepEqual(saved, [null, '2020-05-01', '2020-05-01', null]);
+  const { body } = await owner.put(path, { ...input, roadworthinessExpiry: '2030-02-30' });
+  assert.deepEqual(Object.keys(body.fields), ['roadworthinessExpiry']);
+});

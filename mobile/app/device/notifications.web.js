@@ -2,6 +2,9 @@
 export const notifications = {
   askPermission: async () => false,
   show: async () => false,
+  showLater: async () => false,
+  scheduledKeys: async () => [],
+  cancelScheduled: async () => {},
   dismiss: async () => {},
   dismissAll: async () => {},
   subscribeToTaps: () => () => {},

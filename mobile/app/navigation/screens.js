@@ -27,9 +27,9 @@ export const STACK_SCREENS = {
   OfferDetail: lazyScreen(
     async () => (await import('../screens/offers/OfferDetailScreen')).OfferDetailScreen,
   ),
-  Trucks: lazyScreen(async () => (await import('../screens/trucks/TrucksScreen')).TrucksScreen),
+  Trucks: lazyScreen(async () => (await import('../screens/onTheRoad')).TrucksScreen),
   Stuck: lazyScreen(async () => (await import('../screens/diagnostics/StuckScreen')).StuckScreen),
   TripDetail: lazyScreen(
-    async () => (await import('../screens/trips/TripDetailScreen')).TripDetailScreen,
+    async () => (await import('../screens/onTheRoad')).TripDetailScreen,
   ),
 };
