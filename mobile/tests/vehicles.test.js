@@ -128,6 +128,8 @@ test('a reminder that is due is shown, the next is left with the system, and a t
   expect(trigger).toMatchObject({ type: 'timeInterval', channelId: 'updates' });
   expect(Math.abs(trigger.seconds / 86_400 - 13)).toBeLessThan(1);
 
-  await act(async () => hardware.events.emit('notificationTap', { notification: { request: { content } } }));
+  await act(async () =>
+    hardware.events.emit('notificationTap', { notification: { request: { content } } }),
+  );
   await see('Insurance expiry date');
 });

@@ -1,7 +1,6 @@
 import { fixturesFor } from '../support/fixtures.js';
 import { pingOf } from '../support/tracks.js';
 import { button, dialog, signIn, tab, text } from './support/app.js';
-import { expectAccessible } from './support/console.js';
 import { expect, test } from './support/test.js';
 
 test('an owner sees every truck on one list and map, offline too, and calls a driver', async ({
@@ -14,7 +13,7 @@ test('an owner sees every truck on one list and map, offline too, and calls a dr
   for (const [plate, fullName, from] of [
     ['BBB222', 'Luis Pardo', { lat: 5.45, lng: -74.67 }],
     ['CCC333', 'Rosa Gil', { lat: 6.15, lng: -75.37 }],
-    ['DDD444', 'Iván Mora', { lat: 6.17, lng: -75.34 }],
+    ['DDD444', 'Iván Mora', { lat: 6.06, lng: -75.19 }],
   ]) {
     const driver = await make.person(plate, { fullName, phone: `+573105550${plate.slice(3)}` });
     driver.vehicle = await make.hiredVehicle(owner, driver, { plate });
@@ -28,17 +27,14 @@ test('an owner sees every truck on one list and map, offline too, and calls a dr
   await text(page, '3 with loads · 1 free').click();
   const cards = page.getByTestId('truck');
   await expect(cards).toContainText([
-    /BBB222In transitBogotá to Medellín · Load #10001In La Dorada · just nowArrival in MedellínOn time/,
+    /BBB222In transitBogotá to Medellín · Load #10001In La Dorada, Caldas · just nowArrival in MedellínOn time/,
     /CCC333.*Rionegro/,
     /DDD444/,
     /AAA111Free.*You drive$/,
   ]);
-  await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/team/shots/gate/trucks.png' }); // SHOT
 
   await context.setOffline(true);
   await button(page, 'Show these 2 trucks').click();
-  await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/team/shots/gate/trucks2.png' }); // SHOT
   await button(page, 'Show CCC333').click();
   await expect(cards).toHaveCount(1);
   await page.evaluate(() => (window.open = (address) => (window.opened = address)));
@@ -54,11 +50,9 @@ test('a reminder opens its vehicle’s form at the date to renew', async ({ page
   const make = fixturesFor(server);
   const ana = await make.driverWithTruck('ana', { roadworthinessExpiry: make.dateIn(6) });
   await signIn(page, 'ana');
-  await page.getByText('runs out soon').waitFor(); await page.waitForTimeout(400); await page.screenshot({ path: '/tmp/team/shots/gate/rem0.png' }); // SHOT
   await page.getByText(`The roadworthiness test of ${ana.vehicle.plate} runs out soon`).click();
   const date = page.getByLabel('Roadworthiness test expiry (optional)');
   await expect(date).toBeInViewport();
-  await page.waitForTimeout(600); await page.screenshot({ path: '/tmp/team/shots/gate/rem.png' }); // SHOT
   await date.fill(make.dateIn(371));
   await button(page, 'Save').click();
   await button(dialog(page), 'Save and send to review').click();

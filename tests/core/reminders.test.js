@@ -64,7 +64,10 @@ test('reminders are set for 09:00, 30 and 7 days before, and each comes once', a
 
 test('a renewal made offline withdraws its reminder, and a sign-out all of them', async (t) => {
   const { owner, driver } = await make.ownerAndDriver({ insuranceExpiry: make.dateIn(5) });
-  const [phone, drivers] = [await phoneWithReminders(t, owner), await phoneWithReminders(t, driver)];
+  const [phone, drivers] = [
+    await phoneWithReminders(t, owner),
+    await phoneWithReminders(t, driver),
+  ];
   const { tray, scheduled } = phone.hardware;
   await waitFor(() => tray.size > 0);
   assert.deepEqual(titlesOf(tray), [`The insurance of ${owner.vehicle.plate} runs out soon`]);

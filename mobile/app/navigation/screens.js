@@ -29,7 +29,5 @@ export const STACK_SCREENS = {
   ),
   Trucks: lazyScreen(async () => (await import('../screens/onTheRoad')).TrucksScreen),
   Stuck: lazyScreen(async () => (await import('../screens/diagnostics/StuckScreen')).StuckScreen),
-  TripDetail: lazyScreen(
-    async () => (await import('../screens/onTheRoad')).TripDetailScreen,
-  ),
+  TripDetail: lazyScreen(async () => (await import('../screens/onTheRoad')).TripDetailScreen),
 };

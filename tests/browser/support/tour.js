@@ -102,6 +102,9 @@ export async function tourApp(page, look) {
   async function fleet() {
     await openTab('Vehicles');
     await see('vehicles', 'fleet.title');
+    await startingWith(page, t('trucks.title')).click();
+    await see('trucks', 'trucks.free');
+    await back();
     for (const kind of ['vehicle', 'trailer']) {
       await tap('fleet.addLabel');
       await answer(`labels.fleetKind.${kind}`);
