@@ -2,6 +2,7 @@
 // not one, and leaves its own result unchanged.
 import { foldText } from './foldText.js';
 import { withoutInvisible } from './invisible.js';
+import { LIMITS } from './limits.js';
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const APOSTROPHES = /[’´`]/g;
@@ -18,6 +19,12 @@ export const readLine = (text) =>
 
 /** Free text, which keeps its lines. */
 export const readNote = (text) => withoutInvisible(text).trim();
+
+/** The two kinds of free text, for the schemas and for screens that load none. */
+export const TEXT_RULES = {
+  line: { read: readLine, longest: LIMITS.lineCharacters, tooLong: 'line_too_long' },
+  note: { read: readNote, longest: LIMITS.noteCharacters, tooLong: 'note_too_long' },
+};
 
 /** A code or a number, with look-alike digits, dashes and apostrophes made plain. */
 export const readSymbols = (value) =>

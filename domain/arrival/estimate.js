@@ -18,7 +18,7 @@ const msOf = (time) => new Date(time).getTime();
 const minutesBetween = (from, to) => (to - from) / MINUTE_MS;
 
 /** Whether the truck stands at the stop. On a move across town, it must have left the pickup. */
-function standsAt({ point, isExact }, from, offer) {
+export function standsAt({ point, isExact }, from, offer) {
   const reach = isExact ? AT_STOP_KM.site : AT_STOP_KM.town;
   const fromPickup = kmBetween(stopFor(offer, 'pickup').point, from);
   return Boolean(from.stoppedSince) && kmBetween(point, from) <= Math.min(reach, fromPickup);

@@ -8,8 +8,8 @@ import {
   readDegrees,
   readKilometres,
   readLine,
-  readNote,
   readWholeNumber,
+  TEXT_RULES,
 } from '../typed.js';
 
 const LONGEST_TYPED_VALUE = 100;
@@ -38,17 +38,17 @@ export function typed(read, invalid) {
   });
 }
 
-const text = (clean, longest, tooLong) =>
+const text = ({ read, longest, tooLong }) =>
   z
     .string(says('text_expected'))
     .refine(isStorableText, 'text_unreadable')
-    .overwrite(clean)
+    .overwrite(read)
     .min(1, 'required')
     .max(longest, tooLong);
 
-export const line = text(readLine, LIMITS.lineCharacters, 'line_too_long');
+export const line = text(TEXT_RULES.line);
 
-export const note = text(readNote, LIMITS.noteCharacters, 'note_too_long');
+export const note = text(TEXT_RULES.note);
 
 export const reference = z.preprocess(
   (value) => (Number.isSafeInteger(value) ? String(value) : value),

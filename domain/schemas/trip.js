@@ -64,9 +64,6 @@ export const cancelSchema = record({
   ...tapFields,
 });
 
-/** What the receiver adds to a delivery document. */
-export const receiptSchema = record({ receiverName: optional(line), remarks: optional(note) });
-
 export const tripPhotoSchema = record({
   id,
   kind: choice(PHOTO_KINDS),
@@ -76,7 +73,8 @@ export const tripPhotoSchema = record({
   ...trueTimeFields,
   lat: optional(latitude),
   lng: optional(longitude),
-  ...receiptSchema.shape,
+  receiverName: optional(line),
+  remarks: optional(note),
 });
 
 export const tripListSchema = record({

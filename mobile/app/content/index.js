@@ -15,11 +15,13 @@ import { offers } from './offers.js';
 import { phones } from './phones.js';
 import { photos } from './photos.js';
 import { problems } from './problems.js';
+import { receipt } from './receipt.js';
 import { reminders } from './reminders.js';
 import { stops } from './stops.js';
 import { tracking } from './tracking.js';
 import { trips } from './trips.js';
 import { trucks } from './trucks.js';
+import { waiting } from './waiting.js';
 
 /** Each area is `{en, es}`, and its name is the first part of its keys. */
 export const AREAS = {
@@ -36,11 +38,13 @@ export const AREAS = {
   phones,
   photos,
   problems,
+  receipt,
   reminders,
   stops,
   tracking,
   trips,
   trucks,
+  waiting,
 };
 
 const textsIn = (language) =>

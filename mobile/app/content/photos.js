@@ -26,7 +26,7 @@ export const photos = {
     },
     signature: {
       title: 'Signature',
-      help: 'Hand the phone to the person who receives the load, to sign with a finger.',
+      help: 'The receiver signs here, with a finger',
       pad: 'Signing area',
       clear: 'Clear',
       use: 'Use signature',
@@ -36,6 +36,7 @@ export const photos = {
     discard: {
       crop: 'Discard this photo?',
       signature: 'Discard this signature?',
+      receipt: 'Discard what was typed?',
       message: 'It has not been saved.',
       keep: 'Keep it',
       confirm: 'Discard',
@@ -101,7 +102,7 @@ export const photos = {
     },
     signature: {
       title: 'Firma',
-      help: 'Entrega el teléfono a quien recibe la carga para que firme con el dedo.',
+      help: 'Quien recibe firma aquí, con el dedo',
       pad: 'Espacio para firmar',
       clear: 'Borrar',
       use: 'Usar firma',
@@ -111,6 +112,7 @@ export const photos = {
     discard: {
       crop: '¿Descartar esta foto?',
       signature: '¿Descartar esta firma?',
+      receipt: '¿Descartar lo escrito?',
       message: 'No se ha guardado.',
       keep: 'Conservarla',
       confirm: 'Descartar',

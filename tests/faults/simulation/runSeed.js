@@ -84,6 +84,7 @@ function tally(trips, holdings) {
   return {
     ...{ trips: trips.length, delivered: ended('delivered'), cancelled: ended('cancelled') },
     changes: trips.flatMap((trip) => trip.changes).length,
+    marks: trips.flatMap((trip) => trip.marks).length,
     crossed: trips.filter(({ endedAt, events }) => events.some((one) => one.receivedAt > endedAt))
       .length,
     settlements: trips.flatMap((trip) => trip.settlements).length,

@@ -10,12 +10,15 @@ import {
 const flag = (deed, name) => deed && (deed[name] = true);
 
 function readTrips(state, ledger, signIn) {
-  for (const { id: serviceId, events, photos, offer: terms } of Object.values(
+  for (const { id: serviceId, events, marks, photos, offer: terms } of Object.values(
     selectTripsById(state),
   )) {
     ledger.note('trip', serviceId, { isShown: true });
     for (const { id, status, occurredAt } of events.filter((event) => event.pending)) {
       ledger.note('step', id, { serviceId, status, occurredAt, signIn, terms, isShown: true });
+    }
+    for (const { id, kind: status, occurredAt } of marks.filter((mark) => mark.pending)) {
+      ledger.note('mark', id, { serviceId, status, occurredAt, signIn, isShown: true });
     }
     for (const { lat } of photos) flag(ledger.find('photo', lat), 'isShown');
   }
@@ -28,7 +31,9 @@ function readTrips(state, ledger, signIn) {
     if (refusal.code === 'service_cancelled' && type === ENTRIES.step)
       flag(ledger.find('step', id), 'isDropped');
     if (type === ENTRIES.addPhoto) flag(ledger.find('photo', payload.lat), 'isRefused');
-    else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
+    else if (type === ENTRIES.mark) {
+      flag(ledger.find('mark', id), refusal.code === 'mark_too_early' ? 'isEarly' : 'isRefused');
+    } else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
     else {
       const removals = ledger.all('removal').filter(({ photoId }) => photoId === payload.photoId);
       for (const removal of removals) flag(removal, 'isRefused');

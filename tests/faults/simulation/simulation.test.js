@@ -9,7 +9,7 @@ test('nothing is lost, doubled, stuck, leaked or untrue in a quick set of seeds'
   // Seeds 10 and 12 restart the server.
   const results = await simulate(seedsFrom(8, 5));
   assert.deepEqual(results.filter(hasViolations), []);
-  for (const kind of ['delivered', 'cancelled', 'photos', 'pings', 'messages']) {
+  for (const kind of ['delivered', 'cancelled', 'marks', 'photos', 'pings', 'messages']) {
     assert.ok(
       results.some(({ stored }) => stored[kind] > 0),
       `no ${kind} in any seed`,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { editableIn } from '@freight/domain/edits/editable';
 import { missingPhotoKinds, nextStatus } from '@freight/domain/tripFlow';
+import { nextMark } from '@freight/domain/waiting/marks';
 import {
   selectTrailers,
   selectVehicles,
@@ -56,13 +57,18 @@ function accept(turn) {
 
 function photograph({ world, phone, commands, person }, trip, kind) {
   const [jpeg, place] = [newPicture(world), newPlace(world)];
-  const deed = person.ledger.note('photo', place.lat, { serviceId: trip.id, jpeg });
-  return doing(deed, commands.trips.addPhoto(trip.id, kind, phone.snap(jpeg, place)));
+  const remarks = kind === 'delivery_document' ? `${world.nextSerial()} are missing` : null;
+  const deed = person.ledger.note('photo', place.lat, { serviceId: trip.id, jpeg, remarks });
+  const picture = { ...phone.snap(jpeg, place), receipt: { remarks } };
+  return doing(deed, commands.trips.addPhoto(trip.id, kind, picture));
 }
 
 async function doWhatIsNext(turn) {
   const [trip] = ownTrips(turn);
   if (!trip) return accept(turn);
+  // Marks are optional, so some trips go without.
+  if (nextMark(trip) && turn.pick % 3 > 0) await turn.commands.trips.mark(trip.id, nextMark(trip));
+  if (!turn.canTap()) return;
   const status = nextStatus(trip.status);
   const [kind] = missingPhotoKinds(status, trip.photos);
   const tap = kind ? photograph(turn, trip, kind) : turn.commands.trips.advance(trip.id, status);

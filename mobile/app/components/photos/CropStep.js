@@ -9,13 +9,14 @@ import { space } from '../../design-system';
 import { turnFrame, WHOLE } from '../../device/photos/geometry';
 import { Button, IconButton } from '../base';
 import { Notice } from '../feedback';
+import { ReceiptButton } from '../receipt/ReceiptFields';
 import { CropArea } from './CropArea';
 import { Stage } from './Stage';
 
 const UNEDITED = { frame: WHOLE, turns: 0 };
 
 /** Starts with the whole photo, so that one tap is enough. `onUse` gets `{frame, turns}`. */
-export function CropStep({ photo, saving, error, onUse, onRetake, onBack }) {
+export function CropStep({ photo, fields, saving, error, onUse, onRetake, onBack }) {
   const [edit, setEdit] = useState(UNEDITED);
   const rotate = () =>
     setEdit(({ frame, turns }) => ({ frame: turnFrame(frame), turns: (turns + 1) % 4 }));
@@ -28,6 +29,7 @@ export function CropStep({ photo, saving, error, onUse, onRetake, onBack }) {
         <Button {...tool} icon={Camera} title={t('photos.crop.retake')} onPress={onRetake} />
         <Button {...tool} icon={RotateCw} title={t('photos.crop.rotate')} onPress={rotate} />
       </View>
+      {fields && <ReceiptButton {...fields} disabled={saving} />}
       <Button title={t('photos.crop.use')} busy={saving} onPress={() => onUse(edit)} />
     </>
   );

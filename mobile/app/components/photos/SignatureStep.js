@@ -1,18 +1,27 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../content';
 import { BarText, colors, radius, space, Text } from '../../design-system';
 import { Button } from '../base';
+import { useKeyboardShown } from '../base/KeyboardFrame';
 import { Notice } from '../feedback';
+import { ReceiptFields } from '../receipt/ReceiptFields';
+import { SignedFor } from '../receipt/SignedFor';
 import { SignaturePad } from './SignaturePad';
 import { Stage } from './Stage';
 
-export function SignatureStep({ saving, error, onBegin, onSigned, onBack }) {
+const PAPER_SHARE = 0.3;
+
+/** The paper stays out of what scrolls, since a scroll view would take the pen's strokes for its own. */
+export function SignatureStep({ signedFor, fields, saving, error, onBegin, onSigned, onBack }) {
   const pad = useRef(null);
   const [flaw, setFlaw] = useState(null);
   const problem = flaw ? t(`photos.signature.${flaw}`) : error;
+  const isTyping = useKeyboardShown();
+  // Fixed, so that no signature is ever cut by a smaller paper.
+  const [height] = useState(Math.round(useWindowDimensions().height * PAPER_SHARE));
 
   function begin() {
     setFlaw(null);
@@ -24,47 +33,71 @@ export function SignatureStep({ saving, error, onBegin, onSigned, onBack }) {
     setFlaw(found);
   }
 
-  const controls = (
-    <>
-      <Button
-        compact
-        variant="secondary"
-        icon={Eraser}
-        title={t('photos.signature.clear')}
-        disabled={saving}
-        onPress={() => pad.current.clear()}
-      />
-      <Button
-        title={t('photos.signature.use')}
-        busy={saving}
-        onPress={() => pad.current.submit()}
-      />
-    </>
+  const controls = isTyping ? (
+    <Button title={t('receipt.done')} onPress={Keyboard.dismiss} />
+  ) : (
+    <BarText>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          icon={Eraser}
+          title={t('photos.signature.clear')}
+          disabled={saving}
+          onPress={() => pad.current.clear()}
+        />
+        <Button
+          title={t('photos.signature.use')}
+          busy={saving}
+          style={styles.use}
+          onPress={() => pad.current.submit()}
+        />
+      </View>
+    </BarText>
   );
   return (
     <Stage dark={false} title={t('photos.signature.title')} onBack={onBack} controls={controls}>
-      <View style={styles.content}>
-        <BarText>
-          <Text color="secondaryText">{t('photos.signature.help')}</Text>
-        </BarText>
-        <View role="img" aria-label={t('photos.signature.pad')} style={styles.paper}>
-          <SignaturePad ref={pad} onBegin={begin} onProblem={askAgain} onSigned={onSigned} />
-          <View style={styles.line} />
-        </View>
-        {/* Laid over the page, so that the paper never moves under the pen. */}
+      <View style={styles.form}>
+        <ScrollView
+          persistentScrollbar
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          <SignedFor offer={signedFor} />
+          <ReceiptFields {...fields} />
+        </ScrollView>
         {problem && (
           <Notice tone="error" icon={CircleAlert} message={problem} style={styles.problem} />
         )}
+      </View>
+      <View aria-hidden={isTyping} style={isTyping ? styles.folded : styles.desk}>
+        <View role="img" aria-label={t('photos.signature.pad')} style={[styles.paper, { height }]}>
+          <SignaturePad ref={pad} onBegin={begin} onProblem={askAgain} onSigned={onSigned} />
+          <View style={styles.line}>
+            <BarText>
+              <Text variant="caption" color="secondaryText" align="center">
+                {t('photos.signature.help')}
+              </Text>
+            </BarText>
+          </View>
+        </View>
       </View>
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: space.sm, padding: space.md },
+  form: { flex: 1 },
+  content: { gap: space.sm, padding: space.md },
+  problem: { marginHorizontal: space.md, marginBottom: space.xs },
+  desk: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  folded: { height: 0, paddingHorizontal: space.md, overflow: 'hidden' },
   paper: {
-    flex: 1,
-    maxHeight: 360,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -75,10 +108,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: '25%',
-    height: 1,
-    backgroundColor: colors.inputBorder,
+    bottom: space.md,
+    paddingTop: space.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.inputBorder,
     pointerEvents: 'none',
   },
-  problem: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  buttons: { flexDirection: 'row', gap: space.xs },
+  use: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { readReceipt } from '@freight/domain/receipt';
 import { sharedValue } from '../../components/feedback/sharedValue';
 import { t } from '../../content';
 import { device } from '../../device';
@@ -48,16 +49,16 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
   // The draft is only a safety net. If the disk is full, the save itself says so.
   const forget = () => drafts.remove(DRAFT).catch(noting('photos/draft'));
   function remember(shot) {
-    const { purpose, route, signature } = state.get();
+    const { purpose, route, signedFor, receipt } = state.get();
     return drafts
-      .write(DRAFT, { purpose, route, signature, ...shot })
+      .write(DRAFT, { purpose, route, signedFor, receipt, ...shot })
       .catch(noting('photos/draft'));
   }
 
   function enter(step, details) {
-    const { purpose, route, signature, receiver, photo } = state.get();
+    const { purpose, route, signedFor, receipt, receiver, photo } = state.get();
     if (photo) discard(photo.uri);
-    state.update(() => ({ purpose, route, signature, receiver, step, ...details }));
+    state.update(() => ({ purpose, route, signedFor, receipt, receiver, step, ...details }));
     return state.get();
   }
 
@@ -105,13 +106,18 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
   async function save(uri, edit) {
     const { receiver, saving, photo, source, stamp = stampNow(clock, source) } = state.get();
     if (saving) return;
+    const { values: receipt, errors } = readReceipt(state.get().receipt);
+    const [mistake] = Object.entries(errors).map(
+      ([name, code]) => `${t(`receipt.${name}`)}: ${t(`messages.${code}`)}`,
+    );
+    if (mistake) return change({ error: mistake });
     change({ saving: true, error: null });
     let finished;
     try {
       finished = await finishPhoto(uri, edit);
       // First, so that a kill just after the save cannot offer the same photo again.
       await forget();
-      await receiver.current({ uri: finished, source, ...stamp });
+      await receiver.current({ uri: finished, source, receipt, ...stamp });
       end();
     } catch (error) {
       if (finished) discard(finished);
@@ -143,10 +149,16 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
       return () => receivers.get(purpose) === receiver && receivers.delete(purpose);
     },
 
-    open(purpose, receiver, signature) {
+    open(purpose, receiver, document) {
       if (state.get()) return;
       interrupted = null;
-      state.update(() => ({ purpose, receiver, signature, route: currentRoute(), step: 'source' }));
+      state.update(() => ({
+        purpose,
+        receiver,
+        ...document,
+        route: currentRoute(),
+        step: 'source',
+      }));
     },
 
     choose: (source) => state.get()?.step === 'source' && enter(source, { source }),
@@ -154,6 +166,14 @@ export function createCaptureFlow({ drafts, clock, currentRoute, openRoute }) {
     signed: (uri) => save(uri).finally(() => discard(uri)),
     markSigned: () => change({ isSigned: true }),
     accept: (edit) => save(state.get().photo.uri, edit),
+
+    editReceipt(fields) {
+      if (!state.get()) return;
+      const { receipt, photo, source, stamp, saving } = state.get();
+      if (saving) return;
+      change({ receipt: { ...receipt, ...fields }, error: null });
+      if (photo) remember({ uri: photo.uri, source, stamp });
+    },
 
     retake() {
       const { source } = state.get();

@@ -31,7 +31,7 @@ export function useTripCapture(trip) {
   };
   return (kind) => {
     const hasRoom = !takePhotoRefusal(trip, kind);
-    if (hasRoom) return captures[kind]({ signature: kind === 'delivery_document' });
+    if (hasRoom) return captures[kind]({ signedFor: kind === 'delivery_document' && trip.offer });
     const advice = t(canMakeRoom(trip, kind) ? 'trips.noRoomRemove' : 'trips.noRoomChat');
     return inform({
       icon: Images,

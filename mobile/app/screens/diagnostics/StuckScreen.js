@@ -19,6 +19,7 @@ import { selectRecords } from '../../services/kernel/records/slice';
 const NAMES = {
   [ENTRIES.step]: ({ status }) => t(`trips.steps.${status}`),
   [ENTRIES.cancel]: () => t('trips.steps.cancelled'),
+  [ENTRIES.mark]: ({ kind }) => t(`waiting.marks.${kind}`),
   [ENTRIES.addPhoto]: ({ kind }) => t(`labels.photoKind.${kind}`),
   [ENTRIES.message]: () => t('problems.stuck.message'),
   [ENTRIES.save]: ({ values }) => values.plate ?? t('problems.stuck.profile'),

@@ -1,3 +1,4 @@
+import { readReceipt } from '@freight/domain/receipt';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Button } from '../../components/base';
@@ -11,8 +12,9 @@ import { t } from '../../content';
 
 const FULL_SCREEN_STEPS = ['camera', 'signature', 'opening', 'crop'];
 
-function Step({ flow, capture: { step, photo, saving, error }, onBack }) {
-  const status = { saving, error, onBack };
+function Step({ flow, capture: { step, photo, signedFor, receipt, saving, error }, onBack }) {
+  const fields = signedFor && { receipt, onChange: flow.editReceipt };
+  const status = { signedFor, fields, saving, error, onBack };
   switch (step) {
     case 'camera':
       return <CameraStep onShot={flow.shot} onProblem={flow.askAgain} onBack={onBack} />;
@@ -36,7 +38,9 @@ export function CaptureSteps({ flow, capture }) {
 
   function leave() {
     if (!capture || capture.saving) return;
+    const hasText = Object.keys(readReceipt(capture.receipt).values).length > 0;
     if (capture.photo || capture.isSigned) setQuestion({ about: capture.step });
+    else if (hasText) setQuestion({ about: 'receipt' });
     else flow.askAgain();
   }
 

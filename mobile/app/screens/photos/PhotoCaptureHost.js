@@ -36,7 +36,7 @@ function Capture({ flow }) {
     <>
       <SourceSheet
         visible={isChoosing}
-        sources={['camera', 'gallery', ...(choice?.signature ? ['signature'] : [])]}
+        sources={['camera', 'gallery', ...(choice?.signedFor ? ['signature'] : [])]}
         problem={choice?.problem}
         onChoose={flow.choose}
         onClose={flow.cancel}

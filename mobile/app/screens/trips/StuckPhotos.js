@@ -1,3 +1,4 @@
+import { readReceipt } from '@freight/domain/receipt';
 import { isRequiredKind, removePhotoRefusal } from '@freight/domain/tripFlow';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -28,6 +29,7 @@ function StuckPhoto({ trip, photo }) {
   const remove = usePhotoRemoval(() => trips.dismissRefusal(photo.id));
   const label = t(`labels.photoKind.${photo.kind}`);
   const isLost = photo.refusal.code === 'photo_lost';
+  const signedFor = photo.kind === 'delivery_document' && trip.offer;
   const look = { compact: true, variant: 'secondary', style: styles.button };
   return (
     <Card>
@@ -42,7 +44,7 @@ function StuckPhoto({ trip, photo }) {
           {...look}
           icon={Camera}
           title={t('trips.retake')}
-          onPress={() => retake({ signature: photo.kind === 'delivery_document' })}
+          onPress={() => retake({ signedFor, receipt: readReceipt(photo).values })}
         />
         {!holdsAStep(trip, photo) && (
           <Button {...look} variant="destructive" title={t('trips.remove')} onPress={remove} />

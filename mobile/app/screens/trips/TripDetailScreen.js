@@ -22,12 +22,14 @@ import { useTripCapture } from '../../hooks/trips/useTripCapture';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
 import { useNow } from '../../hooks/useNow';
+import { useStays } from '../../hooks/waiting/useStays';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
 import { NextStop, OtherStops } from '../stops/Stops';
 import { OtherPhoneNotice } from '../tracking/OtherPhoneNotice';
 import { TripTracking } from '../tracking/TripTracking';
 import { TroubleNotice } from '../tracking/TroubleNotice';
+import { ArrivalSuggestion, PastStays, PresentStay } from '../waiting/Waiting';
 import { CancelTrip } from './CancelTrip';
 import { SupportContacts } from './contacts';
 import { Manifest } from './Manifest';
@@ -88,6 +90,7 @@ function TripDetail({ trip, reload, navigation }) {
   const active = isActive(trip.status);
   const [refresh, refreshing] = useAction(() => Promise.all([commands.outbox.retry(), reload()]));
   const page = useAttention(trip);
+  const stays = useStays(trip, now);
 
   const Afterwards = isLeftLoaded(trip) ? SupportButton : NextLoadButton;
   const footer = active ? (
@@ -100,7 +103,7 @@ function TripDetail({ trip, reload, navigation }) {
   // On the road it comes and goes with every tap, so there it must not push the buttons about.
   const proofLeads = !active || hasStuckPhoto(trip);
   // The delivery's photos are hours away for most of the drive.
-  const mapLeads = trip.status === 'in_transit';
+  const mapLeads = trip.status === 'in_transit' && !stays.at(-1)?.isOngoing;
 
   return (
     <Screen
@@ -120,15 +123,18 @@ function TripDetail({ trip, reload, navigation }) {
       <StuckPhotos trip={trip} />
       <OtherPhoneNotice serviceId={trip.id} />
       <TroubleNotice serviceId={trip.id} />
+      <ArrivalSuggestion trip={trip} />
       <TripSummary trip={trip}>
         {active && <NextStop trip={trip} isDriver={isDriver} />}
       </TripSummary>
       <Manifest trip={trip} isDriver={isDriver} />
+      <PresentStay trip={trip} stays={stays} isDriver={isDriver} />
       {mapLeads && <TripTracking trip={trip} />}
       <NeededPhotos {...photos} />
       {!proofLeads && proof}
       {!mapLeads && <TripTracking trip={trip} />}
       <OtherStops trip={trip} />
+      <PastStays trip={trip} stays={stays} />
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>

@@ -12,7 +12,7 @@ import { t } from '../../content';
 import { loadName } from '../../content/terms';
 import { noting } from '../../device/errorLog';
 import { useCommands } from '../../hooks/useCore';
-import { movesTrip } from '../../services/features/trips/entryTypes';
+import { followsSteps } from '../../services/features/trips/entryTypes';
 import {
   selectAcceptOutcomes,
   selectCancelledMeanwhile,
@@ -20,14 +20,15 @@ import {
   selectTripsById,
 } from '../../services/features/trips/selectors';
 
-const stepName = ({ payload }) => t(`trips.steps.${payload.status ?? 'cancelled'}`);
+const stepName = ({ payload: { kind, status = 'cancelled' } }) =>
+  t(kind ? `waiting.marks.${kind}` : `trips.steps.${status}`);
 const tripLink = (serviceId) => ({
   title: t('offers.openService'),
   to: ['TripDetail', { serviceId }],
 });
 
 function refusalTitle(entry) {
-  if (movesTrip(entry)) return t('trips.refused.move', { step: stepName(entry) });
+  if (followsSteps(entry)) return t('trips.refused.move', { step: stepName(entry) });
   if (entry.type === ENTRIES.addPhoto) return t('trips.refused.photo');
   return t(entry.type === ENTRIES.removePhoto ? 'trips.refused.removal' : 'trips.refused.other');
 }

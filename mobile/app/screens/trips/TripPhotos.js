@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Divider, Section } from '../../components/base';
 import { useWhereabouts } from '../../components/maps/useAtlas';
 import { AddPhotoTile } from '../../components/photos/AddPhotoTile';
+import { Receipt } from '../../components/receipt/Receipt';
 import { t } from '../../content';
 import { formatTakenAt } from '../../content/format';
 import { colors, sizes, space, Text, textScale } from '../../design-system';
@@ -100,6 +101,7 @@ function NeededPhoto({ trip, kind, onAdd }) {
           />
         </View>
       )}
+      <Receipt photos={photos} />
     </Card>
   );
 }
@@ -135,6 +137,7 @@ export function OtherPhotos({ trip, isDriver, onAdd }) {
             ))}
           </View>
         )}
+        <Receipt photos={photos} />
         {photos.length > 0 && mayAdd && <Divider />}
         {mayAdd && <FirstPhoto kind="incident" onAdd={onAdd} />}
       </Card>

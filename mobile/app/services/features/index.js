@@ -7,6 +7,7 @@ import { remindersFeature } from './reminders/feature.js';
 import { roadsideFeature } from './roadside/feature.js';
 import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
+import { waitingFeature } from './waiting/feature.js';
 import { wakingFeature } from './waking/feature.js';
 import { whereaboutsFeature } from './whereabouts/feature.js';
 
@@ -23,6 +24,7 @@ export const FEATURES = [
   tripsFeature,
   trackingFeature,
   roadsideFeature,
+  waitingFeature,
   offersFeature,
   accountsFeature,
   remindersFeature,

@@ -43,6 +43,28 @@ function* checkSteps(ledger, trips) {
   }
 }
 
+function* checkMarks(ledger, trips) {
+  const stored = trips.flatMap(({ id, marks }) =>
+    marks.map((mark) => ({ ...mark, serviceId: id })),
+  );
+  // The first of a kind stands, and may be from the driver's other phone.
+  const isMadeElsewhere = ({ serviceId, status, signIn }) =>
+    stored.some(
+      (mark) =>
+        mark.serviceId === serviceId &&
+        mark.kind === status &&
+        ledger.find('mark', mark.id)?.signIn !== signIn,
+    );
+  const owed = ledger.all('mark').filter((deed) => !isMadeElsewhere(deed));
+  const ids = stored.map(({ id }) => id);
+  yield* checkKind(ledger, 'mark', ids, owed);
+  for (const deed of ledger.all('mark')) {
+    const { occurredAt } = stored.find(({ id }) => id === deed.mark) ?? deed;
+    if (deed.occurredAt !== occurredAt) yield `altered: the time of ${describe(deed)}`;
+    if (deed.isEarly) yield `refused: ${describe(deed)}, which overtook its step`;
+  }
+}
+
 // A phone that knows nothing of the driver's own end of the trip records on, and that is not kept.
 function* checkPings(ledger, { trips, pings }) {
   function isAfterEndElsewhere({ serviceId, signIn, time }) {
@@ -62,6 +84,10 @@ function* checkPhotos(ledger, photos) {
     !marks.includes(mark) && removals.some((deed) => deed.photoMark === mark && !deed.isRefused);
   const kept = ledger.all('photo').filter((deed) => !isRemoved(deed));
   yield* checkKind(ledger, 'photo', marks, kept);
+  for (const { lat, remarks } of photos) {
+    const deed = ledger.find('photo', lat);
+    if (deed && deed.remarks !== remarks) yield `altered: the remarks of ${describe(deed)}`;
+  }
   for (const removal of removals) {
     if (marks.includes(removal.photoMark) && !takeExcuse(removal)) {
       yield `lost: the removal of photo "${removal.photoMark}"`;
@@ -105,6 +131,8 @@ export async function* savedOnce(person, held) {
   const marks = (rows, field) => rows.map((row) => row[field]);
   yield* checkCounts(ledger.all('trip'), marks(held.trips, 'id'));
   yield* checkSteps(ledger, held.trips);
+  const driven = held.trips.filter(({ driverId }) => driverId === person.id);
+  yield* checkMarks(ledger, driven);
   yield* checkPhotos(ledger, held.photos);
   yield* checkPings(ledger, held);
   yield* checkCounts(ledger.all('takeOver'), marks(Object.values(held.turns).flat(), 'id'));

@@ -15,10 +15,11 @@ function* checkTime(name, { at, isDoubtful }, trueTime) {
 }
 
 function* checkTaps({ trueTimes }, trip) {
-  const { events, photos, statusChangedAt } = trip;
+  const { events, marks, photos, statusChangedAt } = trip;
   const truthOf = (shown) => trueTimes.get(Date.parse(shown)) ?? Date.parse(shown);
   for (const event of events)
     yield* checkTime(`step ${event.status}`, event, truthOf(event.occurredAt));
+  for (const mark of marks) yield* checkTime('a mark', mark, truthOf(mark.occurredAt));
   for (const photo of photos) yield* checkTime('a photo', photo, truthOf(photo.takenAt));
   // An offline driver goes on after a cancellation, or after an agent has recorded the delivery.
   const isDecision = ({ id, status }) =>

@@ -5,9 +5,10 @@ import {
   stepRefusal,
   takePhotoRefusal,
 } from '@freight/domain/tripFlow';
+import { markOf, markRefusal } from '@freight/domain/waiting/marks';
 
 import { refuseWith } from '../../kernel/errors.js';
-import { LATE_STEPS, movesTrip } from './entryTypes.js';
+import { followsSteps, LATE_STEPS, movesTrip } from './entryTypes.js';
 import { unacknowledgedChanges } from './progress.js';
 import { selectDrivenTrip, selectTrip } from './selectors.js';
 
@@ -39,7 +40,7 @@ export function createTripActions({ userId, clock, store, db, outbox, records, m
 
   async function dropRefusedMoves(tx, serviceId) {
     for (const entry of outbox.entries()) {
-      const isRefusedMove = entry.subject === serviceId && movesTrip(entry) && entry.refusal;
+      const isRefusedMove = entry.subject === serviceId && followsSteps(entry) && entry.refusal;
       if (isRefusedMove) await outbox.remove(tx, entry);
     }
   }
@@ -63,6 +64,7 @@ export function createTripActions({ userId, clock, store, db, outbox, records, m
       source,
       lat,
       lng,
+      ...picture.receipt,
     };
     return queueStamped(tx, {
       type: ENTRIES.addPhoto,
@@ -100,6 +102,16 @@ export function createTripActions({ userId, clock, store, db, outbox, records, m
         if (trip.status === 'cancelled') return;
         refuseWith(cancelRefusal(trip));
         await queueMove(tx, ENTRIES.cancel, serviceId, payload);
+      });
+    },
+
+    mark(serviceId, kind) {
+      const payload = { kind, ...tapNow() };
+      return db.transaction(async (tx) => {
+        const trip = drivenTrip(serviceId);
+        if (markOf(trip, kind)) return;
+        refuseWith(markRefusal(trip, kind));
+        await queueStamped(tx, { type: ENTRIES.mark, subject: serviceId, payload });
       });
     },
 

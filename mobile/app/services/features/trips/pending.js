@@ -2,13 +2,16 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { changesMissedBy, termsBefore } from '@freight/domain/terms/changes';
 import { cancelRefusal, isStepTaken, nextStatus } from '@freight/domain/tripFlow';
+import { markOf } from '@freight/domain/waiting/marks';
 
 import { likeliestAt } from '../../kernel/clock/selectors.js';
 
-function withEvent(trip, { id, payload: { occurredAt, stamp } }, status) {
-  const at = likeliestAt(occurredAt, stamp);
-  const event = { id, status, occurredAt, at, receivedAt: null, pending: true };
-  return { ...trip, events: [...trip.events, event] };
+function queuedTap({ id, payload: { occurredAt, stamp } }) {
+  return { id, occurredAt, at: likeliestAt(occurredAt, stamp), receivedAt: null, pending: true };
+}
+
+function withEvent(trip, entry, status) {
+  return { ...trip, events: [...trip.events, { ...queuedTap(entry), status }] };
 }
 
 // A step takes the tracking from any other phone, which leaves it to this one.
@@ -42,6 +45,12 @@ const EFFECTS = {
     const last = trip.changes.findIndex(({ id }) => id === payload.changeId);
     const seen = (change, index) => (index > last ? change : { ...change, awaitsDriver: false });
     return { ...trip, changes: trip.changes.map(seen) };
+  },
+
+  [ENTRIES.mark](trip, entry) {
+    const { kind } = entry.payload;
+    if (markOf(trip, kind)) return trip;
+    return { ...trip, marks: [...(trip.marks ?? []), { ...queuedTap(entry), kind }] };
   },
 
   [ENTRIES.takeOver]: (trip) => ({ ...trip, tracker: null }),

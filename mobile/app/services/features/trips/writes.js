@@ -1,8 +1,9 @@
 import { ENTRIES } from '@freight/domain/contract/names/entries';
 import { isActive, isRequiredKind, isRunning, missingPhotoKinds } from '@freight/domain/tripFlow';
+import { markRefusal } from '@freight/domain/waiting/marks';
 
 import { likeliestAt } from '../../kernel/clock/selectors.js';
-import { LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
+import { followsSteps, LATE_STEPS, movesTrip, SET_ASIDE } from './entryTypes.js';
 
 /** How a trip's queued taps and photos reach the server. */
 export function defineTripWrites({ userId, device, clock, api, outbox, records, refreshers }) {
@@ -37,8 +38,12 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
   }
 
   async function setAsideLaterMoves(tx, refused) {
-    for (const entry of queuedOf(outbox.entries(), refused.subject).filter(movesTrip)) {
-      if (entry.id !== refused.id) await outbox.setRefusal(tx, entry, { code: SET_ASIDE });
+    const trip = records.get('trip', refused.subject);
+    const stillHolds = ({ type, payload }) =>
+      type === ENTRIES.mark && trip && !markRefusal(trip, payload.kind);
+    for (const entry of queuedOf(outbox.entries(), refused.subject).filter(followsSteps)) {
+      if (entry.id === refused.id || stillHolds(entry)) continue;
+      await outbox.setRefusal(tx, entry, { code: SET_ASIDE });
     }
     reload(tx);
   }
@@ -86,6 +91,15 @@ export function defineTripWrites({ userId, device, clock, api, outbox, records, 
     send: sendTap('cancel'),
     confirm: saveTrip,
     onRefused: setAsideLaterMoves,
+  });
+
+  // In a lane of its own, so that no step ever waits for a mark.
+  outbox.define(ENTRIES.mark, {
+    lane: 'marks',
+    mustWait: waitsItsTurn,
+    send: sendTap('marks'),
+    confirm: saveTrip,
+    onRefused: reload,
   });
 
   // Not behind the photos: until it arrives, this phone's pings move no marker.

@@ -1,0 +1,83 @@
+import { fixturesFor, HOUR } from '../support/fixtures.js';
+import { SITES } from '../support/sites.js';
+import { arriveToLoad, standAt } from '../support/stays.js';
+import { button, dialog, signIn, text } from './support/app.js';
+import { acceptPhoto, addSignature, chooseFromGallery } from './support/photos.js';
+import { expect, test } from './support/test.js';
+import {
+  addTripPhoto,
+  expectProofReceived,
+  openService,
+  takeStep,
+  timelineRow,
+} from './support/trips.js';
+
+/** A service whose truck has left the pickup after five and a half hours there. */
+async function afterLongWait(server) {
+  const make = fixturesFor(server);
+  const { clock } = server;
+  clock.advance(-5.5 * HOUR);
+  const driver = await make.driverWithTruck('ana');
+  const service = await arriveToLoad(make, driver);
+  await standAt(SITES.pickupSite, 5.5, { clock, driver, service });
+  await make.driveTo(driver, service, 'in_transit');
+  return { make, driver, service };
+}
+
+test('with no signal, a driver marks the delivery and a receiver signs with remarks', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { driver, service } = await afterLongWait(server);
+  await signIn(page, 'ana');
+  await openService(page, service);
+  const [pickup, delivery] = ['pickup', 'delivery'].map((stop) => page.getByTestId(`stay-${stop}`));
+  await expect(pickup).toContainText(/5 h 30 min.*90.000 proposed.*The track agrees/);
+  await shot(page, 'hint', button(page, 'Arrived at delivery'));
+  await shot(page, 'past', pickup);
+
+  await context.setOffline(true);
+  await button(page, 'Arrived at delivery').dblclick();
+  await expect(delivery).toContainText(/0 min so far.*Free hours end/);
+  await expect(timelineRow(page, 'Arrived at delivery')).toContainText('Waiting to send');
+  await shot(page, 'present', delivery);
+  await button(page, 'Unloading started').click();
+
+  const add = button(page, 'Add signed document');
+  await addSignature(page, add, async () => {
+    await expect(page.getByTestId('signed-for')).toContainText(
+      /Load #10001 · 8.000 kg.*Acero: Varilla.*Obra Guayabal.*Medellín/,
+    );
+    await page.getByLabel('Receiver’s name').fill('Nubia Cárdenas');
+    await page.getByLabel('Remarks').fill('x'.repeat(1001));
+    await button(page, 'Use signature').click();
+    await expect(dialog(page).getByRole('alert').last()).toContainText(/Remarks.*1.?000/);
+    await page.getByLabel('Remarks').fill('Faltan 2 atados');
+    await shot(page, 'sign');
+  });
+  await add.click();
+  await chooseFromGallery(page);
+  await shot(page, 'crop', button(page, 'Use photo'));
+  await button(page, 'Receiver’s name and remarks').click();
+  await page.getByLabel('Remarks (optional)').fill('Uno mojado');
+  await shot(page, 'sheet');
+  await button(page, 'Done').click();
+  await acceptPhoto(page);
+  await expect(text(page, 'Received by Nubia Cárdenas')).toBeVisible();
+  await shot(page, 'receipt', text(page, 'Uno mojado'));
+  await addTripPhoto(page, 'delivery');
+  await takeStep(page, 'delivered');
+
+  await context.setOffline(false);
+  await expectProofReceived(page);
+  await expect(delivery).toContainText(/Within the free hours.*No positions/);
+  await shot(page, 'done', delivery);
+  const { marks, photos } = await driver.ok.get(`/services/${service.id}`);
+  expect(marks.map(({ kind }) => kind)).toEqual(['arrived_delivery', 'unloading_started']);
+  expect(photos.filter(({ remarks }) => remarks)).toMatchObject([
+    { source: 'signature', receiverName: 'Nubia Cárdenas', remarks: 'Faltan 2 atados' },
+    { source: 'gallery', receiverName: null, remarks: 'Uno mojado' },
+  ]);
+});
+async function shot(page, name, at) { await at?.evaluate((e) => e.scrollIntoView({block:'center'})); await page.waitForTimeout(500); await page.screenshot({ path: `/tmp/team/shots/waiting/${name}.png` }); }
