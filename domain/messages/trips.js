@@ -91,6 +91,10 @@ export const tripMessages = {
     en: 'An agent has already decided on this wait. Reverse that entry to decide again.',
     es: 'Un agente ya decidió sobre esta espera. Reversa ese movimiento para decidir de nuevo.',
   },
+  waiting_needs_note: {
+    en: 'Say why, since this is not the amount proposed',
+    es: 'Escribe el motivo, porque no es el valor propuesto',
+  },
   waiting_unfinished: {
     en: 'The truck has not finished at that stop',
     es: 'El camión no ha terminado en esa parada',

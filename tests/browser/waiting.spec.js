@@ -2,6 +2,7 @@ import { fixturesFor, HOUR } from '../support/fixtures.js';
 import { SITES } from '../support/sites.js';
 import { arriveToLoad, standAt } from '../support/stays.js';
 import { button, dialog, signIn, text } from './support/app.js';
+import { DESK, expectAccessible, field, openConsole, region } from './support/console.js';
 import { acceptPhoto, addSignature, chooseFromGallery } from './support/photos.js';
 import { expect, test } from './support/test.js';
 import {
@@ -34,14 +35,11 @@ test('with no signal, a driver marks the delivery and a receiver signs with rema
   await openService(page, service);
   const [pickup, delivery] = ['pickup', 'delivery'].map((stop) => page.getByTestId(`stay-${stop}`));
   await expect(pickup).toContainText(/5 h 30 min.*90.000 proposed.*The track agrees/);
-  await shot(page, 'hint', button(page, 'Arrived at delivery'));
-  await shot(page, 'past', pickup);
 
   await context.setOffline(true);
   await button(page, 'Arrived at delivery').dblclick();
   await expect(delivery).toContainText(/0 min so far.*Free hours end/);
   await expect(timelineRow(page, 'Arrived at delivery')).toContainText('Waiting to send');
-  await shot(page, 'present', delivery);
   await button(page, 'Unloading started').click();
 
   const add = button(page, 'Add signed document');
@@ -54,25 +52,20 @@ test('with no signal, a driver marks the delivery and a receiver signs with rema
     await button(page, 'Use signature').click();
     await expect(dialog(page).getByRole('alert').last()).toContainText(/Remarks.*1.?000/);
     await page.getByLabel('Remarks').fill('Faltan 2 atados');
-    await shot(page, 'sign');
   });
   await add.click();
   await chooseFromGallery(page);
-  await shot(page, 'crop', button(page, 'Use photo'));
   await button(page, 'Receiver’s name and remarks').click();
   await page.getByLabel('Remarks (optional)').fill('Uno mojado');
-  await shot(page, 'sheet');
   await button(page, 'Done').click();
   await acceptPhoto(page);
   await expect(text(page, 'Received by Nubia Cárdenas')).toBeVisible();
-  await shot(page, 'receipt', text(page, 'Uno mojado'));
   await addTripPhoto(page, 'delivery');
   await takeStep(page, 'delivered');
 
   await context.setOffline(false);
   await expectProofReceived(page);
   await expect(delivery).toContainText(/Within the free hours.*No positions/);
-  await shot(page, 'done', delivery);
   const { marks, photos } = await driver.ok.get(`/services/${service.id}`);
   expect(marks.map(({ kind }) => kind)).toEqual(['arrived_delivery', 'unloading_started']);
   expect(photos.filter(({ remarks }) => remarks)).toMatchObject([
@@ -80,4 +73,41 @@ test('with no signal, a driver marks the delivery and a receiver signs with rema
     { source: 'gallery', receiverName: null, remarks: 'Uno mojado' },
   ]);
 });
-async function shot(page, name, at) { await at?.evaluate((e) => e.scrollIntoView({block:'center'})); await page.waitForTimeout(500); await page.screenshot({ path: `/tmp/team/shots/waiting/${name}.png` }); }
+
+test.describe('in the console', () => {
+  test.use(DESK);
+
+  test('an agent approves one wait, changes the other, and reads the remarks', async ({
+    page,
+    server,
+  }) => {
+    const { make, driver, service } = await afterLongWait(server);
+    await driver.ok.post(`/services/${service.id}/marks`, make.markInput('arrived_delivery'));
+    await standAt(SITES.pickupSite, 6, { clock: server.clock, driver, service });
+    await make.addPhoto(driver, service, 'delivery_document', {
+      receiverName: 'Nubia Cárdenas',
+      remarks: 'Faltan 2 atados',
+    });
+    await make.driveTo(driver, service, 'delivered');
+
+    await openConsole(page, `trips/${service.id}`);
+    await expect(region(page, 'Receipt')).toContainText(/Nubia Cárdenas.*Faltan 2 atados/);
+    const [pickup, delivery] = ['pickup', 'delivery'].map((stop) =>
+      region(page, `Waiting at the ${stop}`),
+    );
+    await button(pickup, 'Approve').click();
+    await expect(pickup).toContainText(/The track agrees.*90.000 approved/);
+    await expect(delivery).toContainText(/elsewhere for 6 h.*120.000 proposed/);
+    await expectAccessible(page);
+
+    await button(delivery, 'Change').click();
+    await field(page, 'Amount (COP)').fill('30.000');
+    await button(page, 'Save').click();
+    await expect(field(page, 'Reason')).toHaveAccessibleDescription(/Say why/);
+    await field(page, 'Reason').fill('Acordado por teléfono');
+    await button(page, 'Save').click();
+    await expect(dialog(page)).toBeHidden();
+    await expect(delivery).toContainText(/30.000 approved.*Acordado por teléfono/);
+    expect((await driver.ok.get(`/services/${service.id}/account`)).total).toBe('2620000');
+  });
+});

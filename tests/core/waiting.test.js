@@ -65,7 +65,10 @@ test('a refused step sets aside the marks that follow it, and no others', async 
   const [refused, ...others] = selectTripRefusals(phone.state);
   const setAside = refused.setAside.map(({ payload }) => payload.kind);
   assert.deepEqual([setAside, others], [['arrived_delivery'], []]);
-  assert.deepEqual((await onServer()).marks.map(({ kind }) => kind), ['loading_started']);
+  assert.deepEqual(
+    (await onServer()).marks.map(({ kind }) => kind),
+    ['loading_started'],
+  );
   await phone.commands.trips.dismissRefusal(refused.id);
   assert.deepEqual(phone.state.outbox, []);
 });

@@ -9,9 +9,11 @@ import { users } from '../../db/schema/users.js';
 import { lockRows, transact } from '../../platform/database/transact.js';
 import { Refusal, refusalOf } from '../../platform/errors.js';
 import { loadEntries, writeLedger } from '../ledger/book.js';
+import { followStays } from '../ledger/followStays.js';
 import { openLedger } from '../ledger/followTrip.js';
 import { lockTrip, onlyTrip, refuseIf } from '../trips/access.js';
 import { notifyAboutTrip } from '../trips/notify.js';
+import { loadService } from '../trips/read.js';
 import { loadAccount, loadBalances } from './read.js';
 
 const CONFLICTS = { ledger_entries_pkey: ['id_reused'] };
@@ -55,11 +57,14 @@ export async function addEntry(held, { id, note, version, ...request }) {
   const entries = stored.length > 0 ? stored : await openLedger(held);
   const authorName = sql`(select ${users.givenName} from ${users} where ${users.id} = ${user.id})`;
   await writeLedger(held, entries, [{ ...entry, id, note, authorId: user.id, authorName }]);
+  if ((undone ?? entry).kind === 'waiting')
+    await followStays(tx, await loadService(tx, user, trip.id));
   await tellOwner(held, entry);
   return true;
 }
 
-function onAccount(context, user, serviceId, work) {
+/** Runs `work(held)` with the trip locked, and gives its account. */
+export function onAccount(context, user, serviceId, work) {
   async function run(tx, afterCommit) {
     await work({ tx, context, afterCommit, user, trip: await lockTrip(tx, user, serviceId) });
     return loadAccount(tx, user, serviceId);

@@ -2,6 +2,7 @@ import { EVENTS } from '@freight/domain/contract/names/events';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { trips } from '../../db/schema/trips.js';
+import { followStays } from '../ledger/followStays.js';
 import { isTripOf, onlyTrip } from './access.js';
 import { isActiveTrip } from '../../db/conditions.js';
 import { presentService, selectServices } from './present.js';
@@ -39,6 +40,8 @@ export async function listServices(db, viewer, { section, limit, cursor }) {
 export async function announceService(tx, { realtime }, afterCommit, id, viewer) {
   const [row] = await selectServices(tx).where(eq(trips.id, id));
   const service = presentService(row);
+  // Every change of a trip ends here, and steps, marks and terms can each change a wait.
+  await followStays(tx, service);
   afterCommit(() => {
     realtime.toUsers([row.driverId, row.ownerId], EVENTS.serviceChanged, service, {
       andAgents: true,

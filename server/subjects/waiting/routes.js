@@ -1,5 +1,7 @@
 import { Waiting } from '@freight/domain/contract/waiting';
 import { idParams } from '@freight/domain/schemas/fields';
+import { waitingPaySchema } from '@freight/domain/schemas/waiting';
+import { decideWaitingPay } from './decide.js';
 import { readWaiting } from './read.js';
 
 export async function waitingRoutes(app, { context }) {
@@ -13,5 +15,18 @@ export async function waitingRoutes(app, { context }) {
       },
     },
     ({ user, params }) => readWaiting(context, user, params.id),
+  );
+
+  app.post(
+    '/ops/services/:id/waiting',
+    {
+      schema: {
+        summary: 'Approve, change or decline the waiting pay of a stop',
+        params: idParams,
+        body: waitingPaySchema,
+        reply: Waiting,
+      },
+    },
+    ({ user, params, body }) => decideWaitingPay(context, user, params.id, body),
   );
 }

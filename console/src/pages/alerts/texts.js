@@ -61,7 +61,6 @@ export const texts = {
     trip_cancel: { en: 'Cancellation', es: 'Cancelación' },
     trip_addPhoto: { en: 'Photo', es: 'Foto' },
     trip_removePhoto: { en: 'Photo removed', es: 'Foto eliminada' },
-    trip_mark: { en: 'Mark at a stop', es: 'Marca en una parada' },
     trip_acknowledge: { en: 'Change acknowledged', es: 'Cambio confirmado' },
     trip_takeOver: { en: 'Tracking moved to this phone', es: 'Seguimiento pasado a este teléfono' },
     trip_mark: { en: 'Time marked at a stop', es: 'Hora marcada en una parada' },

@@ -15,6 +15,8 @@ import { Standing } from './Standing';
 import { texts } from './texts';
 import { Timeline } from './Timeline';
 import { Track } from './Track';
+import { Receipt } from './waiting/Receipt';
+import { Waiting } from './waiting/Waiting';
 
 function Trip({ reload, ...shown }) {
   const t = useTexts(texts);
@@ -38,10 +40,12 @@ function Trip({ reload, ...shown }) {
       <div className="columns">
         <div className="stack">
           <Track service={service} row={row} />
+          <Waiting service={service} />
           <Photos service={service} />
           <Manifest service={service} reload={reload} />
         </div>
         <div className="stack">
+          <Receipt service={service} />
           <Arrival service={service} row={row} />
           <People service={service} row={row} />
           <Timeline service={service} />

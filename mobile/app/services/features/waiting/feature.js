@@ -1,3 +1,5 @@
+import { EVENTS } from '@freight/domain/contract/names/events';
+
 import { t } from '../../../content/index.js';
 import { notifierFeature } from '../notifier/feature.js';
 import { trackingFeature } from '../tracking/feature.js';
@@ -31,7 +33,7 @@ function remindOfArrivals({ store, records, log, needs: { notifier } }) {
 }
 
 function startWaiting(session) {
-  const { db, api, records } = session;
+  const { db, api, socket, records, log } = session;
   remindOfArrivals(session);
 
   async function loadStays(serviceId) {
@@ -40,6 +42,11 @@ function startWaiting(session) {
       if (!records.get('trip', id)) await db.transaction((tx) => records.remove(tx, 'waiting', id));
     }
   }
+
+  socket.on(
+    EVENTS.accountChanged,
+    ({ id }) => records.get('waiting', id) && loadStays(id).catch(log.noting('waiting/load')),
+  );
   return { loadStays };
 }
 

@@ -1,0 +1,31 @@
+export const texts = {
+  waited: { en: 'Waited', es: 'Esperó' },
+  freeHours: { en: 'Free hours', es: 'Horas libres' },
+  track: { en: 'Track', es: 'Recorrido' },
+  onlyTown: {
+    en: 'The site has no point, so only its town was checked',
+    es: 'El sitio no tiene coordenadas, así que solo se comprobó el municipio',
+  },
+  pay: { en: 'Waiting pay', es: 'Pago por espera' },
+  proposed: { en: '%{pay} proposed', es: '%{pay} propuestos' },
+  reckoning: { en: '%{duration} at %{rate} an hour', es: '%{duration} a %{rate} la hora' },
+  noneProposed: { en: 'None proposed', es: 'Sin propuesta' },
+  approved: { en: '%{pay} approved', es: '%{pay} aprobados' },
+  declined: { en: 'Declined', es: 'No aprobado' },
+  approve: { en: 'Approve', es: 'Aprobar' },
+  change: { en: 'Change', es: 'Cambiar' },
+  set: { en: 'Set waiting pay', es: 'Fijar el pago por espera' },
+  amount: { en: 'Amount (%{currency})', es: 'Valor (%{currency})' },
+  amountHint: {
+    en: 'Enter 0 to pay nothing for this wait',
+    es: 'Escribe 0 para no pagar esta espera',
+  },
+  note: { en: 'Reason', es: 'Motivo' },
+  noteHint: { en: 'The owner sees it', es: 'El propietario lo ve' },
+  save: { en: 'Save', es: 'Guardar' },
+  receipt: {
+    title: { en: 'Receipt', es: 'Recibido' },
+    receiverName: { en: 'Received by', es: 'Recibió' },
+    remarks: { en: 'Receiver’s remarks', es: 'Observaciones de quien recibió' },
+  },
+};
