@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Bogota',
     contextOptions: { reducedMotion: 'reduce' },
+    // Each would download the whole app again. The test of opening offline allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findTestBrowser() },

@@ -3,6 +3,13 @@ const DEFAULT_APP_ID = 'app.freightdriver';
 const BRAND_COLOR = '#E01A66';
 const PAGE_COLOR = '#F9F9F9';
 
+export const WEB = {
+  name: PRODUCT,
+  output: 'single',
+  favicon: './assets/icon.png',
+  themeColor: PAGE_COLOR,
+};
+
 // Each variant has its own id, so all three can be on one phone.
 const VARIANTS = {
   development: { name: 'Freight Dev', suffix: '.dev' },
@@ -157,7 +164,7 @@ export default function appConfig() {
         'USE_FINGERPRINT',
       ),
     },
-    web: { name: PRODUCT, output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOR },
+    web: WEB,
     // Only the web build has a base: the server has it under /app.
     experiments: { baseUrl: setting('WEB_BASE_URL') },
     plugins: plugins({ variant, allowsHttp, mapsKeys }),

@@ -7,6 +7,7 @@ import { device } from './app/device';
 import { declareLanguage } from './app/device/declareLanguage';
 import { logErrorsTo } from './app/device/errorLog';
 import { finishGooglePopup } from './app/device/googleSignIn';
+import { keepOfflineCopy } from './app/device/offlineCopy';
 import { createCore } from './app/services/core';
 import { defineTasks } from './app/services/tasks';
 
@@ -18,6 +19,7 @@ if (!finishGooglePopup()) {
   declareLanguage(device.language);
   const core = createCore({ device, config });
   logErrorsTo(core.log);
+  keepOfflineCopy().catch(core.log.noting('app/offlineCopy'));
   defineTasks({ core, device });
   registerRootComponent(() => <App core={core} />);
 }

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { runExpo } from './expo.js';
 import { fingerprint, readStamp } from './fingerprint.js';
+import { prepareForOffline } from './offlineApp.js';
 import { root, runTool } from './run.js';
 
 // One web build serves every deployment, whatever is set for the phone builds.
@@ -11,7 +12,10 @@ const PAGES = {
   app: {
     title: "the drivers' app (about a minute the first time)",
     workspace: 'mobile',
-    build: () => runExpo(['export', '--platform', 'web'], WEB_SETTINGS),
+    async build() {
+      await runExpo(['export', '--platform', 'web'], WEB_SETTINGS);
+      await prepareForOffline(WEB_SETTINGS.WEB_BASE_URL);
+    },
   },
   console: {
     title: 'the operations console',

@@ -1,5 +1,6 @@
 import { dialLink } from './dialLink';
 import { mapsQuery } from './mapsQuery';
+import { updateNow } from './offlineCopy.web';
 
 async function open(address, target) {
   window.open(address, target, 'noopener');
@@ -20,5 +21,5 @@ export const links = {
   },
   openSettings: async () => false,
   openBatterySettings: async () => false,
-  updaterFor: () => () => window.location.reload(),
+  updaterFor: () => updateNow,
 };

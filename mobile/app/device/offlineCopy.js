@@ -1,0 +1,2 @@
+/** An installed app already has all of its code. */
+export async function keepOfflineCopy() {}
