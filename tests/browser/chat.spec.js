@@ -132,3 +132,18 @@ test('photos go both ways, from the tray to the thread', async ({ page, server }
   const [, { mediaId }] = await threadOf(agent, ana);
   expect((await agent.get(`/media/${mediaId}`)).status).toBe(200);
 });
+
+test('a stuck photo takes its text along only after a question', async ({ page, server }) => {
+  const { ana, agent } = await people(server);
+  await signIn(page, 'ana');
+  await openChat(page);
+  await page.route('**/media', (route) => route.abort());
+  await addPhoto(page, button(page, 'Attach a photo'));
+  await send(page, 'Accident at km 40');
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Its text is deleted with the photo')).toBeVisible();
+  await button(page, 'Keep it').click();
+  await button(page, 'Send without the photo').click();
+  await expect(mark(page, 'Accident at km 40', 'Sent')).toBeVisible();
+  expect(await threadOf(agent, ana)).toMatchObject([{ text: 'Accident at km 40', mediaId: null }]);
+});

@@ -40,5 +40,5 @@ test('the console speaks the browser’s language, until the agent chooses the o
   await expect(region(page, 'Línea de tiempo')).toContainText('Pago: $ 2.500.000 → $ 2.800.000');
   await link(page, 'Personas').click();
   await search(page, '1.020.304.050');
-  await expect(page.getByRole('main')).toContainText(/\+57 300 123 4567.*Cédula1\.020\.304\.050/);
+  await expect(page.getByRole('main')).toContainText(/Cédula.*\+57 300 123 45671\.020\.304\.050/);
 });

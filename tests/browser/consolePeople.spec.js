@@ -44,4 +44,8 @@ test('on a person’s page, an agent withdraws an approval, suspends them and si
   await button(page, 'Sign out and erase').click();
   await expect(tableRows(page)).toContainText(['Signed out']);
   expect((await driver.get('/me')).status).toBe(401);
+
+  await link(page.getByRole('main'), 'People').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('pardo');
+  await expect(page).toHaveURL('/console/people');
 });

@@ -76,6 +76,8 @@ demoTest(
     await signForDelivery(page);
     await takeStep(page, 'delivered');
     await expectProofReceived(page);
+    await page.getByRole('button', { name: /^Find a load from/ }).click();
+    await expect(button(page, 'Fits my vehicles')).toHaveAttribute('aria-pressed', 'true');
 
     await server.crashAndRestart();
     await expectDelivered(await signInClient(server.url, 'test:driver'));
