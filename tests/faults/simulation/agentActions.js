@@ -48,7 +48,8 @@ export const AGENT_ACTIONS = {
   async reply({ world, agent, person }) {
     const text = `${person.name} is answered ${world.nextSerial()}.`;
     await replyTo(agent, person, text);
-    person.ledger.note('message', text, { isShown: true });
+    // One that a restore will take is owed only once a phone has shown it.
+    person.ledger.note('message', text, { isShown: !world.backup || Boolean(world.restored) });
   },
 
   publishOffer: ({ world, pick }) => world.publishOffer(choose(['flatbed', 'tractor'], pick)),

@@ -1,18 +1,22 @@
 import { ACCESS_TOKEN_MS } from '../../../server/subjects/auth/accessTokens.js';
 import { DAY, HOUR } from '../../support/fixtures.js';
 import { MINUTE } from '../../support/tracks.js';
+import { backUp, dealWithCases, goBack } from './restore.js';
 import { choose } from './scenario.js';
 
 const SKEWS_MS = [0, HOUR / 6, -HOUR / 6, 5 * HOUR, -5 * HOUR, 400 * DAY, -400 * DAY];
 
-async function restartServer({ world }) {
+/** Gives `work` a `restart()`, and keeps every phone away until it has ended. */
+async function whileServerIsDown(world, work) {
   const { backend, network, seats, people, agents } = world;
   const links = seats.map(({ phone }) => phone.link);
   const wereOffline = links.map((link) => link.isOffline);
   network.isServerDown = true;
   for (const link of links) link.setOffline(true);
-  await backend.restart();
-  for (const client of [...agents, ...people]) client.url = backend.server.url;
+  await work(async () => {
+    await backend.restart();
+    for (const client of [...agents, ...people]) client.url = backend.server.url;
+  });
   for (const link of links) link.serverUrl = backend.server.url;
   links.forEach((link, index) => link.setOffline(wereOffline[index]));
   network.isServerDown = false;
@@ -39,7 +43,10 @@ async function switchAccount({ world, seat }) {
   await seat.openApp();
 }
 
-const fillDisk = ({ seat, pick }) => (seat.writesToFail = 1 + (pick % 12));
+function fillDisk({ seat, pick }) {
+  seat.writesToFail = 1 + (pick % 12);
+  seat.hasBeenFull = true;
+}
 
 /** Faults aimed at the very writes that a user's step is about to make. */
 export const MISHAPS = {
@@ -67,6 +74,9 @@ export const FAULTS = {
     seat.clock.reboot((1 + (pick % 20)) * MINUTE);
   },
   expireTokens: ({ world }) => world.backend.passTime(ACCESS_TOKEN_MS + 1000),
-  restartServer,
+  restartServer: ({ world }) => whileServerIsDown(world, (restart) => restart()),
+  backUp,
+  restore: ({ world }) => whileServerIsDown(world, (restart) => goBack(world, restart)),
+  dealWithCases,
   switchAccount,
 };

@@ -60,6 +60,21 @@ export const MUTANTS = {
     from: 'version !== trip.version',
     to: 'false',
   },
+  'restore-unnoticed': {
+    file: 'server/platform/database/runs.js',
+    from: 'around.length === 0',
+    to: 'true',
+  },
+  'lost-service-dropped': {
+    file: 'server/subjects/unplaced/lostServices.js',
+    from: 'earlier.closedAt : cameToNothing',
+    to: 'true : true',
+  },
+  'pings-not-kept': {
+    file: 'mobile/app/services/kernel/restore/acknowledged.js',
+    from: 'const text =',
+    to: "if (kind === 'pings') return; const text =",
+  },
   'load-stays-open': {
     file: 'server/subjects/trips/offerOfTrip.js',
     from: "offer.status === 'open'",

@@ -4,12 +4,14 @@ import { AGENT_ACTIONS, openPage } from './agentActions.js';
 import { FAULTS, MISHAPS } from './faults.js';
 import { bookedOnce } from './invariants/bookedOnce.js';
 import { changesShown } from './invariants/changesShown.js';
+import { givenBack, noteHandedOver, wasLost } from './invariants/givenBack.js';
 import { agrees, queuesEmpty } from './invariants/inStep.js';
 import { keptPrivate } from './invariants/keptPrivate.js';
 import { loadsOnTheBoard } from './invariants/offTheBoard.js';
 import { savedOnce } from './invariants/savedOnce.js';
 import { keptCapacity } from './invariants/seenFirst.js';
 import { trueRecord } from './invariants/trueRecord.js';
+import { dealWithCases, holdsLostCancellation } from './restore.js';
 import { choose, scenarioOf } from './scenario.js';
 import { readServer } from './serverState.js';
 import { USER_ACTIONS } from './userActions.js';
@@ -69,7 +71,11 @@ async function settle(world) {
   for (; ; await sleep(10)) {
     const isLate = Date.now() > deadline;
     for (const seat of world.seats) await act(world, seat, { name: 'dismissRefusals' });
-    if (world.seats.some(isBusy) && !isLate) continue;
+    const hadCases = await dealWithCases({ world, agent: world.agent });
+    // No notification tells that a cancelled service's case was closed. The next refresh does.
+    for (const { phone } of world.seats.filter(holdsLostCancellation))
+      phone.commands.refresh('lostTrips');
+    if ((hadCases || world.seats.some(isBusy)) && !isLate) continue;
     // Trips and chat must arrive unasked. The fleet is fetched when its screen opens.
     await Promise.all(world.seats.map(({ phone }) => phone.commands?.refresh('fleet')));
     const server = await readServer(world);
@@ -78,7 +84,7 @@ async function settle(world) {
   }
 }
 
-function tally(trips, holdings) {
+function tally(world, trips, holdings) {
   const count = (kind) => holdings.reduce((sum, held) => sum + held[kind].length, 0);
   const ended = (status) => trips.filter((trip) => trip.status === status).length;
   return {
@@ -88,6 +94,8 @@ function tally(trips, holdings) {
     crossed: trips.filter(({ endedAt, events }) => events.some((one) => one.receivedAt > endedAt))
       .length,
     settlements: trips.flatMap((trip) => trip.settlements).length,
+    reinstated: trips.filter(({ id }) => wasLost(world, id)).length,
+    unplaced: count('unplaced'),
     ...{ photos: count('photos'), pings: count('pings'), messages: count('messages') },
   };
 }
@@ -100,6 +108,8 @@ async function check(world, server) {
     report(world, person, keptPrivate(world, seat));
   }
   for (const [person, held] of server) {
+    noteHandedOver(world, person, held);
+    report(world, person, givenBack(world, person, held));
     for await (const violation of savedOnce(person, held)) report(world, person, [violation]);
     report(world, person, trueRecord(world, person, held));
     report(world, person, changesShown(world, person, held));
@@ -109,8 +119,8 @@ async function check(world, server) {
   const trips = [...server].flatMap(([person, held]) =>
     held.trips.filter(({ driverId }) => driverId === person.id),
   );
-  const violations = [...world.violations, ...bookedOnce(trips)];
-  return { violations, stored: tally(trips, [...server.values()]) };
+  const violations = [...world.violations, ...bookedOnce(world, trips)];
+  return { violations, stored: tally(world, trips, [...server.values()]) };
 }
 
 /** Plays one seed, heals everything, and gives `{violations, stored}`. */

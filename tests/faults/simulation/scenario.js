@@ -2,6 +2,9 @@ import fc from 'fast-check';
 
 const PHONES = 4;
 const STEPS = 54;
+const RESTORE_EVERY = 5;
+
+export const hasRestore = (seed) => seed % RESTORE_EVERY === 0;
 
 // How often each kind of step comes. The names are those of userActions, agentActions and faults.
 const WEIGHTS = {
@@ -88,9 +91,31 @@ const spellOut = (drawn) =>
 const scenario = fc.record({
   steps: exactly(STEPS, step).map((steps) => steps.flatMap(spellOut)),
   fates: exactly(PHONES, exactly(101, fate)),
+  backUpAt: fc.nat(25),
+  stepsLost: fc.integer({ min: 8, max: 30 }),
 });
 
+// No phone can give back what an agent decided, nor what it erased on signing out.
+const DECISIONS = ['editOffer', 'cancelFromOperations', 'recordDelivery', 'settle', 'recordEntry'];
+const without = (names, steps) => steps.filter(({ name }) => !names.includes(name));
+
+function withRestore({ steps, backUpAt, stepsLost }) {
+  const named = (name) => ({ ...steps[0], name });
+  const later = without(['switchAccount'], steps.slice(backUpAt));
+  const after = later.slice(stepsLost);
+  return [
+    ...steps.slice(0, backUpAt),
+    ...['backUp', 'publishOffer', 'raceForOffer'].map(named),
+    ...without(DECISIONS, later.slice(0, stepsLost)),
+    named('restore'),
+    ...after.toSpliced(after.length / 2, 0, named('dealWithCases')),
+  ];
+}
+
 /** A seed's `steps`, and for each phone the `fates` that its traffic meets in turn. */
-export const scenarioOf = (seed) => fc.sample(fc.noBias(scenario), { seed, numRuns: 1 })[0];
+export function scenarioOf(seed) {
+  const [drawn] = fc.sample(fc.noBias(scenario), { seed, numRuns: 1 });
+  return { ...drawn, steps: hasRestore(seed) ? withRestore(drawn) : drawn.steps };
+}
 
 export const choose = (options, number) => options[number % options.length];

@@ -9,7 +9,7 @@ import {
 
 const flag = (deed, name) => deed && (deed[name] = true);
 
-function readTrips(state, ledger, signIn) {
+function readTrips(state, ledger, signIn, { restored }) {
   for (const { id: serviceId, events, marks, photos, offer: terms } of Object.values(
     selectTripsById(state),
   )) {
@@ -27,12 +27,17 @@ function readTrips(state, ledger, signIn) {
   }
   const refused = selectTripRefusals(state).flatMap((entry) => [entry, ...entry.setAside]);
   for (const { id, type, payload, refusal } of refused) {
-    if (refusal.code === 'step_out_of_order') flag(ledger.find('step', id), 'isOutOfOrder');
+    // After a restore, the other phone may have yet to give back the step before.
+    if (refusal.code === 'step_out_of_order' && !restored)
+      flag(ledger.find('step', id), 'isOutOfOrder');
     if (refusal.code === 'service_cancelled' && type === ENTRIES.step)
       flag(ledger.find('step', id), 'isDropped');
     if (type === ENTRIES.addPhoto) flag(ledger.find('photo', payload.lat), 'isRefused');
     else if (type === ENTRIES.mark) {
-      flag(ledger.find('mark', id), refusal.code === 'mark_too_early' ? 'isEarly' : 'isRefused');
+      flag(
+        ledger.find('mark', id),
+        refusal.code === 'mark_too_early' && !restored ? 'isEarly' : 'isRefused',
+      );
     } else if (type !== ENTRIES.removePhoto) flag(ledger.find('step', id), 'isRefused');
     else {
       const removals = ledger.all('removal').filter(({ photoId }) => photoId === payload.photoId);
@@ -72,6 +77,6 @@ export function watchScreen(world, seat) {
     const state = store.getState();
     const { ledger } = world.people.find(({ id }) => id === state.session.userId);
     for (const read of [readTrips, readChat, readVehicles, readTracking])
-      read(state, ledger, seat.signIn);
+      read(state, ledger, seat.signIn, world);
   });
 }

@@ -1,6 +1,7 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { pings } from '../../../server/db/schema/pings.js';
 import { trips as tripRows } from '../../../server/db/schema/trips.js';
+import { unplacedWork } from '../../../server/db/schema/unplaced.js';
 import { threadOf } from '../../support/chat.js';
 
 /** What the server holds for a person. Pings come from the table, since some are for operations only. */
@@ -22,6 +23,7 @@ async function holdingsOf({ agent, backend }, person) {
     photos: driven.flatMap((trip) => trip.photos),
     turns: Object.fromEntries(rows.map(({ id, turns }) => [id, turns])),
     tracks: Object.fromEntries(await Promise.all(ids.map(trackOf))),
+    unplaced: await db.select().from(unplacedWork).where(eq(unplacedWork.userId, person.id)),
     pings: await db.select().from(pings).where(inArray(pings.serviceId, ids)),
   };
 }

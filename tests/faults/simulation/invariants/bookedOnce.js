@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eventOf } from '@freight/domain/tripFlow';
 import { TRIP_ORDER } from '@freight/domain/vocabulary';
+import { wasLost } from './givenBack.js';
 
 const PROOF = { in_transit: ['loading'], delivered: ['delivery', 'delivery_document'] };
 
@@ -47,7 +48,12 @@ function* checkStates({ status, events, photos, settlements }) {
 }
 
 /** No offer, vehicle or trailer was ever booked twice at once, and no state was skipped. */
-export function* bookedOnce(trips) {
-  for (const field of ['offerId', 'vehicleId', 'trailerId']) yield* checkBookings(trips, field);
+export function* bookedOnce(world, trips) {
+  // One that was put back keeps the time of its accept, and held nothing until its work came again.
+  const backAt = ({ events }) => events[1]?.receivedAt ?? world.make.timeIn();
+  const held = trips.map((trip) =>
+    wasLost(world, trip.id) ? { ...trip, acceptedAt: backAt(trip) } : trip,
+  );
+  for (const field of ['offerId', 'vehicleId', 'trailerId']) yield* checkBookings(held, field);
   for (const trip of trips) yield* checkStates(trip);
 }
