@@ -7,15 +7,15 @@ const TEXTS = {
   soFar: { en: '%{duration} so far', es: '%{duration} hasta ahora' },
   arrived: { en: 'Arrived: %{time}', es: 'Llegada: %{time}' },
   early: {
-    en: '%{span}. Counts from %{time}, when the pickup window opens',
-    es: '%{span}. Cuenta desde las %{time}, cuando abre el horario de cargue',
+    en: '%{span}. Counted from the pickup window: %{time}',
+    es: '%{span}. Cuenta desde el horario de cargue: %{time}',
   },
   free: {
     until: { en: 'Free hours end: %{time}', es: 'Las horas libres terminan: %{time}' },
     within: { en: 'Within the free hours', es: 'Dentro de las horas libres' },
     over: {
-      en: '%{duration} past the free hours, which ended: %{time}',
-      es: '%{duration} después de las horas libres, que terminaron: %{time}',
+      en: '%{duration} past the free hours (ended: %{time})',
+      es: '%{duration} más que las horas libres (terminaron: %{time})',
     },
   },
   obstacle: {
@@ -54,7 +54,7 @@ function spanOf({ arrivedAt, from, to, minutes }, t, format) {
       ? format.window(arrivedAt, to)
       : t('arrived', { time: format.dateTime(arrivedAt) });
   const cameEarly = from > arrivedAt && from !== to && minutes !== null;
-  return cameEarly ? t('early', { span, time: format.time(from) }) : span;
+  return cameEarly ? t('early', { span, time: format.dateTime(from) }) : span;
 }
 
 function freeHoursOf({ freeUntil, overMinutes, isOngoing }, t, format) {

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { answer, launchApp, openTab, press, see, tap, type, untilGone } from './support/app';
 import { addPhoto, addSignature } from './support/photos';
 import { serverForThisFile } from './support/server';
@@ -45,12 +45,18 @@ test('a driver finds an offer, accepts it and delivers it with photos, partly of
   await tap('Not yet');
   await untilGone(/waiting to send/);
   await app.setOffline(true);
+  await tap('Loading started');
   await addPhoto('Add loading photo');
   await takeStep('Loaded and departed', 'Yes, I am leaving');
   await addPhoto('Add delivery photo');
-  await addSignature('Add signed document');
+  await addSignature('Add signed document', async () => {
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+    await type('Receiver’s name', 'Nubia');
+    expect(screen.queryByLabelText('Signing area')).toBeNull();
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+  });
   await takeStep('Delivered', 'Yes, it is delivered');
-  await see('5 updates are waiting to send');
+  await see('6 updates are waiting to send');
 
   await app.restart();
   await app.setOffline(false);
@@ -65,6 +71,8 @@ test('a driver finds an offer, accepts it and delivers it with photos, partly of
     'delivery',
     'delivery_document',
   ]);
+  expect(service.photos.at(-1).receiverName).toBe('Nubia');
+  expect(service.marks.map(({ kind }) => kind)).toEqual(['loading_started']);
 });
 
 test('a refused cancellation is told with the server’s message, and the service stays', async () => {

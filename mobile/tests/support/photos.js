@@ -17,11 +17,12 @@ export async function addPhoto(name) {
 }
 
 /** Taps the control of that name, which takes a signature, and signs on the screen. */
-export async function addSignature(name) {
+export async function addSignature(name, whenSigned) {
   await tap(name);
   await tap('Sign on the screen');
   const points = [20, 90, 160].map((x) => ({ x, y: x % 70 }));
   hardware.signature = { picture: testCard(), strokes: [{ points }] };
+  await whenSigned?.();
   await tap('Use signature');
   await untilGone('Use signature');
 }

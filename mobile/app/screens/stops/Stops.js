@@ -1,4 +1,5 @@
 import { nextStop, stopFor, STOPS } from '@freight/domain/stops';
+import { markOf } from '@freight/domain/waiting/marks';
 import { Card, Divider, Section } from '../../components/base';
 import { Arrival } from '../../components/stops/Arrival';
 import { StopDetails } from '../../components/stops/StopDetails';
@@ -9,6 +10,7 @@ import { StopButtons } from './StopButtons';
 
 function NextArrival({ trip }) {
   const { estimate, now } = useArrival(trip);
+  if (markOf(trip, 'arrived_delivery')) return null;
   if (!estimate && trip.status !== 'en_route_pickup') return null;
   return (
     <>
