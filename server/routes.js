@@ -18,10 +18,12 @@ import { tripRoutes } from './subjects/trips/routes.js';
 import { unplacedRoutes } from './subjects/unplaced/routes.js';
 import { userRoutes } from './subjects/users/routes.js';
 import { waitingRoutes } from './subjects/waiting/routes.js';
+import { customerLinkRoutes } from './workflows/customerLinks/routes.js';
 import { offerEditingRoutes } from './workflows/offerEditing/routes.js';
 import { personalDataRoutes } from './workflows/personalData/routes.js';
 import { profileEditingRoutes } from './workflows/profileEditing/routes.js';
 import { stampRoutes } from './workflows/stamps/routes.js';
+import { proofRoutes } from './workflows/proof/routes.js';
 import { wayBackRoutes } from './workflows/wayBack/routes.js';
 
 /** The API, as Fastify plugins that each take `{context}`. */
@@ -50,6 +52,8 @@ export const ROUTES = [
   profileEditingRoutes,
   stampRoutes,
   wayBackRoutes,
+  proofRoutes,
+  customerLinkRoutes,
   personalDataRoutes,
 ];
 

@@ -11,6 +11,7 @@ import { createLog } from './platform/log.js';
 import { openWatchedStore } from './subjects/media/watchedStore.js';
 import { placeStoredOffers } from './subjects/offers/placeStored.js';
 import { createRealtime } from './platform/realtime/realtime.js';
+import { createPrinter } from './workflows/proof/printer.js';
 import { scheduleRetention } from './workflows/retention.js';
 import { createSeals } from './platform/seals.js';
 import { createSwitches } from './platform/switches.js';
@@ -37,6 +38,8 @@ async function createContext({ settings, database, now, log, onBreach }, teardow
   const realtime = createRealtime({ sessions, runs, capacity, switches, now, log, onBreach });
   const photoStore = await openWatchedStore({ db, settings, log });
   teardown.push(photoStore.stop);
+  const printer = createPrinter();
+  teardown.push(printer.stop);
   return {
     capacity,
     db,
@@ -48,6 +51,7 @@ async function createContext({ settings, database, now, log, onBreach }, teardow
     log,
     onBreach,
     photoStore,
+    printer,
     realtime,
     runs,
     seals,

@@ -12,6 +12,7 @@ import * as money from './money.js';
 import * as offers from './offers.js';
 import * as ops from './ops.js';
 import * as stamps from './stamps.js';
+import * as proof from './proof.js';
 import * as status from './status.js';
 import * as tracking from './tracking.js';
 import * as trips from './trips.js';
@@ -34,6 +35,7 @@ const SUBJECTS = [
   offers,
   ops,
   stamps,
+  proof,
   status,
   tracking,
   trips,

@@ -44,8 +44,8 @@ export const accountMessages = {
     es: 'No tienes una invitación para conducir este vehículo. Puede que el propietario la haya retirado.',
   },
   download_expired: {
-    en: 'This link has expired. Ask for your data again from Account.',
-    es: 'Este enlace venció. Pide tus datos de nuevo desde Cuenta.',
+    en: 'This link has expired. Ask for the download again.',
+    es: 'Este enlace venció. Pide la descarga de nuevo.',
   },
   driver_unknown: {
     en: 'No registered driver has this phone number. Ask them to sign up as a driver first.',

@@ -3,6 +3,7 @@ import { accountMessages } from './accounts.js';
 import { chatMessages } from './chat.js';
 import { fieldMessages } from './fields.js';
 import { moneyMessages } from './money.js';
+import { proofMessages } from './proof.js';
 import { requestMessages } from './requests.js';
 import { roadMessages } from './roads.js';
 import { sheetMessages } from './sheets.js';
@@ -19,6 +20,7 @@ export const MESSAGES = {
   ...roadMessages,
   ...sheetMessages,
   ...trackingMessages,
+  ...proofMessages,
   ...chatMessages,
   ...moneyMessages,
   ...unplacedMessages,

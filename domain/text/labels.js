@@ -41,6 +41,10 @@ export const LABELS = {
     signature: { en: 'Signed on the screen', es: 'Firmado en pantalla' },
     operations: { en: 'From operations', es: 'De operaciones' },
   },
+  proofCopy: {
+    customer: { en: 'Customer’s copy', es: 'Copia del cliente' },
+    full: { en: 'Full copy', es: 'Copia completa' },
+  },
   changeCause: {
     edit: { en: 'Changed by operations', es: 'Cambio de operaciones' },
     delivery: { en: 'Back to the terms at delivery', es: 'Vuelven las condiciones de la entrega' },

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
+import { customerPages } from './customer/routes.js';
 import { deleteAccountPage } from './deleteAccountPage.js';
 import { openApiPage } from './openApi.js';
 import { privacyPage } from './privacyPage.js';
@@ -72,6 +73,7 @@ export async function pages(app, { context, routeTable }) {
   app.register(openApiPage, { routeTable });
   app.register(deleteAccountPage, { context, hasApp });
   app.register(privacyPage, { context });
+  app.register(customerPages, { context });
   const home = hasApp ? '/app/' : '/docs';
   app.get('/', (request, reply) => reply.redirect(home));
 }

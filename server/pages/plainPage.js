@@ -1,6 +1,6 @@
 import { palette } from '@freight/domain/palette';
+import { escapeHtml } from './html.js';
 
-const escapeHtml = (text) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 export const link = (href, label) => `<a href="${escapeHtml(href)}">${escapeHtml(label)}</a>`;
 export const items = (lines) => lines.map((line) => `<li>${line}</li>`).join('');
 

@@ -45,6 +45,7 @@ const address = (protocol, error) => z.url({ protocol, error }).optional();
 const environment = z.object({
   PORT: whole(0, 65535).default(3000),
   HOST: z.string().optional(),
+  PUBLIC_URL: address(/^https?$/, 'must be an http or https address'),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
@@ -157,6 +158,7 @@ export function readSettings(command, variables) {
     isDemo,
     port: env.PORT,
     host: env.HOST ?? (isDemo ? '127.0.0.1' : '0.0.0.0'),
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     dataDir: folder && path.resolve(folder),
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,

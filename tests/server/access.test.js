@@ -101,6 +101,17 @@ function attemptsOf({ make, owner, driver, trailer, service, photo, message, str
       404,
       () => stranger.delete(`${trip}/photos/${photo.id}`),
     ],
+    'GET /services/:id/proof.pdf': [404, () => get(`${trip}/proof.pdf`)],
+    'GET /proofs.zip': [401, () => get('/proofs.zip?shipper=Aceros&from=2020-01-01&to=2040-01-01')],
+    'GET /services/:id/links': [404, () => get(`${trip}/links`)],
+    'POST /services/:id/links': [404, () => post(`${trip}/links`, { id: randomUUID() })],
+    'DELETE /services/:id/links/:linkId': [
+      404,
+      async () => {
+        const link = await owner.ok.post(`${trip}/links`, { id: randomUUID() });
+        return stranger.delete(`${trip}/links/${link.id}`);
+      },
+    ],
     'POST /services/:id/pings': [404, () => post(`${trip}/pings`, { pings: [ping] })],
     'GET /services/:id/pings': [404, () => get(`${trip}/pings`)],
     'GET /services/:id/track': [404, () => get(`${trip}/track`)],

@@ -1,8 +1,7 @@
-import { Readable } from 'node:stream';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/pg-core';
-import { ZipFile } from 'yazl';
 import { media } from '../../db/schema/media.js';
+import { streamZip } from '../../platform/zip.js';
 import { keyOf } from '../../subjects/media/photoStores.js';
 import { holdingsTo } from './holdings.js';
 
@@ -42,18 +41,15 @@ async function* bytesOf(photoStore, photo) {
 /** A stream of a ZIP with all that is held about a person. Each file is read when its turn comes. */
 export async function zipOwnData({ db, photoStore, now }, userId) {
   const photos = await db.select().from(media).where(eq(media.uploaderId, userId));
-  const zip = new ZipFile();
-  const fail = (error) => zip.outputStream.destroy(error);
-  const add = (name, content, compress) =>
-    zip.addReadStreamLazy(name, { compress, mtime: new Date(now()) }, (start) =>
-      start(null, Readable.from(content, { objectMode: false }).on('error', fail)),
-    );
-
-  zip.on('error', fail);
-  for (const holding of holdingsTo('download')) {
-    add(`${holding.name}.json`, jsonOf(db, { id: userId }, holding), true);
-  }
-  for (const photo of photos) add(`photos/${photo.id}.jpg`, bytesOf(photoStore, photo), false);
-  zip.end();
-  return zip.outputStream;
+  const tables = holdingsTo('download').map((holding) => ({
+    name: `${holding.name}.json`,
+    content: jsonOf(db, { id: userId }, holding),
+    compress: true,
+  }));
+  const pictures = photos.map((photo) => ({
+    name: `photos/${photo.id}.jpg`,
+    content: bytesOf(photoStore, photo),
+    compress: false,
+  }));
+  return streamZip([...tables, ...pictures], new Date(now()));
 }

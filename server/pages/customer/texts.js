@@ -1,0 +1,46 @@
+export const texts = {
+  headline: {
+    assigned: { en: 'A truck is assigned', es: 'Ya hay un camión asignado' },
+    en_route_pickup: { en: 'The truck is on its way to load', es: 'El camión va rumbo al cargue' },
+    loading: { en: 'The truck is at the pickup', es: 'El camión está en el cargue' },
+    in_transit: { en: 'Your load is on its way', es: 'Tu carga va en camino' },
+    arrived: { en: 'The truck is at the delivery', es: 'El camión llegó a la entrega' },
+    delivered: { en: 'Your load was delivered', es: 'Tu carga fue entregada' },
+    cancelled: { en: 'This trip was cancelled', es: 'Este viaje fue cancelado' },
+  },
+  cancelledHelp: {
+    en: 'If another truck takes the load, ask for a new link.',
+    es: 'Si otro camión toma la carga, pide un enlace nuevo.',
+  },
+  pickupWindow: { en: 'Planned pickup', es: 'Cargue programado' },
+  estimate: { en: 'Estimated arrival', es: 'Llegada estimada' },
+  arrival: { en: 'Arrival', es: 'Llegada' },
+  position: { en: 'Last position', es: 'Última posición' },
+  near: { en: 'Near %{town}', es: 'Cerca de %{town}' },
+  noPosition: { en: 'None yet', es: 'Aún no hay' },
+  noSignal: {
+    en: 'The truck may be out of signal.',
+    es: 'Puede que el camión esté sin señal.',
+  },
+  doubtful: { en: 'Time not confirmed', es: 'Hora sin confirmar' },
+  receiver: { en: 'Received by', es: 'Recibió' },
+  remarks: { en: 'Receiver’s remarks', es: 'Observaciones de quien recibe' },
+  proof: { en: 'Proof of delivery (PDF)', es: 'Prueba de entrega (PDF)' },
+  progress: { en: 'Progress', es: 'Avance' },
+  pickup: { en: 'From', es: 'Desde' },
+  delivery: { en: 'To', es: 'Hasta' },
+  updated: { en: 'As of %{time} (%{zone})', es: 'Datos del %{time} (%{zone})' },
+  refresh: { en: 'Refresh', es: 'Actualizar' },
+  otherLanguage: { en: 'Español', es: 'English' },
+  gone: {
+    title: { en: 'This link does not work', es: 'Este enlace no funciona' },
+    help: {
+      en: 'It may have expired, been revoked or been cut short. Ask whoever sent it for a new one.',
+      es: 'Puede que haya vencido, que lo hayan revocado o que esté incompleto. Pide uno nuevo a quien te lo envió.',
+    },
+  },
+  failed: {
+    title: { en: 'This cannot be shown right now', es: 'No podemos mostrar esto ahora' },
+    help: { en: 'Try again in a minute.', es: 'Intenta de nuevo en un minuto.' },
+  },
+};
