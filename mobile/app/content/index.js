@@ -17,6 +17,7 @@ import { photos } from './photos.js';
 import { problems } from './problems.js';
 import { receipt } from './receipt.js';
 import { reminders } from './reminders.js';
+import { sharing } from './sharing.js';
 import { stops } from './stops.js';
 import { tracking } from './tracking.js';
 import { trips } from './trips.js';
@@ -40,6 +41,7 @@ export const AREAS = {
   problems,
   receipt,
   reminders,
+  sharing,
   stops,
   tracking,
   trips,

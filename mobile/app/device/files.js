@@ -9,6 +9,7 @@ const LEFTOVER_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator'];
 // Paths are worked out at each use, because iOS moves the app's folders on an update.
 const keptFolder = () => new Directory(Paths.document, 'photos');
 const cacheFolder = () => new Directory(Paths.cache, 'photos');
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
 const fileIn = (folder, id) => new File(folder, id + EXTENSION);
 const copiesOf = (id) => [fileIn(keptFolder(), id), fileIn(cacheFolder(), id)];
 const find = (id) => copiesOf(id).find((file) => file.exists);
@@ -62,11 +63,19 @@ export const files = {
 
   keepDownload: (id, arrayBuffer) => place(keptFolder(), id, writeOf(arrayBuffer)),
 
+  /** A file for another app to take. It may read it later, so the file stays until sign-out. */
+  async putShared(name, arrayBuffer) {
+    sharedFolder().create({ intermediates: true, idempotent: true });
+    const file = new File(sharedFolder(), name);
+    await writeOf(arrayBuffer)(file);
+    return file;
+  },
+
   remove: async (id) => copiesOf(id).forEach(discard),
 
   async wipe() {
     const leftovers = LEFTOVER_FOLDERS.map((name) => new Directory(Paths.cache, name));
-    [keptFolder(), cacheFolder(), ...leftovers].forEach(discard);
+    [keptFolder(), cacheFolder(), sharedFolder(), ...leftovers].forEach(discard);
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

@@ -67,6 +67,8 @@ export const files = {
 
   keepDownload: (id, arrayBuffer) => set(KEPT + id, arrayBuffer, store),
 
+  putShared: async (name, arrayBuffer, type) => new File([arrayBuffer], name, { type }),
+
   async remove(id) {
     await delMany([KEPT + id, CACHED + id], store);
     forgetUrl(id);

@@ -39,6 +39,8 @@ export function resetHardware() {
     signature: null,
     bitmapsHeld: 0,
     clipboard: '',
+    /** The files that were handed to the share sheet. */
+    shared: [],
     dateDialog: null,
     notificationsAllowed: true,
     /** The content of each notification on show, by its identifier. */

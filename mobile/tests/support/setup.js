@@ -39,6 +39,12 @@ jest.mock('expo-clipboard', () => ({
     return true;
   },
 }));
+jest.mock('expo-sharing', () => ({
+  async shareAsync(uri, { mimeType }) {
+    const { shared, files } = require('./hardware').hardware;
+    shared.push({ uri, mimeType, bytes: files.get(uri) });
+  },
+}));
 jest.mock('expo-image', () => {
   const { View } = require('react-native');
   const cleared = async () => true;

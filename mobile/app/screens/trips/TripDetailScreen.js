@@ -25,6 +25,7 @@ import { useNow } from '../../hooks/useNow';
 import { useStays } from '../../hooks/waiting/useStays';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
+import { ShareRows } from '../sharing/ShareRows';
 import { NextStop, OtherStops } from '../stops/Stops';
 import { OtherPhoneNotice } from '../tracking/OtherPhoneNotice';
 import { TripTracking } from '../tracking/TripTracking';
@@ -129,12 +130,14 @@ function TripDetail({ trip, reload, navigation }) {
       </TripSummary>
       <Manifest trip={trip} isDriver={isDriver} />
       <PresentStay trip={trip} stays={stays} isDriver={isDriver} />
+      {!active && <ShareRows trip={trip} now={now} />}
       {mapLeads && <TripTracking trip={trip} />}
       <NeededPhotos {...photos} />
       {!proofLeads && proof}
       {!mapLeads && <TripTracking trip={trip} />}
       <OtherStops trip={trip} />
       <PastStays trip={trip} stays={stays} />
+      {active && <ShareRows trip={trip} now={now} />}
       <Section title={t('trips.timeline')}>
         <Timeline trip={trip} now={now} />
       </Section>

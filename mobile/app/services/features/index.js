@@ -5,6 +5,7 @@ import { notifierFeature } from './notifier/feature.js';
 import { offersFeature } from './offers/feature.js';
 import { remindersFeature } from './reminders/feature.js';
 import { roadsideFeature } from './roadside/feature.js';
+import { sharingFeature } from './sharing/feature.js';
 import { trackingFeature } from './tracking/feature.js';
 import { tripsFeature } from './trips/feature.js';
 import { waitingFeature } from './waiting/feature.js';
@@ -31,5 +32,6 @@ export const FEATURES = [
   whereaboutsFeature,
   chatFeature,
   wakingFeature,
+  sharingFeature,
   diagnosticsFeature,
 ];

@@ -3,13 +3,14 @@ import axios from 'axios';
 import { NoAnswer, Refusal } from '../errors.js';
 
 const TRY_LATER = [408, 429];
+const FILE_TYPES = ['image/jpeg', 'application/pdf'];
 
 const isErrorShape = (body) => typeof body?.code === 'string' && typeof body.message === 'string';
 
 // A captive portal answers 200 too, so a success counts only in the form that was asked for.
 function isOurAnswer({ status, headers, data, config }) {
   if (status >= 300) return isErrorShape(data);
-  if (config.responseType === 'arraybuffer') return headers['content-type'] === 'image/jpeg';
+  if (config.responseType === 'arraybuffer') return FILE_TYPES.includes(headers['content-type']);
   return typeof data === 'object' && data !== null;
 }
 

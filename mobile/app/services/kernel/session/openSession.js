@@ -96,7 +96,7 @@ export async function openSession({ userId, scope, device, config, features, onE
   };
 
   const session = {
-    ...{ userId, device, config, scope, store, db, cache, api, socket, clock },
+    ...{ userId, device, config, scope, store, db, cache, files, api, socket, clock },
     ...{ records, media, outbox, memory, acknowledged, lanes, pacing, refreshers, log },
     /** For when the server has already ended the session, as deleting the account does. */
     wipe: () => onEnded(null),
