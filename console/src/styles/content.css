@@ -180,6 +180,12 @@ td {
   }
 }
 
+.photo .release {
+  gap: 8px;
+  margin-top: 8px;
+  padding-top: 8px;
+  border-top: 1px solid var(--card-border);
+}
 .photos.large {
   grid-template-columns: repeat(3, minmax(0, 1fr));
 }

@@ -1,3 +1,4 @@
+import { needsRelease } from '@freight/domain/proof';
 import { wasTakenElsewhere } from '@freight/domain/tripFlow';
 import { Link } from 'wouter';
 import { Chip } from '../../components/Chip';
@@ -6,6 +7,7 @@ import { Photo } from '../../components/Photo';
 import { useConsole } from '../../hooks/useConsole';
 import { useTexts } from '../../hooks/useTexts';
 import { termFacts } from '../offers/termFacts';
+import { Release } from '../proof/Release';
 import { placeInWords } from './placeInWords';
 import { texts } from './texts';
 
@@ -105,6 +107,7 @@ export function Photos({ service: { photos, status, endedAt } }) {
               </Chip>
             )}
             {cameLate(photo) && <Chip tone="warning">{t('photos.late')}</Chip>}
+            {status === 'delivered' && needsRelease(photo) && <Release photo={photo} />}
           </Photo>
         ))}
       </div>

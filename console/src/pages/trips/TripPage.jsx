@@ -8,6 +8,8 @@ import { POLLED } from '../../hooks/useLiveUpdates';
 import { useTexts } from '../../hooks/useTexts';
 import { Actions, DIALOGS, Pending } from '../decisions/Decisions';
 import { loadName } from '../offers/routeOf';
+import { CustomerLinks } from '../proof/CustomerLinks';
+import { ProofCard } from '../proof/ProofCard';
 import { Arrival } from './arrival/Arrival';
 import { Manifest } from './manifest/Manifest';
 import { People, Photos, Terms } from './ServiceCards';
@@ -42,6 +44,8 @@ function Trip({ reload, ...shown }) {
           <Track service={service} row={row} />
           <Waiting service={service} />
           <Photos service={service} />
+          {service.status === 'delivered' && <ProofCard service={service} />}
+          <CustomerLinks service={service} />
           <Manifest service={service} reload={reload} />
         </div>
         <div className="stack">
