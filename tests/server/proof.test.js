@@ -141,7 +141,8 @@ test('names in any Latin spelling print, and photos are upright however they wer
   const pdf = await pdfOf(other.driver, await finishHaul(other, { receiverName: names }));
   assert.deepEqual(lacking(await textOfPdf(pdf), [names, 'Müller & Søn']), []);
 
-  const { pictures } = await drawingOfPdf(pdf);
+  // The signature comes first.
+  const pictures = (await drawingOfPdf(pdf)).pictures.slice(1);
   for (const [at, card] of cards.entries()) {
     const [a, b, c, d] = pictures[at];
     const shown = [];

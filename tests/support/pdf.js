@@ -8,7 +8,7 @@ const times = ([a, b, c, d], [e, f, g, h]) => [
 ];
 
 async function reading(bytes, read) {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { stopAtErrors: true });
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { stopAtErrors: true, verbosity: 0 });
   return read(pdf).finally(() => pdf.loadingTask.destroy());
 }
 

@@ -21,9 +21,7 @@ export const TAB_SCREENS = {
 /** Opened over the tabs, and over profile setup. */
 export const STACK_SCREENS = {
   Chat: lazyScreen(async () => (await import('../screens/chat/ChatScreen')).ChatScreen),
-  CustomerLinks: lazyScreen(
-    async () => (await import('../screens/sharing/CustomerLinksScreen')).CustomerLinksScreen,
-  ),
+  CustomerLinks: lazyScreen(async () => (await import('../screens/onTheRoad')).CustomerLinksScreen),
   Profile: form('ProfileScreen'),
   VehicleForm: form('VehicleFormScreen'),
   TrailerForm: form('TrailerFormScreen'),
