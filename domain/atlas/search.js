@@ -1,3 +1,4 @@
+import { remembering } from '../remembering.js';
 import { placeKey } from '../typed.js';
 import { TOWNS, townWithCode } from './towns.js';
 
@@ -62,14 +63,14 @@ function matchesOfQualifiedName(words) {
   });
 }
 
-function matchesOf(text, department) {
+const matchesOf = remembering((text, department) => {
   const words = wordsOf(text);
   const whole = matchesOfName(words);
   const inDepartment = department && wordsOf(department);
   return (whole.length > 0 ? whole : matchesOfQualifiedName(words))
     .filter(({ town }) => !inDepartment || isCalled(town.department, inDepartment))
     .sort((a, b) => a.closeness - b.closeness || b.town.population - a.town.population);
-}
+});
 
 const townsOf = (matches) => [...new Set(matches.map(({ town }) => town))];
 

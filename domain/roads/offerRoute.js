@@ -1,6 +1,7 @@
 import { identityOf, locate, townOf } from '../atlas/places.js';
 import { townsNamed } from '../atlas/search.js';
 import { destinationOf, originOf } from '../distance.js';
+import { remembering } from '../remembering.js';
 import { siteDoubts } from '../stops.js';
 import { lapsedBy } from '../terms/lapsing.js';
 import { doubts, drivingMinutesFor, impossibilities } from './feasibility.js';
@@ -26,7 +27,8 @@ const asTerms = (end, { name, department, lat, lng }) => ({
   [`${end}Lng`]: lng,
 });
 
-const roadOf = (terms) => roadBetween(originOf(terms), destinationOf(terms));
+const knownRoad = remembering(roadBetween);
+const roadOf = (terms) => knownRoad(originOf(terms), destinationOf(terms));
 const hasAny = (findings) => Object.keys(findings).length > 0;
 
 /** Gives `{terms}` with those ends located, or `{problems}` by field. */

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { locate } from '../atlas/places.js';
 import { MESSAGES } from '../messages/index.js';
+import { remembering } from '../remembering.js';
 import { completeTerms, placeAt, warningsOf } from '../roads/offerRoute.js';
 import { offerSchema, readRegionTime } from '../schemas/offer.js';
 import { TERM_FIELDS, termField } from '../terms/fields.js';
@@ -65,13 +66,11 @@ export function offerReader({ region, now, language, monthFirstLine }) {
   const schema = z.compile(offerSchema({ region }));
 
   // A sheet's rows share a few times, and a zone's offset is slow to look up.
-  const instants = new Map();
+  const instantOf = remembering((text) => readRegionTime(text, region) ?? text);
 
   function valueOf({ name, type, readChoice }, texts) {
     if (type !== 'instant') return readChoice?.(texts[name]) ?? texts[name];
-    const text = timeText(name, texts);
-    if (!instants.has(text)) instants.set(text, readRegionTime(text, region) ?? text);
-    return instants.get(text);
+    return instantOf(timeText(name, texts));
   }
 
   function ambiguityIn({ name, type }, text) {

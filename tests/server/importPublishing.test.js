@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { offers } from '../../server/db/schema/offers.js';
 import { opsLog } from '../../server/db/schema/opsLog.js';
 import { sheetLayouts } from '../../server/db/schema/sheetLayouts.js';
+import { rowKeys } from '../../server/subjects/imports/rowKeys.js';
 import { idsOf, startMarketplace } from '../support/marketplace.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
 import { csvOf, loadRow, manyLoads, sheetForm } from '../support/sheets.js';
@@ -178,4 +179,10 @@ test('an offer for several trucks is an offer each, once however often it is sen
   }
   await assertInvalid(agent.post('/ops/offers', make.offerInput({ trucks: 51 })), 'trucks');
   assert.equal(await countOf(offers), before + 3);
+});
+
+test('a row keeps the key that stored offers know it by', () => {
+  const texts = { shipperName: 'Peña S.A.S.', weightKg: '8.000' };
+  const terms = { ...texts, weightKg: 8000, currency: 'COP', paymentDays: 5 };
+  assert.equal(rowKeys()({ terms, texts }), 'VutzVrTe6z8h6dlReuhoq8jzRBpVQ2OXQfpgxrTLdqE');
 });

@@ -28,12 +28,14 @@ const bothEndsAt = (lat, lng) => ({ originLat: lat, originLng: lng, destLat: lat
 
 test('an offer is read as typed, on the region’s clock, and names no shipper', async () => {
   const { publish, search } = board();
-  const { shipperName, shipperPhone, ...offer } = await publish({
+  const published = await publish({
     cargoDescription: 'Tubos de 2" <b>\\\n🚚',
     payAmount: '$ 2.500.000,50',
     weightKg: '8.000 kg',
     pickupFrom: '2031-03-11T06:00',
   });
+  const { shipperName, shipperPhone, pickupSite, deliverySite, ...unnamed } = published;
+  const { customerReference, manifestNumber, ...offer } = unnamed;
   assert.deepEqual(
     [offer.payAmount, offer.weightKg, offer.pickupFrom],
     ['2500000.50', 8000, '2031-03-11T11:00:00.000Z'],
