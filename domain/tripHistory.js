@@ -5,7 +5,7 @@ import { STATUS_OF_MARK } from './waiting/marks.js';
  * What happened to a service, oldest first. A row has `at`, and an `event`, a `mark`, a `change`
  * or a `settlement`. The steps keep their order, each with its marks, and the rest fall among them by time.
  */
-export function historyOf({ events, changes, settlements = [], marks = [] }) {
+export function historyOf({ events, changes, settlements = [], marks = [] }, moreRows = []) {
   const rows = events.map((event) => ({ at: atOf(event), event }));
   const isStep = ({ event }) => event.status !== 'cancelled';
   const steps = rows.filter(isStep);
@@ -14,6 +14,7 @@ export function historyOf({ events, changes, settlements = [], marks = [] }) {
     ...marks.map((mark) => ({ at: mark.at, mark })),
     ...settlements.map((settlement) => ({ at: settlement.occurredAt, settlement })),
     ...changes.map((change) => ({ at: change.occurredAt, change })),
+    ...moreRows,
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
   const stepBefore = ({ at, mark }) =>

@@ -1,3 +1,5 @@
+import { exportRoutes } from './ops/export/routes.js';
+import { queueRoutes } from './ops/queue/routes.js';
 import { opsRoutes } from './ops/routes.js';
 import { statusRoutes } from './platform/http/status.js';
 import { arrivalRoutes } from './subjects/arrival/routes.js';
@@ -48,6 +50,8 @@ export const ROUTES = [
   limitRoutes,
   unplacedRoutes,
   opsRoutes,
+  queueRoutes,
+  exportRoutes,
   offerEditingRoutes,
   profileEditingRoutes,
   stampRoutes,

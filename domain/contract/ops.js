@@ -6,6 +6,7 @@ import { Service } from './trips.js';
 import { Contact } from './users.js';
 
 export const Summary = shape({
+  queued: integer.describe('The open lines of the queue'),
   waiting: integer,
   silent: integer,
   unanswered: integer,

@@ -13,6 +13,7 @@ import * as offers from './offers.js';
 import * as ops from './ops.js';
 import * as stamps from './stamps.js';
 import * as proof from './proof.js';
+import * as queue from './queue.js';
 import * as status from './status.js';
 import * as tracking from './tracking.js';
 import * as trips from './trips.js';
@@ -36,6 +37,7 @@ const SUBJECTS = [
   ops,
   stamps,
   proof,
+  queue,
   status,
   tracking,
   trips,

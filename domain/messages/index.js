@@ -4,6 +4,7 @@ import { chatMessages } from './chat.js';
 import { fieldMessages } from './fields.js';
 import { moneyMessages } from './money.js';
 import { proofMessages } from './proof.js';
+import { queueMessages } from './queue.js';
 import { requestMessages } from './requests.js';
 import { roadMessages } from './roads.js';
 import { sheetMessages } from './sheets.js';
@@ -19,6 +20,7 @@ export const MESSAGES = {
   ...tripMessages,
   ...roadMessages,
   ...sheetMessages,
+  ...queueMessages,
   ...trackingMessages,
   ...proofMessages,
   ...chatMessages,

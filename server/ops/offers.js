@@ -34,9 +34,12 @@ const selectOffers = (db) =>
     .from(offers)
     .leftJoin(trips, and(eq(trips.offerId, offers.id), isLiveTrip));
 
+export const isExpired = (offer, now) =>
+  offer.status === 'open' && offerRefusal(offer, now) !== null;
+
 const present = (offer, now) => ({
   ...offer,
-  isExpired: offer.status === 'open' && offerRefusal(offer, now) !== null,
+  isExpired: isExpired(offer, now),
   isEditable: offer.status === 'open' || isActive(offer.serviceStatus),
 });
 

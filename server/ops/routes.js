@@ -3,6 +3,7 @@ import { Submission } from '@freight/domain/contract/fleet';
 import { DueList } from '@freight/domain/contract/money';
 import { OfferRow } from '@freight/domain/contract/offers';
 import { Findings, ServiceRow, Summary, TruckMap } from '@freight/domain/contract/ops';
+import { ServiceLog } from '@freight/domain/contract/queue';
 import { pageOf } from '@freight/domain/contract/shapes';
 import { Person, PersonRecord } from '@freight/domain/contract/users';
 import {
@@ -24,6 +25,7 @@ import { listOffers, readOffer } from './offers.js';
 import { findPeople, readPerson } from './people.js';
 import { listReviews } from './reviews.js';
 import { searchEverything } from './search.js';
+import { readServiceLog } from './serviceLog.js';
 import { listServiceRows, readServiceRow } from './services.js';
 import { summarise } from './summary.js';
 import { groupTrucks } from './truckMap.js';
@@ -107,6 +109,7 @@ export async function opsRoutes(app, { context }) {
     readServiceRow,
     ServiceRow,
   );
+  one('/ops/services/:id/log', 'Who did what to a service', readServiceLog, ServiceLog);
 
   list(
     '/ops/trucks',

@@ -5,7 +5,7 @@ import { offers } from '../db/schema/offers.js';
 import { trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { mentions } from './mentions.js';
-import { hasNumber, isOfferMeant } from './offers.js';
+import { hasNumber, isExpired, isOfferMeant } from './offers.js';
 import { isPersonMeant } from './people.js';
 import { presentBrief } from './brief.js';
 import { REVIEWED_KINDS } from './reviews.js';
@@ -20,14 +20,14 @@ async function firstOf(queries, present = (row) => row) {
   return { items: rows.slice(0, SHOWN).map(present), hasMore: rows.length > SHOWN };
 }
 
-function findServices(context, search) {
+async function findServices(context, search) {
   const { id, status, acceptedAt, driverName, vehicle, terms } = trips;
   const select = () =>
     context.db
       .select({ id, status, driverName, vehicle, terms })
       .from(trips)
       .orderBy(desc(acceptedAt), desc(id));
-  const [isNumbered, fits] = [hasNumber(search), fitsFilters(context, { search })];
+  const [isNumbered, fits] = [hasNumber(search), await fitsFilters(context, { search })];
   return firstOf(
     [
       isNumbered && select().innerJoin(offers, eq(offers.id, trips.offerId)).where(isNumbered),
@@ -39,7 +39,7 @@ function findServices(context, search) {
 }
 
 // A taken offer is found as its service.
-function findOffers({ db, region }, search) {
+function findOffers({ db, now, region }, search) {
   const select = (condition) =>
     condition &&
     db
@@ -49,7 +49,7 @@ function findOffers({ db, region }, search) {
       .orderBy(desc(offers.createdAt), desc(offers.id));
   return firstOf([hasNumber(search), isOfferMeant(search, region)].map(select), (offer) => ({
     id: offer.id,
-    status: offer.status,
+    status: isExpired(offer, now()) ? 'expired' : offer.status,
     load: presentBrief(offer),
   }));
 }

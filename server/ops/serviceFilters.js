@@ -1,5 +1,6 @@
 // Conditions on `trips`. They read a service's own terms, since its offer may have reopened with others.
 import { townsNamed } from '@freight/domain/atlas/search';
+import { placeKey } from '@freight/domain/typed';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { involves } from '../db/conditions.js';
 import { offers } from '../db/schema/offers.js';
@@ -20,16 +21,22 @@ export const serviceText = textOf([
   ...['number', 'shipperPhone', 'pickupSite,contactPhone', 'deliverySite,contactPhone'].map(term),
 ]);
 
-function matches({ db, region }, search) {
-  // As arrays, so that each side of the `or` can use its index.
-  const isAmong = (column, table, condition) =>
-    condition &&
-    sql`${column} = any(array${db.select({ id: table.id }).from(table).where(condition)})`;
+// Ids are found first. Given subqueries, the planner expects many matches, and reads every trip.
+async function matches({ db, region }, search) {
+  const idsIn = async (table, condition) =>
+    condition
+      ? (await db.select({ id: table.id }).from(table).where(condition)).map(({ id }) => id)
+      : [];
+  const [offerIds, userIds] = await Promise.all([
+    idsIn(offers, hasNumber(search)),
+    idsIn(users, isPersonMeant(search, region)),
+  ]);
+  const isAmong = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
   return or(
     mentionsLoad(search, serviceText, region),
-    isAmong(trips.offerId, offers, hasNumber(search)),
-    isAmong(trips.driverId, users, isPersonMeant(search, region)),
-    isAmong(trips.ownerId, users, isPersonMeant(search, region)),
+    isAmong(trips.offerId, offerIds),
+    isAmong(trips.driverId, userIds),
+    isAmong(trips.ownerId, userIds),
   );
 }
 
@@ -38,20 +45,26 @@ function hasEnd(end, text) {
   const [name, department] = [term(`${end}City`), term(`${end}Department`)];
   const towns = townsNamed(text);
   if (towns.length === 0) return mentions(text, textOf([name, department]));
+  const column = (part) => offers[end + part];
+  const isKeyed = (town) => sql`(${column('Key')} = ${placeKey(town.name)}
+    and (${column('DepartmentKey')} = ${placeKey(town.department)}) is not false)`;
+  // Release 0.1.0 kept a town as it was typed. The offers' keys tell which spellings mean it.
+  const spellings = sql`select ${column('City')}, coalesce(${column('Department')}, '')
+    from ${offers} where ${or(...towns.map(isKeyed))}`;
   return or(
     ...towns.map((town) => and(eq(name, town.name), eq(department, town.department))),
-    and(sql`${department} is null`, mentions(text, name)),
+    sql`(${name}, coalesce(${department}, '')) in (${spellings})`,
   );
 }
 
 const DATES = { pickup: sql`${term('pickupFrom')}::timestamptz`, end: trips.endedAt };
 
 /** The condition for a list's filters. Its dates are the region's, and both are included. */
-export function fitsFilters(context, filters) {
+export async function fitsFilters(context, filters) {
   const { search, userId, status, shipper, origin, destination, dateOf, from, to } = filters;
   const startOf = (day) => sql`((${day})::timestamp at time zone ${context.region.timeZone})`;
   const conditions = [
-    search && matches(context, search),
+    search && (await matches(context, search)),
     userId && involves(userId),
     status && eq(trips.status, status),
     shipper && mentions(shipper, term('shipperName')),

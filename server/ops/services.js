@@ -101,8 +101,8 @@ function present({ terms, statusChangedAt, vehicle, marker, driverName, ...row }
 }
 
 /** The condition, on `trips` left-joined to `positions`, for being in a filtered list. */
-export const isListed = (context, filters, now) =>
-  and(SECTIONS[sectionOf(filters)](now).where, fitsFilters(context, filters));
+export const isListed = async (context, filters, now) =>
+  and(SECTIONS[sectionOf(filters)](now).where, await fitsFilters(context, filters));
 
 export async function listServiceRows(context, { limit, cursor, ...filters }) {
   const { db, now } = context;
@@ -116,7 +116,7 @@ export async function listServiceRows(context, { limit, cursor, ...filters }) {
     .select({ id: trips.id, key })
     .from(trips)
     .leftJoin(positions, eq(positions.serviceId, trips.id))
-    .where(and(isListed(context, filters, at), where))
+    .where(and(await isListed(context, filters, at), where))
     .orderBy(...orderBy)
     .limit(limit + 1);
   const rows = await selectRows(db, at).where(

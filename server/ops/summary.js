@@ -7,6 +7,7 @@ import { positions } from '../db/schema/pings.js';
 import { trips } from '../db/schema/trips.js';
 import { isOpenHit } from '../subjects/limits/hits.js';
 import { countCases } from '../subjects/unplaced/cases.js';
+import { countOpenLines } from './queue/read.js';
 import { REVIEWED_KINDS, isWaiting } from './reviews.js';
 import { isSilentAt } from './silence.js';
 
@@ -20,8 +21,9 @@ async function countSilent(db, now) {
 }
 
 /** How many of each thing need an agent. */
-export async function summarise({ db, now, photoStore }) {
+export async function summarise({ db, now, region, photoStore }) {
   const counts = {
+    queued: countOpenLines({ db, now, region }),
     waiting: Promise.all(
       REVIEWED_KINDS.map(({ table }) => db.$count(table, isWaiting(table))),
     ).then(([vehicles, trailers]) => vehicles + trailers),

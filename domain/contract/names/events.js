@@ -13,5 +13,6 @@ export const EVENTS = {
   sessionExpiring: 'session:expiring',
   sessionRenew: 'session:renew',
   stamps: 'stamps',
+  queueChanged: 'queue:changed',
   threadChanged: 'thread:changed',
 };

@@ -35,7 +35,7 @@ async function isRepeat(tx, user, offerId, serviceId) {
   return true;
 }
 
-async function insertTrip(tx, { id, offer, vehicle, trailer, user, at }) {
+async function insertTrip(tx, { id, offer, vehicle, trailer, user, authorId, at }) {
   const { plate, bodyType, brand, capacityKg } = vehicle;
   const [trip] = await tx
     .insert(trips)
@@ -60,9 +60,15 @@ async function insertTrip(tx, { id, offer, vehicle, trailer, user, at }) {
       },
     })
     .returning();
-  await tx
-    .insert(tripEvents)
-    .values({ id, serviceId: id, status: 'assigned', occurredAt: at, receivedAt: at, at });
+  await tx.insert(tripEvents).values({
+    id,
+    serviceId: id,
+    status: 'assigned',
+    occurredAt: at,
+    receivedAt: at,
+    at,
+    authorId,
+  });
   return trip;
 }
 
@@ -83,7 +89,9 @@ export async function takeOffer(tx, afterCommit, context, user, offer, request) 
 
   // Read again: the truck's last trip may have ended while this waited for its locks.
   const at = new Date(context.now());
-  const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, at });
+  // Whoever gives a lost service back need not be the one who accepted it.
+  const authorId = request.isGivenBack ? null : user.id;
+  const trip = await insertTrip(tx, { id: serviceId, offer, vehicle, trailer, user, authorId, at });
   await openLedger({ tx, context, afterCommit, trip });
   const taken = await revise(tx, offers, offer, { status: 'taken' });
   afterCommit(() => announceOffer(context, offer, taken));

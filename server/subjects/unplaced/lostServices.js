@@ -30,7 +30,7 @@ function reinstate(context, user, serviceId, copy, prepare) {
     const [stored] = await lockRows(tx, offers, eq(offers.id, copy.offerId));
     if (await tx.$count(trips, eq(trips.id, serviceId))) return;
     const offer = await prepare(tx, stored);
-    const request = { ...copy, serviceId, offerVersion: offer.version };
+    const request = { ...copy, serviceId, offerVersion: offer.version, isGivenBack: true };
     const service = await takeOffer(tx, afterCommit, then, user, offer, request).catch((error) => {
       throw error.code === 'not_found' ? new Refusal(409, 'vehicle_lost') : error;
     });
