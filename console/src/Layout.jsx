@@ -3,6 +3,7 @@ import {
   Bug,
   ClipboardCheck,
   Inbox,
+  ListTodo,
   Package,
   SearchX,
   TriangleAlert,
@@ -31,7 +32,9 @@ import { CopyOfferPage, NewOfferPage } from './pages/offers/NewOfferPage';
 import { OffersPage } from './pages/offers/OffersPage';
 import { PeoplePage } from './pages/people/PeoplePage';
 import { PersonPage } from './pages/people/PersonPage';
+import { QueuePage } from './pages/queue/QueuePage';
 import { ReviewPage } from './pages/review/ReviewPage';
+import { FinderButton } from './pages/search/FinderButton';
 import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
 import { SignOutButton } from './SignOutButton';
@@ -39,6 +42,7 @@ import { texts } from './texts';
 
 // `counts` name figures of /ops/summary.
 const SECTIONS = [
+  { name: 'queue', icon: ListTodo, counts: ['queued'] },
   { name: 'offers', icon: Package, counts: ['needingTimes'] },
   { name: 'review', icon: ClipboardCheck, counts: ['waiting'] },
   { name: 'trips', icon: Truck, counts: ['unsettled', 'silent'] },
@@ -70,6 +74,7 @@ function Sidebar({ onOpen }) {
   return (
     <aside className="sidebar">
       <Brand />
+      <FinderButton />
       <nav aria-label={t('menu')}>
         {SECTIONS.map(({ name, icon: Icon, counts = [] }) => (
           <Link
@@ -114,8 +119,9 @@ export function Layout() {
         <UnsentNotices />
         <Switch key={visit}>
           <Route path="/">
-            <Redirect to="/offers" replace />
+            <Redirect to="/queue" replace />
           </Route>
+          <Route path="/queue" component={QueuePage} />
           <Route path="/offers" component={OffersPage} />
           <Route path="/offers/new" component={NewOfferPage} />
           <Route path="/offers/import" component={ImportPage} />

@@ -1,6 +1,7 @@
 export const texts = {
   menu: { en: 'Sections', es: 'Secciones' },
   sections: {
+    queue: { en: 'Queue', es: 'Pendientes' },
     offers: { en: 'Offers', es: 'Ofertas' },
     review: { en: 'Review', es: 'Revisión' },
     trips: { en: 'Trips', es: 'Viajes' },
@@ -11,6 +12,7 @@ export const texts = {
     diagnostics: { en: 'App errors', es: 'Errores' },
   },
   counts: {
+    queued: { en: '%{count} to see to', es: '%{count} por atender' },
     waiting: { en: '%{count} waiting', es: '%{count} en espera' },
     needingTimes: { en: '%{count} without times', es: '%{count} sin horario' },
     unsettled: { en: '%{count} to settle', es: '%{count} por resolver' },

@@ -32,7 +32,7 @@ async function tourConsole(page, look) {
 
   await page.goto('/console/');
   await see('sign-in', button(page, 'Sign in as the test agent'));
-  await openConsole(page);
+  await openConsole(page, 'offers');
   await see('offers', tableRows(page));
   await tableRows(page).getByRole('link').first().click();
   await see('offer', page.getByLabel('Cargo type'));

@@ -22,7 +22,7 @@ test('an offer is published in the region’s time, then edited and withdrawn', 
   make,
 }) => {
   const day = make.dateIn(2);
-  await openConsole(page);
+  await openConsole(page, 'offers');
   await expect(page.getByText('No open offers')).toBeVisible();
   await link(page, 'New offer').click();
 
@@ -156,7 +156,7 @@ test('the list is paged and searched on the server, and says when it cannot load
   await make.offer({ destCity: 'Túquerres' });
   await Promise.all(Array.from({ length: 51 }, () => make.offer()));
   await page.route('**/ops/offers?*', (route) => route.abort());
-  await openConsole(page);
+  await openConsole(page, 'offers');
   await expect(page.getByRole('alert')).toContainText('did not answer');
   await page.unroute('**/ops/offers?*');
   await page.reload();

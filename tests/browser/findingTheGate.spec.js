@@ -22,7 +22,7 @@ test('a shipper’s earlier site fills a new offer, and is questioned when its t
   make,
 }) => {
   await make.offer(SITES);
-  await openConsole(page);
+  await openConsole(page, 'offers');
   await link(page, 'New offer').click();
   const { 'Origin town': origin, ...typed } = typedOffer(make.dateIn(2));
   await fillIn(page, typed);

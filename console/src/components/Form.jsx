@@ -96,14 +96,15 @@ export function TextField({ name, label, hint, onChange, ...rest }) {
   );
 }
 
-export function SelectField({ name, label, hint, options, nameOf }) {
+/** `blank` names the empty choice, and null leaves it out. */
+export function SelectField({ name, label, hint, blank, options, nameOf }) {
   const t = useTexts(texts);
   const { register } = useFormContext();
   return (
     <FieldFrame name={name} label={label} hint={hint}>
       {(props) => (
         <select {...props} {...register(name)}>
-          <option value="">{t('choose')}</option>
+          {blank !== null && <option value="">{blank ?? t('choose')}</option>}
           {options.map((option) => (
             <option key={option} value={option}>
               {nameOf(option)}

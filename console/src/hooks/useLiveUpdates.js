@@ -58,6 +58,7 @@ export function useLiveUpdates(watchedServiceId) {
     const refetchThread = (id) => refetch('/ops/threads?', `/ops/threads/${id}`, '/ops/summary');
     socket.on(EVENTS.messageNew, ({ threadId }) => refetchThread(threadId));
     socket.on(EVENTS.threadChanged, ({ id }) => refetchThread(id));
+    socket.on(EVENTS.queueChanged, () => refetch('/ops/queue'));
     const refetchService = (id) => refetch(`/services/${id}`, `/ops/services/${id}`);
     socket.on(EVENTS.serviceChanged, ({ id }) => refetchService(id));
     socket.on(EVENTS.servicePosition, ({ serviceId }) => refetchService(serviceId));

@@ -8,6 +8,6 @@ export function useUrlFilters(defaults) {
   const filters = Object.fromEntries(
     Object.entries(defaults).map(([name, value]) => [name, params.get(name) ?? value]),
   );
-  const setFilter = (name, value) => setParams({ ...filters, [name]: value }, { replace: true });
-  return [filters, setFilter];
+  const setFilters = (changed) => setParams({ ...filters, ...changed }, { replace: true });
+  return [filters, (name, value) => setFilters({ [name]: value }), setFilters];
 }

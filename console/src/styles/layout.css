@@ -9,9 +9,10 @@
   top: 0;
   display: flex;
   flex-direction: column;
-  gap: 24px;
+  gap: 16px;
   height: 100vh;
   padding: 24px 12px;
+  overflow-y: auto;
   border-right: 1px solid var(--card-border);
   background: var(--card);
 
@@ -21,7 +22,6 @@
   }
   nav {
     display: grid;
-    gap: 4px;
   }
   nav a {
     display: flex;

@@ -1,7 +1,10 @@
+import { SERVICE_FILTERS } from '@freight/domain/schemas/serviceFilters';
 import { isActive } from '@freight/domain/tripFlow';
-import { Truck } from 'lucide-react';
+import { ListFilter, Truck } from 'lucide-react';
+import { useState } from 'react';
 import useSWR from 'swr';
 import { Link } from 'wouter';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Empty } from '../../components/Empty';
 import { SearchBox, Tabs } from '../../components/Filters';
@@ -15,12 +18,14 @@ import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { loadName } from '../offers/routeOf';
 import { ArrivalCell } from './arrival/Arrival';
+import { ExportButton } from './filters/ExportButton';
+import { NO_FILTERS, ServiceFilters } from './filters/ServiceFilters';
 import { PositionAge } from './PositionAge';
 import { Standing } from './Standing';
 import { texts } from './texts';
 import { TruckMap } from './TruckMap';
 
-const SECTIONS = ['active', 'unsettled', 'flagged', 'history'];
+const SECTIONS = ['active', 'unsettled', 'flagged', 'history', 'all'];
 
 const columnsFor = (t, format) => [
   {
@@ -69,7 +74,13 @@ const columnsFor = (t, format) => [
 export function TripsPage() {
   const t = useTexts(texts);
   const { format } = useConsole();
-  const [filters, setFilter] = useUrlFilters({ section: 'active', search: '' });
+  const [filters, setFilter, setFilters] = useUrlFilters({
+    section: 'active',
+    search: '',
+    ...NO_FILTERS,
+  });
+  const applied = SERVICE_FILTERS.filter((name) => filters[name]).length;
+  const [showsFilters, setShowsFilters] = useState(applied > 0);
   const toSettle = useSWR('/ops/summary').data?.unsettled;
   const countOf = (section) => (section === 'unsettled' && toSettle > 0 ? ` (${toSettle})` : '');
   const isLive = filters.section === 'active';
@@ -80,7 +91,21 @@ export function TripsPage() {
   );
 
   return (
-    <Page title={t('title')}>
+    <Page
+      title={t('title')}
+      actions={
+        <>
+          <Button
+            icon={ListFilter}
+            aria-expanded={showsFilters}
+            onClick={() => setShowsFilters(!showsFilters)}
+          >
+            {t('filters') + (applied > 0 ? ` (${applied})` : '')}
+          </Button>
+          <ExportButton filters={filters} />
+        </>
+      }
+    >
       <div className="toolbar">
         <Tabs
           label={t('section')}
@@ -95,13 +120,16 @@ export function TripsPage() {
           onSearch={(search) => setFilter('search', search)}
         />
       </div>
+      {showsFilters && <ServiceFilters filters={filters} onApply={setFilters} />}
       <div className={isLive ? 'trips' : undefined}>
         <div className="stack">
           <Paged
             list={list}
             empty={
               <Empty icon={Truck} title={t('none')}>
-                {filters.search ? t('noMatchHelp') : t(`noneHelp.${filters.section}`)}
+                {filters.search || applied > 0
+                  ? t('noMatchHelp')
+                  : t(`noneHelp.${filters.section}`)}
               </Empty>
             }
           >

@@ -6,8 +6,10 @@ export const texts = {
     unsettled: { en: 'To settle', es: 'Por resolver' },
     flagged: { en: 'Flagged', es: 'Con alertas' },
     history: { en: 'History', es: 'Historial' },
+    all: { en: 'All', es: 'Todos' },
   },
-  search: { en: 'Number, plate or driver', es: 'Número, placa o conductor' },
+  search: { en: 'Load, plate, shipper or person', es: 'Carga, placa, remitente o persona' },
+  filters: { en: 'Filters', es: 'Filtros' },
   services: { en: 'Services', es: 'Servicios' },
   truck: { en: 'Truck', es: 'Camión' },
   route: { en: 'Route', es: 'Ruta' },
@@ -19,10 +21,14 @@ export const texts = {
   lateProof: { en: 'Proof after cancellation', es: 'Pruebas tras la cancelación' },
   none: { en: 'No services', es: 'No hay servicios' },
   noMatchHelp: {
-    en: 'Try another plate or name, or another tab.',
-    es: 'Prueba con otra placa, otro nombre u otra pestaña.',
+    en: 'Try fewer words or filters, or the tab All.',
+    es: 'Prueba con menos palabras o filtros, o con la pestaña Todos.',
   },
   noneHelp: {
+    all: {
+      en: 'Publish an offer for a driver to accept.',
+      es: 'Publica una oferta para que un conductor la acepte.',
+    },
     active: {
       en: 'A service appears here when a driver accepts an offer.',
       es: 'Un servicio aparece aquí cuando un conductor acepta una oferta.',
@@ -87,6 +93,7 @@ export const texts = {
   },
   timeline: {
     title: { en: 'Timeline', es: 'Línea de tiempo' },
+    manifestPage: { en: 'Manifest page added', es: 'Página del manifiesto agregada' },
     unacknowledged: { en: 'Not acknowledged by the driver', es: 'Sin confirmar por el conductor' },
     acknowledged: {
       en: 'Acknowledged by the driver: %{time}',

@@ -1,0 +1,177 @@
+export const texts = {
+  title: { en: 'Queue', es: 'Pendientes' },
+  section: { en: 'Section', es: 'Sección' },
+  lines: { en: 'What needs an agent', es: 'Lo que necesita a un agente' },
+  tabs: {
+    open: { en: 'Now', es: 'Ahora' },
+    mine: { en: 'Mine', es: 'Míos' },
+    snoozed: { en: 'Snoozed', es: 'Pospuestos' },
+    closed: { en: 'Closed', es: 'Cerrados' },
+  },
+  elsewhere: {
+    unanswered: {
+      one: { en: '1 chat to answer', es: '1 chat por responder' },
+      other: { en: '%{count} chats to answer', es: '%{count} chats por responder' },
+    },
+    waiting: {
+      one: { en: '1 vehicle to check', es: '1 vehículo por revisar' },
+      other: { en: '%{count} vehicles to check', es: '%{count} vehículos por revisar' },
+    },
+  },
+  none: {
+    open: { en: 'No load needs an agent', es: 'Ninguna carga necesita a un agente' },
+    mine: { en: 'You have taken nothing', es: 'No has tomado ninguno' },
+    snoozed: { en: 'Nothing is snoozed', es: 'No hay nada pospuesto' },
+    closed: { en: 'Nothing is closed', es: 'No hay nada cerrado' },
+  },
+  noneHelp: {
+    open: {
+      en: 'Leave this page open. Trouble appears here by itself, the most urgent first.',
+      es: 'Deja esta página abierta. Los problemas aparecen solos, el más urgente primero.',
+    },
+    mine: {
+      en: 'Take a line, and your colleagues see that it is in hand.',
+      es: 'Toma un pendiente y el equipo verá que tú te encargas.',
+    },
+    snoozed: {
+      en: 'A snoozed line waits here, and comes back if its trouble lasts.',
+      es: 'Lo que pospones espera aquí, y vuelve si el problema sigue.',
+    },
+    closed: {
+      en: 'A closed line can be reopened here for as long as its trouble lasts.',
+      es: 'Lo que cierras se puede reabrir aquí mientras dure el problema.',
+    },
+  },
+  kinds: {
+    off_road: { en: 'Far off its road', es: 'Lejos de su ruta' },
+    silent: { en: 'Silent truck', es: 'Camión sin reportar' },
+    mocked: { en: 'Mocked positions', es: 'Posiciones simuladas' },
+    stopped: { en: 'Long stop', es: 'Parada larga' },
+    work_after_cancellation: { en: 'Work after cancellation', es: 'Cargue tras cancelar' },
+    unplaced: { en: 'Work to put back', es: 'Registros por recuperar' },
+    not_started: { en: 'Has not started', es: 'No ha iniciado' },
+    untaken: { en: 'Nobody has taken it', es: 'Nadie la ha tomado' },
+    needs_times: { en: 'Needs new times', es: 'Necesita nuevo horario' },
+    late: { en: 'Will arrive late', es: 'Llegará tarde' },
+    unacknowledged: { en: 'Change not acknowledged', es: 'Cambio sin confirmar' },
+    waiting: { en: 'Past the free hours', es: 'Horas libres agotadas' },
+    limited: { en: 'Account at a limit', es: 'Cuenta en un límite' },
+    remarks: { en: 'Delivery with remarks', es: 'Entrega con novedades' },
+    missed_change: { en: 'Change after delivery', es: 'Cambio tras la entrega' },
+    waiting_pay: { en: 'Waiting pay to decide', es: 'Espera por aprobar' },
+    overdue: { en: 'Payment overdue', es: 'Pago vencido' },
+  },
+  details: {
+    off_road: {
+      en: 'About %{offRoad} from its road. %{near}.',
+      es: 'A unos %{offRoad} de su ruta. %{near}.',
+    },
+    silent: { en: 'Last position: %{near}.', es: 'Última posición: %{near}.' },
+    neverSeen: {
+      en: 'No position has come since it started.',
+      es: 'No ha llegado ninguna posición desde que inició.',
+    },
+    unlocated: {
+      en: 'Its positions are too poor to say where.',
+      es: 'Sus posiciones son muy imprecisas para saber dónde.',
+    },
+    mocked: {
+      en: 'An app made some positions, not the phone’s GPS.',
+      es: 'Una app generó algunas posiciones, no el GPS del teléfono.',
+    },
+    stopped: {
+      en: '%{near}, away from both sites.',
+      es: '%{near}, lejos del cargue y de la entrega.',
+    },
+    work_after_cancellation: {
+      en: 'The service is cancelled, but the truck may have the load.',
+      es: 'El servicio está cancelado, pero el camión puede tener la carga.',
+    },
+    unplaced: {
+      en: 'A phone sent it again after a restore, and it found no place.',
+      es: 'Un teléfono los reenvió tras una restauración y no hubo dónde ubicarlos.',
+    },
+    not_started: { en: 'Pickup: %{pickup}.', es: 'Cargue: %{pickup}.' },
+    untaken: { en: 'Pickup: %{pickup}.', es: 'Cargue: %{pickup}.' },
+    expired: {
+      en: 'Drivers no longer see it. Its pickup was: %{pickup}.',
+      es: 'Los conductores ya no la ven. El cargue era: %{pickup}.',
+    },
+    needs_times: {
+      en: 'Its service was cancelled after the pickup window, so drivers do not see it.',
+      es: 'Su servicio se canceló después del horario de cargue, así que los conductores no la ven.',
+    },
+    late: {
+      en: '%{stop} due: %{due}. Expected: %{expected}.',
+      es: '%{stop} hasta: %{due}. Llegaría: %{expected}.',
+    },
+    unacknowledged: {
+      en: 'The driver may still be going by the old terms.',
+      es: 'Puede que el conductor siga con las condiciones anteriores.',
+    },
+    waiting: {
+      en: '%{stop}: the truck is still waiting.',
+      es: '%{stop}: el camión sigue esperando.',
+    },
+    limited: { en: '%{limit}.', es: '%{limit}.' },
+    remarks: { en: '“%{remarks}”', es: '«%{remarks}»' },
+    missed_change: {
+      en: 'Choose which terms apply.',
+      es: 'Elige qué condiciones se aplican.',
+    },
+    waiting_pay: {
+      en: 'A wait ran past the free hours.',
+      es: 'Una espera superó las horas libres.',
+    },
+    overdue: { en: '%{balance} is owed.', es: 'Se deben %{balance}.' },
+  },
+  stops: { pickup: { en: 'Pickup', es: 'Cargue' }, delivery: { en: 'Delivery', es: 'Entrega' } },
+  next: {
+    call: { en: 'Call %{phone}', es: 'Llamar al %{phone}' },
+    service: { en: 'Open the service', es: 'Abrir el servicio' },
+    track: { en: 'See the track', es: 'Ver el recorrido' },
+    settle: { en: 'Settle it', es: 'Resolver' },
+    alert: { en: 'Look into it', es: 'Revisar' },
+    offer: { en: 'Change pay or times', es: 'Cambiar pago u horario' },
+    times: { en: 'Set new times', es: 'Fijar nuevo horario' },
+    wait: { en: 'See the wait', es: 'Ver la espera' },
+    delivery: { en: 'See the delivery', es: 'Ver la entrega' },
+    pay: { en: 'Open the account', es: 'Abrir la cuenta' },
+  },
+  actions: {
+    take: { en: 'Take', es: 'Tomar' },
+    take_over: { en: 'Take over', es: 'Relevar' },
+    release: { en: 'Release', es: 'Soltar' },
+    note: { en: 'Add a note', es: 'Agregar nota' },
+    snooze: { en: 'Snooze', es: 'Posponer' },
+    close: { en: 'Close line', es: 'Cerrar pendiente' },
+    reopen: { en: 'Reopen', es: 'Reabrir' },
+  },
+  done: {
+    take: { en: 'taken', es: 'tomado' },
+    take_over: { en: 'taken over', es: 'relevado' },
+    release: { en: 'released', es: 'soltado' },
+    note: { en: 'note', es: 'nota' },
+    snooze: { en: 'snoozed', es: 'pospuesto' },
+    close: { en: 'closed', es: 'cerrado' },
+    reopen: { en: 'reopened', es: 'reabierto' },
+  },
+  help: {
+    note: { en: 'Only agents read it.', es: 'Solo la leen los agentes.' },
+    snooze: {
+      en: 'It comes back for everyone, unless the trouble has ended by then.',
+      es: 'Vuelve para todos, salvo que el problema termine antes.',
+    },
+    close: {
+      en: 'It leaves everyone’s queue, and comes back only if it happens again.',
+      es: 'Sale de los pendientes de todos, y solo vuelve si ocurre de nuevo.',
+    },
+  },
+  note: { en: 'Note', es: 'Nota' },
+  optionalNote: { en: 'Note (optional)', es: 'Nota (opcional)' },
+  length: { en: 'For how long', es: 'Por cuánto tiempo' },
+  yours: { en: 'You have it', es: 'Lo tienes tú' },
+  taken: { en: '%{name} has it', es: 'Lo tiene %{name}' },
+  snoozedUntil: { en: 'Comes back: %{time}', es: 'Vuelve: %{time}' },
+  closedAt: { en: 'Closed: %{time}', es: 'Cerrado: %{time}' },
+};
