@@ -5,23 +5,29 @@ import { LIMITS } from '@freight/domain/limits';
 import { olderLoaded, PAGE_SIZE } from './slice.js';
 
 /** Keeps the phone's history and read marks in step with the server's. */
-export function startReceiving({ userId, db, store, api, socket, refreshers }, history) {
+export function startReceiving({ userId, db, store, api, socket, refreshers, memory }, history) {
   const { thread } = history;
   const fetchPage = (params) => api.get('/chat/messages', params);
   const save = (news) => db.transaction((tx) => history.save(tx, news));
   const catchUp = () => refreshers.request('chat');
 
+  // After a restore the overlap goes back to here, since a new message may arrive before the check.
+  let doubtedSeq = null;
+  memory.onLoss((tx) => tx.afterCommit(() => (doubtedSeq ??= thread().syncedSeq)));
+
   async function fetchNextPage() {
     const { syncedSeq } = thread();
+    const checkedSeq = doubtedSeq ?? syncedSeq;
     const isNewestPage = syncedSeq === null;
     // One message of overlap shows whether the server still has the history that the phone has.
     const page = await fetchPage(
       isNewestPage
         ? { newest: true, limit: PAGE_SIZE }
-        : { after: Math.max(0, syncedSeq - 1), limit: LIMITS.pageRows },
+        : { after: Math.max(0, checkedSeq - 1), limit: LIMITS.pageRows },
     );
     const isStale = page.thread.lastSeq < syncedSeq;
     await save({ messages: page.items, marks: page.thread, isNewestPage, isStale });
+    if (doubtedSeq === checkedSeq) doubtedSeq = null;
     return page.thread;
   }
 
