@@ -4,9 +4,17 @@
 export const OWN_KINDS = ['pay', 'pay_change', 'cancellation'];
 /** Entries that an agent records with an amount, and can reverse. */
 export const RECORDED_KINDS = ['payment', 'extra', 'waiting', 'deduction'];
+export const LOWERING_KINDS = ['payment', 'deduction'];
 export const ENTRY_KINDS = [...OWN_KINDS, ...RECORDED_KINDS, 'reversal'];
 
 export const DUE_SECTIONS = ['due', 'advances', 'overpaid'];
+
+/** Whole cents add up exactly, which spares the app and the console a library. */
+export const centsOf = (amount) => Math.round(amount * 100);
+
+/** What is left of the advance, or else the balance. Null when there is nothing to pay. */
+export const nextPaymentOf = ({ unpaidAdvance, balance }) =>
+  [unpaidAdvance, balance].find((amount) => Number(amount) > 0) ?? null;
 
 export const isReversed = (entry, entries) => entries.some(({ entryId }) => entryId === entry.id);
 

@@ -39,3 +39,14 @@ export const STATUS_TONES = {
   delivered: 'success',
   cancelled: 'neutral',
 };
+
+/** The same for where a service's account stands. */
+export const STANDING_TONES = {
+  unopened: 'neutral',
+  running: 'neutral',
+  owed: 'warning',
+  overdue: 'error',
+  paid: 'success',
+  overpaid: 'accent',
+  nothing: 'neutral',
+};

@@ -48,7 +48,9 @@ const Balance = shape({
     number: integer.nullable(),
     status: oneOf(TRIP_STATUSES),
     originCity: text,
+    originDepartment: text.nullable(),
     destCity: text,
+    destDepartment: text.nullable(),
     vehicleId: id,
     plate: text,
     paymentDays: integer.nullable(),
@@ -81,6 +83,7 @@ const ByTruck = Figures.extend({ trucks: listOf(Figures.extend({ vehicleId: id, 
 
 export const Earnings = shape({
   today: date,
+  revision: text.describe('Changes whenever one of the owner’s accounts does'),
   currencies: listOf(
     ByTruck.extend({
       currency: text,

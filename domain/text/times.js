@@ -26,6 +26,12 @@ export function timeFormats({ language, region, now: clock }) {
   /** "15 Mar 2027", from a `YYYY-MM-DD` day or an instant. */
   const date = (value) => spell(dayOf(value), 'd MMM yyyy');
 
+  /** "March 2027", from `YYYY-MM`. It is a title, so Spanish has its capital too. */
+  const month = (value) =>
+    spell(`${value}-01`, 'MMMM yyyy').replace(/^./, (letter) => letter.toUpperCase());
+
+  const shortMonth = (value) => spell(`${value}-01`, 'MMM');
+
   /** "Today", "Tomorrow" or "Mon 15 Mar"; the whole date in another year, or with no clock. */
   function day(value, now = clock?.()) {
     if (now === undefined) return date(value);
@@ -65,5 +71,5 @@ export function timeFormats({ language, region, now: clock }) {
 
   const age = (instant, now = clock()) => ago((now - new Date(instant).getTime()) / MINUTE_MS);
 
-  return { date, day, time, dateTime, hoursOf, window, duration, ago, age };
+  return { date, month, shortMonth, day, time, dateTime, hoursOf, window, duration, ago, age };
 }

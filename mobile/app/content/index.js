@@ -10,6 +10,7 @@ import { clock } from './clock.js';
 import { common } from './common.js';
 import { fleet } from './fleet.js';
 import { forms } from './forms.js';
+import { money } from './money.js';
 import { notifications } from './notifications.js';
 import { offers } from './offers.js';
 import { phones } from './phones.js';
@@ -34,6 +35,7 @@ export const AREAS = {
   common,
   fleet,
   forms,
+  money,
   notifications,
   offers,
   phones,

@@ -34,3 +34,10 @@ export const filterName = (town) =>
 
 export const radiusName = ({ name, radiusKm }) =>
   t(radiusKm ? 'offers.within' : 'offers.onlyTown', { town: name, km: radiusKm });
+
+/** What an owner's Earnings say is owed, in each currency. Empty when nothing is. */
+export const sumsOwed = (earnings) =>
+  (earnings?.currencies ?? [])
+    .filter(({ owed }) => Number(owed) > 0)
+    .map(({ owed, currency }) => currentFormat().money(owed, currency))
+    .join(' + ');

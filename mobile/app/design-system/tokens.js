@@ -3,6 +3,7 @@ import { palette, tones } from '@freight/domain/palette';
 export { tones };
 
 export const colors = { ...palette, onStrong: palette.card, errorText: tones.error.text };
+export const chartColors = { paid: '#1F8A63', notYetDue: '#F0B429', overdue: palette.destructive };
 export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
 export const radius = { input: 12, card: 16, sheet: 24, pill: 999 };
 export const sizes = { target: 48, button: 52, tabBar: 60, column: 480 };

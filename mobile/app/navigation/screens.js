@@ -4,6 +4,7 @@ import { lazyScreen } from './lazyScreen';
 // On the web, what two lazy files share is loaded at start. The forms therefore share one file,
 // which keeps their validation and phone-number libraries off the first screen.
 const form = (name) => lazyScreen(async () => (await import('../screens/forms'))[name]);
+const money = (name) => lazyScreen(async () => (await import('../screens/money'))[name]);
 
 /** In the order of the tab bar. The app opens on the first, so that one is not lazy. */
 export const TAB_SCREENS = {
@@ -25,6 +26,8 @@ export const STACK_SCREENS = {
   Profile: form('ProfileScreen'),
   VehicleForm: form('VehicleFormScreen'),
   TrailerForm: form('TrailerFormScreen'),
+  Earnings: money('EarningsScreen'),
+  ServiceAccount: money('ServiceAccountScreen'),
   OfferDetail: lazyScreen(
     async () => (await import('../screens/offers/OfferDetailScreen')).OfferDetailScreen,
   ),

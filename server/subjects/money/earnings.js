@@ -3,7 +3,7 @@ import { regionDate } from '@freight/domain/region';
 import { date } from '@freight/domain/contract/shapes';
 import { and, count, eq, inArray, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/fleet.js';
-import { isOwed, ledgers } from '../../db/schema/money.js';
+import { isOwed, ledgerEntries, ledgers } from '../../db/schema/money.js';
 import { trips } from '../../db/schema/trips.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { decimalOf, sumOf } from '../ledger/amounts.js';
@@ -32,8 +32,23 @@ const byTruck = (rows) => ({
     .sort((one, other) => one.plate.localeCompare(other.plate)),
 });
 
+// An account changes by an entry or by its service's end. The time tells a restored database apart.
+async function revisionOf(db, owner) {
+  const [{ revision }] = await db
+    .select({
+      revision: sql`concat_ws('.', count(*), count(${ledgers.endedOn}),
+        extract(epoch from max(${ledgerEntries.createdAt})))`,
+    })
+    .from(ledgers)
+    .innerJoin(ledgerEntries, eq(ledgerEntries.serviceId, ledgers.id))
+    .where(eq(ledgers.ownerId, owner.id));
+  return revision;
+}
+
 export async function sumEarnings({ db, now, region }, owner) {
   const today = regionDate(now(), region);
+  // First, so that a change during this reading makes the next revision differ.
+  const revision = await revisionOf(db, owner);
   const rows = await db
     .select({
       currency: ledgers.currency,
@@ -58,6 +73,7 @@ export async function sumEarnings({ db, now, region }, owner) {
       .filter(({ month }) => month > yearAgo);
   return {
     today,
+    revision,
     currencies: groupsOf(rows, 'currency').map((its) => ({
       currency: its[0].currency,
       ...byTruck(its),

@@ -1,6 +1,6 @@
 // What agents record in a service's account.
 import { NEWS } from '@freight/domain/contract/names/news';
-import { reversalRefusal } from '@freight/domain/money';
+import { LOWERING_KINDS, reversalRefusal } from '@freight/domain/money';
 import { readAmount } from '@freight/domain/typedMoney';
 import Big from 'big.js';
 import { inArray, sql } from 'drizzle-orm';
@@ -17,7 +17,6 @@ import { loadService } from '../trips/read.js';
 import { loadAccount, loadBalances } from './read.js';
 
 const CONFLICTS = { ledger_entries_pkey: ['id_reused'] };
-const LOWERING_KINDS = ['payment', 'deduction'];
 
 function entryFor({ kind, amount, stop, entryId }, { terms }, entries) {
   if (kind === 'reversal') {

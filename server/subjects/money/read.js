@@ -16,9 +16,11 @@ export const sumWhere = (column, condition) =>
 
 export const plate = sql`${trips.vehicle} ->> 'plate'`;
 
+const advance = sql`coalesce((${trips.terms} ->> 'advanceAmount')::numeric, 0)`;
+
 /** For `trips` joined to `ledgers`. Once a trip has ended, its balance is all that matters. */
 export const unpaidAdvance = sql`(case when ${trips.endedAt} is null
-  then greatest((${trips.terms} ->> 'advanceAmount')::numeric - ${ledgers.paid}, 0) else 0 end)`;
+  then greatest(least(${advance}, ${ledgers.total}) - ${ledgers.paid}, 0) else 0 end)`;
 
 const { id, kind, effect, stop, entryId, note, authorName, createdAt } = ledgerEntries;
 const entry = jsonObject({ id, kind, effect, stop, entryId, note, authorName, createdAt });
@@ -51,11 +53,16 @@ export const selectAccounts = (db, more) =>
     ...more,
   });
 
+const NAMED_TERMS = [
+  ...['originCity', 'originDepartment', 'destCity', 'destDepartment'],
+  ...['number', 'paymentDays'],
+];
+
 const amountsOf = (ledger, names) =>
   Object.fromEntries(names.map((name) => [name, decimalOf(ledger?.[name] ?? 0)]));
 
 export function presentBalance({ terms, ledger, ...row }) {
-  const { number = null, originCity, destCity, paymentDays = null } = terms;
+  const named = Object.fromEntries(NAMED_TERMS.map((name) => [name, terms[name] ?? null]));
   const { status, vehicleId } = row;
   return {
     id: row.id,
@@ -66,7 +73,7 @@ export function presentBalance({ terms, ledger, ...row }) {
     unpaidAdvance: decimalOf(row.unpaidAdvance),
     endedOn: ledger?.endedOn ?? null,
     dueOn: ledger?.dueOn ?? null,
-    service: { number, status, originCity, destCity, vehicleId, plate: row.plate, paymentDays },
+    service: { ...named, status, vehicleId, plate: row.plate },
   };
 }
 

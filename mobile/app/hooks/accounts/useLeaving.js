@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { confirm, inform } from '../../components/feedback';
 import { t } from '../../content';
+import { sumsOwed } from '../../content/terms';
 import { selectOnline } from '../../services/kernel/sync/slice';
 import { selectActiveTrips, selectDrivenTrip } from '../../services/features/trips/selectors';
 import { useAction } from '../useAction';
@@ -38,17 +39,19 @@ function whyNotDelete(state) {
 
 export function useDeleteAccount() {
   const { store } = useCore();
-  const { accounts } = useCommands();
+  const { accounts, money } = useCommands();
   return useAction(async () => {
     const obstacle = whyNotDelete(store.getState());
     if (obstacle) {
       await inform({ title: t('account.deleteBlocked'), message: obstacle });
       return;
     }
+    const amount = sumsOwed(await money.fetchEarnings());
+    const help = t('account.deleteHelp', { days: LIMITS.proofKeptDays });
     const agreed = await confirm({
       icon: Trash,
       title: t('account.deleteTitle'),
-      message: t('account.deleteHelp', { days: LIMITS.proofKeptDays }),
+      message: amount ? `${t('money.deleteOwed', { amount })}\n\n${help}` : help,
       confirmLabel: t('account.deleteAccount'),
       cancelLabel: t('account.keepAccount'),
       destructive: true,

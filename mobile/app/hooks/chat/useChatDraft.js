@@ -6,8 +6,11 @@ import { useCommands } from '../useCore';
 
 const EMPTY = { text: '', mediaIds: [] };
 
-/** The message being written, saved as it changes. `draft` is null until it has been read from disk. */
-export function useChatDraft(serviceId) {
+/**
+ * The message being written, saved as it changes. `draft` is null until it has been read from disk.
+ * A new one begins with `opening`.
+ */
+export function useChatDraft(serviceId, opening = '') {
   const { chat, drafts, media } = useCommands();
   const [draft, setDraft] = useState(null);
   const latest = useRef(null);
@@ -18,10 +21,10 @@ export function useChatDraft(serviceId) {
     const read = drafts.read(CHAT_DRAFT).catch(noting('chat/draft'));
     read.then((saved) => {
       const hasContent = Boolean(saved?.text || saved?.mediaIds.length);
-      const kept = hasContent ? saved : { ...EMPTY, serviceId: null };
+      const kept = hasContent ? saved : { ...EMPTY, text: opening, serviceId: null };
       show({ ...kept, serviceId: serviceId ?? kept.serviceId });
     });
-  }, [drafts, serviceId]);
+  }, [drafts, serviceId, opening]);
 
   // One write at a time, of the latest value, so that fast typing builds no queue on a slow disk.
   async function save() {

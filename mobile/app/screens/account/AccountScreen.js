@@ -12,12 +12,15 @@ import { useRefresher } from '../../hooks/useRefresher';
 import { useToday } from '../../hooks/useToday';
 import { selectProfile } from '../../services/features/accounts/selectors';
 import { selectUnreadCount } from '../../services/features/chat/selectors';
+import { selectIsPayee } from '../../services/features/money/selectors';
+import { EarningsRow } from '../money/entrances';
 import { LocationSharingRow } from '../tracking/LocationSharingRow';
 import { PrivacyRows } from './PrivacyRows';
 
 export function AccountScreen({ navigation }) {
   const profile = useSelector(selectProfile);
   const unreadCount = useSelector(selectUnreadCount);
+  const isPayee = useSelector(selectIsPayee);
   const today = useToday();
   const load = useRefresher('profile');
   const [signOut, signingOut] = useSignOut();
@@ -30,6 +33,7 @@ export function AccountScreen({ navigation }) {
         onEdit={() => navigation.navigate('Profile')}
       />
       <RowsCard>
+        {isPayee && <EarningsRow />}
         <MenuRow
           icon={Headset}
           title={t('account.support')}

@@ -45,13 +45,13 @@ function DraftComposer({ writing, topic, onSend }) {
 }
 
 // Apart from the screen, so that a keystroke does not draw the messages again.
-function Writing({ serviceId, ...props }) {
-  const writing = useChatDraft(serviceId);
+function Writing({ serviceId, opening, ...props }) {
+  const writing = useChatDraft(serviceId, opening);
   return writing.draft && <DraftComposer writing={writing} {...props} />;
 }
 
 export function ChatScreen({ navigation, route }) {
-  const { serviceId, topic } = route.params ?? {};
+  const { serviceId, topic, opening } = route.params ?? {};
   const list = useRef(null);
   const [hasWritten, setHasWritten] = useState(false);
   useRefresher('chat');
@@ -83,7 +83,7 @@ export function ChatScreen({ navigation, route }) {
         </BarText>
       )}
       <MessageList ref={list} empty={empty} />
-      <Writing serviceId={serviceId} topic={topic} onSend={afterSend} />
+      <Writing serviceId={serviceId} opening={opening} topic={topic} onSend={afterSend} />
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ import { useStays } from '../../hooks/waiting/useStays';
 import { hasStuckPhoto } from '../../services/features/trips/progress';
 import { ChatButton } from '../chat/ChatButton';
 import { ShareRows } from '../sharing/ShareRows';
+import { ServiceAccountRow } from '../money/entrances';
 import { NextStop, OtherStops } from '../stops/Stops';
 import { OtherPhoneNotice } from '../tracking/OtherPhoneNotice';
 import { TripTracking } from '../tracking/TripTracking';
@@ -128,6 +129,7 @@ function TripDetail({ trip, reload, navigation }) {
       <TripSummary trip={trip}>
         {active && <NextStop trip={trip} isDriver={isDriver} />}
       </TripSummary>
+      {!active && <ServiceAccountRow trip={trip} />}
       <Manifest trip={trip} isDriver={isDriver} />
       <PresentStay trip={trip} stays={stays} isDriver={isDriver} />
       {!active && <ShareRows trip={trip} now={now} />}
@@ -152,6 +154,7 @@ function TripDetail({ trip, reload, navigation }) {
           />
         </CargoCard>
       </Section>
+      {active && <ServiceAccountRow trip={trip} />}
       <SupportContacts serviceId={trip.id} />
       {active && <CancelTrip trip={trip} isDriver={isDriver} now={now} onOpen={reload} />}
       {active && <WayBack trip={trip} />}

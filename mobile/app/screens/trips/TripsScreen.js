@@ -17,6 +17,7 @@ import {
   selectEndedTrips,
   selectHasOlderTrips,
 } from '../../services/features/trips/selectors';
+import { EarningsButton } from '../money/entrances';
 
 function TripList({ navigation, refresher, trips, ...list }) {
   const userId = useUserId();
@@ -70,7 +71,7 @@ export function TripsScreen({ navigation }) {
   const [section, setSection] = useState('active');
   const List = section === 'active' ? ActiveTrips : EndedTrips;
   return (
-    <Screen title={t('common.tabs.Trips')} scroll={false}>
+    <Screen title={t('common.tabs.Trips')} action={<EarningsButton />} scroll={false}>
       <SegmentedControl
         options={[
           { value: 'active', label: t('trips.active'), icon: Route },

@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature.js';
 import { chatFeature } from './chat/feature.js';
 import { diagnosticsFeature } from './diagnostics/feature.js';
+import { moneyFeature } from './money/feature.js';
 import { notifierFeature } from './notifier/feature.js';
 import { offersFeature } from './offers/feature.js';
 import { remindersFeature } from './reminders/feature.js';
@@ -31,6 +32,7 @@ export const FEATURES = [
   remindersFeature,
   whereaboutsFeature,
   chatFeature,
+  moneyFeature,
   wakingFeature,
   sharingFeature,
   diagnosticsFeature,

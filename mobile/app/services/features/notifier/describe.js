@@ -60,6 +60,16 @@ const DESCRIBERS = {
     ...tripNews(data, kind),
     body: `${loadName(data)} · ${t(`labels.outcome.${data.outcome}`)}`,
   }),
+  [NEWS.accountEntry]: ({ serviceId, entryKind, amount, currency, ...places }) => ({
+    // A payment must not take the place of the deduction that came just before it.
+    key: `account:${serviceId}:${entryKind}`,
+    title: t(`money.news.${entryKind}`, {
+      amount: formatMoney(amount, currency),
+      defaultValue: t('money.news.unknown'),
+    }),
+    body: loadName(places),
+    target: { screen: 'ServiceAccount', params: { serviceId } },
+  }),
   [NEWS.supportReply]: ({ senderName: name, text }) => ({
     key: 'chat',
     title: name ? t('notifications.agentReply', { name }) : t('notifications.supportReply'),
@@ -86,5 +96,6 @@ export function describeNews(items) {
  */
 export function topicOf({ screen, params }) {
   if (screen === 'TripDetail') return `service:${params.serviceId}`;
+  if (screen === 'ServiceAccount') return `account:${params.serviceId}`;
   return { Chat: 'chat', Offers: 'offers' }[screen];
 }
