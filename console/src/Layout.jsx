@@ -1,5 +1,6 @@
 import {
   BadgePercent,
+  Banknote,
   Bug,
   ClipboardCheck,
   Inbox,
@@ -27,6 +28,7 @@ import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
 import { ImportPage } from './pages/import/ImportPage';
 import { InboxPage } from './pages/inbox/InboxPage';
 import { UnsentNotices } from './pages/inbox/UnsentNotices';
+import { PaymentsPage } from './pages/money/PaymentsPage';
 import { EditOfferPage } from './pages/offers/EditOfferPage';
 import { CopyOfferPage, NewOfferPage } from './pages/offers/NewOfferPage';
 import { OffersPage } from './pages/offers/OffersPage';
@@ -47,6 +49,7 @@ const SECTIONS = [
   { name: 'review', icon: ClipboardCheck, counts: ['waiting'] },
   { name: 'trips', icon: Truck, counts: ['unsettled', 'silent'] },
   { name: 'inbox', icon: Inbox, counts: ['unanswered'] },
+  { name: 'payments', icon: Banknote },
   { name: 'people', icon: Users },
   { name: 'benefits', icon: BadgePercent },
   { name: 'alerts', icon: TriangleAlert, counts: ['unplaced', 'limited'] },
@@ -131,6 +134,7 @@ export function Layout() {
           <Route path="/trips" component={TripsPage} />
           <Route path="/trips/:id">{({ id }) => <TripPage key={id} id={id} />}</Route>
           <Route path="/inbox/:id?">{({ id }) => <InboxPage threadId={id} />}</Route>
+          <Route path="/payments" component={PaymentsPage} />
           <Route path="/people" component={PeoplePage} />
           <Route path="/alerts" component={AlertsPage} />
           <Route path="/people/:id">{({ id }) => <PersonPage id={id} />}</Route>

@@ -6,6 +6,7 @@ export const texts = {
     review: { en: 'Review', es: 'Revisión' },
     trips: { en: 'Trips', es: 'Viajes' },
     inbox: { en: 'Inbox', es: 'Mensajes' },
+    payments: { en: 'Payments', es: 'Pagos' },
     people: { en: 'People', es: 'Personas' },
     benefits: { en: 'Benefits', es: 'Beneficios' },
     alerts: { en: 'Alerts', es: 'Alertas' },

@@ -6,8 +6,8 @@ export function Table({ label, columns, rows }) {
       <table aria-label={label}>
         <thead>
           <tr>
-            {columns.map((column) => (
-              <th key={column.title} scope="col" className={classOf(column)}>
+            {columns.map((column, place) => (
+              <th key={place} scope="col" className={classOf(column)}>
                 {column.title}
               </th>
             ))}
@@ -16,8 +16,8 @@ export function Table({ label, columns, rows }) {
         <tbody>
           {rows.map((row) => (
             <tr key={row.id}>
-              {columns.map((column) => (
-                <td key={column.title} className={classOf(column)}>
+              {columns.map((column, place) => (
+                <td key={place} className={classOf(column)}>
                   {column.cell(row)}
                 </td>
               ))}

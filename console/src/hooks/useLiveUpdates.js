@@ -61,6 +61,7 @@ export function useLiveUpdates(watchedServiceId) {
     socket.on(EVENTS.queueChanged, () => refetch('/ops/queue'));
     const refetchService = (id) => refetch(`/services/${id}`, `/ops/services/${id}`);
     socket.on(EVENTS.serviceChanged, ({ id }) => refetchService(id));
+    socket.on(EVENTS.accountChanged, ({ id }) => refetchService(id));
     socket.on(EVENTS.servicePosition, ({ serviceId }) => refetchService(serviceId));
 
     return () => {

@@ -7,6 +7,7 @@ import { useConsole } from '../../hooks/useConsole';
 import { POLLED } from '../../hooks/useLiveUpdates';
 import { useTexts } from '../../hooks/useTexts';
 import { Actions, DIALOGS, Pending } from '../decisions/Decisions';
+import { AccountCard } from '../money/AccountCard';
 import { loadName } from '../offers/routeOf';
 import { CustomerLinks } from '../proof/CustomerLinks';
 import { ProofCard } from '../proof/ProofCard';
@@ -46,6 +47,7 @@ function Trip({ reload, ...shown }) {
           <Photos service={service} />
           {service.status === 'delivered' && <ProofCard service={service} />}
           <CustomerLinks service={service} />
+          <AccountCard service={service} />
           <Manifest service={service} reload={reload} />
         </div>
         <div className="stack">
