@@ -16,6 +16,20 @@ const [driver, owner, walker] = await Promise.all(
 const items = async (client, path) => (await client.ok.get(path)).items;
 const allOffers = () => items(driver, '/offers?limit=200');
 
+test('both sample owners have earnings, and agents have something overdue and overpaid', async () => {
+  for (const client of [driver, owner]) {
+    const [{ owed, paid, months }] = (await client.ok.get('/earnings')).currencies;
+    assert.ok(owed > 0 && paid > 0 && months.length > 1);
+    assert.deepEqual(await items(client, '/notifications'), []);
+    assert.deepEqual(await items(client, '/services?section=active'), []);
+  }
+  const due = await agent.ok.get('/ops/accounts');
+  assert.deepEqual([due.items.length, due.sums[0].overdue], [3, due.items[0].balance]);
+  assert.equal((await items(agent, '/ops/accounts?section=overpaid')).length, 1);
+  const { gaps, stops } = await agent.ok.get(`/services/${due.items[0].id}/track`);
+  assert.deepEqual([gaps.length, stops.length], [0, 2]);
+});
+
 test('there are 60 valid offers, and the sample driver can take the first', async () => {
   const offers = await allOffers();
   assert.equal(offers.length, 60);
@@ -58,5 +72,6 @@ test('a later start tops up offers and benefits, and undoes nobody’s changes',
     assert.equal((await items(driver, '/benefits')).length, 6);
   }
   assert.equal((await items(owner, '/vehicles')).length, 3);
+  assert.equal((await items(agent, '/ops/services?section=history')).length, 10);
   assert.equal((await driver.ok.get('/me')).fullName, 'My Own Name');
 });
