@@ -55,9 +55,9 @@ function Statement({ account, reload }) {
       onReverse={reversalRefusal(line, account.entries) ? null : () => setAsking({ line })}
     />
   );
-  const sumOf = (name) => (
+  const sumOf = (name, label) => (
     <tr className={`sum ${name}`}>
-      <td colSpan={2}>{t(name)}</td>
+      <td colSpan={2}>{label}</td>
       <td className="right">{money(account[name])}</td>
     </tr>
   );
@@ -81,10 +81,10 @@ function Statement({ account, reload }) {
       <table className="statement" aria-label={t('account')}>
         <tbody>
           {charges.map(rowOf)}
-          {sumOf('total')}
+          {sumOf('total', t('total'))}
           {payments.map(rowOf)}
-          {payments.length > 0 && sumOf('paid')}
-          {sumOf('balance')}
+          {payments.length > 0 && sumOf('paid', t('paid'))}
+          {sumOf('balance', t('balance'))}
         </tbody>
       </table>
       <div className="row end">

@@ -1,13 +1,14 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../content';
 import { currentFormat, formatMoney, formatNumber } from '../../content/format';
 import { BarText, colors, radius, sizes, space, Text } from '../../design-system';
-import { RowsCard, Touchable } from '../base';
+import { Button, RowsCard, Touchable } from '../base';
 import { AmountRow } from './AmountRow';
 import { inWords, partsOf, sizeOf } from './parts';
 
 const TALLEST = 112;
+const FIRST_TRUCKS = 5;
 
 function roughly(amount) {
   if (amount >= 1e6) return t('money.millions', { number: formatNumber(amount / 1e6, 1) });
@@ -65,27 +66,36 @@ export function MonthBars({ months, currency, chosen, onChoose }) {
   );
 }
 
+/** The trucks that earned most come first. */
 export function TruckBars({ trucks, currency }) {
-  const largest = Math.max(...trucks.map(sizeOf));
+  const [shown, setShown] = useState(FIRST_TRUCKS);
+  const ranked = [...trucks].sort((one, other) => sizeOf(other) - sizeOf(one));
+  const largest = sizeOf(ranked[0]);
   return (
     <RowsCard>
-      {trucks.map((truck) => {
+      {ranked.slice(0, shown).map((truck) => {
         const parts = partsOf(truck, currency);
         const width = `${(sizeOf(truck) / largest) * 100}%`;
         return (
           <View key={truck.vehicleId} style={styles.truck}>
             <AmountRow
-              isStrong
-              name={truck.plate}
+              name={`${truck.plate} · ${t('money.serviceCount', { count: truck.services })}`}
               figure={formatMoney(sizeOf(truck).toFixed(2), currency)}
             />
             <Bar parts={parts} style={[styles.lying, { width }]} />
             <Text variant="caption" color="secondaryText">
-              {t('money.serviceCount', { count: truck.services })} · {inWords(parts)}
+              {inWords(parts)}
             </Text>
           </View>
         );
       })}
+      {trucks.length > shown && (
+        <Button
+          variant="link"
+          title={t('money.allTrucks', { count: trucks.length })}
+          onPress={() => setShown(Infinity)}
+        />
+      )}
     </RowsCard>
   );
 }

@@ -1,5 +1,6 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
 import { NEWS } from '@freight/domain/contract/names/news';
+import { TOPICS } from '@freight/domain/contract/names/topics';
 
 import { notifierFeature } from '../notifier/feature.js';
 import { EARNINGS, isSettled, LEDGER, selectEarnings, selectIsPayee } from './selectors.js';
@@ -50,13 +51,15 @@ function start({ db, store, api, socket, records, refreshers, needs }) {
     return settled.nextCursor;
   }
 
-  refreshers.define('earnings', async () => {
+  async function reloadEarnings() {
     if (!selectIsPayee(store.getState())) return;
     const earnings = await api.get('/earnings');
     const isUnchanged = earnings.revision === held()?.revision;
     const olderCursor = isUnchanged ? held().olderCursor : await reloadAccounts();
     await records.save(EARNINGS, { id: EARNINGS, ...earnings, olderCursor });
-  });
+  }
+  // An account changes with its trip, or by an entry, which is news.
+  refreshers.define('earnings', reloadEarnings, () => [TOPICS.trips, TOPICS.news]);
 
   const refresh = () => refreshers.request('earnings');
   socket.on(EVENTS.accountChanged, refresh);
