@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OUTCOMES_OF } from '@freight/domain/vocabulary';
 import { replyTo } from '../../support/chat.js';
 import { checkDecision, checkEdit } from './invariants/seenFirst.js';
+import { recordEntry } from './moneyActions.js';
 import { choose } from './scenario.js';
 import { editOf } from './termEdits.js';
 
@@ -77,6 +78,8 @@ export const AGENT_ACTIONS = {
   cancelFromOperations: (turn) => decide(turn, 'cancel', { reopen: turn.pick % 7 > 0 }),
 
   recordDelivery: deliver,
+
+  recordEntry,
 
   async settle(turn) {
     const { world, agent, pick } = turn;

@@ -1,5 +1,10 @@
 /** Faults put into the product's source as it loads, to show that the simulation can fail. */
 export const MUTANTS = {
+  'entry-twice': {
+    file: 'server/subjects/money/entries.js',
+    from: '...entry, id, note,',
+    to: '...entry, note,',
+  },
   'no-deduplication': {
     file: 'server/subjects/chat/post.js',
     from: 'const { id, text,',

@@ -11,12 +11,17 @@ export async function backUp({ world }) {
   const folder = temporaryFolder();
   // The clock has leapt since the server last noted that it runs.
   await runs.beat();
-  world.backup = { folder, edits: [...world.edits], manifest: await dumpDatabase(db, folder) };
+  world.backup = {
+    folder,
+    edits: [...world.edits],
+    entries: [...world.entries],
+    manifest: await dumpDatabase(db, folder),
+  };
 }
 
 /** Puts the backup back, and notes what the server held `before` and `after`. No phone may be connected. */
 export async function goBack(world, restart) {
-  const { folder, manifest, edits } = world.backup;
+  const { folder, manifest, edits, entries } = world.backup;
   // This ends the requests that are under way.
   await restart();
   const before = await readServer(world);
@@ -24,6 +29,7 @@ export async function goBack(world, restart) {
   await restart();
   world.restored = { before, after: await readServer(world) };
   world.edits = edits;
+  world.entries = entries;
 
   const replies = await Promise.all(
     world.offers.map(({ id }) => world.agent.get(`/ops/offers/${id}`)),

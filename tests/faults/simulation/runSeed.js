@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { waitAtMost } from '../../../mobile/app/services/kernel/timing.js';
 import { AGENT_ACTIONS, openPage } from './agentActions.js';
 import { FAULTS, MISHAPS } from './faults.js';
+import { addsUp } from './invariants/addsUp.js';
 import { bookedOnce } from './invariants/bookedOnce.js';
 import { changesShown } from './invariants/changesShown.js';
 import { givenBack, noteHandedOver, wasLost } from './invariants/givenBack.js';
@@ -93,6 +94,9 @@ function tally(world, trips, holdings) {
     marks: trips.flatMap((trip) => trip.marks).length,
     crossed: trips.filter(({ endedAt, events }) => events.some((one) => one.receivedAt > endedAt))
       .length,
+    entries: holdings.flatMap(({ accounts }) =>
+      accounts.flatMap(({ entries }) => entries.filter(({ note }) => note)),
+    ).length,
     settlements: trips.flatMap((trip) => trip.settlements).length,
     reinstated: trips.filter(({ id }) => wasLost(world, id)).length,
     unplaced: count('unplaced'),
@@ -114,6 +118,7 @@ async function check(world, server) {
     report(world, person, trueRecord(world, person, held));
     report(world, person, changesShown(world, person, held));
     report(world, person, keptCapacity(person, held));
+    report(world, person, addsUp(world, person, held));
   }
   world.report(await loadsOnTheBoard(world));
   const trips = [...server].flatMap(([person, held]) =>

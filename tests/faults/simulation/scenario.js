@@ -88,8 +88,11 @@ const step = fc.record({
 const fate = fc.record({ name: weighted({ ...FATES, ...LATE_FATES }), pick });
 const spellOut = (drawn) =>
   (SEQUENCES[drawn.name] ?? [drawn.name]).map((name) => ({ ...drawn, name }));
+// About four times a seed, an agent makes an entry in the account of a service that has just moved.
+const withEntry = (drawn) =>
+  drawn.pick % 13 > 0 ? drawn : [drawn, { ...drawn, name: 'recordEntry', pick: drawn.pick / 13 }];
 const scenario = fc.record({
-  steps: exactly(STEPS, step).map((steps) => steps.flatMap(spellOut)),
+  steps: exactly(STEPS, step).map((steps) => steps.flatMap(withEntry).flatMap(spellOut)),
   fates: exactly(PHONES, exactly(101, fate)),
   backUpAt: fc.nat(25),
   stepsLost: fc.integer({ min: 8, max: 30 }),

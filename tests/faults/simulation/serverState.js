@@ -18,6 +18,7 @@ async function holdingsOf({ agent, backend }, person) {
   const rows = await db.select().from(tripRows).where(inArray(tripRows.id, ids));
   return {
     ...{ trips, vehicles, trailers, messages },
+    accounts: await list('/earnings/accounts'),
     // With the terms that a driver no longer gets after the end.
     wholeTrips: await Promise.all(ids.map((id) => agent.ok.get(`/services/${id}`))),
     photos: driven.flatMap((trip) => trip.photos),

@@ -10,7 +10,15 @@ test('nothing is lost, doubled, stuck, leaked or untrue in a quick set of seeds'
   // Seed 10 restores the server from a backup, and 12 restarts it.
   const results = await simulate(seedsFrom(8, 5));
   assert.deepEqual(results.filter(hasViolations), []);
-  for (const kind of ['delivered', 'cancelled', 'marks', 'photos', 'pings', 'messages']) {
+  for (const kind of [
+    'delivered',
+    'cancelled',
+    'marks',
+    'photos',
+    'pings',
+    'messages',
+    'entries',
+  ]) {
     assert.ok(
       results.some(({ stored }) => stored[kind] > 0),
       `no ${kind} in any seed`,

@@ -61,6 +61,8 @@ export async function createWorld(backend, { fates }) {
     report: (found) => [...found].forEach((violation) => world.violations.add(violation)),
     /** Each saved edit of an offer, with the offer before and after. */
     edits: [],
+    /** Each entry that an agent was told had been recorded. */
+    entries: [],
     /** When each time that a phone's clock showed really was. */
     trueTimes: new Map(),
     /** Marks what a user makes, so that it can be told apart without trusting the app's ids. */

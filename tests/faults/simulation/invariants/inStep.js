@@ -4,10 +4,12 @@ import {
   selectVehicles,
 } from '../../../../mobile/app/services/features/accounts/selectors.js';
 import { selectMessages } from '../../../../mobile/app/services/features/chat/selectors.js';
+import { LEDGER } from '../../../../mobile/app/services/features/money/selectors.js';
 import {
   selectAcceptOutcomes,
   selectTripsById,
 } from '../../../../mobile/app/services/features/trips/selectors.js';
+import { selectRecords } from '../../../../mobile/app/services/kernel/records/slice.js';
 
 /** Every queue is empty, in the store and on disk. */
 export function* queuesEmpty({ state, hardware }) {
@@ -43,6 +45,7 @@ function* compare(kind, shown, stored) {
 /** The phone shows what the server holds. */
 export function* agrees({ state }, held) {
   yield* compare('trip', Object.values(selectTripsById(state)), held.trips);
+  yield* compare('account', Object.values(selectRecords(state, LEDGER)), held.accounts);
   yield* compare('message', selectMessages(state), held.messages);
   yield* compare('vehicle', selectVehicles(state), held.vehicles);
   yield* compare('trailer', selectTrailers(state), held.trailers);

@@ -22,9 +22,12 @@ function secretsOf(other, holder) {
 }
 
 /** Nothing of another person is in the store, the database, the cache, the files or the tray. */
-export function* keptPrivate({ people }, { phone, person }) {
+export function* keptPrivate({ people, entries }, { phone, person }) {
   const { text, files } = contentsOf(phone);
   if (phone.state.session.userId !== person.id) yield "leaked: another person's session is open";
+  if (entries.some(({ ownerId, note }) => ownerId !== person.id && text.includes(note))) {
+    yield "leaked: an entry of another's account";
+  }
   for (const other of people.filter((each) => each !== person)) {
     const secret = secretsOf(other, person).find((each) => text.includes(each));
     if (secret) yield `leaked: "${secret}" of ${other.name}`;
