@@ -46,7 +46,7 @@ const Balance = shape({
   dueOn: date.nullable().describe('Null until the delivery, and without payment days'),
   service: shape({
     number: integer.nullable(),
-    status: oneOf(TRIP_STATUSES),
+    ending: oneOf(['delivered', 'cancelled']).nullable(),
     originCity: text,
     originDepartment: text.nullable(),
     destCity: text,
@@ -68,7 +68,9 @@ export const Account = Balance.extend({
 
 export const RecordedPayments = shape({ accounts: listOf(Balance) });
 
-export const DueList = pageOf(Balance.extend({ owner: Contact, isUnsettled: flag })).extend({
+export const DueList = pageOf(
+  Balance.extend({ owner: Contact, status: oneOf(TRIP_STATUSES), isUnsettled: flag }),
+).extend({
   today: date,
   sums: listOf(shape({ currency: text, services: integer, amount: decimal, overdue: decimal })),
 });

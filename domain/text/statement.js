@@ -57,6 +57,6 @@ export function describeDue(account, today, format) {
   if (standing === 'overdue') {
     return t('overdue', { date: format.date(dueOn), count: daysBetween(dueOn, today) });
   }
-  if (standing !== 'owed' || !dueOn) return t(service.status, { date: format.date(endedOn) });
+  if (standing !== 'owed' || !dueOn) return t(service.ending, { date: format.date(endedOn) });
   return t(dueOn === today ? 'dueToday' : 'dueOn', { date: format.date(dueOn) });
 }

@@ -70,6 +70,7 @@ export async function listDues({ db, now, region }, { section, search, limit, cu
   const present = (row) => ({
     ...presentBalance(row),
     owner: row.owner,
+    status: row.status,
     isUnsettled: row.isUnsettled,
   });
   return { ...toPage(rows, { limit, sortedBy: 'key', present }), today, sums };

@@ -1,4 +1,5 @@
 // The part of a ledger that follows from its trip: the pay, and the dates.
+import { isSame } from '@freight/domain/edits/merge';
 import { standingEntries } from '@freight/domain/money';
 import { regionDate } from '@freight/domain/region';
 import { isActive } from '@freight/domain/tripFlow';
@@ -47,10 +48,7 @@ export const openLedger = (held) => square(held, []);
 export async function followTrip(held, before) {
   const { id, status, terms } = held.trip;
   const hasJustEnded = status !== before.status && !isActive(status);
-  const hasNewTerms = ['payAmount', 'paymentDays'].some(
-    (name) => terms[name] !== before.terms[name],
-  );
-  if (!hasJustEnded && !hasNewTerms) return;
+  if (!hasJustEnded && isSame(terms, before.terms)) return;
   const entries = await loadEntries(held.tx, id);
   // A trip that ended before ledgers were kept may have been paid long ago.
   if (entries.length > 0 || hasJustEnded || isActive(status)) await square(held, entries);

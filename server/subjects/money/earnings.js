@@ -3,7 +3,7 @@ import { regionDate } from '@freight/domain/region';
 import { date } from '@freight/domain/contract/shapes';
 import { and, count, eq, inArray, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/fleet.js';
-import { isOwed, ledgerEntries, ledgers } from '../../db/schema/money.js';
+import { isOwed, ledgers } from '../../db/schema/money.js';
 import { trips } from '../../db/schema/trips.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { decimalOf, sumOf } from '../ledger/amounts.js';
@@ -32,15 +32,11 @@ const byTruck = (rows) => ({
     .sort((one, other) => one.plate.localeCompare(other.plate)),
 });
 
-// An account changes by an entry or by its service's end. The time tells a restored database apart.
+// Every change of an account rewrites its ledger's row, which then has a new `xmin`.
 async function revisionOf(db, owner) {
   const [{ revision }] = await db
-    .select({
-      revision: sql`concat_ws('.', count(*), count(${ledgers.endedOn}),
-        extract(epoch from max(${ledgerEntries.createdAt})))`,
-    })
+    .select({ revision: sql`coalesce(sum(hashtext(xmin::text)), 0)::text` })
     .from(ledgers)
-    .innerJoin(ledgerEntries, eq(ledgerEntries.serviceId, ledgers.id))
     .where(eq(ledgers.ownerId, owner.id));
   return revision;
 }

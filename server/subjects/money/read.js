@@ -1,3 +1,4 @@
+import { isActive } from '@freight/domain/tripFlow';
 import Big from 'big.js';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { isOwed, ledgerEntries, ledgers, owedSince } from '../../db/schema/money.js';
@@ -63,7 +64,7 @@ const amountsOf = (ledger, names) =>
 
 export function presentBalance({ terms, ledger, ...row }) {
   const named = Object.fromEntries(NAMED_TERMS.map((name) => [name, terms[name] ?? null]));
-  const { status, vehicleId } = row;
+  const ending = isActive(row.status) ? null : row.status;
   return {
     id: row.id,
     version: row.version,
@@ -73,7 +74,7 @@ export function presentBalance({ terms, ledger, ...row }) {
     unpaidAdvance: decimalOf(row.unpaidAdvance),
     endedOn: ledger?.endedOn ?? null,
     dueOn: ledger?.dueOn ?? null,
-    service: { ...named, status, vehicleId, plate: row.plate },
+    service: { ...named, ending, vehicleId: row.vehicleId, plate: row.plate },
   };
 }
 

@@ -88,7 +88,7 @@ const step = fc.record({
 const fate = fc.record({ name: weighted({ ...FATES, ...LATE_FATES }), pick });
 const spellOut = (drawn) =>
   (SEQUENCES[drawn.name] ?? [drawn.name]).map((name) => ({ ...drawn, name }));
-// About four times a seed, an agent makes an entry in the account of a service that has just moved.
+// About four times a seed, an agent's entry in a service's account follows a step.
 const withEntry = (drawn) =>
   drawn.pick % 13 > 0 ? drawn : [drawn, { ...drawn, name: 'recordEntry', pick: drawn.pick / 13 }];
 const scenario = fc.record({

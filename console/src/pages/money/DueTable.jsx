@@ -12,7 +12,7 @@ import { texts } from './texts';
 function Standing({ row }) {
   const t = useTexts(texts);
   const { format, today } = useConsole();
-  if (!row.endedOn) return <StatusChip status={row.service.status} />;
+  if (!row.endedOn) return <StatusChip status={row.status} />;
   return (
     <TwoLines detail={describeDue(row, today, format)}>
       <span className="chips">

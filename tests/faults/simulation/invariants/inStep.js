@@ -45,7 +45,7 @@ function* compare(kind, shown, stored) {
 /** The phone shows what the server holds. */
 export function* agrees({ state }, held) {
   yield* compare('trip', Object.values(selectTripsById(state)), held.trips);
-  yield* compare('account', Object.values(selectRecords(state, LEDGER)), held.accounts);
+  yield* compare('ledger', Object.values(selectRecords(state, LEDGER)), held.accounts);
   yield* compare('message', selectMessages(state), held.messages);
   yield* compare('vehicle', selectVehicles(state), held.vehicles);
   yield* compare('trailer', selectTrailers(state), held.trailers);

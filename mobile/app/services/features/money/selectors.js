@@ -31,7 +31,7 @@ export const selectIsPayee = createSelector(
 export const isSettled = ({ endedOn, balance }) => endedOn !== null && Number(balance) === 0;
 
 const cameToNothing = ({ service, entries }) =>
-  service.status === 'cancelled' && entries.every(({ kind }) => OWN_KINDS.includes(kind));
+  service.ending === 'cancelled' && entries.every(({ kind }) => OWN_KINDS.includes(kind));
 
 const compare = (one, other) => Number(one > other) - Number(one < other);
 const owedSince = ({ dueOn, endedOn, balance }) =>
