@@ -5,7 +5,7 @@ export const sharing = {
     proofWaits: 'Ready once everything has been sent',
     needsSignal: 'Needs a connection',
     links: 'Link for the customer',
-    linksHelp: 'They follow the load without an account',
+    linksHelp: 'To follow the load, with no account',
     shows:
       'Whoever has a link sees the stage, the nearest town and the estimated arrival, and then the proof of delivery. They never see the pay, phones or exact position.',
     none: 'No links yet',
@@ -32,7 +32,7 @@ export const sharing = {
     proofWaits: 'Estará lista cuando se haya enviado todo',
     needsSignal: 'Necesita conexión',
     links: 'Enlace para el cliente',
-    linksHelp: 'Sigue la carga sin tener cuenta',
+    linksHelp: 'Para que siga la carga, sin cuenta',
     shows:
       'Quien tenga un enlace ve la etapa, el municipio más cercano y la llegada estimada, y luego la prueba de entrega. Nunca ve el pago, los teléfonos ni la posición exacta.',
     none: 'Aún no hay enlaces',

@@ -46,7 +46,6 @@ function Trip({ reload, ...shown }) {
           <Waiting service={service} />
           <Photos service={service} />
           {service.status === 'delivered' && <ProofCard service={service} />}
-          <CustomerLinks service={service} />
           <AccountCard service={service} />
           <Manifest service={service} reload={reload} />
         </div>
@@ -54,6 +53,7 @@ function Trip({ reload, ...shown }) {
           <Receipt service={service} />
           <Arrival service={service} row={row} />
           <People service={service} row={row} />
+          <CustomerLinks service={service} />
           <Timeline service={service} />
           <Terms service={service} />
         </div>

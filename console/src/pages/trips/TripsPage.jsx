@@ -17,6 +17,7 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { loadName } from '../offers/routeOf';
+import { DownloadProofs } from '../proof/DownloadProofs';
 import { ArrivalCell } from './arrival/Arrival';
 import { ExportButton } from './filters/ExportButton';
 import { NO_FILTERS, ServiceFilters } from './filters/ServiceFilters';
@@ -102,6 +103,7 @@ export function TripsPage() {
           >
             {t('filters') + (applied > 0 ? ` (${applied})` : '')}
           </Button>
+          <DownloadProofs />
           <ExportButton filters={filters} />
         </>
       }

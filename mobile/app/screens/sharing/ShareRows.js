@@ -1,9 +1,12 @@
 import { linkExpiry } from '@freight/domain/customerLinks';
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Link from 'lucide-react-native/icons/link';
 import { MenuRow, RowsCard } from '../../components/base';
+import { toast } from '../../components/feedback';
 import { t } from '../../content';
+import { Icon } from '../../design-system';
 import { share } from '../../device/share';
 import { useAction } from '../../hooks/useAction';
 import { useCommands, useOnline, useUserId } from '../../hooks/useCore';
@@ -14,14 +17,15 @@ function ProofRow({ trip }) {
   const title = t('sharing.proof');
   const [send, busy] = useAction(async () => share.pdf(await downloadProof(trip), title));
   const obstacle = (trip.unsent > 0 && 'proofWaits') || (!online && 'needsSignal');
+  const help = t(`sharing.${obstacle || 'proofHelp'}`);
   return (
     <MenuRow
       icon={FileCheck}
       title={title}
-      subtitle={t(`sharing.${obstacle || 'proofHelp'}`)}
+      subtitle={help}
       busy={busy}
-      disabled={Boolean(obstacle)}
-      onPress={send}
+      trailing={obstacle ? <Icon icon={Clock} color="secondaryText" /> : undefined}
+      onPress={obstacle ? () => toast(help) : send}
     />
   );
 }
