@@ -127,7 +127,7 @@ export async function playStory({ server, phone, openDesk, photos }) {
   const desk = await openDesk();
   await openConsole(desk);
   await goTo(desk, 'Trips');
-  await tableRows(desk).getByRole('link').first().click();
+  await tableRows(desk).getByRole('link', { name: 'WHK482' }).click();
   await keep('console', desk);
 
   await runningTrip.click();

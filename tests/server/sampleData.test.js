@@ -30,6 +30,17 @@ test('both sample owners have earnings, and agents have something overdue and ov
   assert.deepEqual([gaps.length, stops.length], [0, 2]);
 });
 
+test('the sample fleet has two trucks between towns, just seen and with an arrival', async () => {
+  const fleet = await server.signIn('fleet');
+  const sightings = await items(fleet, '/fleet/positions');
+  assert.equal(sightings.length, 2);
+  for (const { id, seenAt } of sightings) {
+    const { estimate } = await fleet.ok.get(`/services/${id}/arrival`);
+    assert.deepEqual([estimate.basisAt, estimate.isThere], [seenAt, false]);
+    assert.ok(server.clock.now() - Date.parse(seenAt) < 10 * 60_000);
+  }
+});
+
 test('there are 60 valid offers, and the sample driver can take the first', async () => {
   const offers = await allOffers();
   assert.equal(offers.length, 60);
