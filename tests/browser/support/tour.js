@@ -96,7 +96,7 @@ export async function tourApp(page, look) {
     await back();
     await back();
     await tab(page, t('trips.history')).click();
-    await see('history', serviceCard(page));
+    await see('history', serviceCard(page).first());
   }
 
   async function fleet() {
