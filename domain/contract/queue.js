@@ -43,6 +43,7 @@ const Facts = shape({
 const Line = shape({
   id: id.describe('The same while the trouble lasts. If it comes back, it is another line'),
   kind,
+  subjectId: id,
   since: instant,
   facts: Facts,
   offerId: id.nullable(),

@@ -1,4 +1,4 @@
-import { LINE_ACTIONS } from '../queue/vocabulary.js';
+import { LINE_ACTIONS, LINE_KINDS } from '../queue/vocabulary.js';
 import { across, choice, id, note, optional, record, wholeNumber } from './fields.js';
 
 const snoozeMinutes = wholeNumber(1, 7 * 24 * 60, 'snooze_invalid');
@@ -11,6 +11,8 @@ export const lineActionSchema = record({
   action: choice(LINE_ACTIONS),
   note: optional(note),
   minutes: optional(snoozeMinutes),
+  // Where the note belongs, should the line have left while it was being typed.
+  about: optional(record({ kind: choice(LINE_KINDS), subjectId: id })),
 }).check(needs('note', 'note'), needs('snooze', 'minutes'));
 
 /** The console's forms, by action. */

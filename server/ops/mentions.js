@@ -4,20 +4,23 @@ import { readPhone } from '@freight/domain/phone';
 import { readSymbols } from '@freight/domain/typed';
 import { and, or, sql } from 'drizzle-orm';
 
-const ACCENTED = Array.from({ length: 0x180 - 0xc0 }, (_, at) => String.fromCharCode(0xc0 + at));
+// Latin-1 alone: with more spellings to a letter, a pattern has too many trigrams to use an index.
+const ACCENTED = Array.from({ length: 0x100 - 0xc0 }, (_, at) => String.fromCharCode(0xc0 + at));
 const ANY_GAP = `[\\s.,;:()'’"-]*`;
 const LETTER_MEETS_DIGIT = /(?<=[a-z])(?=\d)|(?<=\d)(?=[a-z])/;
 // Otherwise the 45 of "OC-45" would be found in the middle of many a phone.
 const START_OF_NUMBER = '(^|\\D)0*';
 
-function patternFor(character) {
+function patternFor(character, letters) {
   if (/[!-/:-@[-`{-~]/.test(character)) return `\\${character}`;
-  const spellings = ACCENTED.filter((accented) => foldText(accented) === character);
+  const spellings = letters.filter((accented) => foldText(accented) === character);
   return spellings.length > 0 ? `[${character}${spellings.join('')}]` : character;
 }
 
-function wordPattern(word) {
-  const parts = word.split(LETTER_MEETS_DIGIT).map((part) => [...part].map(patternFor).join(''));
+function wordPattern(word, letters) {
+  const parts = word
+    .split(LETTER_MEETS_DIGIT)
+    .map((part) => [...part].map((character) => patternFor(character, letters)).join(''));
   return (/^\d/.test(word) ? START_OF_NUMBER : '') + parts.join(ANY_GAP);
 }
 
@@ -27,8 +30,10 @@ function wordPattern(word) {
  * Where `pg_trgm` is, they use its indexes.
  */
 export function mentions(text, column) {
-  const words = new Set(foldText(readSymbols(text)).split(' '));
-  return and(...[...words].map((word) => sql`${column} ~* ${wordPattern(word)}`));
+  const typed = readSymbols(text);
+  const letters = [...ACCENTED, ...(typed.match(/[^\0-\xff]/gu) ?? [])];
+  const words = new Set(foldText(typed).split(' '));
+  return and(...[...words].map((word) => sql`${column} ~* ${wordPattern(word, letters)}`));
 }
 
 /** Values as one text, written as their index has it. No word matches across the separator. */
@@ -42,5 +47,5 @@ export const textOf = (values) =>
 export function mentionsLoad(search, column, region) {
   const phone = readPhone(search, region);
   const texts = [search, ...townsNamed(search).map(({ name }) => name), ...(phone ? [phone] : [])];
-  return or(...[...new Set(texts.map(foldText))].map((text) => mentions(text, column)));
+  return or(...[...new Set(texts)].map((text) => mentions(text, column)));
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@freight/domain/limits';
 import { selectMessages } from '../../mobile/app/services/features/chat/selectors.js';
 import { makeJpeg } from '../support/client.js';
 import { DAY, HOUR } from '../support/fixtures.js';
-import { startMarketplace } from '../support/marketplace.js';
+import { queuedAbout, startMarketplace } from '../support/marketplace.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
 import { rememberRecords } from '../support/restorable.js';
 import { driverOnTrip, phoneOf } from '../support/signedInPhone.js';
@@ -211,6 +211,7 @@ test('a load that another truck took after the restore is left to an agent', asy
 
   const { copies, lastReceivedAt } = await caseOf(service);
   assert.equal(copies[0].reason, 'Offer already taken');
+  assert.deepEqual(await queuedAbout(agent, service.id), ['unplaced']);
   const url = `/ops/unplaced/${service.id}`;
   await assertRefused(agent.post(`${url}/reinstate`, { userId: driver.id }), 409, 'offer_taken');
   await agent.ok.post(`${url}/close`, { lastReceivedAt });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../support/fixtures.js';
-import { idsOf, startMarketplace } from '../support/marketplace.js';
+import { idsOf, queuedAbout, startMarketplace } from '../support/marketplace.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
 
 const { server, make, agent, notificationsOf } = await startMarketplace();
@@ -178,6 +178,7 @@ test('after the pickup window, a cancellation asks operations for new times', as
   await cancel(drivers[0], dropped);
   assert.deepEqual(await waiting(), [dropped.offerId]);
   assert.equal((await agent.ok.get('/ops/summary')).needingTimes, 1);
+  assert.deepEqual(await queuedAbout(agent, dropped.offerId), ['needs_times']);
   await edit(dropped, { pickupTo: make.timeIn(HOUR) });
   assert.equal(await isListed(dropped), true);
 

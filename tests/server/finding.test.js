@@ -24,7 +24,7 @@ const toCalima = await make.service(await make.driverWithTruck(), 'assigned', {
   pickupFrom: '2030-03-12T05:00:00Z',
   pickupTo: '2030-03-12T06:00:00Z',
 });
-const untaken = await make.offer({ customerReference: 'PED 7781/B' });
+const untaken = await make.offer({ customerReference: 'PED 7781/B', shipperName: 'Škoda' });
 
 async function found(search) {
   const groups = await agent.ok.get(`/ops/search?${new URLSearchParams({ search })}`);
@@ -40,7 +40,7 @@ test('one search finds a number, a reference, a plate, a phone, a shipper or a p
     [[`${number}`, `#${number}`, `carga ${number.toLocaleString('es-CO')}`], [coffee.id]],
     [['OC-0045', 'oc0045', 'oc 45', 'OC–0045'], [coffee.id]],
     [['huila cafe', 'NAPA medellin', '320 445 1290', '+57 3204451290'], [coffee.id]],
-    [['7781/b ped', `${untaken.number}`], [untaken.id]],
+    [['7781/b ped', 'Škoda', `${untaken.number}`], [untaken.id]],
     [
       ['klm 482', 'KLM-482', 'klm482'],
       [...theirs, owner.vehicle.id],

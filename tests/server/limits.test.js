@@ -12,7 +12,7 @@ import {
 import { applyRetention } from '../../server/workflows/retention.js';
 import { makeJpeg } from '../support/client.js';
 import { DAY } from '../support/fixtures.js';
-import { startMarketplace } from '../support/marketplace.js';
+import { queuedAbout, startMarketplace } from '../support/marketplace.js';
 import { assertRefused, tally } from '../support/refusals.js';
 
 const { server, make, agent } = await startMarketplace({ env: { ACCOUNT_STORAGE_MB: '1' } });
@@ -85,6 +85,7 @@ test('five cancellations stop the accepts for a day, and operations is shown', a
   const [hit, ...others] = await hitsOf(owner);
   assert.deepEqual([hit.kind, hit.count, others], ['cancellations', 2, []]);
   assert.equal((await agent.ok.get('/ops/summary')).limited, limited + 2);
+  assert.deepEqual(await queuedAbout(agent, hit.id), ['limited']);
 
   await agent.ok.post(`/ops/limits/${hit.id}/lift`);
   await acceptAndCancel(1, asDriver);

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { tripChanges, tripEvents, tripSettlements } from '../../server/db/schema/trips.js';
 import { startCrossedTrips, statusesOf } from '../support/crossedTrips.js';
 import { DAY } from '../support/fixtures.js';
+import { queuedAbout } from '../support/marketplace.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
 
 const { server, make, agent, notificationsOf, pause, tapOffline, edit, offerOf, isToSettle } =
@@ -43,6 +44,7 @@ for (const [outcome, final] of [
     assert.equal((await send()).status, 'delivered');
     assert.deepEqual((await agent.ok.get(`/services/${service.id}`)).offer, atTheTap);
     assert.deepEqual([gist(await offerOf(service)), await isToSettle(service)], [AGREED, true]);
+    assert.deepEqual(await queuedAbout(agent, service.id), ['missed_change']);
 
     const id = randomUUID();
     const { body } = await make.settle(service, outcome, { id });

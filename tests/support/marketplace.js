@@ -30,3 +30,9 @@ export async function allPages(client, path) {
 }
 
 export const idsOf = (records) => records.map(({ id }) => id);
+
+/** The kinds of the queue's open lines about a service, an offer or an alert. */
+export async function queuedAbout(agent, id) {
+  const lines = await allPages(agent, '/ops/queue?section=open');
+  return lines.filter((line) => line.subjectId === id).map(({ kind }) => kind);
+}

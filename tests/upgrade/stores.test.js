@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { buildTrack } from '@freight/domain/tracking/track';
+import { parse } from 'csv-parse/sync';
 import { selectOwnTracking } from '../../mobile/app/services/features/tracking/selectors.js';
 import { selectTrip } from '../../mobile/app/services/features/trips/selectors.js';
 import { MIGRATIONS } from '../../mobile/app/services/kernel/storage/migrations.js';
@@ -34,6 +35,21 @@ function cutTo(model, value) {
   if (Array.isArray(value)) return value.map((item, index) => cutTo(model[index], item));
   return Object.fromEntries(Object.keys(model).map((key) => [key, cutTo(model[key], value[key])]));
 }
+
+test('its services are found by their towns’ present names, and exported with their distances', async () => {
+  const exported = async (query) =>
+    parse(await agent.ok.get(`/ops/services.csv?${query}`), {
+      bom: true,
+      delimiter: ';',
+      columns: true,
+    });
+  const origins = (await exported('origin=bogota')).map((row) => row.Origin);
+  assert.deepEqual(origins, ['Bogotá', 'Santa Fe de Bogotá']);
+  const first = (await exported('status=delivered')).at(-1);
+  const { distanceKm } = await agent.ok.get(`/services/${first['Service id']}/track`);
+  assert.ok(distanceKm > 0);
+  assert.equal(Number(first['Driven (km)'].replace(',', '.')), distanceKm);
+});
 
 test('the released migrations never change', () => {
   const read = (name) =>

@@ -8,6 +8,8 @@ import { positions } from '../../db/schema/pings.js';
 import { tripEvents, trips } from '../../db/schema/trips.js';
 import { users } from '../../db/schema/users.js';
 import { jsonObject } from '../../platform/database/json.js';
+import { isTrackBehind } from '../../subjects/tracking/keeper.js';
+import { readPosition } from '../../subjects/tracking/read.js';
 import { isListed } from '../services.js';
 import { columnsFor } from './columns.js';
 
@@ -36,6 +38,8 @@ const loadRows = (db, ids) =>
       events: tapsIn(tripEvents, 'status'),
       marks: tapsIn(tripMarks, 'kind'),
       drivenKm: positions.distanceKm,
+      trackingVersion: trips.trackingVersion,
+      isTrackBehind,
       account: ledgers,
     }),
   )
@@ -59,6 +63,9 @@ export async function servicesAsCsv(context, filters, language) {
     for (let at = 0; at < chosen.length; at += BATCH) {
       const ids = chosen.slice(at, at + BATCH).map(({ id }) => id);
       const rows = await loadRows(db, ids);
+      for (const row of rows.filter((trip) => trip.isTrackBehind)) {
+        row.drivenKm = (await readPosition(context, { isAgent: true }, row)).distanceKm;
+      }
       yield stringify(
         rows.map((row) => cellsOf({ ...row, stays: staysOf(row, now) })),
         DIALECT,

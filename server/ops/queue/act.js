@@ -14,13 +14,13 @@ const EFFECTS = {
   reopen: () => ({ snoozedUntil: null, closedAt: null }),
 };
 
-async function isRepeat(tx, { id, action, note }) {
+async function isRepeat(tx, { id, note }) {
   const [done] = await tx.select().from(queueActions).where(eq(queueActions.id, id));
-  if (done && (done.action !== action || done.note !== note)) throw new Refusal(409, 'id_reused');
+  if (done && done.note !== note) throw new Refusal(409, 'id_reused');
   return Boolean(done);
 }
 
-export function actOnLine(context, agent, lineId, { minutes, ...input }) {
+export function actOnLine(context, agent, lineId, { minutes, about, ...input }) {
   return transact(context, async (tx, afterCommit) => {
     const isOfLine = eq(queueStates.id, lineId);
     await tx.insert(queueStates).values({ id: lineId }).onConflictDoNothing();
@@ -30,17 +30,24 @@ export function actOnLine(context, agent, lineId, { minutes, ...input }) {
     const now = context.now();
     const { rows } = await tx.execute(sql`select kind, subject_id as "subjectId"
       from (${selectLines(now, context.region)}) line where id = ${lineId}`);
-    if (rows.length === 0) throw new Refusal(409, 'line_gone');
+    const [line] = rows;
+    // The call that ends a trouble is the one most worth a note, so that much is still kept.
+    if (!line && !(input.note && about)) throw new Refusal(409, 'line_gone');
+    const action = line ? input.action : 'note';
     const isColleagues = takerId !== null && takerId !== agent.id;
-    if (isColleagues && ['take', 'release'].includes(input.action)) {
-      throw new Refusal(409, 'line_taken');
-    }
+    if (isColleagues && ['take', 'release'].includes(action)) throw new Refusal(409, 'line_taken');
 
-    const until = input.action === 'snooze' ? new Date(now + minutes * 60_000) : null;
-    const action = { ...input, ...rows[0], until, authorId: agent.id, at: new Date(now) };
-    await tx.insert(queueActions).values(action);
-    const effect = EFFECTS[input.action]?.(action);
-    if (effect) await tx.update(queueStates).set(effect).where(isOfLine);
+    const until = action === 'snooze' ? new Date(now + minutes * 60_000) : null;
+    const done = {
+      ...input,
+      ...(line ?? about),
+      action,
+      until,
+      authorId: agent.id,
+      at: new Date(now),
+    };
+    await tx.insert(queueActions).values(done);
+    if (EFFECTS[action]) await tx.update(queueStates).set(EFFECTS[action](done)).where(isOfLine);
     afterCommit(() => context.realtime.toAgents(EVENTS.queueChanged, { id: lineId }));
   });
 }

@@ -58,13 +58,13 @@ const inFull = (page) => sql`
       then json_build_object('id', taker_id, 'name', ${agentName(sql`taker_id`)}) end as taker
   from (${page}) line left join ${trips} on ${trips.id} = service_id`;
 
-function present({ place, subjectId, load, ...line }, notes) {
+function present({ place, load, ...line }, notes) {
   const instant = (name) => ({ [name]: line[name] && new Date(line[name]) });
   return {
     ...Object.assign(line, ...['since', 'snoozedUntil', 'closedAt'].map(instant)),
     load: load && presentBrief(load),
     notes: notes
-      .filter((note) => note.subjectId === subjectId && note.kind === line.kind)
+      .filter((note) => note.subjectId === line.subjectId && note.kind === line.kind)
       .map((note) => declaredIn(LineAction, note)),
   };
 }

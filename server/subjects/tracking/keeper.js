@@ -11,6 +11,12 @@ const QUIET_MS = 2000;
 const ROUND_MS = 500;
 const SWEEP = { everyMs: 10 * 60_000, firstAfterMs: 5000 };
 
+/** For `trips` joined to `positions`: the row’s figures have yet to take in some pings. */
+export const isTrackBehind = or(
+  isNotNull(positions.changedFrom),
+  lt(positions.judgedVersion, trips.trackingVersion),
+);
+
 /**
  * Keeps tracks between requests: for each hour of a trip, and once its backlog has stopped coming.
  * Nothing depends on it but speed and the lists' figures, since a read does whatever is left.
@@ -48,9 +54,7 @@ export function startKeeper(context, announce) {
       .select({ id: trips.id, trackingVersion: trips.trackingVersion })
       .from(positions)
       .innerJoin(trips, eq(trips.id, positions.serviceId))
-      .where(
-        or(isNotNull(positions.changedFrom), lt(positions.judgedVersion, trips.trackingVersion)),
-      )
+      .where(isTrackBehind)
       .orderBy(positions.heardAt);
   }
 

@@ -16,7 +16,8 @@ export function LineDialog({ line, action, send, onClose }) {
     schema: LINE_FORMS[action],
     initialValues: { note: '', ...(action === 'snooze' && { minutes: '60' }) },
     draftName: `queue.${line.id}.${action}`,
-    save: (values, { id }) => send(line, { ...values, id, action }),
+    save: (values, { id }) =>
+      send(line, { ...values, id, action, about: { kind: line.kind, subjectId: line.subjectId } }),
     onSaved: onClose,
   });
   const subject = line.plate ?? (line.load ? format.load(line.load) : line.person?.fullName);

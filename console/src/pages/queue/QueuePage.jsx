@@ -29,7 +29,11 @@ export function QueuePage() {
     { section },
     {
       ...POLLED,
-      onSuccess: ({ counts }) => counts.open !== summary.data?.queued && summary.mutate(),
+      onSuccess({ counts, items }) {
+        if (counts.open !== summary.data?.queued) summary.mutate();
+        // A later page that has emptied must not pass for an empty queue.
+        if (items.length === 0) list.previous?.();
+      },
     },
   );
   const [asked, setAsked] = useState(null);
