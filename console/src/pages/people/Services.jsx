@@ -4,7 +4,7 @@ import { Table, TwoLines } from '../../components/Table';
 import { useConsole } from '../../hooks/useConsole';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useTexts } from '../../hooks/useTexts';
-import { routeOf } from '../offers/routeOf';
+import { loadName } from '../offers/routeOf';
 import { Standing } from '../trips/Standing';
 import { texts } from './texts';
 
@@ -24,7 +24,7 @@ export function Services({ userId, section }) {
         </TwoLines>
       ),
     },
-    { title: t('route'), cell: ({ offer }) => routeOf(offer) },
+    { title: t('route'), cell: ({ offer }) => loadName(offer, format) },
     {
       title: t('accepted'),
       cell: ({ acceptedAt, endedAt }) => (

@@ -15,7 +15,7 @@ import {
 } from '../../components/feedback';
 import { t } from '../../content';
 import { formatDate, formatDateTime } from '../../content/format';
-import { loadName, routeName } from '../../content/terms';
+import { loadName } from '../../content/terms';
 import { space, Text } from '../../design-system';
 import { share } from '../../device/share';
 import { useCustomerLinks } from '../../hooks/trips/useCustomerLinks';
@@ -100,7 +100,7 @@ export function CustomerLinksScreen({ navigation, route: { params } }) {
   return (
     <Screen
       title={t('sharing.links')}
-      subtitle={trip && routeName(trip.offer)}
+      subtitle={trip && loadName(trip.offer)}
       footer={footer}
       onBack={navigation.goBack}
     >
