@@ -5,11 +5,14 @@ import { palette } from '@freight/domain/palette';
 import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
+// Only a word with combining accents needs these, and they take half of a proof's time. Besides,
+// `ccmp` builds ị from an i and a dot, after which every i would be copied out of the PDF as ị.
+const UNSHAPED = { ccmp: false, mark: false, mkmk: false, kern: false, liga: false };
+
 function open(file) {
   const font = openSync(createRequire(import.meta.url).resolve(file));
   const layOut = font.layout.bind(font);
-  // `ccmp` builds ị from an i and a dot, after which every i would be copied out of the PDF as ị.
-  font.layout = (word) => layOut(word, { ccmp: /\p{M}/u.test(word) });
+  font.layout = (word) => layOut(word, /\p{M}/u.test(word) ? {} : { ...UNSHAPED });
   return font;
 }
 
