@@ -1,16 +1,22 @@
 // Which of the last few places the truck was really at. No fix can be judged alone: a stale one may
 // be near and claim to be exact. So each place has some support, each move has a cost, and the way
 // through them with the best balance is believed. `npm run bench -- tracks` shows what a weight does.
-import { isImpossible, isSameSpot, isSudden, legBetween, PAUSE_MS, turnBetween } from './places.js';
-import { examine } from './suspicion.js';
+import {
+  couldHaveLeftSooner,
+  isImpossible,
+  isLongStay,
+  isSameSpot,
+  isSudden,
+  legBetween,
+  turnBetween,
+} from './places.js';
+import { agree, examine } from './suspicion.js';
 
 /** A doubt is settled, for better or worse, once more places than this hang on it. */
 export const MOST_PLACES = 14;
 
-const LONG_STAY_MS = 2 * PAUSE_MS;
 const MOST_VOTES = 4;
 const MOST_SKIPPED = 3;
-const AGREEING_SHARE = 0.6;
 const CONVINCING_PLACES = 3;
 
 // A lone place is not worth turning back for. The newest is, since nothing has contradicted it yet.
@@ -34,12 +40,10 @@ const COST = {
   jump: 5,
 };
 
-const isLongStay = ({ from, to }) => to - from >= LONG_STAY_MS;
-
 function supportOf(findings, isFirst, isNewest) {
-  const { place, isOnTheWay, isHalt, isEcho, isFamiliar, isCopy, isSuspect } = findings;
+  const { place, isOnTheWay, isHalt, isEcho, isFamiliar, isSource, isCopy, isSuspect } = findings;
   const votes = Math.min(place.fixes, MOST_VOTES);
-  if (isLongStay(place) && (isFamiliar || !isEcho)) {
+  if (isLongStay(place) && (isFamiliar || !isEcho || isSource)) {
     return isFirst || isNewest ? SUPPORT.longStayAtAnEnd : SUPPORT.longStay;
   }
   // Live readings differ in their last digits, and a cached one does not.
@@ -51,21 +55,26 @@ function supportOf(findings, isFirst, isNewest) {
   return isHalt ? SUPPORT.halt : SUPPORT.lone;
 }
 
-function costOfDriving(way, leg, { place, at, isEcho, isSuspect, leapM }) {
+function costOfDriving(way, leg, end) {
+  const { place, at, isEcho, isSuspect } = end;
   let cost = 0;
   if (isSudden(way.hasStood ? 0 : (way.leg ?? leg).speed, leg.speed)) cost += COST.suddenSpeed;
   if (place.fixes > 1 && isSudden(leg.speed, 0)) cost += COST.suddenSpeed;
-  if (way.end.comesBack && isEcho) cost += COST.changingEchoes;
-  else if (way.end.comesBack && !isLongStay(place)) cost += COST.toStray;
   // Given time, anywhere is within reach.
   if (at - way.end.at - 1 > MOST_SKIPPED) cost += COST.toStray;
-  // Suspects that are nearer to each other than to what comes between them are a truck on its way.
-  if (isSuspect && way.end.isSuspect && leg.metres < AGREEING_SHARE * leapM) {
-    return cost - SUPPORT.agreement;
-  }
+  // Suspects that agree are a truck on its way, even one so slow that they echo each other.
+  if (isSuspect && way.end.isSuspect && agree(way.end, end)) return cost - SUPPORT.agreement;
+  if (way.end.comesBack && isEcho) cost += COST.changingEchoes;
+  else if (way.end.comesBack && !isLongStay(place)) cost += COST.toStray;
   if (isEcho) cost += COST.toEcho;
   return way.leg ? cost + COST.turningBack * turnBetween(way.leg, leg) : cost;
 }
+
+// A position that stays frozen after the truck has left does not disprove the stop.
+const costOfJumping = ({ place, isHalt }, end) =>
+  isHalt && isLongStay(place) && couldHaveLeftSooner(place, end.place)
+    ? COST.suddenSpeed
+    : COST.jump;
 
 const startAt = (end, score, leg = null) => ({
   end,
@@ -84,7 +93,7 @@ function extend(before, end, support) {
   const leg = legBetween(before.end.place, end.place);
   const hasStood = end.place.fixes > 1;
   return isImpossible(leg)
-    ? { end, score: score - COST.jump, leg: null, hasStood, before }
+    ? { end, score: score - costOfJumping(before.end, end), leg: null, hasStood, before }
     : { end, score: score - costOfDriving(before, leg, end), leg, hasStood, before };
 }
 

@@ -1,17 +1,28 @@
 // What believed places add up to. A mileage is `{place, leg, metres, counted, stay}`: the last place
 // and the leg to it, the distance as far as `counted`, and where the truck has been lingering.
 import { metresBetween } from '../distance.js';
-import { driftM, isImpossible, isSameSpot, joined, legBetween, PAUSE_MS } from './places.js';
+import {
+  couldHaveLeftSooner,
+  driftM,
+  isImpossible,
+  isSameSpot,
+  joined,
+  legBetween,
+  PAUSE_MS,
+} from './places.js';
 
 const STOP_RADIUS_M = 150;
 const SLOW_DRIVE_MPS = 20 / 3.6;
 const RESTED_SHARE = 0.6;
-// How far a truck may get before a phone that was switched off has its first fix.
-const WAKING_M = 3000;
+// How far a truck may get before a phone that was switched off has its first fix. The longer
+// the silence, the surer it is that so short a way did not fill it.
+const WAKING = { leastM: 3000, mostM: 10_000, metresAnHour: 2000 };
 // Shorter steps, in accuracies, would measure the noise as well as the road.
 const STEP_ACCURACIES = 3;
 
 const slowDriveMs = (metres) => Math.round((metres / SLOW_DRIVE_MPS) * 1000);
+const wakingM = (silentMs) =>
+  Math.min(WAKING.mostM, Math.max(WAKING.leastM, (WAKING.metresAnHour * silentMs) / 3_600_000));
 const spotOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
 const stayAt = ({ lat, lng, accuracyM, from, to, fixes }, wokeAt = null) => ({
   lat,
@@ -41,7 +52,7 @@ function lingering({ stay, place: last }, place) {
   const silentMs = place.from - last.to;
   const restedMs = silentMs - slowDriveMs(metresBetween(last, place));
   const hasRested = restedMs >= Math.max(PAUSE_MS, RESTED_SHARE * silentMs);
-  if (!hasRested || metresBetween(stay, place) > WAKING_M) return null;
+  if (!hasRested || metresBetween(stay, place) > wakingM(silentMs)) return null;
   const surest = place.fixes > stay.fixes ? place : stay;
   return { ...stayAt(surest), from: stay.from, to: place.to, wokeAt: spotOf(place) };
 }
@@ -52,7 +63,7 @@ function lingering({ stay, place: last }, place) {
  */
 function departure({ stay }, place, leg) {
   if (!isImpossible(leg)) return stay.to;
-  if (isImpossible(legBetween({ ...stay, to: stay.from }, place))) return null;
+  if (!couldHaveLeftSooner(stay, place)) return null;
   return Math.max(stay.from, place.from - slowDriveMs(leg.metres));
 }
 

@@ -13,6 +13,8 @@ export const PAUSE_MS = 5 * 60_000;
 
 export const isPoor = (point) => point.accuracyM > POOR_ACCURACY_M;
 
+export const isLongStay = ({ from, to }) => to - from >= 2 * PAUSE_MS;
+
 export const placeOf = (point) => ({
   lat: point.lat,
   lng: point.lng,
@@ -57,6 +59,10 @@ export const turnBetween = (leg, next) =>
   (1 - (leg.east * next.east + leg.north * next.north) / (leg.metres * next.metres || 1)) / 2;
 
 export const isImpossible = (leg) => leg.speed > TOP_SPEED_MPS;
+
+/** Whether the truck could have got to the place, had it left as soon as its stay began. */
+export const couldHaveLeftSooner = (stay, place) =>
+  !isImpossible(legBetween({ ...stay, to: stay.from }, place));
 
 /** A truck neither gains nor loses a high speed from one fix to the next. */
 export const isSudden = (speed, nextSpeed) =>

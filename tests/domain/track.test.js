@@ -91,6 +91,32 @@ test('once a stale position has come twice, it does not even move the marker', (
   }
 });
 
+test('wild fixes all about a parked truck are no drive, though a few lie near each other', () => {
+  for (const seed of [1, 2, 3]) {
+    for (const metres of [300, 1000, 3000]) {
+      const chance = chanceOf(seed);
+      const wild = () =>
+        moved(BOGOTA, metres * chance.between(0.7, 1.5), chance.between(0, 2 * Math.PI));
+      const { distanceKm, stops } = trackOf(times(241, (at) => (at % 4 === 3 ? wild() : 0)));
+      assert.deepEqual([distanceKm, minutesOf(stops)], [0, [[0, 240]]], `${seed} ${metres}`);
+    }
+  }
+});
+
+test('a crawl is a drive, though every other fix is back in the yard and the rest are blurred', () => {
+  const crawl = times(199, (at) => (at % 2 === 1 ? 0 : 300 + 30 * at));
+  const fixes = fixesAt([...parked(120), ...crawl, ...driving(6, 6500, 200)], 80);
+  const { distanceKm } = buildTrack(fixes.map((fix) => ({ ...fix, time: fix.time / 6 })));
+  assert.equal(distanceKm, 7.5);
+});
+
+test('a stop is kept when stale positions hide the arrival and haunt the departure', () => {
+  const arrival = [...driving(18), 15_000, 15_000];
+  const departure = [21_000, 22_000, 20_000, 20_000, ...driving(16, 25_000)];
+  const { distanceKm, stops, gaps } = trackOf(arrival, parked(26, 20_000), departure);
+  assert.deepEqual([distanceKm, minutesOf(stops), gaps], [40, [[20, 45]], []]);
+});
+
 test('a real errand and back counts, however short the call and however often it is run', () => {
   for (const step of [250, 500, 1000]) {
     for (const callMinutes of [1, 3, 15]) {
@@ -131,6 +157,7 @@ test('a time without fixes that ends about where it began is one stop', () => {
     [480, 300],
     [480, 0],
     [480, 2500],
+    [480, 6000],
     [12, 300],
     [4320, 900],
   ]) {
