@@ -135,7 +135,7 @@ export const news = {
   [NEWS.workAfterCancellation]: ServiceNews,
 };
 
-const clockState = { era: number, setBack: number, skipped: number };
+const clockState = { era: number, setBack: number, skipped: number, resets: integer };
 const contact = shape({ ...clockState, offset: number });
 
 /** What the phone knew of its clock at a tap. It stays on the phone: see domain/time/phoneClock.js. */

@@ -5,7 +5,8 @@ import { CLOCK_SLACK_MS, isNear, steadyOffset, trueTime } from './trueTime.js';
 /**
  * The clock as last read. Within an `era` it ran without a break. Across breaks, `setBack` adds up
  * what it lost against the uptime, and `skipped` what it gained, by sleep or by being set forward.
- * `contact` holds those three and the clock's `offset` as of the server's last answer.
+ * `resets` counts the reboots at which it lost its time, as after a flat battery.
+ * `contact` holds those four and the clock's `offset` as of the server's last answer.
  */
 export const UNREAD_CLOCK = {
   shown: 0,
@@ -13,6 +14,7 @@ export const UNREAD_CLOCK = {
   era: null,
   setBack: 0,
   skipped: 0,
+  resets: 0,
   contact: null,
 };
 
@@ -25,19 +27,26 @@ export function readClock(clock, shown, uptime) {
     ...{ shown, uptime, era: shown, contact: clock.contact },
     setBack: clock.setBack + Math.max(0, -gained),
     skipped: clock.skipped + Math.max(0, gained),
+    resets: clock.resets + Number(hasRebooted && gained < -CLOCK_SLACK_MS),
   };
 }
 
 /** The clock, just read, on hearing the server's time. It is the same object if that is no news. */
 export function withServerTime(clock, serverTime) {
-  const { shown, era, setBack, skipped, contact } = clock;
+  const { shown, era, setBack, skipped, resets, contact } = clock;
   const offset = steadyOffset(serverTime - shown, contact?.offset);
   if (contact?.era === era && contact.offset === offset) return clock;
-  return { ...clock, contact: { era, setBack, skipped, offset } };
+  return { ...clock, contact: { era, setBack, skipped, resets, offset } };
 }
 
 /** What to keep beside a time that the clock showed, for `timeStamped`. */
-export const stampOf = ({ era, setBack, skipped, contact }) => ({ era, setBack, skipped, contact });
+export const stampOf = ({ era, setBack, skipped, resets, contact }) => ({
+  era,
+  setBack,
+  skipped,
+  resets,
+  contact,
+});
 
 // The offset at a stamp, carried from a contact: if all that was skipped was sleep, and if none was.
 const ifAsleep = (stamp, contact) => contact.offset + stamp.setBack - contact.setBack;
@@ -79,6 +88,10 @@ export function timeStamped(shown, stamp, after) {
   const least = before ? ifAwake(stamp, before) : -Infinity;
   const bounds = { earliest: shown + least, latest: shown + most };
   if (isNear(least, most)) return trueTime(shown, [steadyOffset(most, before.offset)], bounds);
+  // Nothing measured how long the phone was off, so the contact before it is only a bound.
+  if (stamp.resets > before?.resets) {
+    return { at: trueTime(shown, [ifAsleep(stamp, after), most], bounds).at, isDoubtful: true };
+  }
   const offsets = [before ?? after, after].map((contact) => ifAsleep(stamp, contact));
   const { at, isDoubtful } = trueTime(shown, offsets, bounds);
   return { at, isDoubtful: isDoubtful || !before };

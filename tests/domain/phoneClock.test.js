@@ -10,6 +10,7 @@ import {
 import fc from 'fast-check';
 
 const MINUTE = 60_000;
+const RESET_MS = 4000 * 24 * 60 * MINUTE;
 
 const span = fc.integer({ min: 1, max: 300 }).map((count) => count * 5 * MINUTE);
 const event = (kind, ms) => fc.record({ kind: fc.constant(kind), ms });
@@ -30,7 +31,8 @@ function tapThrough(events) {
     if (kind === 'change') aheadMs += ms;
     else now += ms;
     if (kind === 'work') uptime += ms;
-    if (kind === 'reboot') uptime = 0;
+    if (kind === 'reboot' || kind === 'reset') uptime = 0;
+    if (kind === 'reset') aheadMs -= RESET_MS;
     clock = readClock(clock, (now += 1000) + aheadMs, (uptime += 1000));
     return { trueTime: now, shown: clock.shown, stamp: stampOf(clock) };
   });
@@ -63,4 +65,15 @@ test('with sleeps, reboots and a change of the clock, a time is true or doubtful
   const rest = fc.array(fc.oneof(work, sleep, reboot));
   const story = fc.tuple(rest, change, rest).map((parts) => parts.flat());
   holds(story, ({ error, isDoubtful }) => error < MINUTE || isDoubtful);
+});
+
+test('after a flat battery has reset the clock, the hours that the phone was off are not lost', () => {
+  const putRight = event('change', fc.constant(RESET_MS));
+  const storyWith = (rest) =>
+    fc.tuple(rest, event('reset', span), rest, putRight, rest).map((parts) => parts.flat());
+  holds(storyWith(fc.array(work)), ({ error }) => error < MINUTE);
+  holds(
+    storyWith(fc.array(fc.oneof(work, sleep))),
+    ({ error, isDoubtful }) => error < MINUTE || isDoubtful,
+  );
 });
