@@ -45,6 +45,19 @@ test("a second phone records nothing until it takes over, and the first one's qu
   await waitFor(() => !trip.gps.isStarted && trip.phone.hardware.tray.has('tracking-moved'));
 });
 
+test('a phone that gets the tracking back does not blame its battery saver for the time between', async (t) => {
+  const { trip, fixes, second } = await startTrip(t);
+  await second.commands.trips.takeOver(trip.id);
+  await waitFor(() => !trip.gps.isStarted);
+  trip.phone.setActive(false);
+  server.clock.set(fixes[20].time - 5000);
+  trip.phone.setActive(true);
+  await trip.phone.commands.trips.takeOver(trip.id);
+  await trip.drive(fixes.slice(20));
+  const { lastFixAt, interruption } = selectOwnTracking(trip.phone.state);
+  assert.deepEqual([lastFixAt, interruption], [fixes[20].time, null]);
+});
+
 test('a second phone takes over by itself when the first signs out', async (t) => {
   const { trip, second } = await startTrip(t);
   await trip.phone.core.signOut();

@@ -35,7 +35,9 @@ export function watchDeliveries({ device, scope, store, pacing, needs, log }, lo
 
   // A tunnel ends by itself. A hole that ends only as the app wakes was the system's doing.
   async function noticeInterruption({ serviceId, lastPing }, now) {
-    const interruption = { from: lastPing?.time, to: logbook.get(serviceId).lastPing?.time };
+    // Until the tracking came back to this phone, another had the job.
+    const from = Math.max(lastPing?.time, store.getState().tracking.beganAt);
+    const interruption = { from, to: logbook.get(serviceId).lastPing?.time };
     const isLong = interruption.to - interruption.from >= LEAST_INTERRUPTION_MS;
     if (!isLong || now - wokeAt > FIRST_FIX_MS || !device.location.hasBatterySaver) return;
     const isNews = !logbook.get(serviceId).interruption;
