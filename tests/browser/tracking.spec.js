@@ -1,6 +1,8 @@
+import { startClockedTrip } from '../support/clockedTrip.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { MINUTE, north, northbound, pingOf, storedPings, timesOf } from '../support/tracks.js';
 import { button, dialog, signIn, text } from './support/app.js';
+import { DESK, openConsole } from './support/console.js';
 import { expect, test } from './support/test.js';
 import { expectStatus, IN_BOGOTA, openService } from './support/trips.js';
 
@@ -78,6 +80,25 @@ test('the owner sees how old the position is, and sees it move', async ({ page, 
   await expect(text(page, '45 km', { exact: true })).toBeVisible();
   await expect(text(page, /^No positions for 1[56] min/)).toBeVisible();
   await expect(page.getByTestId('map-gap')).toBeAttached();
+});
+
+test('with only vague fixes, the owner sees that the truck stands, and an agent why it is unseen', async ({
+  page,
+  newPage,
+  server,
+}) => {
+  const trip = await startClockedTrip(server, fixturesFor(server));
+  const parked = northbound({ startAt: Date.now() - 25 * MINUTE, count: 26, everyMs: MINUTE });
+  await trip.phone.drive(parked.map((fix) => ({ ...fix, accuracyM: 250 })));
+
+  await signIn(page, trip.owner.user.authSubject.replace('test:', ''));
+  await openService(page, trip);
+  await expect(text(page, 'too vague to show')).toBeVisible();
+  await expect(text(page, 'Stopped for 25 min')).toBeVisible();
+
+  const desk = await newPage(DESK);
+  await openConsole(desk, `trips/${trip.id}`);
+  await expect(desk.getByText('too vague to move the marker')).toBeVisible();
 });
 
 test('at a desk where the location prompt is ignored, the demo simulates the drive', async ({

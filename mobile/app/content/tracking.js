@@ -51,6 +51,7 @@ export const tracking = {
     noPosition: 'No position yet',
     notLoaded: 'The position shows when there is a connection',
     beforeStart: 'The truck shows here once the trip starts',
+    standing: 'Stopped for %{duration}',
     stale: 'No recent position',
     staleHelp: 'The phone may have no signal. What it records arrives when it reconnects.',
     weakHelp: 'The phone is sending, but its positions are too vague to show.',
@@ -132,6 +133,7 @@ export const tracking = {
     noPosition: 'Aún no hay posición',
     notLoaded: 'La posición se verá cuando haya conexión',
     beforeStart: 'El camión se verá aquí cuando inicie el viaje',
+    standing: 'Lleva %{duration} detenido',
     stale: 'No hay una posición reciente',
     staleHelp: 'Puede que el teléfono no tenga señal. Lo que registre llegará al reconectarse.',
     weakHelp:

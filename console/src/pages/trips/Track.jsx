@@ -1,3 +1,4 @@
+import { SILENT_AFTER_MS } from '@freight/domain/tracking/sampling';
 import useSWR from 'swr';
 import { Loadable } from '../../components/Loadable';
 import { Notice } from '../../components/Notice';
@@ -8,6 +9,9 @@ import { placeInWords } from './placeInWords';
 import { PositionAge } from './PositionAge';
 import { texts } from './texts';
 import { TrackMap } from './TrackMap';
+
+const endsInPoorFixes = ({ latest, lastFixAt }) =>
+  lastFixAt && (!latest || Date.parse(lastFixAt) - Date.parse(latest.seenAt) > SILENT_AFTER_MS);
 
 export function Track({ service, row }) {
   const t = useTexts(texts);
@@ -29,6 +33,11 @@ export function Track({ service, row }) {
               <PositionAge row={row} />
             </div>
             {track.isDoubtful && <Notice tone="warning">{t('track.doubtful')}</Notice>}
+            {endsInPoorFixes(track) && (
+              <Notice tone="warning">
+                {t('track.vague', { time: format.dateTime(track.lastFixAt) })}
+              </Notice>
+            )}
             {track.stops.length > 0 && (
               <ol aria-label={t('track.stops')}>
                 {track.stops.map(({ from, to, ...point }, index) => (

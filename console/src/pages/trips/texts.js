@@ -110,6 +110,10 @@ export const texts = {
       en: 'Some positions have a doubtful time, so these figures may be off.',
       es: 'Algunas posiciones tienen hora dudosa, así que estas cifras pueden variar.',
     },
+    vague: {
+      en: 'The phone’s latest fixes are too vague to move the marker or add distance. The last: %{time}.',
+      es: 'Las últimas posiciones del teléfono son muy imprecisas para mover el marcador o sumar distancia. La última: %{time}.',
+    },
     driven: { en: 'driven', es: 'recorridos' },
     lastAt: { en: 'last position: %{point}', es: 'última posición: %{point}' },
     stops: { en: 'Stops', es: 'Paradas' },

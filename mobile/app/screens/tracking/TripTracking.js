@@ -4,9 +4,9 @@ import { isRunning } from '@freight/domain/tripFlow';
 import { useFocusEffect } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
-import SignalLow from 'lucide-react-native/icons/signal-low';
 import Square from 'lucide-react-native/icons/square';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
@@ -15,6 +15,7 @@ import { Notice } from '../../components/feedback';
 import { RouteMap } from '../../components/maps/RouteMap';
 import { useWhereabouts } from '../../components/maps/useAtlas';
 import { Gaps } from '../../components/tracking/Gaps';
+import { Standing } from '../../components/tracking/Standing';
 import { ownFigures, TrackFigures } from '../../components/tracking/TrackFigures';
 import { t } from '../../content';
 import { formatAge, formatDistance, formatNumber } from '../../content/format';
@@ -54,7 +55,7 @@ function ServedTracking({ status, track, now }) {
   if (status === 'assigned') return <Fact icon={Info}>{t('tracking.beforeStart')}</Fact>;
   const isWeak = track && hasOnlyPoorFixes(track, now);
   if (!track?.latest) {
-    if (isWeak) return <Fact icon={SignalLow}>{t('tracking.weakHelp')}</Fact>;
+    if (isWeak) return <Fact icon={LocateOff}>{t('tracking.weakHelp')}</Fact>;
     if (track?.isDoubtful) return <Fact icon={Info}>{t('clock.undatedTrack')}</Fact>;
     const absence = track
       ? 'tracking.noPosition'
@@ -73,7 +74,7 @@ function ServedTracking({ status, track, now }) {
     <>
       {isRunning(status) && isOnline && now - latest.time > SILENT_AFTER_MS && (
         <Notice
-          icon={SignalLow}
+          icon={LocateOff}
           tone="warning"
           title={t(isWeak ? 'tracking.trouble.weak' : 'tracking.stale')}
           message={t(isWeak ? 'tracking.weakHelp' : 'tracking.staleHelp')}
@@ -121,6 +122,7 @@ export function TripTracking({ trip: { id, status, offer, road } }) {
             {place}
           </Fact>
         )}
+        {!isOwn && track && isRunning(status) && <Standing {...{ track, now }} />}
         {isOwn ? (
           <OwnTracking {...{ own, trouble, now }} />
         ) : (
