@@ -1,4 +1,5 @@
 import { TERM_FIELDS } from '@freight/domain/terms/fields';
+import { readAmount } from '@freight/domain/typedMoney';
 import { useState } from 'react';
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { useConsole } from '../../../hooks/useConsole';
@@ -8,16 +9,18 @@ import { texts } from './texts';
 /** A group of terms that most offers leave alone. Closed, it says what its boxes hold. */
 export function Fold({ group, summary, children }) {
   const t = useTexts(texts);
-  const { language } = useConsole().format;
+  const { format } = useConsole();
   const { errors } = useFormState();
   const terms = TERM_FIELDS.filter((term) => term.group === group);
-  const typed = useWatch({ name: terms.map(({ name }) => name) });
+  const [currency, ...typed] = useWatch({ name: ['currency', ...terms.map(({ name }) => name)] });
   const [wasOpened, setOpened] = useState(false);
   const isOpen = wasOpened || terms.some(({ name }) => get(errors, name));
   const held = terms
-    .flatMap(({ label, formLabel = label }, index) =>
-      typed[index] ? `${formLabel[language]}: ${typed[index]}` : [],
-    )
+    .flatMap(({ type, label, formLabel = label }, index) => {
+      const amount = type === 'decimal' && readAmount(typed[index], { currency });
+      const value = amount ? format.money(amount, currency) : typed[index];
+      return value ? `${formLabel[format.language]}: ${value}` : [];
+    })
     .join(' · ');
 
   return (
