@@ -13,11 +13,11 @@ const ping = z.object({
   id,
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  recordedAt: instant,
+  recordedAt: instant.describe('As the fix gave it: by GPS or by the phone’s clock'),
   speedKmh: measure,
-  accuracyM: measure,
+  accuracyM: measure.describe('Above 100, the ping moves no marker and adds no distance'),
   mocked: flag,
-  at: instant.optional().catch(undefined),
+  at: instant.optional().catch(undefined).describe('The true time, if the client knows it'),
   isDoubtful: flag,
 });
 
@@ -39,9 +39,13 @@ export const pingBatchSchema = record({
     .max(LIMITS.pingsPerBatch, 'too_many_pings')
     .pipe(z.array(z.union([ping, rejection])))
     .meta({ items: z.toJSONSchema(ping, { io: 'input', target: 'openapi-3.0' }) }),
-  sentAt: optional(instant).catch(null),
+  sentAt: optional(instant)
+    .catch(null)
+    .describe('The phone’s clock as it sends, which shows the server that clock’s error'),
   isTimed: flag.describe('Each ping without `at` has its true time in `recordedAt`'),
-  endTappedAt: optional(instant).catch(null),
+  endTappedAt: optional(instant)
+    .catch(null)
+    .describe('The `occurredAt` of this phone’s Delivered or Cancel, if it made that tap'),
 });
 
 export const pingListSchema = record({

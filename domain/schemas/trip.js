@@ -30,11 +30,14 @@ export const acceptSchema = record({
 
 /** A tap's true time, from a phone that has worked it out. Otherwise the server does its best. */
 const trueTimeFields = {
-  at: optional(instant),
-  isDoubtful: z.boolean('choice_invalid').optional(),
+  at: optional(instant).describe('The true time, if the client knows it'),
+  isDoubtful: z.boolean('choice_invalid').optional().describe('Whether `at` is only a guess'),
 };
 
-export const tapFields = { occurredAt: instant, ...trueTimeFields };
+export const tapFields = {
+  occurredAt: instant.describe('The phone’s clock at the tap'),
+  ...trueTimeFields,
+};
 
 // Only ever shown, so it is no reason to refuse a step.
 const phoneModel = line.optional().catch(undefined);
@@ -44,7 +47,9 @@ export const stepSchema = record({
   status: choice(TRIP_STATUSES),
   ...tapFields,
   phoneModel,
-  lastChangeId: id.nullish(),
+  lastChangeId: id
+    .nullish()
+    .describe('The last of the service’s `changes` that the phone had, or null for none'),
 });
 
 export const acknowledgeSchema = record({

@@ -2,8 +2,15 @@ import { CLIENT_EVENTS, SERVER_EVENTS } from '@freight/domain/contract/index';
 import { Failure, SocketFailure } from '@freight/domain/contract/shapes';
 import Fastify from 'fastify';
 import { z } from 'zod';
-import { description, version } from '../platform/about.js';
+import { version } from '../platform/about.js';
 import { isOpsRoute } from '../platform/http/routeKinds.js';
+
+const description = [
+  'Sign in with `POST /auth/google`, and give its `accessToken` to **Authorize**.',
+  'The demo and the stand-in take the ID tokens `test:driver`, `test:owner` and `test:agent`.',
+  'The client makes the id of whatever it creates, so a request is safe to repeat.',
+  'The Socket.IO events are under **Schemas**, at the foot of the page.',
+].join(' ');
 
 const BYTES = { schema: { type: 'string', format: 'binary' } };
 
