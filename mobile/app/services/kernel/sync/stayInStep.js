@@ -13,7 +13,7 @@ export function stayInStep(session) {
   let isInDoubt = false;
   let isBehind = false;
 
-  const comparison = lanes.open('stamps', async () => {
+  const comparison = lanes.open('comparison', async () => {
     if (!isBehind || !socket.isConnected()) return false;
     const hearTime = clock.awaitServerTime();
     const stamps = await socket.ask(EVENTS.stamps, {}).catch((error) => {
