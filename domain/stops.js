@@ -55,6 +55,10 @@ export function siteDoubts(offer) {
 /** Whether a site of the town at one point can be one of the other's, as with Bogotá and Funza. */
 export const isSameArea = (one, other) => kmBetween(one, other) <= USUAL_SITE_KM;
 
+/** Whether a truck at `place` may be at the stop's gate, or in a yard that serves it. */
+export const mayBeAt = ({ point, isExact }, place) =>
+  kmBetween(point, place) <= (isExact ? USUAL_SITE_KM : FURTHEST_SITE_KM);
+
 const NEXT_STOP = {
   assigned: 'pickup',
   en_route_pickup: 'pickup',

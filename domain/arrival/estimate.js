@@ -3,8 +3,10 @@
 import { kmBetween } from '../distance.js';
 import { progressAlong } from '../roads/line.js';
 import { unmappedDrive } from '../roads/unmapped.js';
-import { nextStop, stopFor } from '../stops.js';
+import { mayBeAt, nextStop, stopFor } from '../stops.js';
+import { atOf } from '../time/trueTime.js';
 import { isRunning } from '../tripFlow.js';
+import { arrivalMarkOf } from '../waiting/marks.js';
 import { minutesToGo, PACES, standsFor } from './paces.js';
 
 const MINUTE_MS = 60_000;
@@ -44,6 +46,18 @@ function lastKnown({ status, statusChangedAt, offer }, position, now) {
     status === 'en_route_pickup' || (status === 'in_transit' && position?.time >= since);
   if (!isNewer) return { ...stopFor(offer, 'pickup').point, since, time: since, basis: status };
   return position && { ...position, since, time: Math.min(now, position.time), basis: 'position' };
+}
+
+/**
+ * The truck as standing at the delivery since its driver marked the arrival. A mark cannot be undone,
+ * so a later position far away overrules it: it was a slip, or the load was sent on.
+ */
+function markedAt(stop, service, position) {
+  const mark = service.status === 'in_transit' && arrivalMarkOf(service);
+  if (!mark) return null;
+  const time = msOf(atOf(mark));
+  if (position?.time >= time && !mayBeAt(stop, position)) return null;
+  return { ...stop.point, since: time, stoppedSince: time, time, basis: 'mark' };
 }
 
 const minutesStood = ({ stoppedSince, since, time }) =>
@@ -95,14 +109,16 @@ function punctualityOf({ likeliest, latest }, dueBy) {
 /**
  * The arrival at a service's next stop, or null while there is nothing to go by.
  *
- * Of the service it reads `status`, `statusChangedAt`, `offer`, `road` and `vehicle`. `position` is
- * the last one, `{lat, lng, time, stoppedSince?}`. `line` leads to the stop where the service's own
- * road does not: to the pickup, or from another road. Without one that fits, it `isGuessed`.
+ * Of the service it reads `status`, `statusChangedAt`, `marks`, `offer`, `road` and `vehicle`.
+ * `position` is the last one, `{lat, lng, time, stoppedSince?}`. `line` leads to the stop where the
+ * service's own road does not: to the pickup, or from another road. Without one that fits, it
+ * `isGuessed`.
  */
 export function estimateArrival(service, { position, line, now }) {
-  const from = isRunning(service.status) && lastKnown(service, position, now);
-  if (!from) return null;
+  if (!isRunning(service.status)) return null;
   const stop = nextStop(service);
+  const from = markedAt(stop, service, position) ?? lastKnown(service, position, now);
+  if (!from) return null;
   const drive = driveTo(stop.point, from, [service.road?.line, line]);
   const isThere = standsAt(stop, from, service.offer);
   if (!isThere && stop.kind === 'delivery' && service.road === null) return null;

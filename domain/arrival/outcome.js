@@ -2,6 +2,7 @@
 import { kmBetween } from '../distance.js';
 import { stopFor } from '../stops.js';
 import { eventOf } from '../tripFlow.js';
+import { arrivalMarkOf } from '../waiting/marks.js';
 import { estimateArrival } from './estimate.js';
 
 const MINUTE_MS = 60_000;
@@ -52,11 +53,13 @@ export function outcomeOf(service, stops = []) {
   if (!delivery) return { ...range, isForOtherPlace, arrival: null };
 
   const tracked = arrivalOnTrack(stops, departedAt, Date.parse(delivery.at));
-  const at = tracked ?? Date.parse(delivery.at);
+  const mark = arrivalMarkOf(service);
+  const marked = mark && !mark.isDoubtful ? Date.parse(mark.at) : null;
+  const at = tracked ?? marked ?? Date.parse(delivery.at);
   const isComparable = !isForOtherPlace && !departure.isDoubtful && !delivery.isDoubtful;
   const arrival = {
     at,
-    source: tracked ? 'track' : 'delivered',
+    source: (tracked && 'track') || (marked && 'mark') || 'delivered',
     errorMinutes: isComparable ? Math.round((at - range.likeliest) / MINUTE_MS) : null,
     isInRange: range.earliest <= at && at <= range.latest,
   };

@@ -11,8 +11,8 @@ export const Estimate = shape({
   ),
   remainingKm: integer,
   isThere: flag.describe('The truck stands at the stop, and the three times are when it came'),
-  basis: oneOf(['position', 'loading', 'in_transit']).describe(
-    'What says where the truck is: a position, or a step at the pickup',
+  basis: oneOf(['position', 'loading', 'in_transit', 'mark']).describe(
+    'What says where the truck is: a position, a step at the pickup, or the driver’s mark at the delivery',
   ),
   basisAt: instant,
 });

@@ -12,6 +12,10 @@ export const STATUS_OF_MARK = {
 /** A service that a phone stored before there were marks has no list of them. */
 export const markOf = ({ marks = [] }, kind) => marks.find((mark) => mark.kind === kind);
 
+/** The driver's word that the truck is at the delivery. One that is being unloaded has arrived. */
+export const arrivalMarkOf = (service) =>
+  markOf(service, 'arrived_delivery') ?? markOf(service, 'unloading_started');
+
 /** A mark is taken however late it comes, but not before the step that it follows. */
 export const markRefusal = (trip, kind) =>
   isStepTaken(trip, STATUS_OF_MARK[kind]) ? null : 'mark_too_early';

@@ -2,7 +2,7 @@
 import { STOPS } from '../stops.js';
 import { atOf, CLOCK_SLACK_MS } from '../time/trueTime.js';
 import { eventOf, isActive } from '../tripFlow.js';
-import { markOf } from './marks.js';
+import { arrivalMarkOf, markOf } from './marks.js';
 
 const MINUTE_MS = 60_000;
 
@@ -17,8 +17,7 @@ const TAPS_AT = {
     opensAt: Date.parse(service.offer.pickupFrom),
   }),
   delivery: (service) => ({
-    // A truck that is being unloaded has arrived.
-    arrival: markOf(service, 'arrived_delivery') ?? markOf(service, 'unloading_started'),
+    arrival: arrivalMarkOf(service),
     work: markOf(service, 'unloading_started'),
     departure: eventOf(service, 'delivered'),
     opensAt: -Infinity,

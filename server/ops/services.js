@@ -9,6 +9,7 @@ import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
 import { isActiveTrip, isUnsettledTrip, unacknowledgedSince } from '../db/conditions.js';
 import { presentArrival } from '../subjects/arrival/present.js';
+import { marksOfTrip } from '../subjects/trips/present.js';
 import { fitsFilters } from './serviceFilters.js';
 import { isSilentAt, lastSignAt } from './silence.js';
 
@@ -68,6 +69,7 @@ function selectRows(db, now) {
       owner: person(owners),
       statusChangedAt: trips.statusChangedAt,
       vehicle: trips.vehicle,
+      marks: marksOfTrip,
       marker: { lat, lng, seenAt, stoppedSince },
       isSilent: isSilentAt(now),
       hasMockedPositions: sql`${positions.anyMocked} is true`,
@@ -86,8 +88,8 @@ function selectRows(db, now) {
     .innerJoin(owners, eq(owners.id, trips.ownerId));
 }
 
-function present({ terms, statusChangedAt, vehicle, marker, driverName, ...row }, now) {
-  const trip = { status: row.status, statusChangedAt, terms, vehicle };
+function present({ terms, statusChangedAt, vehicle, marks, marker, driverName, ...row }, now) {
+  const trip = { status: row.status, statusChangedAt, terms, vehicle, marks };
   const seenAt = marker?.seenAt ?? null;
   const { number, originCity, originDepartment, destCity, destDepartment, deliveryBy } = terms;
   return {

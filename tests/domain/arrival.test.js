@@ -143,6 +143,25 @@ test('a truck that waits at the gate past its deadline is not late', () => {
   assert.deepEqual([acrossTown.isThere, acrossTown.punctuality], [false, 'late']);
 });
 
+test('the driver’s mark is the arrival, until a later position is far from the stop', () => {
+  const service = serviceOf('Bogotá', 'Medellín', { ...SITES, deliveryBy: instant(24) });
+  const format = createFormat({ language: 'en', region });
+  function told(kind, hours, seen) {
+    const estimate = estimateArrival({ ...service, marks: [{ kind, at: instant(hours) }] }, seen);
+    const { verdict } = describeArrival(estimate, service.offer, format, seen.now);
+    return [estimate.isThere && hoursOf(estimate.likeliest), verdict];
+  }
+  const lostInHonda = seenAt(town('Honda'), 5, { now: 30 });
+  assert.deepEqual(told('arrived_delivery', 22, lostInHonda), [22, 'On time']);
+  assert.deepEqual(told('unloading_started', 25, { now: after(30) }), [25, 'Arrived late']);
+  assert.deepEqual(told('arrived_delivery', 22, seenAt(town('Bello'), 30)), [22, 'On time']);
+  assert.deepEqual(told('arrived_delivery', 22, seenAt(town('Honda'), 30)), [
+    false,
+    'Running late',
+  ]);
+  assert.deepEqual(told('loading_started', 0, lostInHonda), [false, 'Running late']);
+});
+
 test('on a move across town, standing at the pickup is not being at the delivery', () => {
   const service = serviceOf('Funza', 'Mosquera, Cundinamarca');
   const standingIn = (point) =>
@@ -226,5 +245,9 @@ test('the departure’s estimate is judged by when the truck reached the yard, n
     errorMinutes: 540 - expectedMinutes,
     isInRange: false,
   });
+  const { at, source } = arrivalOf([lunch], {
+    marks: [{ kind: 'arrived_delivery', at: instant(7) }],
+  });
+  assert.deepEqual([at, source], [after(7), 'mark']);
   assert.equal(arrivalOf([], { offer: toMedellin.offer }).errorMinutes, null);
 });

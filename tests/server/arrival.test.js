@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { outcomeOf } from '@freight/domain/arrival/outcome';
 import { HOUR } from '../support/fixtures.js';
@@ -62,6 +63,25 @@ test('a departure sent hours late keeps the estimate of its own time, beside the
   const { stops } = await agent.ok.get(`/services/${service.id}/track`);
   assert.equal(outcomeOf(delivered, stops).arrival.errorMinutes, 45);
   assert.equal((await arrivalFor(driver, service)).estimate, null);
+});
+
+test('a marked arrival ends the estimate for owner, operations and customer, whatever was seen before', async () => {
+  const { owner, driver } = await make.ownerAndDriver();
+  const service = await make.service(driver, 'in_transit', SITES);
+  await stand(driver, service, TUNJA, 0);
+  server.clock.advance(10 * MINUTE);
+  const mark = make.markInput('unloading_started');
+  await driver.ok.post(`/services/${service.id}/marks`, mark);
+
+  const { estimate } = await arrivalFor(owner, service);
+  assert.deepEqual(
+    [estimate.isThere, estimate.basis, estimate.latest, estimate.remainingKm],
+    [true, 'mark', mark.occurredAt, 0],
+  );
+  const { items } = await agent.ok.get(`/ops/services?search=${service.offer.number}`);
+  assert.deepEqual(items[0].arrival, estimate);
+  const { url } = await owner.ok.post(`/services/${service.id}/links`, { id: randomUUID() });
+  assert.match(await (await fetch(url)).text(), /<dt>(Arrival|Llegada)</);
 });
 
 test('a service’s road runs from gate to gate, and its offer’s gives neither away', async () => {

@@ -6,6 +6,7 @@ import { createFormat } from '@freight/domain/text/format';
 import { LANGUAGES, translator } from '@freight/domain/text/translate';
 import { eventOf, isActive } from '@freight/domain/tripFlow';
 import { TRIP_ORDER } from '@freight/domain/vocabulary';
+import { arrivalMarkOf } from '@freight/domain/waiting/marks';
 import { BRAND } from '../../workflows/proof/brand.js';
 import { html, trusted } from '../html.js';
 import { STYLE } from './style.js';
@@ -42,15 +43,14 @@ const fact = (label, value, more) =>
     <dd><b>${value}</b>${more}</dd>
   </div>`;
 
-const arrivalOf = ({ status, marks }) =>
-  status === 'in_transit' && marks.find(({ kind }) => kind === 'arrived_delivery');
+const arrivalOf = ({ service, estimate }) => estimate?.basis === 'mark' && arrivalMarkOf(service);
 
 const moment = ({ t, format }, label, { at, isDoubtful }, more) =>
   fact(label, format.dateTime(at), [isDoubtful && t('doubtful'), more].map(note));
 
 function arrivalFact(view) {
   const { t, format, now, service, estimate } = view;
-  const arrival = arrivalOf(service);
+  const arrival = arrivalOf(view);
   if (arrival) return moment(view, t('arrival'), arrival);
   if (!estimate) return null;
   const { when, verdict, tone } = describeArrival(estimate, service.offer, format, now);
@@ -122,7 +122,7 @@ export function progressPage(progress, { path, language, region, now }) {
 
   const content = html`<hgroup>
       ${chip(STATUS_TONES[status], format.label('status', status))}
-      <h1>${t(`headline.${arrivalOf(progress.service) ? 'arrived' : status}`)}</h1>
+      <h1>${t(`headline.${arrivalOf(progress) ? 'arrived' : status}`)}</h1>
       <p>${[format.load(offer), offer.customerReference].filter(Boolean).join(' · ')}</p>
     </hgroup>
     <section>

@@ -5,7 +5,7 @@ import { declaredIn } from '@freight/domain/contract/trim';
 
 const msOf = (time) => time && new Date(time).getTime();
 
-/** A trip's Arrival, from its row and, if it has a position, `{lat, lng, seenAt, stoppedSince}`. */
+/** A trip's Arrival, from its row with its `marks`, and its `{lat, lng, seenAt, stoppedSince}` if any. */
 export function presentArrival(trip, marker, now) {
   const { lat, lng, seenAt, stoppedSince } = marker ?? {};
   const position = seenAt && { lat, lng, time: msOf(seenAt), stoppedSince: msOf(stoppedSince) };

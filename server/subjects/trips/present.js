@@ -36,6 +36,13 @@ function childRows(table, shape, order, isKept = sql`true`) {
 const placeAmong = (values, column) =>
   sql`array_position(${sql.raw(`'{${values}}'`)}::text[], ${column})`;
 
+/** A column for queries that join `trips` to another table. */
+export const marksOfTrip = childRows(
+  tripMarks,
+  ServiceMark,
+  placeAmong(MARK_KINDS, tripMarks.kind),
+);
+
 const lastTurn = sql`${trips.turns} -> -1`;
 
 const tracker = sql`(
@@ -55,7 +62,7 @@ const SERVICE_COLUMNS = {
     ServiceEvent,
     sql`${tripEvents.status} = ${trips.status}, ${placeAmong(TRIP_STATUSES, tripEvents.status)}`,
   ),
-  marks: childRows(tripMarks, ServiceMark, placeAmong(MARK_KINDS, tripMarks.kind)),
+  marks: marksOfTrip,
   changes: childRows(tripChanges, TermsChange, tripChanges.version),
   manifestPages: childRows(
     manifestPages,

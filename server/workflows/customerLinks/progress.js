@@ -14,7 +14,7 @@ export async function readProgress(context, trip) {
   const { latest, stoppedSince } = await readPosition(context, asOwner(trip), trip);
   const isShown = latest && Date.parse(latest.seenAt) >= loadedSince(service);
   const marker = isShown ? { ...latest, stoppedSince } : null;
-  const { estimate } = presentArrival(trip, marker, context.now());
+  const { estimate } = presentArrival({ ...trip, marks: service.marks }, marker, context.now());
   return {
     service,
     isWithLoad: true,

@@ -1,5 +1,4 @@
 import { nextStop, stopFor, STOPS } from '@freight/domain/stops';
-import { markOf } from '@freight/domain/waiting/marks';
 import { Card, Divider, Section } from '../../components/base';
 import { Arrival } from '../../components/stops/Arrival';
 import { StopDetails } from '../../components/stops/StopDetails';
@@ -10,7 +9,8 @@ import { StopButtons } from './StopButtons';
 
 function NextArrival({ trip }) {
   const { estimate, now } = useArrival(trip);
-  if (markOf(trip, 'arrived_delivery')) return null;
+  // The wait, shown below, then tells of the arrival.
+  if (estimate?.basis === 'mark') return null;
   if (!estimate && trip.status !== 'en_route_pickup') return null;
   return (
     <>

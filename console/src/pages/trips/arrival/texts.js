@@ -11,6 +11,7 @@ export const texts = {
   real: { en: 'Real arrival', es: 'Llegada real' },
   source: {
     track: { en: 'When the truck stopped there', es: 'Cuando el camión se detuvo allí' },
+    mark: { en: 'When the driver marked it', es: 'Cuando el conductor la marcó' },
     delivered: {
       en: 'The time of the delivery, since the track shows no stop there',
       es: 'La hora de la entrega, pues el recorrido no muestra una parada allí',
