@@ -3,8 +3,8 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/console/',
   build: {
-    // One file, loaded once a shift at a desk, so that no page goes missing after a deployment.
-    chunkSizeWarningLimit: 1200,
+    // The style sheets override each other in the order of their imports.
+    cssCodeSplit: false,
     // Libraries say "use client" for server rendering, which the console does not do.
     rolldownOptions: { checks: { moduleLevelDirective: false } },
   },

@@ -22,23 +22,9 @@ import { useConsole } from './hooks/useConsole';
 import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
 import { useTexts } from './hooks/useTexts';
 import { viewOf } from './hooks/useView';
-import { AlertsPage } from './pages/alerts/AlertsPage';
-import { BenefitsPage } from './pages/benefits/BenefitsPage';
-import { DiagnosticsPage } from './pages/diagnostics/DiagnosticsPage';
-import { ImportPage } from './pages/import/ImportPage';
-import { InboxPage } from './pages/inbox/InboxPage';
 import { UnsentNotices } from './pages/inbox/UnsentNotices';
-import { PaymentsPage } from './pages/money/PaymentsPage';
-import { EditOfferPage } from './pages/offers/EditOfferPage';
-import { CopyOfferPage, NewOfferPage } from './pages/offers/NewOfferPage';
-import { OffersPage } from './pages/offers/OffersPage';
-import { PeoplePage } from './pages/people/PeoplePage';
-import { PersonPage } from './pages/people/PersonPage';
-import { QueuePage } from './pages/queue/QueuePage';
-import { ReviewPage } from './pages/review/ReviewPage';
+import * as pages from './pages/lazyPages';
 import { FinderButton } from './pages/search/FinderButton';
-import { TripPage } from './pages/trips/TripPage';
-import { TripsPage } from './pages/trips/TripsPage';
 import { SignOutButton } from './SignOutButton';
 import { texts } from './texts';
 
@@ -105,6 +91,7 @@ function Sidebar({ onOpen }) {
 export function Layout() {
   const t = useTexts(texts);
   const [, openTrip] = useRoute('/trips/:id');
+  pages.usePreloadedPages();
   useLiveUpdates(openTrip?.id ?? null);
   const { session } = useConsole();
   const [visit, nextVisit] = useReducer((count) => count + 1, 0);
@@ -124,22 +111,24 @@ export function Layout() {
           <Route path="/">
             <Redirect to="/queue" replace />
           </Route>
-          <Route path="/queue" component={QueuePage} />
-          <Route path="/offers" component={OffersPage} />
-          <Route path="/offers/new" component={NewOfferPage} />
-          <Route path="/offers/import" component={ImportPage} />
-          <Route path="/offers/:id/copy">{({ id }) => <CopyOfferPage key={id} id={id} />}</Route>
-          <Route path="/offers/:id">{({ id }) => <EditOfferPage key={id} id={id} />}</Route>
-          <Route path="/review" component={ReviewPage} />
-          <Route path="/trips" component={TripsPage} />
-          <Route path="/trips/:id">{({ id }) => <TripPage key={id} id={id} />}</Route>
-          <Route path="/inbox/:id?">{({ id }) => <InboxPage threadId={id} />}</Route>
-          <Route path="/payments" component={PaymentsPage} />
-          <Route path="/people" component={PeoplePage} />
-          <Route path="/alerts" component={AlertsPage} />
-          <Route path="/people/:id">{({ id }) => <PersonPage id={id} />}</Route>
-          <Route path="/benefits" component={BenefitsPage} />
-          <Route path="/diagnostics" component={DiagnosticsPage} />
+          <Route path="/queue" component={pages.QueuePage} />
+          <Route path="/offers" component={pages.OffersPage} />
+          <Route path="/offers/new" component={pages.NewOfferPage} />
+          <Route path="/offers/import" component={pages.ImportPage} />
+          <Route path="/offers/:id/copy">
+            {({ id }) => <pages.CopyOfferPage key={id} id={id} />}
+          </Route>
+          <Route path="/offers/:id">{({ id }) => <pages.EditOfferPage key={id} id={id} />}</Route>
+          <Route path="/review" component={pages.ReviewPage} />
+          <Route path="/trips" component={pages.TripsPage} />
+          <Route path="/trips/:id">{({ id }) => <pages.TripPage key={id} id={id} />}</Route>
+          <Route path="/inbox/:id?">{({ id }) => <pages.InboxPage threadId={id} />}</Route>
+          <Route path="/payments" component={pages.PaymentsPage} />
+          <Route path="/people" component={pages.PeoplePage} />
+          <Route path="/alerts" component={pages.AlertsPage} />
+          <Route path="/people/:id">{({ id }) => <pages.PersonPage id={id} />}</Route>
+          <Route path="/benefits" component={pages.BenefitsPage} />
+          <Route path="/diagnostics" component={pages.DiagnosticsPage} />
           <Route>
             <Empty icon={SearchX} title={t('noPage')}>
               {t('noPageHelp')}

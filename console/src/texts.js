@@ -38,6 +38,10 @@ export const texts = {
     },
     confirm: { en: 'Delete and sign out', es: 'Eliminar y cerrar sesión' },
   },
+  pageMissing: {
+    en: 'This page could not be loaded. Check the connection.',
+    es: 'No se pudo cargar esta página. Revisa la conexión.',
+  },
   noPage: { en: 'There is no such page', es: 'Esta página no existe' },
   noPageHelp: { en: 'Choose a section from the menu.', es: 'Elige una sección del menú.' },
 };
