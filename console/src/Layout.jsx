@@ -59,7 +59,10 @@ function Sidebar({ onOpen }) {
   const t = useTexts(texts);
   const { session } = useConsole();
   const [location] = useLocation();
-  const { data: summary } = useSWR('/ops/summary', POLLED);
+  const summary = {
+    ...useSWR('/ops/summary', POLLED).data,
+    ...useSWR('/ops/unanswered', POLLED).data,
+  };
   return (
     <aside className="sidebar">
       <Brand />
@@ -74,12 +77,12 @@ function Sidebar({ onOpen }) {
           >
             <Icon size={20} />
             {t(`sections.${name}`)}
-            <Count figures={counts.filter((figure) => summary?.[figure] > 0)} summary={summary} />
+            <Count figures={counts.filter((figure) => summary[figure] > 0)} summary={summary} />
           </Link>
         ))}
       </nav>
       <footer>
-        {summary?.arePhotosFailing && <Notice tone="error">{t('photosFailing')}</Notice>}
+        {summary.arePhotosFailing && <Notice tone="error">{t('photosFailing')}</Notice>}
         <LanguageSwitch />
         <span className="muted small">{session.agent.email}</span>
         <SignOutButton />

@@ -27,7 +27,7 @@ import { listReviews } from './reviews.js';
 import { searchEverything } from './search.js';
 import { readServiceLog } from './serviceLog.js';
 import { listServiceRows, readServiceRow } from './services.js';
-import { summarise } from './summary.js';
+import { countUnanswered, summarise } from './summary.js';
 import { groupTrucks } from './truckMap.js';
 
 /** What the console reads. Its writes are with their subjects. */
@@ -48,6 +48,14 @@ export async function opsRoutes(app, { context }) {
     {},
     summarise,
     Summary,
+  );
+
+  list(
+    '/ops/unanswered',
+    'Of that summary, the one figure that a message changes',
+    {},
+    async ({ db }) => ({ unanswered: await countUnanswered(db) }),
+    Summary.pick({ unanswered: true }),
   );
 
   list(

@@ -20,6 +20,9 @@ async function countSilent(db, now) {
   return silent;
 }
 
+export const countUnanswered = (db) =>
+  db.$count(chatThreads, isNotNull(chatThreads.unansweredSince));
+
 /** How many of each thing need an agent. */
 export async function summarise({ db, now, region, photoStore }) {
   const counts = {
@@ -28,7 +31,7 @@ export async function summarise({ db, now, region, photoStore }) {
       REVIEWED_KINDS.map(({ table }) => db.$count(table, isWaiting(table))),
     ).then(([vehicles, trailers]) => vehicles + trailers),
     silent: countSilent(db, now()),
-    unanswered: db.$count(chatThreads, isNotNull(chatThreads.unansweredSince)),
+    unanswered: countUnanswered(db),
     unsettled: db.$count(trips, isUnsettledTrip),
     needingTimes: db.$count(offers, needsNewTimes(offers)),
     limited: db.$count(limitHits, isOpenHit),

@@ -55,14 +55,14 @@ export function useLiveUpdates(watchedServiceId) {
       setConnection({ socket });
       refetch('/');
     });
-    const refetchThread = (id) => refetch('/ops/threads?', `/ops/threads/${id}`, '/ops/summary');
+    const refetchThread = (id) => refetch('/ops/threads?', `/ops/threads/${id}`, '/ops/unanswered');
     socket.on(EVENTS.messageNew, ({ threadId }) => refetchThread(threadId));
     socket.on(EVENTS.threadChanged, ({ id }) => refetchThread(id));
     socket.on(EVENTS.queueChanged, () => refetch('/ops/queue'));
     const refetchService = (id) => refetch(`/services/${id}`, `/ops/services/${id}`);
     socket.on(EVENTS.serviceChanged, ({ id }) => refetchService(id));
     socket.on(EVENTS.accountChanged, ({ id }) => refetchService(id));
-    socket.on(EVENTS.servicePosition, ({ serviceId }) => refetchService(serviceId));
+    socket.on(EVENTS.servicePosition, ({ serviceId }) => refetch(`/services/${serviceId}/track`));
 
     return () => {
       socket.off().disconnect();
