@@ -19,6 +19,8 @@ const market = await startMarketplace({
 const { server, make, agent } = market;
 const planted = await plantTroubles(market);
 await addOrdinaryTrips(server, planted.silent, 200);
+// Long enough for a round to be due, whenever the last one was.
+server.clock.advance(100_000);
 const colleague = await signIn(
   server.url,
   await google.idToken({ email: AGENT_EMAIL, given_name: 'Irene', exp: 2 ** 31 }),

@@ -6,7 +6,7 @@ import { addOrdinaryTrips, truckOn } from '../support/desk.js';
 import { HOUR } from '../support/fixtures.js';
 import { startMarketplace } from '../support/marketplace.js';
 
-const market = await startMarketplace({ now: '2030-03-10T13:00:00Z' });
+const market = await startMarketplace({ now: '2030-03-10T12:00:00Z' });
 const { server, make, agent } = market;
 
 const download = (query, language = 'es') =>
@@ -14,7 +14,7 @@ const download = (query, language = 'es') =>
 const rowsOf = ({ body }) => parse(body, { bom: true, delimiter: ';', columns: true });
 
 test('a service is one row, with the region’s times, its waits, its distance and its money', async () => {
-  const trip = await truckOn(market, 'loading', {
+  const trip = await truckOn(market, 'en_route_pickup', {
     shipperName: 'Peña; Muñoz & "Cía", S.A.',
     pickupFrom: '2030-03-10T12:00:00Z',
     distanceKm: 415.5,
@@ -23,6 +23,8 @@ test('a service is one row, with the region’s times, its waits, its distance a
     paymentDays: 5,
     freeWaitingHours: 4,
   });
+  server.clock.set('2030-03-10T13:00:00Z');
+  await make.driveTo(trip.driver, trip, 'loading');
   server.clock.advance(5 * HOUR);
   await make.driveTo(trip.driver, trip, 'in_transit');
   server.clock.set('2030-03-11T03:00:00Z');

@@ -148,17 +148,20 @@ export function startPatrol(context) {
   let underWay;
 
   async function goRound(signal) {
+    const startedAt = context.now();
     const chosen = await tripsAfter(context, lastId);
     lastId = chosen[TRIPS_A_ROUND - 1]?.id;
     await lookAt(context, chosen, signal);
-    lastRoundAt = context.now();
+    lastRoundAt = startedAt;
   }
   const round = (signal) => (underWay ??= goRound(signal).finally(() => (underWay = undefined)));
+  const isStale = () => Math.abs(context.now() - lastRoundAt) > STALE_MS;
 
   return {
     stop: repeat('patrol', ROUND_MS, context.log, round),
     async catchUp() {
-      if (Math.abs(context.now() - lastRoundAt) > STALE_MS) await round();
+      if (isStale()) await underWay;
+      if (isStale()) await round();
       else await lookAt(context, await troubledThatMovedOn(context));
     },
   };
