@@ -154,6 +154,32 @@ test('replies typed without a pause wait in order, and a stuck photo can be left
   ]);
 });
 
+test('a duplicated tab spoils no reply, and what it sends stays in view in the first', async ({
+  page,
+  make,
+}) => {
+  const ana = await openThread(page, make);
+  await attach(page, await page.screenshot());
+  await expectPicture(page.getByAltText('Photo to send'));
+  const opening = page.waitForEvent('popup');
+  await page.evaluate(() => void window.open(window.location.href));
+  const copy = await opening;
+  await button(copy, 'Remove photo').click();
+
+  // The first tab can neither send the reply nor load it.
+  await page.route(/\/(media|messages)(\?|$)/, (route) => route.abort());
+  await field(page, 'Reply').pressSequentially('Uno\n');
+  await field(copy, 'Reply').pressSequentially('Dos\n');
+  for (const tab of [copy, page]) {
+    await expect(log(tab).getByRole('listitem')).toHaveText([/Hola/, /Uno.*Sent/, /Dos.*Sent/]);
+  }
+  expect(await messagesOf(ana)).toMatchObject([
+    {},
+    { text: 'Uno', mediaId: expect.any(String) },
+    { text: 'Dos', mediaId: null },
+  ]);
+});
+
 test('a refused reply says why and holds nothing back, and signing out asks before it deletes', async ({
   page,
   make,

@@ -25,6 +25,7 @@ export function createReplyQueue(session) {
   const busyThreads = new Set();
   let state = { unsent: store.all(), sent: [] };
   let isRunning = false;
+  let otherTabs;
 
   function publish(sent = state.sent) {
     state = { unsent: store.all(), sent };
@@ -37,9 +38,19 @@ export function createReplyQueue(session) {
     publish();
   }
 
+  function showSent(message) {
+    const isNew = !state.sent.some(({ id }) => id === message.id);
+    publish(isNew ? [...state.sent, message].slice(-SENT_KEPT) : state.sent);
+  }
+
+  // A duplicated tab has a copy of the draft, so two replies can share a photo.
+  function releasePhoto(mediaId) {
+    if (!store.all().some((reply) => reply.mediaId === mediaId)) store.photos.remove(mediaId);
+  }
+
   function remove({ id, mediaId }) {
     store.remove(id);
-    store.photos.remove(mediaId);
+    releasePhoto(mediaId);
   }
 
   async function deliver(reply) {
@@ -51,8 +62,10 @@ export function createReplyQueue(session) {
     }
     const body = { id, text, mediaId, serviceId, seenSeq };
     const message = await session.send('POST', `/ops/threads/${threadId}/messages`, body);
+    // Otherwise the reply would vanish from the other tabs until they next load its thread.
+    otherTabs?.postMessage(message);
     remove(reply);
-    publish([...state.sent, message].slice(-SENT_KEPT));
+    showSent(message);
   }
 
   async function sendThread(threadId) {
@@ -104,11 +117,15 @@ export function createReplyQueue(session) {
       addEventListener('storage', () => publish(), { signal });
       addEventListener('online', sendAll, { signal });
       addEventListener('beforeunload', warn, { signal });
+      otherTabs = new BroadcastChannel(`console.sent.${session.agent.id}`);
+      otherTabs.addEventListener('message', ({ data }) => showSent(data));
       isRunning = true;
       sendAll();
       return () => {
         isRunning = false;
         running.abort();
+        otherTabs.close();
+        otherTabs = undefined;
         clearInterval(retrying);
       };
     },
@@ -124,7 +141,7 @@ export function createReplyQueue(session) {
     sendWithoutPhoto: (id) =>
       takeBack(id, ({ mediaId }) => {
         requeue(id, { mediaId: null });
-        store.photos.remove(mediaId);
+        releasePhoto(mediaId);
       }),
   };
 }

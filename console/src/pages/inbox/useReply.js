@@ -21,10 +21,8 @@ export function useReply({ thread, serviceId, seenSeq, onQueued }) {
     draft.write({ ...draft.read(), ...changes });
   }
 
-  function setPhoto(id) {
-    change({ mediaId: id });
-    replies.photos.remove(mediaId);
-  }
+  // The photo that it replaces stays stored, since a duplicate of this tab may be about to send it.
+  const setPhoto = (id) => change({ mediaId: id });
 
   const attaching = useAction(async (file) => {
     const id = uuid();
