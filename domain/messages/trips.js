@@ -109,8 +109,8 @@ export const tripMessages = {
     es: 'Llegó algo nuevo a este servicio después de que lo abriste. Revísalo y decide de nuevo.',
   },
   nothing_to_settle: {
-    en: 'This service has nothing of that kind to settle',
-    es: 'Este servicio no tiene nada de ese tipo por resolver',
+    en: 'This service has nothing of that kind to settle. A colleague may have settled it: see its timeline.',
+    es: 'Este servicio no tiene nada de ese tipo por resolver. Puede que un colega ya lo haya resuelto: revisa su línea de tiempo.',
   },
   second_service: {
     en: 'Another service has this load. Cancel it first.',

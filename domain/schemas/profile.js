@@ -61,6 +61,7 @@ export function releaseSchema({ region }) {
 export const consentSchema = record({ policyVersion: optional(line) });
 
 export const suspensionSchema = record({
+  seen,
   suspended: z.boolean('choice_required'),
   note: optional(note),
 }).check(across(['note', 'suspended'], (input) => !input.suspended || input.note, 'required'));

@@ -114,6 +114,13 @@ test('an edit that crosses a colleague’s shows their change, and undoes nothin
   );
   await expect(tableRows(page)).toHaveCount(1);
   expect(await storedOffers(make)).toMatchObject([{ weightKg: 9000, payAmount: '3000000' }]);
+
+  await tableRows(page).getByRole('link').click();
+  await fillIn(page, { 'Advance (COP)': '2000000' });
+  await (await make.agent()).ok.patch(`/ops/offers/${offer.id}`, { payAmount: '1500000' });
+  await button(page, 'Save changes').click();
+  await expect(field(page, 'Advance (COP)')).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(page, 'Pay (COP)')).toHaveValue('1500000');
 });
 
 test('a draft shows both values of a clash after a reload, and warns that a driver accepted', async ({

@@ -33,7 +33,13 @@ test('on a person’s page, an agent withdraws an approval, suspends them and si
   await expect(tableRows(page)).toContainText([/The driver.*Se varó/]);
   await button(page, 'Suspend').click();
   await field(page, 'Note').fill('Call us');
+  const theirs = { suspended: true, note: 'A colleague’s reason' };
+  await (await make.agent()).ok.post(`/ops/users/${driver.id}/suspend`, theirs);
   await button(dialog(page), 'Suspend').click();
+  await expect(dialog(page)).toContainText(/A colleague’s reason.*Someone else changed this/);
+  expect(await driver.ok.get('/me')).toMatchObject({ suspensionNote: theirs.note });
+  await button(dialog(page), 'Suspend').click();
+  await expect(dialog(page)).toHaveCount(0);
   await expect(button(page, 'Lift suspension')).toBeVisible();
   expect(await driver.ok.get('/me')).toMatchObject({ suspended: true, suspensionNote: 'Call us' });
   await expectAccessible(page);

@@ -30,8 +30,9 @@ export function useServerForm({ schema, initialValues, edits, draftName, save, o
 
   async function showFailure(error) {
     if (error.code === 'id_reused') setId(uuid());
+    // A value can be refused for what a colleague saved in another field, so that is loaded too.
     // If this fails too, the refusal shows, and the next try is refused and loads again.
-    if (error.status === 409) await reload?.().catch(() => {});
+    if (error.status === 409 || error.fields) await reload?.().catch(() => {});
     // A clash is shown with both of its values, from the record that has just been loaded.
     const fields = (error.code !== 'edit_clash' && error.fields) || {};
     for (const [name, problem] of Object.entries(fields)) {

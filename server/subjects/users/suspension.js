@@ -8,17 +8,23 @@ import {
   revise,
   transact,
 } from '../../platform/database/transact.js';
+import { mergeOrRefuse } from '../../platform/edits.js';
 import { Refusal } from '../../platform/errors.js';
 import { recordNotification } from '../notifications/record.js';
 
 /** Suspends a person or lifts that, and tells them with the agent's note. */
-export function setSuspension(context, userId, { suspended, note }) {
+export function setSuspension(context, userId, { suspended, note, seen }) {
   return transact(context, async (tx, afterCommit) => {
     const [user] = await lockRows(tx, users, and(eq(users.id, userId), isNull(users.deletedAt)));
     if (!user) throw new Refusal(404, 'not_found');
-    const values = suspended
-      ? { suspendedAt: user.suspendedAt ?? new Date(context.now()), suspensionNote: note }
-      : { suspendedAt: null, suspensionNote: null };
+    // Every suspension has a note, so the note stands for it.
+    const { suspensionNote } = mergeOrRefuse({
+      seen,
+      mine: { suspensionNote: suspended ? note : null },
+      current: user,
+    });
+    const suspendedAt = suspensionNote && (user.suspendedAt ?? new Date(context.now()));
+    const values = { suspendedAt, suspensionNote };
     if (isEmpty(differences(user, values))) return user;
 
     const notice = { userIds: [userId], kind: NEWS.suspensionChanged, data: { suspended, note } };

@@ -11,7 +11,10 @@ export function OfferClash({ serverForm }) {
   const fields = TERM_FIELDS.map((field) => ({
     name: field.name,
     label: field.label[format.language],
-    spell: (offer) => spellTerm(field, offer, format),
+    spell: (offer) =>
+      field.name === 'distanceKm' && !offer.distanceKm
+        ? t('meanwhile.roadDistance')
+        : spellTerm(field, offer, format),
   }));
   const serviceId = {
     message: serverForm.record.serviceId ? t('meanwhile.taken') : t('meanwhile.cancelled'),

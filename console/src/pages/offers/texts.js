@@ -89,6 +89,7 @@ export const texts = {
     es: 'Un conductor ya tomó esta oferta. Al guardar cambian las condiciones de su servicio y se le avisa qué cambió.',
   },
   meanwhile: {
+    roadDistance: { en: 'The road’s', es: 'La de la carretera' },
     taken: {
       en: 'A driver accepted this offer while you were editing it, on the terms saved now. Your change would alter their service.',
       es: 'Un conductor aceptó esta oferta mientras la editabas, con las condiciones guardadas. Tu cambio modificaría su servicio.',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Form, TextField } from '../../components/Form';
+import { Notice } from '../../components/Notice';
 import { useConsole } from '../../hooks/useConsole';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTexts } from '../../hooks/useTexts';
@@ -10,12 +11,27 @@ import { texts } from './texts';
 
 function SuspensionDialog({ person, action, onChanged, onClose }) {
   const t = useTexts(texts);
-  const { session } = useConsole();
+  const { session, format } = useConsole();
+  const [{ suspendedAt, suspensionNote }, setSeen] = useState(person);
+  const url = `/ops/users/${person.id}`;
+
+  async function save(values) {
+    try {
+      await session.send('POST', `${url}/suspend`, { ...values, seen: { suspensionNote } });
+    } catch (error) {
+      if (error.code === 'edit_clash') {
+        setSeen(await session.get(url));
+        onChanged();
+      }
+      throw error;
+    }
+  }
+
   const serverForm = useServerForm({
     schema: suspensionSchema,
     initialValues: { suspended: action === 'suspend', note: '' },
     draftName: `${action}.${person.id}`,
-    save: (values) => session.send('POST', `/ops/users/${person.id}/suspend`, values),
+    save,
     onSaved() {
       onClose();
       onChanged();
@@ -29,6 +45,11 @@ function SuspensionDialog({ person, action, onChanged, onClose }) {
         submitKind={action === 'suspend' ? 'danger' : 'main'}
         onLeave={onClose}
       >
+        {suspendedAt && (
+          <Notice tone="warning">
+            {t('suspendedSince', { time: format.dateTime(suspendedAt), note: suspensionNote })}
+          </Notice>
+        )}
         <p>{t(`suspension.help.${action}`)}</p>
         <TextField name="note" label={t('note')} hint={t('noteHint')} rows={3} />
       </Form>
