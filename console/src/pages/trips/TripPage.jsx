@@ -77,9 +77,7 @@ async function fetchTrip(session, id) {
 export function TripPage({ id }) {
   const { session } = useConsole();
   const query = useSWR(`/ops/services/${id}`, () => fetchTrip(session, id), POLLED);
-  return (
-    <Loadable query={query}>
-      {(shown) => <Trip {...shown} reload={() => query.mutate()} />}
-    </Loadable>
-  );
+  // A bare `mutate()` gives the old data when an event's fetch overtakes its own.
+  const reload = () => query.mutate(fetchTrip(session, id), { throwOnError: false });
+  return <Loadable query={query}>{(shown) => <Trip {...shown} reload={reload} />}</Loadable>;
 }
