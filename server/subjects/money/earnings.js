@@ -1,36 +1,29 @@
 // What an owner is owed and has been paid. A service counts in the month in which it ended.
 import { regionDate } from '@freight/domain/region';
 import { date } from '@freight/domain/contract/shapes';
-import { and, count, eq, inArray, isNull, ne, not, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/fleet.js';
 import { isOwed, ledgers } from '../../db/schema/money.js';
 import { trips } from '../../db/schema/trips.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
-import { decimalOf, sumOf } from '../ledger/amounts.js';
+import { decimalOf } from '../ledger/amounts.js';
 import { isOverdueOn, presentAccount, selectAccounts, sumWhere } from './read.js';
-
-const groupsOf = (rows, name) =>
-  [...new Set(rows.map((row) => row[name]))].map((key) => rows.filter((row) => row[name] === key));
 
 /** An advance on a service that is still running counts in the current month. */
 const monthOn = (today) => sql`to_char(coalesce(${ledgers.endedOn}, ${today}::date), 'YYYY-MM')`;
 
-function figuresOf(rows) {
-  const total = (name) => decimalOf(sumOf(rows.map((row) => row[name])));
-  return {
-    services: Number(total('services')),
-    paid: total('paid'),
-    owed: total('owed'),
-    overdue: total('overdue'),
-  };
+/** Nests rows of sums in which the month, the truck or both are null, and the wider come first. */
+function nest(rows) {
+  const currencies = [];
+  for (const { currency, month, vehicleId, plate, ...figures } of rows) {
+    const sums = currencies.at(-1);
+    if (vehicleId)
+      (month ? sums.months.at(-1) : sums).trucks.push({ vehicleId, plate, ...figures });
+    else if (month) sums.months.push({ month, ...figures, trucks: [] });
+    else currencies.push({ currency, ...figures, trucks: [], months: [] });
+  }
+  return currencies;
 }
-
-const byTruck = (rows) => ({
-  ...figuresOf(rows),
-  trucks: groupsOf(rows, 'vehicleId')
-    .map((its) => ({ vehicleId: its[0].vehicleId, plate: its[0].plate, ...figuresOf(its) }))
-    .sort((one, other) => one.plate.localeCompare(other.plate)),
-});
 
 // Every change of an account rewrites its ledger's row, which then has a new `xmin`.
 async function revisionOf(db, owner) {
@@ -45,37 +38,37 @@ export async function sumEarnings({ db, now, region }, owner) {
   const today = regionDate(now(), region);
   // First, so that a change during this reading makes the next revision differ.
   const revision = await revisionOf(db, owner);
-  const rows = await db
+  const { currency, vehicleId } = ledgers;
+  const sums = db
     .select({
-      currency: ledgers.currency,
+      currency,
+      vehicleId,
       month: monthOn(today).as('month'),
-      vehicleId: vehicles.id,
-      plate: vehicles.plate,
-      services: count(),
-      paid: sql`sum(${ledgers.paid})`,
-      owed: sumWhere(ledgers.balance, isOwed(ledgers)),
-      overdue: sumWhere(ledgers.balance, isOverdueOn(today)),
+      services: count().as('services'),
+      paid: sql`sum(${ledgers.paid})`.mapWith(decimalOf).as('paid'),
+      owed: sumWhere(ledgers.balance, isOwed(ledgers)).as('owed'),
+      overdue: sumWhere(ledgers.balance, isOverdueOn(today)).as('overdue'),
     })
     .from(ledgers)
-    .innerJoin(vehicles, eq(vehicles.id, ledgers.vehicleId))
     .where(and(eq(ledgers.ownerId, owner.id), or(ne(ledgers.paid, 0), isOwed(ledgers))))
-    .groupBy(ledgers.currency, sql`month`, vehicles.id)
-    .orderBy(ne(ledgers.currency, region.currency), ledgers.currency, sql`month`);
-
+    .groupBy(currency, sql`cube(month, ${vehicleId})`)
+    .as('sums');
+  const { month, services, paid, owed, overdue } = sums;
   const yearAgo = `${today.slice(0, 4) - 1}${today.slice(4, 7)}`;
-  const monthsOf = (its) =>
-    groupsOf(its, 'month')
-      .map((ofMonth) => ({ month: ofMonth[0].month, ...byTruck(ofMonth) }))
-      .filter(({ month }) => month > yearAgo);
-  return {
-    today,
-    revision,
-    currencies: groupsOf(rows, 'currency').map((its) => ({
-      currency: its[0].currency,
-      ...byTruck(its),
-      months: monthsOf(its),
-    })),
-  };
+  const rows = await db
+    .select({
+      ...{ currency: sums.currency, month, vehicleId: sums.vehicleId, plate: vehicles.plate },
+      ...{ services, paid, owed, overdue },
+    })
+    .from(sums)
+    .leftJoin(vehicles, eq(vehicles.id, sums.vehicleId))
+    .where(or(isNull(month), gt(month, yearAgo)))
+    .orderBy(
+      ne(sums.currency, region.currency),
+      sums.currency,
+      sql`${month} nulls first, ${vehicles.plate} nulls first`,
+    );
+  return { today, revision, currencies: nest(rows) };
 }
 
 const isUnfinished = or(isNull(ledgers.endedOn), ne(ledgers.balance, 0));
