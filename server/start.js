@@ -2,7 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { buildApp } from './app.js';
 import { createAccessTokens } from './subjects/auth/accessTokens.js';
 import { createSessions } from './subjects/auth/sessions.js';
-import { checkFolderMark, keepOnce, markFolder } from './platform/database/marks.js';
+import {
+  checkFolderMark,
+  keepOnce,
+  markFolder,
+  markOutsideStores,
+} from './platform/database/marks.js';
 import { createCapacity } from './platform/capacity.js';
 import { openDatabase } from './platform/database/open.js';
 import { startRun } from './platform/database/runs.js';
@@ -116,7 +121,9 @@ export async function start(settings, { now = Date.now, prepare, onBreach } = {}
     }
     if (prepare) await database.exclusively('start', () => prepare(context));
     teardown.push(scheduleRetention(database, context));
-    return { url: await listen(app, settings), app, context, stop };
+    const url = await listen(app, settings);
+    if (settings.dataDir) await markOutsideStores(settings);
+    return { url, app, context, stop };
   } catch (error) {
     await stop();
     const isFolderUnusable = settings.dataDir && UNUSABLE_FOLDER_CODES.includes(error.code);

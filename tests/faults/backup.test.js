@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { cpSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { sql } from 'drizzle-orm';
@@ -122,12 +122,14 @@ test(
   },
 );
 
-test('a backup with the wrong settings fails, and says which', async (t) => {
-  const run = (place) => runCommand(t, ['backup', temporaryFolder()], place).exited;
+test('a backup with the wrong settings fails, says which, and leaves nothing', async (t) => {
+  const folder = temporaryFolder();
+  const run = (place) => runCommand(t, ['backup', folder], place).exited;
   assert.deepEqual(await run({}), { code: 1, output: 'DATABASE_URL or DATA_DIR must be set\n' });
   const { code, output } = await run({ DATABASE_URL: database?.url, DATA_DIR: temporaryFolder() });
   assert.equal(code, 1);
   assert.match(output, database ? /None of the photos was found/ : /holds no database/);
+  assert.deepEqual(readdirSync(folder), []);
 });
 
 test('PostgreSQL goes back into an embedded database, row for row', needsPostgres, async (t) => {
@@ -139,3 +141,18 @@ test('PostgreSQL goes back into an embedded database, row for row', needsPostgre
   assert.deepEqual(await contentsOf(embedded), await contentsOf(settings));
   await assertHasEveryPhoto(await serve(t, place));
 });
+
+test(
+  'a folder that was outgrown is not backed up in place of PostgreSQL',
+  needsPostgres,
+  async (t) => {
+    const before = { DATA_DIR: unpackDataFolder() };
+    const since = { ...before, DATABASE_URL: database.url };
+    const backUpWith = (place) =>
+      backUp(readSettings('backup', place), console, temporaryFolder(), { photos: false });
+    await serve(t, since);
+
+    await assert.rejects(backUpWith(before), /also had DATABASE_URL/);
+    assert.ok((await backUpWith(since)).rowCounts.users > 0);
+  },
+);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import { StartError } from '../errors.js';
 import { writeDurably } from '../files.js';
@@ -27,6 +28,33 @@ export async function checkFolderMark(settings) {
 export async function markFolder(settings) {
   if (!existsSync(markFile(settings)))
     await writeDurably(markFile(settings), `${kindOf(settings)}\n`);
+}
+
+// Each of these leaves a part of the folder behind, where it still looks like the real thing.
+const OUTSIDE_STORES = { DATABASE_URL: 'databaseUrl', S3_BUCKET_URL: 's3' };
+const storesFile = ({ dataDir }) => path.join(dataDir, 'used-with');
+
+const outsideStoresOf = (settings) =>
+  Object.keys(OUTSIDE_STORES).filter((name) => settings[OUTSIDE_STORES[name]]);
+
+const readOutsideStores = async (settings) =>
+  existsSync(storesFile(settings)) ? JSON.parse(await readFile(storesFile(settings))) : [];
+
+/** Notes in the folder what its server keeps elsewhere. */
+export async function markOutsideStores(settings) {
+  const stores = outsideStoresOf(settings);
+  if (!isDeepStrictEqual(stores, await readOutsideStores(settings)))
+    await writeDurably(storesFile(settings), `${JSON.stringify(stores)}\n`);
+}
+
+/** Refuses settings that would read what the folder's server no longer uses. */
+export async function checkOutsideStores(settings, { photos }) {
+  const given = outsideStoresOf({ ...settings, s3: settings.s3 || !photos });
+  const missing = (await readOutsideStores(settings)).filter((name) => !given.includes(name));
+  if (missing.length === 0) return;
+  throw new StartError(
+    `The last server to start on ${settings.dataDir} also had ${missing.join(' and ')}. Give the server’s own settings.`,
+  );
 }
 
 export async function readMeta(db, key) {

@@ -3,13 +3,14 @@ import { link, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { version } from '../../platform/about.js';
 import { clusterIn, copyEmbedded } from '../../platform/database/embeddedCopy.js';
+import { checkOutsideStores } from '../../platform/database/marks.js';
 import { isKnownLevel, readLevel } from '../../platform/database/migrations.js';
 import { connectDatabase } from '../../platform/database/open.js';
 import { StartError } from '../../platform/errors.js';
 import { makeFolder } from '../../platform/files.js';
 import { diskStore, openPhotoStore } from '../../subjects/media/photoStores.js';
 import { dumpDatabase } from './dump.js';
-import { readManifest, writeManifest } from './folder.js';
+import { readManifest, removeUnfinished, writeManifest } from './folder.js';
 import { copyPhoto, copyPhotos } from './photos.js';
 
 async function dumpFrom(settings, log, folder) {
@@ -63,14 +64,7 @@ async function savePhotos(settings, folder, earlierFolder) {
   return photos;
 }
 
-/** Backs up into a new or empty folder, and gives the manifest. A server may be running. */
-export async function backUp(settings, log, folder, { photos = true, reuse } = {}) {
-  if (reuse) await readManifest(reuse);
-  await makeFolder(folder);
-  if ((await readdir(folder)).length > 0) {
-    throw new StartError(`${folder} is not empty. Each backup needs a folder of its own.`);
-  }
-
+async function fill(settings, log, folder, { photos, reuse }) {
   const takenAt = new Date().toISOString();
   const records = await (settings.databaseUrl ? dumpFrom : dumpEmbedded)(settings, log, folder);
   // A photo is stored before the record that names it, so in this order each record has its photo.
@@ -82,4 +76,21 @@ export async function backUp(settings, log, folder, { photos = true, reuse } = {
   };
   await writeManifest(folder, manifest);
   return manifest;
+}
+
+/** Backs up into a new or empty folder, and gives the manifest. A server may be running. */
+export async function backUp(settings, log, folder, { photos = true, reuse } = {}) {
+  if (settings.dataDir) await checkOutsideStores(settings, { photos });
+  if (reuse) await readManifest(reuse);
+  await makeFolder(folder);
+  if ((await readdir(folder)).length > 0) {
+    throw new StartError(`${folder} is not empty. Each backup needs a folder of its own.`);
+  }
+  try {
+    return await fill(settings, log, folder, { photos, reuse });
+  } catch (error) {
+    // Half a backup would keep a full disk full, and stand in the way of the next try.
+    await removeUnfinished(folder);
+    throw error;
+  }
 }

@@ -1,6 +1,6 @@
 // A backup is a folder: `backup.json`, which is written last, `tables/`, `photos.gz` and `photos/`.
-import { createReadStream, createWriteStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -24,6 +24,12 @@ export async function readManifest(folder) {
       `${folder} is not a finished backup. Cannot read its backup.json: ${reason}`,
     );
   }
+}
+
+export async function removeUnfinished(folder) {
+  if (existsSync(manifestIn(folder))) return;
+  for (const part of ['tables', 'photos.gz', 'photos'])
+    await rm(path.join(folder, part), { recursive: true, force: true });
 }
 
 /** Writes batches of `{count, json}` as gzipped lines. Gives the sum of their counts. */
