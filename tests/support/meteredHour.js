@@ -52,9 +52,9 @@ export async function driveMeteredHour(t, server, make, conditions) {
     if (isKilled) await trip.phone.restart();
     await trip.gps.deliver(delivery);
     assert.ok(time - sharedAt <= 85_000, `The position was ${time - sharedAt} ms old`);
-    if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
     await trade(time);
     for (; isDue(tunnels, reconnects, time); tunnels += 1) await trip.phone.passTunnel();
+    if (trip.waiting() === 0) sharedAt = selectOwnTracking(trip.phone.state).position.time;
     // The server's timer runs on real time, so its notice is given here.
     const [socket] = await sockets();
     if (isKilled || socket.data.expiresAt - now() > MINUTE) continue;
