@@ -137,6 +137,22 @@ test('an agent records the delivery of a truck whose phone is lost, marked as th
   );
 });
 
+test('the terms at the tap stand also when an agent has recorded a later delivery', async () => {
+  const { driver, service } = await atTheGate();
+  const { send } = tapOffline(driver, service, ['delivered']);
+  await redirect(service);
+  pause();
+  assert.deepEqual(gist((await make.deliverAsAgent(service)).body.offer), EDITED);
+
+  const found = await send();
+  assert.deepEqual([gist(found.offer), found.deliveredBy], [AGREED, 'operations']);
+  assert.ok(await isToSettle(service));
+  assert.deepEqual(await send(), found);
+
+  await make.settle(service, 'terms_changed');
+  assert.deepEqual([gist((await send()).offer), await isToSettle(service)], [EDITED, false]);
+});
+
 test('a photo keeps its source, and one from the gallery has no place', async () => {
   const driver = await make.driverWithTruck();
   const service = await make.service(driver, 'loading');

@@ -1,5 +1,6 @@
 import { NEWS } from '@freight/domain/contract/names/news';
-import { changesMissedBy, termsBefore } from '@freight/domain/terms/changes';
+import { changesMissedBy, termsBefore, undoingOf } from '@freight/domain/terms/changes';
+import { eventOf } from '@freight/domain/tripFlow';
 import { and, eq, lte } from 'drizzle-orm';
 import { tripChanges } from '../../db/schema/trips.js';
 import { differences, isEmpty } from '../../platform/database/transact.js';
@@ -59,6 +60,16 @@ export async function restoreTermsAt(held, service, delivery) {
   await setTerms(held, terms, 'delivery');
   await held.reviseTrip({ unsettledSince: held.trip.unsettledSince ?? delivery.receivedAt });
   if (held.trip.status !== 'cancelled') await held.reviseOffer({}, terms);
+}
+
+/** A Delivered that comes after an agent recorded the delivery still says which terms it had. */
+export async function restoreTermsAtLateTap(held, service, step) {
+  const { tx, context, user, trip } = held;
+  const isAgents = service.settlements.some(({ id }) => id === eventOf(service, step.status).id);
+  // Edits are undone once, so that a replay cannot overrule the agent who settled them.
+  if (!isAgents || undoingOf(service)) return;
+  const time = await timeLoneTap(tx, context, user, trip, step);
+  await restoreTermsAt(held, service, { ...step, ...time, receivedAt: new Date(context.now()) });
 }
 
 /** The driver has seen a change, and so all those before it. */

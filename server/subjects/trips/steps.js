@@ -3,7 +3,7 @@ import { isActive, isStepTaken, lateStepRefusal, stepRefusal } from '@freight/do
 import { tripEvents } from '../../db/schema/trips.js';
 import { Refusal } from '../../platform/errors.js';
 import { refuseIf, requireDriver } from './access.js';
-import { restoreTermsAt } from './changeTerms.js';
+import { restoreTermsAt, restoreTermsAtLateTap } from './changeTerms.js';
 import { holdIfLoaded, wasEndedElsewhere } from './offerOfTrip.js';
 import { onTrip } from './onTrip.js';
 import { arrivingTap, timeEvent } from './times.js';
@@ -48,7 +48,8 @@ export function advanceTrip(context, user, serviceId, step) {
   async function advance(held, service) {
     const { status, lastChangeId } = step;
     const trip = requireDriver(user, held.trip);
-    if (hasEvent(service, step) || isStepTaken(service, status)) return;
+    if (hasEvent(service, step)) return;
+    if (isStepTaken(service, status)) return restoreTermsAtLateTap(held, service, step);
     const isLate = wasEndedElsewhere(held);
     refuseIf(isLate ? lateStepRefusal(service, status) : stepRefusal(service, status));
 
