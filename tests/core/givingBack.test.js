@@ -310,7 +310,12 @@ test('a sign-out made offline ends the token on reconnecting, and keeps nothing 
   const { refreshToken } = phone.hardware.keychain;
   const refresh = (token) => server.anonymous.post('/auth/refresh', { refreshToken: token });
   phone.setOffline(true);
+  const keptAtSignIn = new Set();
+  phone.core.store.subscribe(
+    () => phone.state.session.status === 'signedOut' && keptAtSignIn.add(phone.hardware.keychain),
+  );
   await phone.core.signOut();
+  assert.deepEqual([...keptAtSignIn], [null]);
   await phone.restart();
 
   const [{ token }] = rowsIn(phone, 'signOuts');

@@ -129,10 +129,11 @@ export function createCore({ device, config: given }) {
 
   async function signOut() {
     const tokens = await device.secrets.read().catch(log.noting('tokens/read'));
-    // Before Sign-in shows: whoever closes the app at that sight must not find the account again.
+    // Before Sign-in shows: whoever closes the app at that sight must leave no account or token.
     await disownAccount(database, (tx) => tokens && signOuts.keep(tx, tokens)).catch(
       log.noting('session/end'),
     );
+    await device.secrets.clear().catch(log.noting('session/end'));
     await end(null);
     if (tokens) signOuts.send(tokens);
   }
