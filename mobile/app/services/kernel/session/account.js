@@ -7,11 +7,28 @@ export async function readAccount(database) {
   return account ?? null;
 }
 
+const MAY_NAME_THE_USER = [
+  ['records', 'body'],
+  ['outbox', 'body'],
+  ['acknowledged', 'body'],
+  ['messages', 'body'],
+  ['drafts', 'key'],
+];
+
+// A server that has lost the account gives the same person a new id. Their work stays theirs.
+async function followNewId(tx, oldId, newId) {
+  for (const [table, column] of MAY_NAME_THE_USER) {
+    await tx.run(`UPDATE ${table} SET ${column} = replace(${column}, ?, ?)`, [oldId, newId]);
+  }
+}
+
+/** Any other person's data must have been wiped. */
 export function saveAccount(database, user) {
   return database.transaction(async (tx) => {
+    const held = await readAccount(tx);
+    if (held && held.id !== user.id) await followNewId(tx, held.id, user.id);
     await tx.run('DELETE FROM account');
     await tx.run('INSERT INTO account VALUES (?, ?, 0)', [user.id, user.authSubject]);
-    // A server that has lost the account gives the same person a new id.
     await tx.run("DELETE FROM records WHERE kind = 'profile'");
     await putRecordRows(tx, 'profile', [user]);
   });
