@@ -1,3 +1,4 @@
+import { PAST_LOADS } from '../../server/demo/pastLoads.js';
 import { fixturesFor } from '../support/fixtures.js';
 import { signIn as signInClient } from '../support/client.js';
 import { spawnServer, temporaryFolder } from '../support/process.js';
@@ -23,11 +24,13 @@ const PROOF = ['loading', 'delivery', 'delivery_document'];
 
 test.use(IN_BOGOTA);
 
-async function expectDelivered(client) {
+/** Gives the client's one service besides the `earlier` ones. */
+async function expectDelivered(client, earlier = 0) {
   const { items } = await client.ok.get('/services');
-  expect(items).toHaveLength(1);
+  expect(items).toHaveLength(earlier + 1);
   expect(items[0].events.map((event) => event.status)).toEqual(STATES);
   expect(items[0].photos.map((photo) => photo.kind)).toEqual(PROOF);
+  return items[0];
 }
 
 async function expectPhotosDrawn(page) {
@@ -80,10 +83,12 @@ demoTest(
     await expect(button(page, 'Fits my vehicles')).toHaveAttribute('aria-pressed', 'true');
 
     await server.crashAndRestart();
-    await expectDelivered(await signInClient(server.url, 'test:driver'));
+    const driver = await signInClient(server.url, 'test:driver');
+    const history = PAST_LOADS.filter(({ owner }) => owner === 'driver');
+    const service = await expectDelivered(driver, history.length);
     const newPhone = await newPage();
     await signIn(newPhone, 'driver');
-    await openService(newPhone, null, 'History');
+    await openService(newPhone, service, 'History');
     await expectProofReceived(newPhone);
     await expectPhotosDrawn(newPhone);
   },
