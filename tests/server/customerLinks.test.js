@@ -105,11 +105,12 @@ test('the owner and agents make and revoke links, once each, and a hired driver 
   assert.equal((await owner.post(links, { id: randomUUID() })).body.code, 'too_many_links');
 });
 
-test('it opens in the reader’s language, also with a full stop after it', async () => {
+test('it opens in the reader’s language, also with a full stop or a slash after it', async () => {
   const haul = await startHaul(server, make);
   const { url } = await makeLink(agent, haul);
   const spanish = { 'accept-language': 'es-CO,es;q=0.9' };
   assert.match((await visit(`${url}.`, spanish)).text, /camión asignado/);
+  assert.match((await visit(`${url}/`, spanish)).text, /camión asignado/);
   assert.match((await visit(`${url}?language=en&fbclid=1`, spanish)).text, /truck is assigned/);
 });
 

@@ -50,7 +50,7 @@ async function linkPages(app, { context }) {
     return sendPage(reply.code(statusCode), page);
   });
 
-  app.get(PAGE, async (request, reply) => {
+  async function showProgress(request, reply) {
     const token = tokenOf(request);
     const page = progressPage(await readProgress(context, await openLink(context, token)), {
       path: pathOf({ token }),
@@ -59,7 +59,9 @@ async function linkPages(app, { context }) {
       now: context.now(),
     });
     return sendPage(reply, page);
-  });
+  }
+  app.get(PAGE, showProgress);
+  app.get(`${PAGE}/`, showProgress);
 
   app.get(`${PAGE}/proof.pdf`, async (request, reply) => {
     const trip = await openLink(context, tokenOf(request));
