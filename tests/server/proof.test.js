@@ -25,7 +25,10 @@ function withCameraNote(jpeg, note) {
   return Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2), Buffer.from(note)]);
 }
 
-const haul = await startHaul(server, make, { advanceAmount: '1100000' });
+const haul = await startHaul(server, make, {
+  advanceAmount: '1100000',
+  cargoType: 'Acero (310 555 0142)',
+});
 const { owner, driver, service } = haul;
 const [paperJpeg, incidentJpeg] = [makeJpeg(), makeJpeg()];
 await haul.step('en_route_pickup');

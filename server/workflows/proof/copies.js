@@ -3,16 +3,14 @@
 import { townLabel } from '@freight/domain/atlas/towns';
 import { pick } from '@freight/domain/edits/merge';
 import { stopFor, STOPS, townPointOf } from '@freight/domain/stops';
+import { maskPrivate } from './masking.js';
 
 const TERMS = [
-  ...['id', 'number', 'shipperName', 'customerReference', 'manifestNumber'],
-  ...['cargoType', 'weightKg', 'pickupFrom', 'pickupTo', 'deliveryBy', 'destCity'],
+  ...['id', 'number', 'customerReference', 'manifestNumber'],
+  ...['weightKg', 'pickupFrom', 'pickupTo', 'deliveryBy', 'destCity'],
 ];
+const TYPED_TERMS = ['shipperName', 'cargoType', 'cargoDescription'];
 const TIME = ['at', 'isDoubtful'];
-
-// People type a phone, a national ID or a sum into any box. A date or a street number is shorter.
-const PRIVATE_NUMBER = /\$ ?\d([\d.,']*\d)?|\+?\(?\d([ .()-]{0,2}\d){9,}|\d+([ .,'-]?\d{3,}){2,}/g;
-const withoutNumbers = (text) => text?.replace(PRIVATE_NUMBER, '•••') ?? null;
 
 /** No copy has what only agents see, such as the positions after a cancellation. */
 export const asOwner = (trip) => ({ id: trip.ownerId, isAgent: false });
@@ -29,7 +27,7 @@ export function loadedSince({ events }) {
 export function shownIn(copy, service) {
   const { offer } = service;
   const isFull = copy === 'full';
-  const typed = (text) => (isFull ? text : withoutNumbers(text));
+  const typed = (text) => (isFull ? text : maskPrivate(text));
 
   function stopShown(kind) {
     const { town, department, site, point } = stopFor(offer, kind);
@@ -50,7 +48,10 @@ export function shownIn(copy, service) {
 
   return {
     ...pick(service, ['status', 'deliveredBy', 'driverName', 'vehicle', 'trailer']),
-    offer: { ...pick(offer, TERMS), cargoDescription: typed(offer.cargoDescription) },
+    offer: {
+      ...pick(offer, TERMS),
+      ...Object.fromEntries(TYPED_TERMS.map((name) => [name, typed(offer[name])])),
+    },
     stops: Object.keys(STOPS).map(stopShown),
     events: service.events.map((event) => pick(event, ['status', 'receivedAt', ...TIME])),
     marks: service.marks.map((mark) => pick(mark, ['kind', ...TIME])),
