@@ -33,6 +33,10 @@ export const requestMessages = {
     en: 'Another photo already has this id',
     es: 'Otra foto ya tiene este identificador',
   },
+  document_missing: {
+    en: 'The server does not have this photo. Take it again.',
+    es: 'El servidor no tiene esta foto. Tómala de nuevo.',
+  },
   media_missing: {
     en: 'The photo has not reached the server',
     es: 'La foto no ha llegado al servidor',

@@ -48,8 +48,9 @@ test('someone who signed up after the backup sets up again, and an agent puts th
   phone.setOffline(false);
   await phone.until(({ session }) => session.notice === 'refresh_unknown');
   await phone.core.signIn(authSubject);
-  const { values } = await waitFor(() => selectProfile(phone.state).refusal);
+  const { values, fields } = await waitFor(() => selectProfile(phone.state).refusal);
   assert.equal(values.fullName, 'Ana María Rojas');
+  assert.match(fields.licencePhotoId, /Take it again/);
   await setUp();
   for (const kind of ['delivery', 'delivery_document']) await phone.photograph(service, kind);
   await phone.tap(service, 'delivered');

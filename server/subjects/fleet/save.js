@@ -12,7 +12,7 @@ import {
 import { mergeOrRefuse } from '../../platform/edits.js';
 import { Refusal } from '../../platform/errors.js';
 import { requireRoomToKeep } from '../media/quota.js';
-import { requireOwnMedia } from '../media/store.js';
+import { requireOwnDocuments } from '../media/store.js';
 import { isRepeatedSave, lockCaller, noteEarlyDeletion, wasDeletedEarly } from '../users/saves.js';
 import { NO_DRIVER, tell, tellDrivers } from './drivers.js';
 import { requireIdle, VEHICLES, withoutDocuments } from './kinds.js';
@@ -71,7 +71,7 @@ export function saveRecord(context, kind, { id, user, input, countLookup }) {
 
     if (values.plate !== row?.plate) await requireNewPlate(tx, kind, user.id, values.plate);
     const documentIds = kind.documents.map((name) => values[name]);
-    await requireOwnMedia(tx, user.id, documentIds);
+    await requireOwnDocuments(tx, user.id, values, kind.documents);
     await requireRoomToKeep(tx, context, user.id, documentIds);
     const at = new Date(context.now());
     const pending = { ...values, ...backInReview(row, at, values.plate) };

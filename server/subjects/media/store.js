@@ -26,16 +26,33 @@ export async function saveMedia(context, { id, userId, jpeg }) {
   if (kept.hash !== hash || kept.uploaderId !== userId) throw new Refusal(409, 'media_id_taken');
 }
 
-/** Refuses unless the user uploaded every one of these photos. Null ids are skipped. */
-export async function requireOwnMedia(db, userId, ids) {
-  const wanted = [...new Set(ids.filter(Boolean))];
-  if (wanted.length === 0) return;
+async function missingAmong(db, userId, ids) {
+  const wanted = ids.filter(Boolean);
+  if (wanted.length === 0) return [];
   const found = await db
     .select({ id: media.id })
     .from(media)
     .where(and(inArray(media.id, wanted), eq(media.uploaderId, userId)))
     .for('key share');
-  if (found.length < wanted.length) throw new Refusal(409, 'media_missing');
+  return wanted.filter((id) => !found.some((row) => row.id === id));
+}
+
+/** Refuses unless the user uploaded every one of these photos. Null ids are skipped. */
+export async function requireOwnMedia(db, userId, ids) {
+  if ((await missingAmong(db, userId, ids)).length > 0) throw new Refusal(409, 'media_missing');
+}
+
+/** The same for a form's photos, by field. After a restore, its user must know which to take again. */
+export async function requireOwnDocuments(db, userId, values, names) {
+  const missing = await missingAmong(
+    db,
+    userId,
+    names.map((name) => values[name]),
+  );
+  if (missing.length === 0) return;
+  const lacking = names.filter((name) => missing.includes(values[name]));
+  const fields = Object.fromEntries(lacking.map((name) => [name, 'document_missing']));
+  throw new Refusal(409, 'media_missing', fields);
 }
 
 /** Erases the uploads that match a condition and that no record uses. Returns how many. */

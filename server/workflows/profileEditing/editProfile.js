@@ -17,7 +17,7 @@ import { mergeOrRefuse } from '../../platform/edits.js';
 import { parseInput, Refusal } from '../../platform/errors.js';
 import { lockVehiclesOf } from '../../subjects/fleet/kinds.js';
 import { followProfile } from '../../subjects/fleet/review.js';
-import { requireOwnMedia } from '../../subjects/media/store.js';
+import { requireOwnDocuments } from '../../subjects/media/store.js';
 import { isRepeatedSave, lockCaller } from '../../subjects/users/saves.js';
 
 const TAKEN = { nationalId: 'national_id_taken', phone: 'phone_taken' };
@@ -60,7 +60,7 @@ export function saveProfile(context, userId, { saveId, seen, ...mine }, countLoo
     }
     await lockVehiclesOf(tx, userId);
     await requireAllowed(tx, caller, changes);
-    await requireOwnMedia(tx, userId, [changes.licencePhotoId]);
+    await requireOwnDocuments(tx, userId, changes, ['licencePhotoId']);
     return reviseUser({ tx, context, afterCommit, authorId: userId }, caller, changes);
   }
   return transact(context, save, CONFLICTS);
