@@ -1,12 +1,13 @@
 import { remembering } from '../remembering.js';
 import { placeKey } from '../typed.js';
+import { inFull } from './shortForms.js';
 import { TOWNS, townWithCode } from './towns.js';
 
 const ARTICLES = new Set(['el', 'la', 'los', 'las', 'de', 'del']);
 // The Ministry of Transport writes a main town's code with three more zeros.
 const DANE_CODE = /^(\d{4,5})(?:000)?$/;
 
-const wordsOf = (text) => placeKey(text.replace(/[/_]/g, ' ')).split(' ');
+const wordsOf = (text) => inFull(placeKey(text.replace(/[/_]/g, ' '))).split(' ');
 const withoutArticles = (words) => words.filter((word) => !ARTICLES.has(word));
 /** Words run together, with and without their articles, so that spaces never matter. */
 const spellingsOf = (words) => [words.join(''), withoutArticles(words).join('')].filter(Boolean);

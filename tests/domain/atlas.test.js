@@ -31,6 +31,9 @@ test('official and common names, with any spaces and articles, mean the same tow
     Donmatías: ['Don Matías'],
     'El Carmen de Bolívar': ['carmen de bolivar'],
     Bogotá: ['Santafé de Bogotá', 'Bogotá, Cundinamarca', 'Bogotá DC'],
+    'Puerto Berrío': ['Pto Berrio', 'PTO.BERRÍO'],
+    'Santa Marta': ['Sta. Marta'],
+    Barranquilla: ['B/quilla', 'Bquilla (Atlántico)'],
     Patía: ['Patía (El Bordo)'],
   };
   for (const [name, spellings] of Object.entries(meanings)) {
