@@ -124,6 +124,16 @@ test('a radius widens the origin, the lane is saved, and its load shows the road
   await expect(page.getByTestId('map-road')).toHaveAttribute('d', /(L[^L]+){10}/);
 });
 
+test('a load that no road reaches says so', async ({ page, server }) => {
+  const make = fixturesFor(server);
+  await make.person('ana');
+  await make.offer({ ...between('Leticia', 'Puerto Nariño'), distanceKm: 80 });
+  await signIn(page, 'ana');
+  await expectCards(page, 'No known road to the pickup · 80.km loaded');
+  await offerCard(page).click();
+  await expect(text(page, 'No road joins these places')).toBeVisible();
+});
+
 test('the list pages as it scrolls, drops a taken offer and announces a new one', async ({
   page,
   server,

@@ -60,6 +60,8 @@ export const offers = {
     netPerKm: '%{amount}/km with empty',
     empty: '%{distance} empty',
     pickupNearby: 'Pickup nearby',
+    noRoadToPickup: 'No known road to the pickup',
+    noRoad: 'No road joins these places. Ask support how the load travels.',
     loaded: '%{distance} loaded',
     driving: '%{time} of driving, plus rest',
     waiting: {
@@ -177,6 +179,8 @@ export const offers = {
     netPerKm: '%{amount}/km con vacío',
     empty: '%{distance} en vacío',
     pickupNearby: 'Cargue cerca',
+    noRoadToPickup: 'Sin carretera conocida al cargue',
+    noRoad: 'Ninguna carretera une estos lugares. Pregunta a soporte cómo viaja la carga.',
     loaded: '%{distance} con carga',
     driving: '%{time} de conducción, más descansos',
     waiting: {

@@ -12,7 +12,8 @@ import { RouteAndPay } from './RouteAndPay';
 function kilometresOf(offer) {
   const format = currentFormat();
   const loaded = t('offers.loaded', { distance: format.loadedDistance(offer) });
-  if (offer.emptyKm == null) return loaded;
+  if (offer.emptyKm === undefined) return loaded;
+  if (offer.emptyKm === null) return `${t('offers.noRoadToPickup')} · ${loaded}`;
   if (offer.emptyKm < 1) return `${t('offers.pickupNearby')} · ${loaded}`;
   return `${t('offers.empty', { distance: format.roughDistance(offer.emptyKm) })} · ${loaded}`;
 }

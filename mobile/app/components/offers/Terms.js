@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { t } from '../../content';
 import { currentFormat, formatMoney } from '../../content/format';
 import { deliveryLine, pickupLine } from '../../content/terms';
-import { Text } from '../../design-system';
+import { Text, tones } from '../../design-system';
 import { DetailRow, RowsCard } from '../base';
 import { PaymentTerms } from './PaymentTerms';
 import { formatPayPerKm } from './RouteAndPay';
@@ -47,6 +47,11 @@ export function Pay({ offer }) {
       {offer.road && (
         <Text variant="caption" color="secondaryText">
           {t('offers.driving', { time: currentFormat().drivingTime(offer.road.drivingMinutes) })}
+        </Text>
+      )}
+      {offer.road === null && (
+        <Text variant="caption" color={tones.warning.text}>
+          {t('offers.noRoad')}
         </Text>
       )}
       <PaymentTerms offer={offer} />
