@@ -39,29 +39,34 @@ function crosses([a, b], box) {
 /**
  * The largest towns whose names fit in a view without touching each other, an `occupied` box or one
  * of `lines`. `project` turns `{lat, lng}` into pixels. A name starts at `textX`, right of its dot.
+ * Where a line would run through it there, it `isLeft` of the dot and ends at `textX`.
  */
 export function placeTownLabels({ project, size, occupied = [], lines = [], limit }) {
   const stretches = lines
     .map((line) => line.map(project))
     .flatMap((pixels) => pixels.slice(1).map((pixel, index) => [pixels[index], pixel]));
   const taken = [...occupied];
+  const isFree = (box) => boxFits(box, size) && !taken.some((other) => boxesOverlap(box, other));
+  const isCrossed = (box) => stretches.some((stretch) => crosses(stretch, box));
   const labels = [];
   for (const town of TOWNS) {
     const { x, y } = project(town);
-    const textX = x + DOT_GAP;
-    const box = {
-      ...boxAround({ x, y }, DOT_GAP, TOWN_FONT_SIZE * 0.7),
-      right: textX + estimateTextWidth(town.name, TOWN_FONT_SIZE),
-    };
-    if (!boxFits(box, size) || taken.some((other) => boxesOverlap(box, other))) continue;
-    if (stretches.some((stretch) => crosses(stretch, { ...box, left: textX }))) continue;
+    const dot = boxAround({ x, y }, DOT_GAP, TOWN_FONT_SIZE * 0.7);
+    if (!isFree(dot)) continue;
+    const width = estimateTextWidth(town.name, TOWN_FONT_SIZE);
+    const isLeft = isCrossed({ ...dot, left: dot.right, right: dot.right + width });
+    const box = isLeft
+      ? { ...dot, left: dot.left - width - BREATHING_ROOM.x }
+      : { ...dot, right: dot.right + width };
+    if (!isFree(box) || (isLeft && isCrossed({ ...box, right: dot.left }))) continue;
+    const textX = isLeft ? dot.left : dot.right;
     taken.push({
       left: box.left - BREATHING_ROOM.x,
       right: box.right + BREATHING_ROOM.x,
       top: box.top - BREATHING_ROOM.y,
       bottom: box.bottom + BREATHING_ROOM.y,
     });
-    if (labels.push({ town, x, y, textX }) === limit) break;
+    if (labels.push({ town, x, y, textX, isLeft }) === limit) break;
   }
   return labels;
 }

@@ -50,6 +50,14 @@ test('a name with wide letters is left out, not clipped, at the right edge', () 
   assert.ok(labels.at(-1).textX + drawnWidth <= SIZE.width, `from ${labels.at(-1).textX}`);
 });
 
+test('a city whose name the road would cross is named on its other side', () => {
+  const named = (name) => ROAD_TOWNS.find((town) => town.name === name);
+  const road = pathOf(roadBetween(named('Funza'), named('Pasto')).line);
+  const { project } = fitView(boundsOf(road), SIZE);
+  const labels = placeTownLabels({ project, size: SIZE, lines: [road] });
+  assert.equal(labels.find(({ town }) => town.name === 'Cali')?.isLeft, true);
+});
+
 test('no name covers another or a marker, on any road and wherever the truck is', () => {
   const town = fc.constantFrom(...ROAD_TOWNS.slice(0, 150));
   const holds = (origin, destination, step) => {
@@ -66,9 +74,9 @@ test('no name covers another or a marker, on any road and wherever the truck is'
     });
     const names = [
       ...ends.map(({ box }) => box),
-      ...towns.map(({ town: { name }, textX, y }) => {
+      ...towns.map(({ town: { name }, textX, y, isLeft }) => {
         const half = estimateTextWidth(name, TOWN_FONT_SIZE) / 2;
-        return boxAround({ x: textX + half, y }, half, TOWN_FONT_SIZE / 2);
+        return boxAround({ x: isLeft ? textX - half : textX + half, y }, half, TOWN_FONT_SIZE / 2);
       }),
     ];
     const markers = [origin, destination, position].map((at) => boxAround(view.project(at), 15));

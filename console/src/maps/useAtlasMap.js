@@ -65,8 +65,8 @@ function keepTownsNamed(map) {
       limit: Math.ceil((width * height) / PIXELS_PER_TOWN),
     });
     names.clearLayers();
-    for (const { town } of labels) {
-      const html = textElement(town.name, 'town-name');
+    for (const { town, isLeft } of labels) {
+      const html = textElement(town.name, isLeft ? 'town-name on-left' : 'town-name');
       const icon = L.divIcon({ html, className: '', iconSize: [0, 0] });
       names.addLayer(
         L.marker(town, { icon, interactive: false, keyboard: false, pane: 'shadowPane' }),

@@ -33,6 +33,9 @@
   position: absolute;
   top: -8px;
   left: -2px;
+  display: flex;
+  align-items: center;
+  gap: 4px;
   color: var(--map-town-name);
   font-size: 11px;
   line-height: 16px;
@@ -42,12 +45,16 @@
     0 0 3px var(--map-home);
   &::before {
     content: '';
-    display: inline-block;
+    flex: none;
     width: 4px;
     height: 4px;
-    margin: 0 4px 2px 0;
     border-radius: 2px;
     background: var(--map-town);
+  }
+  &.on-left {
+    right: -2px;
+    left: auto;
+    flex-direction: row-reverse;
   }
 }
 

@@ -51,10 +51,16 @@ function Ground({ view, towns, lines, names, children }) {
         <Path d={home} fill={mapColours.home} stroke={mapColours.border} {...ROUNDED} />
         <Path d={settlements} fill={mapColours.settlement} />
         {lines}
-        {towns.map(({ town, x, y, textX }) => (
+        {towns.map(({ town, x, y, textX, isLeft }) => (
           <Fragment key={town.label}>
             <Circle cx={x} cy={y} r={2} fill={mapColours.town} />
-            <Name x={textX} y={y} fontSize={TOWN_FONT_SIZE} fill={mapColours.townName}>
+            <Name
+              x={textX}
+              y={y}
+              textAnchor={isLeft ? 'end' : 'start'}
+              fontSize={TOWN_FONT_SIZE}
+              fill={mapColours.townName}
+            >
               {town.name}
             </Name>
           </Fragment>
