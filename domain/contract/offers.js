@@ -103,7 +103,7 @@ export const Route = shape({
   source: oneOf(['listed', 'estimated', 'no_road']),
   distanceKm: number.nullable(),
   drivingMinutes: integer.nullable(),
-  path: listOf(Point),
+  path: listOf(Place).describe('The two ends, and the towns between them'),
   message: text.optional().describe('Names the place that has no road'),
 });
 

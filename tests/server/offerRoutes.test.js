@@ -29,6 +29,7 @@ test('a route is looked up by names or codes, and a doubtful name gets the choic
   assert.deepEqual(body.destination, { ...medellin, ...body.path.at(-1) });
   assert.deepEqual([body.distanceKm, body.source], [438.5, 'listed']);
   assert.ok(body.path.length > 8 && body.drivingMinutes > 10 * 60);
+  assert.equal(body.path.find(({ name }) => name === 'Guaduas').code, '25320');
 
   const armenia = { origin: 'Armenia', destination: 'Cali' };
   await assertSays(lookUp(armenia), 'origin', /Armenia, Quindío; Armenia, Antioquia/);

@@ -7,6 +7,11 @@ import { roadBetween } from '@freight/domain/roads/road';
 import { refusalOf } from '../../platform/errors.js';
 import { languageOf } from '../../platform/language.js';
 
+function townAt(centre) {
+  const { code, name, department, lat, lng } = gatewaysOf(centre)[0].town;
+  return { code, name, department, lat, lng };
+}
+
 export function lookUpRoute(query, headers) {
   const origin = locate({ ...placeAt(query, 'origin'), name: query.origin });
   const destination = locate({ ...placeAt(query, 'dest'), name: query.destination });
@@ -18,8 +23,10 @@ export function lookUpRoute(query, headers) {
   }
 
   const { line, ...road } = roadBetween(origin, destination);
-  const route = { origin, destination, ...road, path: pathOf(line) };
-  if (road.source !== 'no_road') return route;
+  const route = { origin, destination, ...road, path: [] };
+  if (road.source !== 'no_road') {
+    return { ...route, path: [origin, ...pathOf(line).slice(1, -1).map(townAt), destination] };
+  }
   const town = [origin, destination].find((place) => gatewaysOf(place).length === 0).name;
   return {
     ...route,
