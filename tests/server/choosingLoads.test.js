@@ -81,6 +81,11 @@ test('net pay per km ranks the whole board by the empty road too, from anywhere 
     }
   }
 
+  const fromMitu = async (sort) =>
+    idsOf(await allPages(agent, `/offers?sort=${sort}&${inTown('Mitú')}`));
+  assert.deepEqual(await fromMitu('netPerKm'), await fromMitu('payPerKm'));
+  assert.deepEqual(await fromMitu('netPerKm&withinKm=50'), []);
+
   const emptyKm = async (from, origin) =>
     (await agent.ok.get(`/offers?${from}&origin=${origin}`)).items[0].emptyKm;
   assert.equal(await emptyKm(inTown('Medellín'), 'Bogota'), 438.5);

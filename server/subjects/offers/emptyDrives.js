@@ -43,6 +43,8 @@ export function emptyDrivesFrom(position) {
   const tenthsTo = (place, field) => Math.round(10 * (drives[place]?.[field] ?? NO_ROAD));
 
   return {
+    isOnRoads: gateways.length > 0,
+
     /** The `km` or the `minutes`, as a placeholder's value. */
     toEveryTown: (field) => `{${PLACES.map((place) => tenthsTo(place, field))}}`,
 

@@ -105,7 +105,9 @@ export function createOfferSearch(context) {
   }
 
   async function findRows(query, criteria, drives) {
-    const { sort, withinKm } = query;
+    const { withinKm } = query;
+    // From a place with no road there is no empty drive to count.
+    const sort = query.sort === 'netPerKm' && !drives.isOnRoads ? 'payPerKm' : query.sort;
     const values = { now: new Date(now()).toISOString(), rows: query.limit + 1 };
     const after = readCursor(query.cursor, SORTS[sort].cursorValue);
     if (after) [values.afterValue, values.afterId] = after;
