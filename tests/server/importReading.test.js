@@ -9,6 +9,7 @@ import { offerHeaders } from '@freight/domain/sheets/headers';
 import { TERM_FIELDS } from '@freight/domain/terms/fields';
 import { unzipSync, zipSync } from 'fflate';
 import { readFixes } from '../../scripts/lib/readFixes.js';
+import { readTable } from '../../server/platform/sheets/readTable.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { temporaryFolder } from '../support/process.js';
 import { assertInvalid, assertRefused } from '../support/refusals.js';
@@ -197,6 +198,22 @@ test('what is too large, or no table, is refused by its cause', async () => {
     await assertRefused(send(file), 400, 'sheet_empty');
   await assertRefused(agent.post('/ops/offers/import', {}), 400, 'malformed_sheet_upload');
   await assertInvalid(send(csvOf([ROW]), { skipped: 'all' }), 'choices.skipped');
+});
+
+test('a long workbook is refused by its top, and a long sheet beside the table cuts no row off', async () => {
+  const options = { isKnown: offerHeaders(DEFAULT_REGION), mostRows: 10 };
+  // Read whole, these last rows would be refused as too much text.
+  const unread = Array(800).fill(['a'.repeat(32_767)]);
+  const long = workbookOf({ Loads: [...gridOf(Array(99).fill(ROW)), ...unread] });
+  await assert.rejects(readTable(long, options), { code: 'too_many_rows' });
+
+  const Prices = Array.from({ length: 200 }, (_, index) => [index, 2500]);
+  const Loads = [...gridOf([ROW]), ...Array(99).fill([]), Object.values(ROW)];
+  const { rows } = await readTable(workbookOf({ Prices, Loads }), options);
+  assert.deepEqual(
+    rows.map(({ line }) => line),
+    [2, 102],
+  );
 });
 
 test('every label of a field names that field and no other', () => {

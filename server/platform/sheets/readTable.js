@@ -2,12 +2,14 @@ import { LIMITS } from '@freight/domain/limits';
 import { isEmptyCell } from '@freight/domain/sheets/cells';
 import { refusalOf } from '../errors.js';
 import { delimitedGrids } from './delimited.js';
-import { workbookGrids } from './workbook.js';
+import { openWorkbook } from './workbook.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const HEADER_WITHIN_ROWS = 50;
 // Rows of nothing but separators count for this, and not for `mostRows`.
 const READ_PER_ROW = 3;
+// Room for some empty rows and totals.
+const TOP_LINES_PER_ROW = 1.2;
 const TOTAL = /^((sub|gran |grand )?total(es|s)?( general)?|suma?):?$/i;
 
 const refuse = (problem) => refusalOf({ file: problem });
@@ -28,7 +30,7 @@ function headerOf(grid, isKnown) {
   return untitled.sort((a, b) => b.known - a.known)[0];
 }
 
-function rowsUnder(header, grid, { isKnown, mostRows }) {
+function rowsUnder({ header, grid }, { isKnown, mostRows }) {
   const mostRead = HEADER_WITHIN_ROWS + mostRows * READ_PER_ROW;
   const { rows: all, problem } = grid.read(mostRead);
   if (problem) throw refuse(problem);
@@ -46,12 +48,34 @@ function rowsUnder(header, grid, { isKnown, mostRows }) {
   if (rows.length > mostRows || all.length === mostRead) {
     throw refuse({ code: 'too_many_rows', most: mostRows });
   }
-  if (rows.length === 0) throw refuse({ code: 'sheet_empty' });
   const second = rows.find(
     (row) => isKnown(String(firstOf(row))) && knownIn(row, isKnown) > header.width / 2,
   );
   if (second) throw refuse({ code: 'sheet_second_header', line: second.line });
   return rows;
+}
+
+/** Every grid that has a header, the `best` of them, and the one `chosen`. */
+function tablesIn(grids, { isKnown, sheet }) {
+  const tables = grids
+    .map((grid) => ({ grid, header: headerOf(grid, isKnown) }))
+    .filter(({ header }) => header);
+  const [best] = tables.toSorted(
+    ({ header: a }, { header: b }) => b.known - a.known || b.width - a.width,
+  );
+  return { tables, best, chosen: tables.find(({ grid }) => grid.name === sheet) ?? best };
+}
+
+// The top of a table that is far too long is enough to refuse it. A long sheet may also be a price
+// list beside a short table, so its length alone refuses nothing.
+async function workbookGrids(bytes, options) {
+  const workbook = await openWorkbook(bytes);
+  const topLines = HEADER_WITHIN_ROWS + Math.ceil(options.mostRows * TOP_LINES_PER_ROW);
+  if (workbook.roughRows > topLines) {
+    const { chosen } = tablesIn(await workbook.grids(topLines), options);
+    if (chosen) rowsUnder(chosen, options);
+  }
+  return workbook.grids();
 }
 
 const widthOf = ({ cells }) => cells.findLastIndex((cell) => !isEmptyCell(cell)) + 1;
@@ -72,19 +96,14 @@ function markTooWide(rows, header) {
  * A file offers several grids, each `{name, read(most)}`: a workbook's sheets, or a text as each
  * separator splits it. The table is in the `sheet` asked for, or where `isKnown(header)` holds most.
  */
-export async function readTable(bytes, { isKnown, mostRows, encoding, sheet }) {
+export async function readTable(bytes, { encoding, ...options }) {
   const isWorkbook = bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE;
-  const grids = isWorkbook ? await workbookGrids(bytes) : delimitedGrids(bytes, encoding);
-  const tables = grids
-    .map((grid) => ({ grid, header: headerOf(grid, isKnown) }))
-    .filter(({ header }) => header);
-  if (tables.length === 0) throw refuse({ code: 'sheet_empty' });
+  const grids = isWorkbook ? await workbookGrids(bytes, options) : delimitedGrids(bytes, encoding);
+  const { tables, best, chosen } = tablesIn(grids, options);
+  const rows = chosen ? rowsUnder(chosen, options) : [];
+  if (rows.length === 0) throw refuse({ code: 'sheet_empty' });
 
-  const [best] = tables.toSorted(
-    ({ header: a }, { header: b }) => b.known - a.known || b.width - a.width,
-  );
-  const { grid, header } = tables.find((table) => table.grid.name === sheet) ?? best;
-  const rows = rowsUnder(header, grid, { isKnown, mostRows });
+  const { grid, header } = chosen;
   const width = rows.reduce((most, row) => Math.max(most, widthOf(row)), widthOf(header));
   if (width > LIMITS.sheetColumns) throw refuse({ code: 'too_many_columns' });
   if (!isWorkbook) markTooWide(rows, header);

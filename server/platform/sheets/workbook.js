@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import { LIMITS } from '@freight/domain/limits';
 import { Tinypool } from 'tinypool';
 import { fromBufferPromise } from 'yauzl';
@@ -17,37 +16,48 @@ const thread = new Tinypool({
 
 const tooLarge = () => new Refusal(413, 'workbook_too_large');
 
-// Each part is unpacked too, which fails as soon as it outgrows the size that it declared.
-async function requireModestSize(bytes) {
+// A cell with no value closes itself. A row that two chunks share may count twice.
+const filledRowsIn = (chunk) =>
+  chunk
+    .toString('latin1')
+    .split('</row>')
+    .filter((row) => row.includes('</c>')).length;
+
+// Each part is unpacked, which fails as soon as it outgrows the size that it declared.
+async function measure(bytes) {
   const zip = await fromBufferPromise(bytes, { lazyEntries: true });
-  let unpackedBytes = 0;
+  let [unpackedBytes, roughRows] = [0, 0];
   for await (const entry of zip.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > LIMITS.unpackedBytes) throw tooLarge();
-    await finished((await zip.openReadStreamPromise(entry)).resume());
+    let rows = 0;
+    for await (const chunk of await zip.openReadStreamPromise(entry)) rows += filledRowsIn(chunk);
+    roughRows = Math.max(roughRows, rows);
   }
+  return roughRows;
 }
 
-async function readSheets(bytes) {
-  try {
-    await requireModestSize(bytes);
-    const signal = AbortSignal.timeout(LONGEST_READ_MS);
-    return await thread.run(bytes, { name: 'readSheets', signal });
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    const isExhausted = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.name === 'AbortError';
-    throw isExhausted ? tooLarge() : new Refusal(400, 'sheet_unreadable');
-  }
+function refuseFor(error) {
+  if (error instanceof Refusal) throw error;
+  const isExhausted = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.name === 'AbortError';
+  throw isExhausted ? tooLarge() : new Refusal(400, 'sheet_unreadable');
 }
 
-/** A workbook's visible sheets. See `readTable` for the form of a grid. */
-export async function workbookGrids(bytes) {
-  const sheets = await readSheets(bytes);
-  if (!sheets) throw tooLarge();
-  return sheets.map(({ name, rows }) => ({
-    name,
-    read: (most) => ({ rows: rows.slice(0, most) }),
-  }));
+/**
+ * A workbook that is not parsed yet. `roughRows` is about the length of its longest sheet, and
+ * `grids(lastLine?)` parses its visible sheets. See `readTable` for the form of a grid.
+ */
+export async function openWorkbook(bytes) {
+  async function grids(lastLine) {
+    const options = { name: 'readSheets', signal: AbortSignal.timeout(LONGEST_READ_MS) };
+    const sheets = await thread.run({ bytes, lastLine }, options).catch(refuseFor);
+    if (!sheets) throw tooLarge();
+    return sheets.map(({ name, rows }) => ({
+      name,
+      read: (most) => ({ rows: rows.slice(0, most) }),
+    }));
+  }
+  return { roughRows: await measure(bytes).catch(refuseFor), grids };
 }
 
 /** An XLSX file of texts, from each sheet's rows by its name. */

@@ -57,9 +57,10 @@ const charactersIn = (sheets) =>
     .flatMap(({ rows }) => rows)
     .reduce((sum, { cells }) => cells.reduce((own, cell) => own + (cell.length ?? 0), sum), 0);
 
-/** The visible sheets, as `{name, rows}`, or null if they hold too much. */
-export function readSheets(bytes) {
+/** The visible sheets down to `lastLine`, as `{name, rows}`, or null if they hold too much. */
+export function readSheets({ bytes, lastLine }) {
   const { SheetNames, Sheets, Workbook } = read(Buffer.from(bytes), {
+    sheetRows: lastLine,
     dense: true,
     cellNF: true,
     cellStyles: true,
