@@ -10,6 +10,8 @@ const WEEKDAY =
   /^(lun|mar(?=tes|\W+\d+\W+[a-z])|mi[eé]|jue|vie|s[aá]b|dom|mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const CLOCK =
   /(?:^|t|,? (?:- |a las? |at )?)(\d\d?)(?::([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?)? ?(?:([ap])\.? ?m\.?|h(?:rs?|oras)?\.?)?$/;
+// Colombia writes noon as `12:00 m.`.
+const NOON = /((?:^| )12(?::[0-5]\d){0,2}) ?m\.?$/;
 const ZONE = /(:\d\d(?:[.,]\d+)?) ?(?:z|utc|([+-])([01]\d):?([0-5]\d))$/;
 
 /** As `readDate`, and also with a weekday, a month's name or a year of two digits. */
@@ -38,7 +40,7 @@ function readClock([, hours, minutes, seconds = '0', half]) {
 export function readTimeParts(value) {
   const whole = readSymbols(value).toLowerCase();
   const [zone, , sign = '+', hours = 0, minutes = 0] = ZONE.exec(whole) ?? [];
-  const text = whole.replace(ZONE, '$1');
+  const text = whole.replace(ZONE, '$1').replace(NOON, '$1 pm');
   const match = CLOCK.exec(text);
   // With neither minutes nor a.m. or p.m., the last number belongs to the date.
   const clock = match && (match[2] || match[4]) ? match : null;

@@ -13,6 +13,12 @@ const FORMATTED_DIGITS = /^(\d{7,}|\d{1,3}([.,]\d{3})+)([.,]00?)?$/;
 // UTF-8 that some program has read as Windows text, as in `BogotÃ¡`, a letter that it lost, or
 // text of MS-DOS or a Macintosh that was read as Windows text, as in `Pe¤a`.
 const GARBLED = /[ÃÂ][\u0080-\u00bf‘“‰šœ]|â€|ï¿½|\ufffd|[a-z][¡¢£¤‚‡Ž]+[a-z]/;
+// A letter that was saved as a question mark, as in `Mu?oz`. In a link, one starts the query.
+const LOST_LETTER = /[a-z]\?+[a-z]/i;
+const hasLostLetter = (text) =>
+  text.includes('?') &&
+  !text.includes('¿') &&
+  text.split(/\s/).some((word) => LOST_LETTER.test(word) && !/[/=]/.test(word));
 
 export const isEmptyCell = (cell) => cell === undefined || readLine(String(cell)) === '';
 
@@ -35,7 +41,7 @@ export function cellText(cell, field, unit) {
 export function damageTo(text) {
   if (FORMULA_ERROR.test(text)) return { code: 'cell_error', text };
   if (ROUNDED_CODE.test(text)) return { code: 'cell_rounded', text };
-  return GARBLED.test(text) ? { code: 'cell_garbled' } : null;
+  return GARBLED.test(text) || hasLostLetter(text) ? { code: 'cell_garbled' } : null;
 }
 
 /** Returns `read(text)` for a field of choices: the code that it or its label in any language is. */

@@ -123,6 +123,7 @@ test('what cannot be read for certain is an error that names its column and its 
     ['requiredBodyType', 'Estacas', /“Estacas” is not one of: Box, Flatbed/],
     ['cargoType', 'AzÃºcar', /accents were garbled/],
     ['cargoType', 'Az£car', /accents were garbled/],
+    ['shipperName', 'Ingenio Pe?a', /accents were garbled/],
     ['customerReference', '4,50012E+11', /shortened this number/],
   ];
   const whole = { ...ROW, advanceAmount: '', customerReference: '' };
@@ -131,6 +132,24 @@ test('what cannot be read for certain is an error that names its column and its 
   for (const [index, [name, , message]] of cases.entries()) {
     assert.deepEqual(Object.keys(outcomes[index]), [name], String(message));
     assert.match(outcomes[index][name], message);
+  }
+});
+
+test('noon, a code’s zeros and a real question mark are read as they are shown', async () => {
+  for (const [pickupTo, cargoDescription] of [
+    ['15/03/2031 12:00 m.', '¿Carpa?Sí'],
+    ['12 M', 'Carpa? Ver example.com/ficha?id=4'],
+  ]) {
+    const customerReference = { t: 'n', v: 45, z: '000000' };
+    const Loads = gridOf([{ ...ROW, pickupTo, cargoDescription, customerReference }]);
+    assert.deepEqual(await outcomesOf(workbookOf({ Loads })), [
+      {
+        ...CLEAN,
+        pickupTo: '2031-03-15T17:00:00.000Z',
+        cargoDescription,
+        customerReference: '000045',
+      },
+    ]);
   }
 });
 

@@ -5,6 +5,8 @@ import { LIMITS } from '@freight/domain/limits';
 const DAY_SECONDS = 86_400;
 // A format's own words, such as the "t" of tonnes, a currency or a percent sign.
 const NAMED_UNIT = /%|"[^"]*[a-z€][^"]*"|\\[a-z€]|\[\$[^\]-]*[a-z€]/i;
+// A code that is stored as a number and shown with its zeros, such as 000045.
+const ZERO_PADDED = /^00+$/;
 
 const two = (number) => String(number).padStart(2, '0');
 
@@ -27,7 +29,9 @@ function valueOf(cell, date1904) {
   if (cell.t === 'z' || cell.v === undefined) return '';
   if (cell.t !== 'n') return String(cell.v).replace(/\r\n?/g, '\n').trim();
   if (SSF.is_date(cell.z ?? '')) return dateText(cell, date1904);
-  return NAMED_UNIT.test(cell.z) ? utils.format_cell(cell).trim() : Number(cell.v.toPrecision(15));
+  const saysMore =
+    NAMED_UNIT.test(cell.z) || (ZERO_PADDED.test(cell.z) && Number.isInteger(cell.v));
+  return saysMore ? utils.format_cell(cell).trim() : Number(cell.v.toPrecision(15));
 }
 
 function rowsOf(sheet, date1904) {
