@@ -10,6 +10,8 @@ const ANY_GAP = `[\\s.,;:()'’"-]*`;
 const LETTER_MEETS_DIGIT = /(?<=[a-z])(?=\d)|(?<=\d)(?=[a-z])/;
 // Otherwise the 45 of "OC-45" would be found in the middle of many a phone.
 const START_OF_NUMBER = '(^|\\D)0*';
+// A company is as often an S.A.S. as an SAS.
+const MAY_BE_INITIALS = /^[a-z]{2,3}$/;
 
 function patternFor(character, letters) {
   if (/[!-/:-@[-`{-~]/.test(character)) return `\\${character}`;
@@ -21,6 +23,7 @@ function wordPattern(word, letters) {
   const parts = word
     .split(LETTER_MEETS_DIGIT)
     .map((part) => [...part].map((character) => patternFor(character, letters)).join(''));
+  if (MAY_BE_INITIALS.test(word)) return `${parts[0]}|${[...word].join('\\.')}`;
   return (/^\d/.test(word) ? START_OF_NUMBER : '') + parts.join(ANY_GAP);
 }
 

@@ -10,7 +10,7 @@ const { server, make, agent } = await startMarketplace({ now: '2030-03-10T15:00:
 
 const { owner, driver } = await make.ownerAndDriver({ plate: 'KLM482' });
 const coffee = await make.service(driver, 'delivered', {
-  shipperName: 'Café Ñapa del Huila',
+  shipperName: 'Café Ñapa del Huila S.A.S.',
   shipperPhone: '+573204451290',
   customerReference: 'OC-0045',
   // Late on the 11th in Bogotá, and already the 12th in UTC.
@@ -40,6 +40,7 @@ test('one search finds a number, a reference, a plate, a phone, a shipper or a p
     [[`${number}`, `#${number}`, `carga ${number.toLocaleString('es-CO')}`], [coffee.id]],
     [['OC-0045', 'oc0045', 'oc 45', 'OC–0045'], [coffee.id]],
     [['huila cafe', 'NAPA medellin', '320 445 1290', '+57 3204451290'], [coffee.id]],
+    [['huila sas', 'Huila S.A.S'], [coffee.id]],
     [['7781/b ped', 'Škoda', `${untaken.number}`], [untaken.id]],
     [
       ['klm 482', 'KLM-482', 'klm482'],
