@@ -33,7 +33,7 @@ const SECTIONS = [
   { name: 'queue', icon: ListTodo, counts: ['queued'] },
   { name: 'offers', icon: Package, counts: ['needingTimes'] },
   { name: 'review', icon: ClipboardCheck, counts: ['waiting'] },
-  { name: 'trips', icon: Truck, counts: ['unsettled', 'silent'] },
+  { name: 'trips', icon: Truck, counts: ['unsettled'] },
   { name: 'inbox', icon: Inbox, counts: ['unanswered'] },
   { name: 'payments', icon: Banknote },
   { name: 'people', icon: Users },

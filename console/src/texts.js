@@ -19,7 +19,6 @@ export const texts = {
     unsettled: { en: '%{count} to settle', es: '%{count} por resolver' },
     unplaced: { en: '%{count} to put back', es: '%{count} por recuperar' },
     limited: { en: '%{count} at a limit', es: '%{count} en un límite' },
-    silent: { en: '%{count} silent', es: '%{count} sin reportar' },
     unanswered: { en: '%{count} unanswered', es: '%{count} sin responder' },
   },
   photosFailing: {
