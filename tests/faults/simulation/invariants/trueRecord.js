@@ -40,11 +40,13 @@ function turnsOf(world, ledger, trip, storedTurns) {
     steps.some((step) => step.isDoubtful) ||
     turns.some(({ signIn }) => signIn.hasEnded);
   if (isOpen) return null;
+  const times = turns.map(({ status, occurredAt }) =>
+    status === 'en_route_pickup' ? 0 : world.trueTimes.get(Date.parse(occurredAt)),
+  );
+  // One phone may depart before the other, unaware, taps an earlier step. The departure still wins.
+  const startOf = (at) => (at < steps.length ? Math.max(...times.slice(0, at + 1)) : times[at]);
   return turns
-    .map(({ signIn, status, occurredAt }) => ({
-      signIn,
-      from: status === 'en_route_pickup' ? 0 : world.trueTimes.get(Date.parse(occurredAt)),
-    }))
+    .map(({ signIn }, at) => ({ signIn, from: startOf(at) }))
     .sort((a, b) => a.from - b.from);
 }
 
