@@ -1,5 +1,5 @@
 /** The kinds of line in the agents' queue, most urgent first. */
-export const KINDS_BY_URGENCY = {
+const KINDS_BY_URGENCY = {
   now: ['off_road', 'silent', 'mocked', 'stopped', 'work_after_cancellation', 'unplaced'],
   soon: ['not_started', 'untaken', 'needs_times', 'late', 'unacknowledged', 'waiting'],
   today: ['limited', 'remarks', 'missed_change', 'waiting_pay', 'overdue'],

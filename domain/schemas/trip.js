@@ -34,7 +34,7 @@ const trueTimeFields = {
   isDoubtful: z.boolean('choice_invalid').optional().describe('Whether `at` is only a guess'),
 };
 
-export const tapFields = {
+const tapFields = {
   occurredAt: instant.describe('The phone’s clock at the tap'),
   ...trueTimeFields,
 };

@@ -80,9 +80,6 @@ svg {
   font-size: 13px;
   line-height: 18px;
 }
-.nowrap {
-  white-space: nowrap;
-}
 .typed {
   white-space: pre-wrap;
   overflow-wrap: anywhere;

@@ -5,7 +5,6 @@ export const phones = {
     elsewhereHelp:
       'This phone is not recording the trip. If it is the one in the truck, track here.',
     takeOver: 'Track on this phone',
-    notTakenOver: 'Tracking could not move to this phone',
     moved: {
       title: 'Tracking moved to your other phone',
       body: 'This phone has stopped recording the trip. Open the service to take it back.',
@@ -17,7 +16,6 @@ export const phones = {
     elsewhereHelp:
       'Este teléfono no está registrando el viaje. Úsalo si es el que va en el camión.',
     takeOver: 'Usar este teléfono',
-    notTakenOver: 'No se pudo pasar el seguimiento a este teléfono',
     moved: {
       title: 'El seguimiento pasó a tu otro teléfono',
       body: 'Este teléfono dejó de registrar el viaje. Abre el servicio para retomarlo.',

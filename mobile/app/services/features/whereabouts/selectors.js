@@ -32,7 +32,7 @@ function standingOf({ busy, status, driverId }) {
 const rankOf = ({ standing, trip }) => (isRunning(trip?.status) ? -1 : STANDINGS.indexOf(standing));
 
 /** The user's own trucks as `{id, vehicle, standing, trip?}`, those on the road first. */
-export const selectTrucks = createSelector(
+const selectTrucks = createSelector(
   [selectVehicles, selectActiveTrips, selectUserId],
   (vehicles, trips, userId) => {
     const tripsByVehicle = new Map(trips.map((trip) => [trip.vehicleId, trip]));
