@@ -18,6 +18,7 @@ import { photos } from './photos.js';
 import { problems } from './problems.js';
 import { receipt } from './receipt.js';
 import { reminders } from './reminders.js';
+import { settling } from './settling.js';
 import { sharing } from './sharing.js';
 import { stops } from './stops.js';
 import { tracking } from './tracking.js';
@@ -43,6 +44,7 @@ export const AREAS = {
   problems,
   receipt,
   reminders,
+  settling,
   sharing,
   stops,
   tracking,

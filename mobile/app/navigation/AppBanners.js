@@ -27,7 +27,7 @@ export function AppBanners({ children }) {
       serviceId,
       tone: 'warning',
       icon: PencilLine,
-      text: t('trips.changes.banner'),
+      text: t('settling.changes.banner'),
       onPress: () => navigationRef.navigate('TripDetail', { serviceId }, { pop: true }),
     },
     askToUpdate && {

@@ -34,7 +34,7 @@ export function ChangedTerms({ trip, changes, isDriver, busy, onAcknowledge, onA
         icon={PencilLine}
         tone="warning"
         title={t('offers.termsChanged')}
-        subtitle={t(isDriver ? 'trips.changes.help' : 'trips.changes.unseen')}
+        subtitle={t(isDriver ? 'settling.changes.help' : 'settling.changes.unseen')}
       />
       {changes.map((change) => (
         <Change key={change.id} trip={trip} change={change} />
@@ -44,11 +44,11 @@ export function ChangedTerms({ trip, changes, isDriver, busy, onAcknowledge, onA
           <Button
             {...look}
             icon={Check}
-            title={t('trips.changes.acknowledge')}
+            title={t('settling.changes.acknowledge')}
             disabled={busy}
             onPress={onAcknowledge}
           />
-          <Button {...look} title={t('trips.changes.ask')} onPress={onAsk} />
+          <Button {...look} title={t('settling.changes.ask')} onPress={onAsk} />
         </View>
       )}
     </Card>

@@ -34,10 +34,10 @@ export function TripCard({ trip, isDriver, onPress }) {
           <Chip tone="neutral" icon={Headset} label={t('trips.byOperations')} />
         )}
         {Boolean(trip.unsettledSince) && (
-          <Chip tone="warning" icon={Headset} label={t('trips.unsettled.chip')} />
+          <Chip tone="warning" icon={Headset} label={t('settling.unsettled.chip')} />
         )}
         {unacknowledgedChanges(trip).length > 0 && (
-          <Chip tone="warning" icon={PencilLine} label={t('trips.changes.chip')} />
+          <Chip tone="warning" icon={PencilLine} label={t('settling.changes.chip')} />
         )}
         {isStuck && <Chip tone="error" icon={CircleAlert} label={t('trips.refused.photo')} />}
         {!isStuck && trip.unsent > 0 && <WaitingChip />}

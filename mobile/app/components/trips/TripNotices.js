@@ -71,7 +71,7 @@ export function TripNotices({ trip, isDriver, now }) {
         />
       ))}
       {Boolean(unsettledSince) && (
-        <Notice tone="warning" icon={Headset} {...t(`trips.unsettled.${status}`)} />
+        <Notice tone="warning" icon={Headset} {...t(`settling.unsettled.${status}`)} />
       )}
       {isActive(status) && !isDriver && (
         <Notice

@@ -78,7 +78,7 @@ const isLeftLoaded = (trip) => Boolean(trip.unsettledSince) && !eventOf(trip, 'd
 const SupportButton = ({ trip, navigation }) => (
   <Button
     icon={Headset}
-    title={t('trips.unsettled.ask')}
+    title={t('settling.unsettled.ask')}
     onPress={() => navigation.navigate('Chat', { serviceId: trip.id })}
   />
 );

@@ -55,7 +55,7 @@ const cancellationNews = (trip, commands) => ({
   key: `${trip.id} cancelled`,
   look: { icon: Ban, tone: 'warning' },
   title: t('messages.service_cancelled'),
-  message: `${t('chat.about', { route: loadName(trip.offer) })}\n\n${t('trips.keptAnyway')}`,
+  message: `${t('chat.about', { route: loadName(trip.offer) })}\n\n${t('settling.keptAnyway')}`,
   link: tripLink(trip.id),
   dismiss: () => commands.dismissCancellation(trip.id),
 });
