@@ -1,6 +1,5 @@
 import { LIMITS } from './limits.js';
-
-const DAY_MS = 24 * 3_600_000;
+import { DAY_MS } from './time/units.js';
 
 /**
  * When a link made at `madeAt` stops working. Until its service has ended, that goes by the

@@ -1,5 +1,6 @@
 const EARTH_RADIUS_M = 6371008.8;
-const radians = (degrees) => (degrees * Math.PI) / 180;
+
+export const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Great-circle distance between two `{lat, lng}` points. */
 export function metresBetween(from, to) {

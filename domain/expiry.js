@@ -1,10 +1,10 @@
 // When a person is reminded that a document runs out.
 import { regionDateTime } from './region.js';
 import { daysBetween } from './text/times.js';
+import { DAY_MS } from './time/units.js';
 
 export const REMINDER_DAYS = [30, 7];
 const REMINDER_TIME = '09:00';
-const DAY_MS = 86_400_000;
 
 const VEHICLE_DOCUMENTS = ['insurance', 'roadworthiness'];
 

@@ -5,11 +5,11 @@ import { progressAlong } from '../roads/line.js';
 import { unmappedDrive } from '../roads/unmapped.js';
 import { mayBeAt, nextStop, stopFor } from '../stops.js';
 import { atOf } from '../time/trueTime.js';
+import { MINUTE_MS } from '../time/units.js';
 import { isRunning } from '../tripFlow.js';
 import { arrivalMarkOf } from '../waiting/marks.js';
 import { minutesToGo, PACES, standsFor } from './paces.js';
 
-const MINUTE_MS = 60_000;
 const LIGHT_TRUCK = { upToKg: 6000, share: 0.85 };
 // Without a road's line the drive is a guess, which mountains can nearly double.
 const GUESSED_SHARE = { earliest: 0.9, likeliest: 1.15, latest: 1.5 };

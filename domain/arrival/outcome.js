@@ -1,11 +1,11 @@
 // The estimate made at the departure, beside what happened.
 import { kmBetween } from '../distance.js';
 import { stopFor } from '../stops.js';
+import { MINUTE_MS } from '../time/units.js';
 import { eventOf } from '../tripFlow.js';
 import { arrivalMarkOf } from '../waiting/marks.js';
 import { estimateArrival } from './estimate.js';
 
-const MINUTE_MS = 60_000;
 const SAME_YARD_KM = 1;
 const SAME_TOWN_KM = 20;
 // Delivered may be tapped just after driving off.

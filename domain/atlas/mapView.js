@@ -1,8 +1,9 @@
+import { radians } from '../distance.js';
+
 const MIN_SPAN_DEGREES = 0.25;
 const MAX_LATITUDE = 85;
 const KM_PER_DEGREE = 111.32;
 const SCALE_STEPS_KM = [2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];
-const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Room around the content for markers and their names. */
 export const MAP_PADDING = { top: 42, right: 48, bottom: 56, left: 48 };

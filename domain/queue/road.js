@@ -6,28 +6,25 @@ import { kmBetween } from '../distance.js';
 import { regionDateTime } from '../region.js';
 import { progressAlong } from '../roads/line.js';
 import { stopFor, STOPS } from '../stops.js';
-
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
 
 // A shorter silence is a mountain pass.
-const LONGEST_SILENCE = HOUR;
-const LONGEST_BREAK = 3 * HOUR;
-const NIGHT = { from: 17 * HOUR, to: 5 * HOUR, sleep: 10 * HOUR, upBy: 8 * HOUR };
+const LONGEST_SILENCE = HOUR_MS;
+const LONGEST_BREAK = 3 * HOUR_MS;
+const NIGHT = { from: 17 * HOUR_MS, to: 5 * HOUR_MS, sleep: 10 * HOUR_MS, upBy: 8 * HOUR_MS };
 // Where a site has no point, the gate may be anywhere around its town.
 const SITE_KM = { exact: 2, town: 20 };
 // A trouble begins beyond its margin and lasts until it is quite gone, so that it does not flicker.
-const MARGINS = { offRoadKm: 25, late: 30 * MINUTE };
+const MARGINS = { offRoadKm: 25, late: 30 * MINUTE_MS };
 
 const iso = (time) => new Date(time).toISOString();
 
 /** Until when a stop that began at `from` is only a meal, or a night's rest. */
 export function restEndsAt(from, region) {
   const [hours, minutes] = regionDateTime(from, region).slice(11).split(':').map(Number);
-  const time = hours * HOUR + minutes * MINUTE;
+  const time = hours * HOUR_MS + minutes * MINUTE_MS;
   if (time >= NIGHT.to && time < NIGHT.from) return from + LONGEST_BREAK;
-  return from + Math.max(NIGHT.sleep, (NIGHT.upBy - time + DAY) % DAY);
+  return from + Math.max(NIGHT.sleep, (NIGHT.upBy - time + DAY_MS) % DAY_MS);
 }
 
 function isNearSite(offer, position) {
@@ -70,7 +67,7 @@ function lateness(trip, { now, known }) {
   const before = known.find(({ kind, facts }) => kind === 'late' && facts.stop === stop);
   const lateBy = likeliest - Date.parse(stopFor(trip.offer, stop).dueBy);
   if (lateBy <= (before ? 0 : MARGINS.late)) return null;
-  const expectedAt = iso(Math.ceil(likeliest / (15 * MINUTE)) * 15 * MINUTE);
+  const expectedAt = iso(Math.ceil(likeliest / (15 * MINUTE_MS)) * 15 * MINUTE_MS);
   return { kind: 'late', since: before?.since ?? now, facts: { stop, expectedAt } };
 }
 

@@ -1,6 +1,6 @@
 // A road's line is a list of `[lat, lng, km, minutes]`, the last two counted from its start.
 // Nothing here needs the atlas or the network, so a phone can use it offline.
-import { kmBetween } from '../distance.js';
+import { kmBetween, radians } from '../distance.js';
 import { unmappedDrive } from './unmapped.js';
 
 // A town's point is its centre, and its bypass may be this far away.
@@ -11,7 +11,7 @@ export const pathOf = (line) => line.map(pointOf);
 
 /** The point of a stretch that is nearest to a position, as a row of the line. */
 function nearestOn(from, to, { lat, lng }) {
-  const squeeze = Math.cos((lat * Math.PI) / 180) ** 2;
+  const squeeze = Math.cos(radians(lat)) ** 2;
   const [north, east] = [to[0] - from[0], to[1] - from[1]];
   const along = (lat - from[0]) * north + (lng - from[1]) * east * squeeze;
   const share = Math.min(1, Math.max(0, along / (north ** 2 + east ** 2 * squeeze) || 0));

@@ -2,12 +2,12 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { regionDate, regionDateTime } from '../region.js';
+import { MINUTE_MS } from '../time/units.js';
 import { texts } from './texts.js';
 import { translator } from './translate.js';
 
 const DATE_LOCALES = { en: enUS, es };
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 
 /** A `YYYY-MM-DD` day as a Date at local noon, which no clock change moves to another day. */

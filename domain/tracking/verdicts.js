@@ -4,10 +4,9 @@ import { timeFixes } from '../time/fixes.js';
 import { runsOf } from '../time/runs.js';
 import { AFTER_OWN_END_MS } from '../time/taps.js';
 import { CLOCK_SLACK_MS, isNear } from '../time/trueTime.js';
+import { DAY_MS } from '../time/units.js';
 import { isActive, wasEndedByOthers } from '../tripFlow.js';
 import { trackerAt } from './turns.js';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const endedByDriver = (trip) => !isActive(trip.status) && !wasEndedByOthers(trip);
 

@@ -2,9 +2,9 @@
 import { kmBetween } from '../distance.js';
 import { LIMITS } from '../limits.js';
 import { isSameArea } from '../stops.js';
+import { MINUTE_MS } from '../time/units.js';
 import { PAUSE_MS } from '../tracking/places.js';
 
-const MINUTE_MS = 60_000;
 // The queue at a port or a plant starts well outside its gate.
 const YARD_KM = 2;
 const FIX_HOLDS_MS = LIMITS.silentMinutes * MINUTE_MS;

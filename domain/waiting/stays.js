@@ -1,10 +1,9 @@
 // How long a truck stayed at each stop, by the true times of its driver's taps.
 import { STOPS } from '../stops.js';
 import { atOf, CLOCK_SLACK_MS } from '../time/trueTime.js';
+import { MINUTE_MS } from '../time/units.js';
 import { eventOf, isActive } from '../tripFlow.js';
 import { arrivalMarkOf, markOf } from './marks.js';
-
-const MINUTE_MS = 60_000;
 
 const timeOf = (tap) => new Date(atOf(tap)).getTime();
 const instantOf = (time) => new Date(time).toISOString();

@@ -24,3 +24,5 @@ export const unacknowledgedSince = sql`(case when ${isActiveTrip} then (
   where ${tripChanges.serviceId} = ${trips.id} and ${tripChanges.awaitsDriver}) end)`.mapWith(
   tripChanges.occurredAt,
 );
+
+export const countWhere = (condition) => sql`count(*) filter (where ${condition})`.mapWith(Number);

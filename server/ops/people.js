@@ -2,9 +2,9 @@ import { declaredIn } from '@freight/domain/contract/trim';
 import { Person, PersonRecord } from '@freight/domain/contract/users';
 import { readPhone } from '@freight/domain/phone';
 import { readNationalId } from '@freight/domain/typed';
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 import { keyset, readCursor, toPage } from '../platform/database/paging.js';
-import { involves, isActiveTrip, wasCancelledBy } from '../db/conditions.js';
+import { countWhere, involves, isActiveTrip, wasCancelledBy } from '../db/conditions.js';
 import { trips } from '../db/schema/trips.js';
 import { users } from '../db/schema/users.js';
 import { Refusal } from '../platform/errors.js';
@@ -37,8 +37,6 @@ export async function findPeople({ db, region }, { search, limit, cursor }) {
   return toPage(rows, { limit, sortedBy: 'createdAt', present: (row) => row });
 }
 
-const countOf = (condition) => sql`count(*) filter (where ${condition})`.mapWith(Number);
-
 export async function readPerson({ db }, id) {
   const [person] = await db
     .select(declaredIn(PersonRecord, users))
@@ -47,10 +45,10 @@ export async function readPerson({ db }, id) {
   if (!person) throw new Refusal(404, 'not_found');
   const [services] = await db
     .select({
-      active: countOf(isActiveTrip),
-      delivered: countOf(eq(trips.status, 'delivered')),
-      cancelled: countOf(eq(trips.status, 'cancelled')),
-      cancelledByThem: countOf(and(eq(trips.status, 'cancelled'), wasCancelledBy(id))),
+      active: countWhere(isActiveTrip),
+      delivered: countWhere(eq(trips.status, 'delivered')),
+      cancelled: countWhere(eq(trips.status, 'cancelled')),
+      cancelledByThem: countWhere(and(eq(trips.status, 'cancelled'), wasCancelledBy(id))),
     })
     .from(trips)
     .where(involves(id));

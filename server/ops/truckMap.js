@@ -1,4 +1,5 @@
 import { and, avg, between, count, eq, max, min, sql } from 'drizzle-orm';
+import { countWhere } from '../db/conditions.js';
 import { positions } from '../db/schema/pings.js';
 import { trips } from '../db/schema/trips.js';
 import { isRunningTrip, isSilentAt } from './silence.js';
@@ -27,7 +28,7 @@ export async function groupTrucks({ db, now }, { south, north, west, east }) {
       west: min(positions.lng),
       east: max(positions.lng),
       count: count(),
-      silent: sql`count(*) filter (where ${isSilentAt(now())})`.mapWith(Number),
+      silent: countWhere(isSilentAt(now())),
       serviceIds: inOrder(sql`${trips.id}::text`),
       plates: inOrder(sql`${trips.vehicle} ->> 'plate'`),
     })

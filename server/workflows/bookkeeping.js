@@ -1,4 +1,5 @@
 // Rows that served a purpose for a while, and that nobody reads.
+import { DAY_MS } from '@freight/domain/time/units';
 import { and, lt, sql } from 'drizzle-orm';
 import { serverRuns } from '../db/schema/meta.js';
 import { notifications } from '../db/schema/notifications.js';
@@ -8,8 +9,6 @@ import { appliedSaves, sessions } from '../db/schema/users.js';
 import { deleteInBatches } from '../platform/database/deleteInBatches.js';
 import { canRefresh } from '../subjects/auth/expiry.js';
 import { OLDEST_NEWS_MS } from '../subjects/news/feed.js';
-
-const DAY_MS = 24 * 3_600_000;
 
 export async function pruneBookkeeping({ db, now }, signal) {
   const isOlder = (column, ms) => lt(column, new Date(now() - ms));

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@freight/domain/time/units';
 import { and, lt, not, or } from 'drizzle-orm';
 import { media } from '../db/schema/media.js';
 import { pings, positions } from '../db/schema/pings.js';
@@ -9,7 +10,6 @@ import { repeat } from '../platform/repeat.js';
 import { pruneBookkeeping } from './bookkeeping.js';
 import { lapseProof } from './personalData/deleteAccount.js';
 
-const DAY_MS = 24 * 3_600_000;
 const UNATTACHED_UPLOAD_DAYS = 90;
 
 function deletePingsBefore(db, cutoff, signal) {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import { DAY_MS } from '@freight/domain/time/units';
 
-const DAY_MS = 24 * 3_600_000;
 const WEEKEND = [6, 0];
 const calendars = new Map();
 

@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
+import { DAY_MS } from '@freight/domain/time/units';
 import Holidays from 'date-holidays';
 
-const DAY_MS = 24 * 3_600_000;
 const { country, years } = workerData;
 const calendar = new Holidays(country, { types: ['public'] });
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '@freight/domain/limits';
+import { DAY_MS } from '@freight/domain/time/units';
 import { and, desc, eq, gt, inArray, not, notInArray, or, sql } from 'drizzle-orm';
 import { isActiveTrip } from '../../db/conditions.js';
 import { media } from '../../db/schema/media.js';
@@ -10,7 +11,6 @@ import { eraseUnusedMedia, saveMedia } from './store.js';
 import { isInUse, isProofOrApproved } from './uses.js';
 
 const MB = 1024 * 1024;
-const DAY_MS = 24 * 3_600_000;
 const WITHOUT_PROFILE_MB = 20;
 const LATE_PROOF_MS = 30 * DAY_MS;
 

@@ -2,6 +2,7 @@ import { LatestPosition, Ping } from '@freight/domain/contract/tracking';
 import { declaredIn } from '@freight/domain/contract/trim';
 import { describeTrack, NEW_TRACK } from '@freight/domain/tracking/track';
 import { and, between, eq, not, sql } from 'drizzle-orm';
+import { countWhere } from '../../db/conditions.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { pings } from '../../db/schema/pings.js';
 import { keepTrack, lastHeardAt } from './keptTrack.js';
@@ -13,8 +14,6 @@ const visibleTo = (viewer, trip) =>
     eq(pings.serviceId, trip.id),
     viewer.isAgent ? undefined : eq(pings.afterCancellation, false),
   );
-
-const countWhere = (flag) => sql`count(*) filter (where ${flag})`.mapWith(Number);
 
 async function countFlagged(db, trip, position) {
   if (!position?.anyMocked && !position?.anyAfterCancellation) {

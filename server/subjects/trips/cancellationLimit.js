@@ -1,10 +1,9 @@
+import { DAY_MS } from '@freight/domain/time/units';
 import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import { involves, wasCancelledBy } from '../../db/conditions.js';
 import { trips } from '../../db/schema/trips.js';
 import { countedSince } from '../limits/hits.js';
 import { refuseIf } from './access.js';
-
-const DAY_MS = 24 * 3_600_000;
 
 /**
  * An accept reveals the shipper's phone, so accepting and cancelling must not go on for ever. The

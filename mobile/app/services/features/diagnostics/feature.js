@@ -1,10 +1,10 @@
 import { LIMITS } from '@freight/domain/limits';
+import { HOUR_MS } from '@freight/domain/time/units';
 
 import { isCounting } from '../../kernel/log/log.js';
 import { selectOnline } from '../../kernel/sync/slice.js';
 import { trackingFeature } from '../tracking/feature.js';
 
-const HOUR_MS = 3_600_000;
 // The driver pays for these, and an hour of tracking has little to spare.
 const BYTES_AN_HOUR = 8000;
 // A request's headers, and its reply.
