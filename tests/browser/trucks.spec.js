@@ -22,8 +22,12 @@ test('an owner sees every truck on one list and map, offline too, and calls a dr
     await driver.ok.post(`/services/${id}/pings`, { pings });
   }
 
+  const positions = page.waitForResponse(/fleet\/positions/);
   await signIn(page, 'marta');
   await tab(page, 'Vehicles').click();
+  await (await positions).finished();
+  await expect(text(page, '3 with loads · 1 free')).toBeVisible();
+  await context.setOffline(true);
   await text(page, '3 with loads · 1 free').click();
   const cards = page.getByTestId('truck');
   await expect(cards).toContainText([
@@ -33,7 +37,6 @@ test('an owner sees every truck on one list and map, offline too, and calls a dr
     /AAA111Free.*You drive$/,
   ]);
 
-  await context.setOffline(true);
   await button(page, 'Show these 2 trucks').click();
   await button(page, 'Show CCC333').click();
   await expect(cards).toHaveCount(1);
