@@ -23,12 +23,14 @@ function yardOf({ point, isExact }, fixes) {
   return isSameArea(middle, point) ? middle : point;
 }
 
+const isAt = (yard, fix) => kmBetween(fix, yard) <= YARD_KM + (fix.accuracyM ?? 0) / 1000;
+
 /** `there` or `away` for each fix. A truck that is back within minutes never left: those fixes strayed. */
 function sidesOf(fixes, yard) {
   const sides = fixes.map(() => 'away');
   let last = -1;
   for (const [index, fix] of fixes.entries()) {
-    if (kmBetween(fix, yard) > YARD_KM + (fix.accuracyM ?? 0) / 1000) continue;
+    if (!isAt(yard, fix)) continue;
     sides.fill('there', fix.time - fixes[last]?.time <= PAUSE_MS ? last : index, index + 1);
     last = index;
   }
@@ -49,10 +51,21 @@ function timeSeen(fixes, yard, from, to) {
   return seen;
 }
 
-/** `{verdict, minutesElsewhere}` for a stop, from the fixes between two times, which are in order. */
-export function evidenceAt(stop, fixes, from, to) {
-  if (fixes.length === 0) return { verdict: 'no_positions', minutesElsewhere: 0 };
-  const { there, away } = timeSeen(fixes, yardOf(stop, fixes), from, to);
+/** Both taps may be made under a roof, with the truck seen at the gate just before and just after. */
+export const evidenceSpan = (from, to) => [from - TAP_SLACK_MS, to + TAP_SLACK_MS];
+
+const UNSEEN = { verdict: 'no_positions', minutesElsewhere: 0 };
+
+/** `{verdict, minutesElsewhere}` for a stay, from the fixes of its `evidenceSpan`, in order. */
+export function evidenceAt(stop, around, from, to) {
+  if (around.length === 0) return UNSEEN;
+  const isDuring = ({ time }) => time >= from && time <= to;
+  const yard = yardOf(stop, around.some(isDuring) ? around.filter(isDuring) : around);
+  const fixes = around
+    .filter((fix) => isDuring(fix) || isAt(yard, fix))
+    .map((fix) => ({ ...fix, time: Math.min(Math.max(fix.time, from), to) }));
+  if (fixes.length === 0) return UNSEEN;
+  const { there, away } = timeSeen(fixes, yard, from, to);
   const minutesElsewhere = Math.round(away / MINUTE_MS);
   if (away > Math.min(there, TAP_SLACK_MS)) return { verdict: 'elsewhere', minutesElsewhere };
   return { verdict: 2 * there >= to - from ? 'agrees' : 'no_positions', minutesElsewhere };

@@ -91,6 +91,20 @@ test('an arrival marked from afar is shown up by the track, and is declined with
   assert.deepEqual(await trip.listed(), [null, null]);
 });
 
+test('a wait under a roof is borne out by the positions just before and after it', async () => {
+  const trip = await atPickup();
+  await trip.driveTo('in_transit');
+  await trip.stand(deliverySite, 0.05);
+  clock.advance(0.1 * HOUR);
+  await trip.mark('arrived_delivery');
+  clock.advance(5 * HOUR);
+  await trip.driveTo('delivered');
+  const verdicts = async () => (await trip.stays()).map(({ track }) => track.verdict);
+  assert.deepEqual(await verdicts(), ['no_positions', 'no_positions']);
+  await trip.stand(deliverySite, 0.05);
+  assert.deepEqual(await verdicts(), ['no_positions', 'agrees']);
+});
+
 test('mocked positions bear nothing out, and a doubtful time proposes nothing', async () => {
   const trip = await atPickup();
   await trip.stand({ ...pickupSite, mocked: true }, 1);

@@ -1,6 +1,6 @@
 import { standingEntries } from '@freight/domain/money';
 import { stopFor } from '@freight/domain/stops';
-import { evidenceAt } from '@freight/domain/waiting/evidence';
+import { evidenceAt, evidenceSpan } from '@freight/domain/waiting/evidence';
 import { withProposals } from '@freight/domain/waiting/proposal';
 import { staysOf } from '@freight/domain/waiting/stays';
 import { decimalOf, sumOf } from '../ledger/amounts.js';
@@ -19,7 +19,7 @@ export async function loadStays(context, viewer, trip, service) {
   async function withTrack(stay) {
     const from = Date.parse(stay.arrivedAt);
     const to = stay.isOngoing ? now : Date.parse(stay.to ?? stay.arrivedAt);
-    const fixes = await loadSoundFixes(context.db, viewer, trip, from, to);
+    const fixes = await loadSoundFixes(context.db, viewer, trip, ...evidenceSpan(from, to));
     return { ...stay, track: evidenceAt(stopFor(service.offer, stay.stop), fixes, from, to) };
   }
   return Promise.all(stays.map(withTrack));
