@@ -31,6 +31,7 @@ const GROUP_ICONS = {
   times: Clock,
   cargo: Truck,
   pay: Banknote,
+  payment: Banknote,
   references: FileText,
 };
 
