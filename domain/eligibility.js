@@ -3,7 +3,7 @@ import { regionDate } from './region.js';
 export const needsTrailer = (bodyType) => bodyType === 'tractor';
 
 /** The day on which documents must be valid: the pickup's first day, or today if that has passed. */
-export function pickupDate(offer, now, region) {
+function pickupDate(offer, now, region) {
   return regionDate(Math.max(new Date(offer.pickupFrom).getTime(), now), region);
 }
 

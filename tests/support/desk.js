@@ -8,7 +8,7 @@ import { offers, positions, trips, users, vehicles } from '../../server/db/schem
 import { HOUR } from './fixtures.js';
 import { MINUTE, moved, northbound, pingOf } from './tracks.js';
 
-export const townCalled = (name) => TOWNS.find((town) => town.name === name);
+const townCalled = (name) => TOWNS.find((town) => town.name === name);
 
 /** A loaded truck from Bogotá to Medellín, unless `terms` say otherwise. */
 export async function truckOn({ server, make }, status = 'in_transit', terms = {}) {

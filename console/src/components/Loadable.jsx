@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { texts } from './texts';
 
-export function Loading() {
+function Loading() {
   const t = useTexts(texts);
   return (
     <div className="loading" role="status" aria-label={t('loading')}>

@@ -32,8 +32,6 @@ export const EMPTY_KM = sql`round(10 * case when town.km = 0
   then ${sql.raw(String(UNMAPPED.detour))} * ${kmToPickup}
   else town.km + ${offers.pickupLegKm} end) / 10`;
 
-export const EMPTY_MINUTES = sql`(town.minutes + (${EMPTY_KM} - town.km) * ${sql.raw(String(UNMAPPED.minutesPerKm))})`;
-
 /** The drives by road from a position to pickups. */
 export function emptyDrivesFrom(position) {
   const gateways = gatewaysOf(position);

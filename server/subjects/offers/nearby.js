@@ -5,7 +5,7 @@ const EARTH_RADIUS_KM = 6371.0088;
 const DEGREES = 180 / Math.PI;
 export const ANYWHERE_KM = 20_100;
 
-export const given = (name) => sql`${sql.placeholder(name)}::float8`;
+const given = (name) => sql`${sql.placeholder(name)}::float8`;
 
 const kmFrom = (value) => sql`${sql.raw(String(2 * EARTH_RADIUS_KM))} * asin(least(1, sqrt(
   sin(radians(${offers.originLat} - ${value('lat')}) / 2) ^ 2 +

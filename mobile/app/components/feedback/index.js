@@ -4,7 +4,7 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { confirm, FeedbackHost, inform } from './FeedbackHost';
 export { Notice } from './Notice';
-export { OfflineBanner, OnlineContext } from './OfflineBanner';
+export { OnlineContext } from './OfflineBanner';
 export { ProgressBar } from './ProgressBar';
 export { Sheet } from './Sheet';
 export { Bone, Skeleton, SkeletonCards } from './Skeleton';
