@@ -63,9 +63,9 @@ test('the web app opens with no signal, and a new version keeps its queue and it
   expect(await page.evaluate(isWaiting)).toBe(true);
 
   await page.goto(`${link.url}/app/?from=messenger`, { waitUntil: 'commit' });
-  const servedPage = () => page.evaluate(async () => (await fetch('.')).text()).catch(() => '');
-  await expect.poll(servedPage).toContain('The next version');
+  // Polling for the page would keep the old worker busy, and the new one waits until it is idle.
   await page.waitForFunction(() => performance.getEntriesByType('navigation')[0].type === 'reload');
+  expect(await page.evaluate(async () => (await fetch('.')).text())).toContain('The next version');
   await openService(page, service);
   await expectStatus(page, 'En route to pickup');
   await button(page, 'Back').click();
