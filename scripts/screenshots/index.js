@@ -42,7 +42,7 @@ async function openPage(viewport) {
 try {
   const pictures = await playStory({
     server,
-    phone: await openPage(PHONE),
+    openPhone: () => openPage(PHONE),
     openDesk: () => openPage(DESK),
     photos: {
       loaded: await photograph(browser, LOADED_TRUCK),

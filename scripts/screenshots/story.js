@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { button, demoAccount, tab, text } from '../../tests/browser/support/app.js';
 import { goTo, openConsole, tableRows } from '../../tests/browser/support/console.js';
@@ -7,7 +8,8 @@ import { replyTo } from '../../tests/support/chat.js';
 
 const MINUTE = 60_000;
 const SETTLE_MS = 1200;
-const FIXES_A_LEG = 4;
+// Five minutes without a fix would be drawn as a gap.
+const FIX_MINUTES = 4;
 
 // The road from Bogotá towards Medellín, as [latitude, longitude, minutes from the last point].
 const YARD = [4.61, -74.08];
@@ -33,9 +35,10 @@ async function shoot(page) {
   return page.screenshot();
 }
 
-/** One driver's day, from the list of offers to the delivery. Gives each picture's screenshots. */
-export async function playStory({ server, phone, openDesk, photos }) {
-  const pictures = { offers: [], tracking: [], chat: [], console: [] };
+/** One driver's day, from the list of offers to the earnings. Gives each picture's screenshots. */
+export async function playStory({ server, openPhone, openDesk, photos }) {
+  const pictures = { offers: [], tracking: [], chat: [], owner: [], queue: [], console: [] };
+  const phone = await openPhone();
   const keep = async (name, page = phone) => pictures[name].push(await shoot(page));
   const context = phone.context();
   const back = () => button(phone, 'Back').click();
@@ -50,9 +53,10 @@ export async function playStory({ server, phone, openDesk, photos }) {
   async function drive(road) {
     await pause(SETTLE_MS);
     for (const [lat, lng, minutes] of road) {
-      for (let left = FIXES_A_LEG; left > 0; left -= 1) {
+      const fixes = Math.ceil(minutes / FIX_MINUTES);
+      for (let left = fixes; left > 0; left -= 1) {
         place = [place[0] + (lat - place[0]) / left, place[1] + (lng - place[1]) / left];
-        await pass(minutes / FIXES_A_LEG);
+        await pass(minutes / fixes);
         await context.setGeolocation({ latitude: place[0], longitude: place[1], accuracy: 8 });
         await pause(150);
       }
@@ -74,6 +78,15 @@ export async function playStory({ server, phone, openDesk, photos }) {
     await phone.getByTestId('message').filter({ hasText: words }).waitFor();
     await pass(1);
   }
+
+  const ownersPhone = await openPhone();
+  await ownersPhone.goto('/app/');
+  await demoAccount(ownersPhone, 'Fleet on the road').click();
+  await tab(ownersPhone, 'Vehicles').click();
+  await text(ownersPhone, 'Where my trucks are').click();
+  await ownersPhone.locator('html[data-offline-ready=true]').waitFor();
+  await keep('owner', ownersPhone);
+  await ownersPhone.close();
 
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: place[0], longitude: place[1] });
@@ -100,9 +113,11 @@ export async function playStory({ server, phone, openDesk, photos }) {
   await addPhoto(phone, button(phone, 'Add loading photo'), photos.loaded);
   await trips.takeStep(phone, 'in_transit');
   await drive(ROAD);
+  await text(phone, 'Last position: just now').waitFor();
   await keep('tracking');
 
   await phone.getByRole('button', { name: /^Chat with support/ }).click();
+  await button(phone, 'Send').waitFor();
   await keep('chat');
   await write('The road is closed after La Dorada.');
   await answer('Thanks, Carlos. We have told the shipper. Is the load all right?');
@@ -116,7 +131,10 @@ export async function playStory({ server, phone, openDesk, photos }) {
 
   await back();
   await drive(ROAD_WITHOUT_SIGNAL);
-  await text(phone, 'In transit').first().scrollIntoViewIfNeeded();
+  await text(phone, 'Last position: just now').waitFor();
+  await phone
+    .getByTestId('map-truck')
+    .evaluate((truck) => truck.scrollIntoView({ block: 'center' }));
   await keep('tracking');
   await back();
   await tab(phone, 'My services').click();
@@ -124,8 +142,16 @@ export async function playStory({ server, phone, openDesk, photos }) {
   await context.setOffline(false);
   await phone.getByRole('button', { name: / 0 To send$/ }).waitFor();
 
+  const owner = await server.signIn('driver');
+  const link = await owner.ok.post(`/services/${service.id}/links`, { id: randomUUID() });
+  const customersPhone = await openPhone();
+  await customersPhone.goto(link.url);
+  await keep('owner', customersPhone);
+
   const desk = await openDesk();
   await openConsole(desk);
+  await button(desk, 'Take').first().waitFor();
+  await keep('queue', desk);
   await goTo(desk, 'Trips');
   await tableRows(desk).getByRole('link', { name: 'WHK482' }).click();
   await keep('console', desk);
@@ -140,5 +166,11 @@ export async function playStory({ server, phone, openDesk, photos }) {
     heading.parentElement.previousElementSibling.scrollIntoView(),
   );
   await keep('offers');
+
+  await back();
+  await tab(phone, 'Account').click();
+  await text(phone, 'Earnings').click();
+  await phone.getByTestId(`account-${service.id}`).waitFor();
+  await keep('owner');
   return pictures;
 }
