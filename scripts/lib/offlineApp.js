@@ -42,6 +42,8 @@ export async function prepareForOffline(base) {
     maximumFileSizeToCacheInBytes: 8e6,
     // Messengers add their own parameters to a link.
     ignoreURLParametersMatching: [/./],
+    // An open page has already loaded all of its code, so it goes on as the version that it is.
+    skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

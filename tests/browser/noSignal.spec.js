@@ -49,23 +49,29 @@ test('the web app opens with no signal, and a new version keeps its queue and it
   const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
   expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
 
-  release(link, 'The next version');
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  const isWaiting = async () => Boolean((await navigator.serviceWorker.ready).waiting);
-  await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
-  link.setOffline(true);
+  const servedPage = () => page.evaluate(async () => (await fetch('.')).text());
+  expect(await servedPage()).not.toContain('The next version');
+  link.intercept = () => 'dropRequest';
   await takeStep(page, 'en_route_pickup');
   await button(page, 'Back').click();
   await tab(page, 'Vehicles').click();
   await openNewForm(page, 'Vehicle');
   await brand.fill('Foton');
   await expect.poll(async () => (await readStorage(page)).text).toContain('Foton');
-  expect(await page.evaluate(isWaiting)).toBe(true);
 
-  await page.goto(`${link.url}/app/?from=messenger`, { waitUntil: 'commit' });
-  // Polling for the page would keep the old worker busy, and the new one waits until it is idle.
-  await page.waitForFunction(() => performance.getEntriesByType('navigation')[0].type === 'reload');
-  expect(await page.evaluate(async () => (await fetch('.')).text())).toContain('The next version');
+  // From a page that makes no requests: under automation, one can put off a worker's turn for minutes.
+  release(link, 'The next version');
+  await page.goto(`${link.url}/app/icon.png`);
+  await page.evaluate(async () => {
+    const workers = navigator.serviceWorker;
+    const replaced = new Promise((resolve) => (workers.oncontrollerchange = resolve));
+    await (await workers.ready).update();
+    await replaced;
+  });
+
+  link.setOffline(true);
+  await page.goto(`${link.url}/app/?from=messenger`);
+  expect(await servedPage()).toContain('The next version');
   await openService(page, service);
   await expectStatus(page, 'En route to pickup');
   await button(page, 'Back').click();
