@@ -2,21 +2,17 @@ import { instant } from '@freight/domain/schemas/fields';
 import { SORTS_BY_POSITION } from '@freight/domain/vocabulary';
 import { and, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { jsonObject } from '../../platform/database/json.js';
 import { keyset, readCursor, toPage } from '../../platform/database/paging.js';
 import { offers } from '../../db/schema/offers.js';
 import { criteriaOf } from './criteria.js';
 import { emptyDrivesFrom } from './emptyDrives.js';
 import { isOnLane, laneValues } from './laneFilter.js';
+import { keepOfferJson, offerState } from './listedJson.js';
 import { ANYWHERE_KM, circleAround, isAmongNearest, isInCircle, kmToPickup } from './nearby.js';
 import { rankedByNetRate } from './netRate.js';
-import { presentOffer } from './present.js';
 
 const { placeholder } = sql;
 const decimal = z.string().regex(/^\d{1,20}(\.\d{1,4})?$/);
-
-// Decoding each column only to encode it again took half of the server's time on a page.
-const OFFER_JSON = sql`${jsonObject(presentOffer(offers))}::text`;
 
 const SORTS = {
   pickup: { key: offers.pickupFrom, cursorValue: instant },
@@ -61,7 +57,7 @@ export function searchStatement(db, sort, values) {
   const isInReach = and(isWanted, 'radiusKm' in values ? isInCircle : undefined);
   const rows = placeholder('rows');
   const page = db
-    .select({ id: offers.id, sortValue: key, json: OFFER_JSON, ...(values.withPickup && PICKUP) })
+    .select({ id: offers.id, sortValue: key, state: offerState, ...(values.withPickup && PICKUP) })
     .from(offers)
     .orderBy(...orderBy)
     .limit(rows);
@@ -81,6 +77,7 @@ export function createOfferSearch(context) {
   const { db, now } = context;
   // Building a statement costs more than running it, so each shape is built and prepared once.
   const statements = new Map();
+  const addJson = keepOfferJson(db);
 
   function run(sort, values) {
     const shape = `${sort} ${Object.keys(values)}`;
@@ -130,7 +127,10 @@ export function createOfferSearch(context) {
     const drives = query.lat !== null && query.lng !== null && emptyDrivesFrom(query);
     const withEmptyKm = (row) => `${row.json.slice(0, -1)},"emptyKm":${drives.kmTo(row)}}`;
     const criteria = await criteriaOf(context, userId, query);
-    const { items, nextCursor } = toPage(await findRows(query, criteria, drives), {
+    let rows;
+    do rows = await findRows(query, criteria, drives);
+    while (!(await addJson(rows)));
+    const { items, nextCursor } = toPage(rows, {
       limit: query.limit,
       sortedBy: 'sortValue',
       present: drives ? withEmptyKm : (row) => row.json,
