@@ -23,7 +23,7 @@ import { POLLED, useLiveUpdates } from './hooks/useLiveUpdates';
 import { useTexts } from './hooks/useTexts';
 import { viewOf } from './hooks/useView';
 import { UnsentNotices } from './pages/inbox/UnsentNotices';
-import * as pages from './pages/lazyPages';
+import * as pages from './lazyPages';
 import { FinderButton } from './pages/search/FinderButton';
 import { SignOutButton } from './SignOutButton';
 import { texts } from './texts';
