@@ -22,11 +22,19 @@ function* checkSteps(ledger, trips) {
   // The same step, taken on the driver's other phone or recorded by an agent, stands for this one.
   const recorded = trips.flatMap((trip) => trip.settlements).map(({ id }) => id);
   const deedOf = ({ id, status }) => (recorded.includes(id) ? { status } : ledger.find('step', id));
-  const isTakenElsewhere = ({ serviceId, status, signIn }) =>
+  // A step that went to an agent sets its phone back, and a late copy of a tap can beat its repeat.
+  const wasSetBack = (id) =>
+    ledger.all('step').some((deed) => deed.serviceId === id && deed.isWithAgent);
+  const isTakenElsewhere = ({ serviceId, status, signIn, mark }) =>
     trips
       .find(({ id }) => id === serviceId)
       ?.events.map(deedOf)
-      .some((other) => other?.status === status && other.signIn !== signIn);
+      .some(
+        (other) =>
+          other?.status === status &&
+          other.mark !== mark &&
+          (other.signIn !== signIn || wasSetBack(serviceId)),
+      );
   yield* checkCounts(
     ledger.all('step').filter((deed) => !isTakenElsewhere(deed)),
     events.map(({ id }) => id),
