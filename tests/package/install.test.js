@@ -93,8 +93,9 @@ for (const [name, prepareSource] of Object.entries(SOURCES)) {
     await run('npm', ['install', '--no-audit', '--no-fund', '--prefer-offline', source], folder);
 
     const installed = await readdir(path.join(folder, 'node_modules'));
+    // The proof's fonts are font files alone, with none of Expo behind them.
     assert.deepEqual(
-      installed.filter((entry) => /^@?(expo|metro|react|vite)/.test(entry)),
+      installed.filter((entry) => /^@?(expo(?!-google-fonts)|metro|react|vite)/.test(entry)),
       [],
     );
 
