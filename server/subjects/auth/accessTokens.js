@@ -6,7 +6,7 @@ const REMEMBERED_TOKENS = 10_000;
 
 /** Signed tokens that are checked without the database. */
 export function createAccessTokens({ key, opsEmails, now }) {
-  const sign = createSigner({ key, algorithm: 'HS256' });
+  const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // Expiry is checked below, by the server's one clock.
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   const verified = new Map();

@@ -22,7 +22,7 @@ export function createHttp({ config, language, clock, memory, onReach = () => {}
   const client = axios.create({
     baseURL: config.apiUrl,
     timeout: config.timing.request,
-    headers: { 'Accept-Language': language },
+    headers: { Accept: '*/*', 'Accept-Language': language },
     validateStatus: null,
   });
 
