@@ -201,7 +201,7 @@ test('History is newest first, and loads older services as it scrolls', async ({
   const services = [];
   for (let n = 0; n < 32; n++) {
     services.unshift(await make.service(ana));
-    await ana.ok.post(`/services/${services[0].id}/cancel`, make.cancelInput());
+    await make.cancelAsAgent(services[0]);
   }
   await signIn(page, 'ana');
   await tab(page, 'My services').click();

@@ -58,7 +58,8 @@ test('a database of the first release opens whole', needsEmbedded, async (t) => 
 // Trip 1's clock was 40 min slow for its first 60 km, and 5 h slow at Delivered. Trip 2's was two
 // years slow throughout.
 const TRIPS_WITH_WRONG_CLOCKS = `
-  set session_replication_role = replica;
+  alter table trips drop constraint trips_offer_id_offers_id_fk,
+    drop constraint trips_vehicle_id_vehicles_id_fk;
   create temporary table story as
     select n, lpad(n::text, 32, '0')::uuid as id, now() - interval '3 hours' as began from generate_series(1, 2) n;
   insert into trips (id, offer_id, driver_id, owner_id, vehicle_id, status, accepted_at,
