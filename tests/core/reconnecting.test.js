@@ -49,7 +49,7 @@ test('a truck’s own pings are no news to it, and on the road it leaves the boa
   await trip.drive(trip.road(12));
 
   assert.deepEqual(await askedAfterTunnel(trip.phone), []);
-  assert.deepEqual(await askedAfterTunnel(trip.phone, () => make.offer()), ['/notifications']);
+  assert.deepEqual(await askedAfterTunnel(trip.phone, () => make.offer()), []);
 });
 
 test('whatever changed in a tunnel, the phone then shows what a new one does', async (t) => {

@@ -59,7 +59,7 @@ function startNotifier(session) {
   }
   scope.onClose(device.appState.subscribe(clearTopicInView));
 
-  const { pollIfDue } = followFeed(session, async (items) => {
+  const { pollIfDue, alsoReadFor } = followFeed(session, async (items) => {
     for (const listener of newsListeners) items.forEach(listener);
     for (const notification of describeNews(items)) await show(notification);
   });
@@ -70,6 +70,9 @@ function startNotifier(session) {
     scheduledKeys: tray.scheduledKeys,
     dismiss,
     pollIfDue,
+
+    /** After a reconnect, the feed is also read when one of `topics()` has changed. */
+    alsoReadFor,
 
     /** Hears each `{kind, data}` of the feed, whether or not it is shown. */
     onNews: (listener) => void newsListeners.push(listener),

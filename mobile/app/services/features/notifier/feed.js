@@ -18,6 +18,7 @@ export function followFeed(session, onNews) {
   const { timing } = config;
   let place = records.get(...FEED) ?? { checkpoint: null, bodyTypes: [] };
   let burstTimer = null;
+  let moreTopics = () => [];
 
   async function readSince(since) {
     const items = [];
@@ -46,7 +47,7 @@ export function followFeed(session, onNews) {
     place = { id: FEED[1], checkpoint, bodyTypes };
     await records.save(FEED[0], place);
   }
-  refreshers.define('notifications', readNews, () => [TOPICS.news, TOPICS.market, TOPICS.fleet]);
+  refreshers.define('notifications', readNews, () => [TOPICS.news, ...moreTopics()]);
 
   const poll = () => refreshers.request('notifications');
 
@@ -75,5 +76,5 @@ export function followFeed(session, onNews) {
     clearTimeout(burstTimer);
   });
 
-  return { pollIfDue };
+  return { pollIfDue, alsoReadFor: (topics) => void (moreTopics = topics) };
 }

@@ -17,7 +17,7 @@ const needsPosition = ({ sort }) => SORTS_BY_POSITION.includes(sort);
 const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) });
 
 /** The Offers list: its search, its refresh and its later pages. */
-export function startListing({ device, clock, scope, store, refreshers }, { loadOffers }) {
+export function startListing({ device, clock, scope, store, refreshers, needs }, { loadOffers }) {
   const latestAsks = new Map();
   const sharePage = createSharedWork();
   let stopWaiting = () => {};
@@ -63,9 +63,11 @@ export function startListing({ device, clock, scope, store, refreshers }, { load
   // A new search does not queue behind a slow answer to the one before.
   const refresh = () =>
     Promise.race([loadList(), new Promise((resolve) => (stopWaiting = resolve))]);
-  // On the road, the list is fetched only for someone who may be looking at it.
+  // On the road, the list is fetched only for someone who may be looking at it, and new offers
+  // wait for the feed's next turn.
   const topics = () => (selectTrackedTrip(store.getState()) ? [] : [TOPICS.market, TOPICS.fleet]);
   refreshers.define('offers', refresh, topics);
+  needs.notifier.alsoReadFor(topics);
   scope.onClose(device.appState.subscribe((isActive) => isActive && refreshers.expire('offers')));
 
   function loadPage({ key, search, measuredFrom, nextCursor: cursor }) {
