@@ -114,7 +114,8 @@ async function check(world, server) {
   for (const [person, held] of server) {
     noteHandedOver(world, person, held);
     report(world, person, givenBack(world, person, held));
-    for await (const violation of savedOnce(person, held)) report(world, person, [violation]);
+    for await (const violation of savedOnce(person, held, Boolean(world.restored)))
+      report(world, person, [violation]);
     report(world, person, trueRecord(world, person, held));
     report(world, person, changesShown(world, person, held));
     report(world, person, keptCapacity(person, held));
