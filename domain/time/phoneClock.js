@@ -2,11 +2,14 @@
 // still in deep sleep and starts again at a reboot, so it only says how long has passed at least.
 import { CLOCK_SLACK_MS, isNear, steadyOffset, trueTime } from './trueTime.js';
 
+const CONTACTS_KEPT = 8;
+
 /**
  * The clock as last read. Within an `era` it ran without a break. Across breaks, `setBack` adds up
  * what it lost against the uptime, and `skipped` what it gained, by sleep or by being set forward.
  * `resets` counts the reboots at which it lost its time, as after a flat battery.
- * `contact` holds those four and the clock's `offset` as of the server's last answer.
+ * `contact` holds those four and the clock's `offset` as of the server's last answer, and
+ * `earlier` the few contacts before it.
  */
 export const UNREAD_CLOCK = {
   shown: 0,
@@ -16,6 +19,7 @@ export const UNREAD_CLOCK = {
   skipped: 0,
   resets: 0,
   contact: null,
+  earlier: [],
 };
 
 export function readClock(clock, shown, uptime) {
@@ -24,7 +28,7 @@ export function readClock(clock, shown, uptime) {
   const gained = shown - clock.shown - (hasRebooted ? uptime : uptime - clock.uptime);
   if (!hasRebooted && isNear(gained, 0)) return { ...clock, shown, uptime };
   return {
-    ...{ shown, uptime, era: shown, contact: clock.contact },
+    ...{ shown, uptime, era: shown, contact: clock.contact, earlier: clock.earlier },
     setBack: clock.setBack + Math.max(0, -gained),
     skipped: clock.skipped + Math.max(0, gained),
     resets: clock.resets + Number(hasRebooted && gained < -CLOCK_SLACK_MS),
@@ -36,7 +40,15 @@ export function withServerTime(clock, serverTime) {
   const { shown, era, setBack, skipped, resets, contact } = clock;
   const offset = steadyOffset(serverTime - shown, contact?.offset);
   if (contact?.era === era && contact.offset === offset) return clock;
-  return { ...clock, contact: { era, setBack, skipped, resets, offset } };
+  const earlier = contact ? [...clock.earlier, contact].slice(-CONTACTS_KEPT) : [];
+  return { ...clock, earlier, contact: { era, setBack, skipped, resets, offset } };
+}
+
+/** The first contact since a stamp. By a later one, the clock may have been changed again. */
+export function contactAfter(stamp, { earlier, contact }) {
+  const isSince = ({ era, setBack, skipped }) =>
+    era !== stamp.contact?.era && setBack >= stamp.setBack && skipped >= stamp.skipped;
+  return earlier.find(isSince) ?? contact;
 }
 
 /** What to keep beside a time that the clock showed, for `timeStamped`. */

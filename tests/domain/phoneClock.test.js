@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  contactAfter,
   readClock,
   stampOf,
   timeStamped,
@@ -76,4 +77,18 @@ test('after a flat battery has reset the clock, the hours that the phone was off
     storyWith(fc.array(fc.oneof(work, sleep))),
     ({ error, isDoubtful }) => error < MINUTE || isDoubtful,
   );
+});
+
+test('a tap that waits through a second change of the clock goes by the first contact after it', () => {
+  const minutes = (count) => count * 60_000;
+  const read = (clock, shown, uptime) => readClock(clock, minutes(shown), minutes(uptime));
+  const atTap = read(withServerTime(read(UNREAD_CLOCK, 100, 0), minutes(100)), 111, 1);
+  const answered = withServerTime(read(atTap, 116, 6), minutes(106));
+  const afterSleepAndChange = withServerTime(read(answered, 9000, 7), minutes(126));
+
+  const stamp = stampOf(atTap);
+  assert.deepEqual(timeStamped(minutes(111), stamp, contactAfter(stamp, afterSleepAndChange)), {
+    at: minutes(101),
+    isDoubtful: false,
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  contactAfter,
   isAnchored,
   isByPhonesClock,
   offsetsOf,
@@ -66,13 +67,13 @@ export function openClock({ device, db, store, records, log, askServer }) {
       const { at, isDoubtful } = timeStamped(
         Date.parse(shownAt),
         stamp,
-        stamp.after ?? clock.contact,
+        stamp.after ?? contactAfter(stamp, clock),
       );
       return { at: new Date(at).toISOString(), isDoubtful: isDoubtful || undefined };
     },
 
     /** A stamp that has been settled, made to give the same time however much later. */
-    pin: (stamp) => ({ after: clock.contact, ...stamp }),
+    pin: (stamp) => ({ after: contactAfter(stamp, clock), ...stamp }),
 
     /** Call as a request leaves. What it returns takes the `Date` header of the answer. */
     awaitServerTime() {
