@@ -22,8 +22,10 @@ export function changesMissedBy({ changes, events }, delivery) {
   const saysWhatItHad = shown > 0 || lastChangeId === null;
   const tappedAt = earliestTimeOf(delivery, events);
   const unshown = changes.slice(shown);
+  // An acknowledgement made after the tap can reach the server before it.
+  const wasUnseen = (change) => change.awaitsDriver || Date.parse(change.acknowledgedAt) > tappedAt;
   const first = unshown.findIndex(
-    (change) => Date.parse(change.occurredAt) > tappedAt || (saysWhatItHad && change.awaitsDriver),
+    (change) => Date.parse(change.occurredAt) > tappedAt || (saysWhatItHad && wasUnseen(change)),
   );
   return first < 0 ? [] : unshown.slice(first);
 }
