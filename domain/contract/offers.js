@@ -160,6 +160,7 @@ export const events = {
 
 const HintsWanted = shape({
   enabled: flag,
+  isTracking: flag.optional().describe('It then gets no positions of the user’s own trip either'),
   interest: shape({
     criteria: Criteria,
     bodyTypes: listOf(Offer.shape.requiredBodyType)

@@ -8,6 +8,8 @@ import { createWire } from './wire.js';
 
 const AGENTS = 'agents';
 export const userRoom = (id) => `user:${id}`;
+/** A user's phone that is tracking a trip. */
+export const trackerRoom = (id) => `tracker:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
 /**
@@ -107,11 +109,15 @@ export function createRealtime({ sessions, runs, capacity, switches, now, log, o
   function deliver(hint) {
     // To Socket.IO no rooms means everyone, and it encodes an event even when nobody is there.
     const audience = hint.rooms.flatMap((room) => audienceIn(room, hint));
-    if (audience.length > 0) io.local.to(audience).emit(hint.event, hint.payload);
+    if (audience.length > 0)
+      io.local
+        .to(audience)
+        .except(hint.except ?? [])
+        .emit(hint.event, hint.payload);
   }
 
-  function toRooms(rooms, event, payload, subjects) {
-    const hint = { rooms, event, payload: wire.event(event, payload), subjects };
+  function toRooms(rooms, event, payload, { subjects, except } = {}) {
+    const hint = { rooms, event, payload: wire.event(event, payload), subjects, except };
     deliver(hint);
     forward?.(hint);
   }

@@ -6,6 +6,7 @@ import { offerRefusal } from '@freight/domain/eligibility';
 import { belongsInSearch } from '@freight/domain/offerSearch';
 import { BODY_TYPES } from '@freight/domain/vocabulary';
 import { differences, isEmpty } from '../../platform/database/transact.js';
+import { trackerRoom } from '../../platform/realtime/realtime.js';
 
 const MARKET = 'market';
 
@@ -24,7 +25,8 @@ function isOfInterest({ data: { interest } }, { event, subjects }) {
 export function startOfferHints({ realtime }) {
   realtime.io.on('connection', (socket) => socket.join(MARKET));
   realtime.narrowRoom(MARKET, isOfInterest);
-  realtime.onRequest(EVENTS.offerHints, ({ enabled, interest }, user, socket) => {
+  realtime.onRequest(EVENTS.offerHints, ({ enabled, interest, isTracking }, user, socket) => {
+    socket[isTracking ? 'join' : 'leave'](trackerRoom(user.id));
     socket.data.interest = interest;
     if (enabled) socket.join(MARKET);
     else socket.leave(MARKET);
@@ -37,7 +39,7 @@ export function announceOffer({ realtime, now }, before, after) {
   const isListed = (offer) => offer !== null && offerRefusal(offer, now()) === null;
   const subjects = [before, after].filter(isListed).map((offer) => declaredIn(OfferHint, offer));
   const announce = (event, shape) =>
-    realtime.toRooms([MARKET], event, declaredIn(shape, after), subjects);
+    realtime.toRooms([MARKET], event, declaredIn(shape, after), { subjects });
   if (isListed(before) && isListed(after)) announce(EVENTS.offerChanged, ChangedOffer);
   else if (isListed(after)) announce(EVENTS.offerPublished, OfferHint);
   else if (isListed(before)) announce(EVENTS.offerClosed, Reference);
@@ -52,6 +54,6 @@ export function announceOffers({ realtime, now }, created) {
     const { id, ...searchedBy } = declaredIn(OfferHint, first);
     const standsForOthers = others.some((other) => !isEmpty(differences(other, searchedBy)));
     const hint = { id, ...searchedBy, ...(standsForOthers && { standsForOthers }) };
-    realtime.toRooms([MARKET], EVENTS.offerPublished, hint, [hint]);
+    realtime.toRooms([MARKET], EVENTS.offerPublished, hint, { subjects: [hint] });
   }
 }

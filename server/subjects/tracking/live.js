@@ -1,5 +1,5 @@
 import { EVENTS } from '@freight/domain/contract/names/events';
-import { userRoom } from '../../platform/realtime/realtime.js';
+import { trackerRoom, userRoom } from '../../platform/realtime/realtime.js';
 import { presentPosition, presentProgress } from './present.js';
 
 const GATHER_MS = 200;
@@ -20,7 +20,9 @@ export function startLivePositions({ realtime, now }) {
       const event = Object.assign(presentPosition(move, now()), presentProgress(move), {
         serviceId,
       });
-      realtime.toRooms(rooms, EVENTS.servicePosition, event);
+      realtime.toRooms(rooms, EVENTS.servicePosition, event, {
+        except: trackerRoom(move.driverId),
+      });
     }
     gathered.clear();
     timer = null;
@@ -47,6 +49,7 @@ export function startLivePositions({ realtime, now }) {
       const userIds = isPrivate ? [] : [trip.driverId, trip.ownerId];
       gathered.set(trip.id, {
         userIds,
+        driverId: trip.driverId,
         lat,
         lng,
         recordedAt,

@@ -26,7 +26,9 @@ const selectWish = createSelector(
   [(state) => Boolean(selectTrackedTrip(state)), (state) => state.offers, selectNotifiedBodyTypes],
   (isOnTheRoad, offers, bodyTypes) =>
     JSON.stringify(
-      isOnTheRoad ? { enabled: false } : { enabled: true, interest: interestIn(offers, bodyTypes) },
+      isOnTheRoad
+        ? { enabled: false, isTracking: true }
+        : { enabled: true, interest: interestIn(offers, bodyTypes) },
     ),
 );
 
